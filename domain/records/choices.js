@@ -1,0 +1,10 @@
+export const EVENT_TYPES = ['wedding', 'engagement', 'birthday', 'corporate', 'religious', 'other'];
+export const STATUSES = ['enquiry', 'confirmed', 'completed', 'cancelled'];
+export const PAYMENT_MODES = ['cash', 'upi', 'bank', 'cheque'];
+export const UNITS = ['kg', 'g', 'L', 'ml', 'pcs'];
+export const VENDOR_ENTRY_TYPES = ['bill', 'payment'];
+export const STOCK_MOVE_TYPES = ['purchase', 'used', 'adjust', 'wastage'];
+export const LANGUAGES = ['en', 'mr'];
+export const THEMES = ['saffron', 'leaf', 'ocean', 'plum', 'charcoal'];
+export const DIGITS = ['latin', 'devanagari'];
+export const CURRENCY_SYMBOLS = ['₹', 'Rs.'];

@@ -1,0 +1,206 @@
+import { LIMITS } from '../values/limits.js';
+import * as choices from './choices.js';
+import {
+    choice,
+    day,
+    defaulted,
+    flag,
+    link,
+    money,
+    name,
+    note,
+    phone,
+    quantity,
+    required,
+    scalar,
+    time,
+    timestamp,
+    uuid,
+    whole,
+} from './fields.js';
+
+// A table is { fields, names?, dayField?, together?, appendOnly? }:
+//   names      either one is enough, and a new record needs one
+//   dayField   the day that files a record under a month
+//   together   fields that are always written as a set, so that two phones' edits never mix
+const bilingual = (fields, english = 'name_en') => ({
+    names: [english, 'name_mr'],
+    fields: { [english]: name(), name_mr: name(), ...fields },
+});
+
+const definitions = {
+    customer: {
+        fields: { name: required(name()), phone: required(phone()), alt_phone: phone(), notes: note() },
+    },
+    category: bilingual({ sort: defaulted(whole(-1_000_000, 1_000_000), 0) }),
+    menu_item: bilingual({
+        category_id: required(link('category')),
+        veg: flag(true),
+        price_per_plate: defaulted(money(), 0),
+        photo_key: name(),
+        archived: flag(false),
+    }),
+    package: bilingual({ price_per_plate: defaulted(money(), 0), archived: flag(false) }, 'name'),
+    package_item: {
+        fields: { package_id: required(link('package')), menu_item_id: required(link('menu_item')) },
+    },
+    booking: {
+        dayField: 'event_date',
+        together: ['manual_total', 'rate_per_plate', 'package_id', 'package_price', 'discount'],
+        fields: {
+            customer_id: required(link('customer')),
+            event_type: defaulted(choice(choices.EVENT_TYPES), 'other'),
+            event_date: required(day()),
+            start_time: time(),
+            venue: defaulted(name(), ''),
+            headcount: required(whole(1, LIMITS.headcount)),
+            package_id: link('package'),
+            package_price: money(),
+            rate_per_plate: money(),
+            manual_total: money(),
+            extra_charges: defaulted(money(), 0),
+            extra_note: note(),
+            discount: defaulted(money(), 0),
+            status: defaulted(choice(choices.STATUSES), 'enquiry'),
+            cancel_reason: note(),
+            occasion_id: uuid(),
+            function_name: name(),
+            notes: note(),
+        },
+    },
+    booking_item: {
+        fields: {
+            booking_id: required(link('booking')),
+            menu_item_id: required(link('menu_item')),
+            price_per_plate: defaulted(money(), 0),
+            from_package: flag(false),
+        },
+    },
+    booking_log: {
+        appendOnly: true,
+        fields: {
+            booking_id: link('booking', { weak: true }),
+            kind: name(),
+            from: scalar(),
+            to: scalar(),
+            note: note(),
+        },
+    },
+    customer_payment: {
+        dayField: 'date',
+        fields: {
+            booking_id: required(link('booking')),
+            date: required(day()),
+            amount: required(money({ signed: true })),
+            mode: defaulted(choice(choices.PAYMENT_MODES), 'cash'),
+            note: note(),
+            voided_at: timestamp(),
+            void_reason: note(),
+        },
+    },
+    vendor: {
+        fields: { name: required(name()), phone: phone(), supplies: note() },
+    },
+    vendor_entry: {
+        dayField: 'date',
+        fields: {
+            vendor_id: required(link('vendor')),
+            type: required(choice(choices.VENDOR_ENTRY_TYPES)),
+            date: required(day()),
+            amount: required(money()),
+            note: note(),
+            booking_id: link('booking'),
+        },
+    },
+    ingredient: bilingual({ unit: required(choice(choices.UNITS)), default_vendor_id: link('vendor') }),
+    recipe_line: {
+        fields: {
+            menu_item_id: required(link('menu_item')),
+            ingredient_id: required(link('ingredient')),
+            qty_per_100: required(quantity()),
+        },
+    },
+    staff: {
+        fields: {
+            name: required(name()),
+            role: defaulted(name(), ''),
+            daily_rate: defaulted(money(), 0),
+            phone: phone(),
+            active: flag(true),
+        },
+    },
+    staff_assignment: {
+        fields: {
+            booking_id: required(link('booking')),
+            staff_id: required(link('staff')),
+            duty: name(),
+            pay: defaulted(money(), 0),
+        },
+    },
+    stock_item: {
+        fields: { ingredient_id: required(link('ingredient')), reorder_level: defaulted(quantity(), 0) },
+    },
+    stock_move: {
+        dayField: 'date',
+        fields: {
+            ingredient_id: required(link('ingredient')),
+            type: required(choice(choices.STOCK_MOVE_TYPES)),
+            qty: required(quantity({ signed: true })),
+            date: required(day()),
+            booking_id: link('booking'),
+        },
+    },
+    expense_category: {
+        fields: { name: required(name()) },
+    },
+    expense: {
+        dayField: 'date',
+        fields: {
+            category_id: required(link('expense_category')),
+            date: required(day()),
+            amount: required(money()),
+            note: note(),
+            booking_id: link('booking'),
+            receipt_key: name(),
+        },
+    },
+    // No stored defaults here: a value that the owner never chose must not beat one chosen on another phone.
+    settings: {
+        fields: {
+            business_name: name(),
+            business_phone: phone(),
+            business_address: note(),
+            terms: note(),
+            language: choice(choices.LANGUAGES),
+            theme: choice(choices.THEMES),
+            digits: choice(choices.DIGITS),
+            currency_symbol: choice(choices.CURRENCY_SYMBOLS),
+        },
+    },
+};
+
+function complete(definition) {
+    const fields = { ...definition.fields, deleted_at: timestamp() };
+    const entries = Object.entries(fields);
+    return {
+        ...definition,
+        fields,
+        defaults: Object.fromEntries(entries.map(([key, field]) => [key, field.fallback ?? null])),
+        links: entries
+            .filter(([, field]) => field.kind === 'link')
+            .map(([key, { table, weak }]) => ({ field: key, table, weak })),
+    };
+}
+
+export const TABLES = Object.fromEntries(Object.entries(definitions).map(([key, table]) => [key, complete(table)]));
+export const TABLE_NAMES = Object.keys(TABLES);
+
+/** For each table, the `{ table, field }` links that block deleting one of its records. */
+export const LINKS_TO = Object.fromEntries(
+    TABLE_NAMES.map((target) => [
+        target,
+        TABLE_NAMES.flatMap((table) =>
+            TABLES[table].links.filter((to) => to.table === target && !to.weak).map(({ field }) => ({ table, field })),
+        ),
+    ]),
+);

@@ -1,0 +1,63 @@
+import common from './common.js';
+import format from './format.js';
+import values from './values.js';
+import server from './server.js';
+import sync from './sync.js';
+import auth from './auth.js';
+import account from './account.js';
+import settings from './settings.js';
+import more from './more.js';
+import home from './home.js';
+import calendar from './calendar.js';
+import bookings from './bookings.js';
+import bookingRules from './bookingRules.js';
+import bookingForm from './bookingForm.js';
+import bookingDetail from './bookingDetail.js';
+import payments from './payments.js';
+import customers from './customers.js';
+import dues from './dues.js';
+import papers from './papers.js';
+import menu from './menu.js';
+import ingredients from './ingredients.js';
+import kirana from './kirana.js';
+import vendors from './vendors.js';
+import staff from './staff.js';
+import godown from './godown.js';
+import expenses from './expenses.js';
+import reports from './reports.js';
+import exporting from './exporting.js';
+import photos from './photos.js';
+import ai from './ai.js';
+
+export default {
+    ...common,
+    ...format,
+    ...values,
+    ...server,
+    ...sync,
+    ...auth,
+    ...account,
+    ...settings,
+    ...more,
+    ...home,
+    ...calendar,
+    ...bookings,
+    ...bookingRules,
+    ...bookingForm,
+    ...bookingDetail,
+    ...payments,
+    ...customers,
+    ...dues,
+    ...papers,
+    ...menu,
+    ...ingredients,
+    ...kirana,
+    ...vendors,
+    ...staff,
+    ...godown,
+    ...expenses,
+    ...reports,
+    ...exporting,
+    ...photos,
+    ...ai,
+};
