@@ -1,0 +1,59 @@
+import { createInstance } from 'i18next';
+import { dateFormats } from './dateFormats.js';
+import { LANGUAGE_PACKS } from './languages.js';
+import { numberFormats } from './numberFormats.js';
+import { fillPlaceholders } from './placeholders.js';
+
+const kits = new Map();
+
+const blankWhenAbsent =
+    (write) =>
+    (value, ...rest) =>
+        value === null || value === undefined || value === '' ? '' : write(value, ...rest);
+
+function buildKit(language, digits, currencySymbol) {
+    const { strings, pluralForm, speller } = LANGUAGE_PACKS[language];
+    const i18n = createInstance().use({
+        type: 'i18nFormat',
+        parse: (sentence, options) => fillPlaceholders(sentence, options.values ?? {}, format),
+    });
+    i18n.init({
+        lng: language,
+        fallbackLng: 'en',
+        resources: { en: { translation: LANGUAGE_PACKS.en.strings }, [language]: { translation: strings } },
+        keySeparator: false,
+        nsSeparator: false,
+        initAsync: false,
+        showSupportNotice: false,
+    });
+
+    // The plural form goes in as i18next's context, since its `count` would ask Intl.
+    const optionsFor = (values) => ({ values, context: values?.count === undefined ? '' : pluralForm(values.count) });
+    const t = (key, values) => i18n.t(key, optionsFor(values));
+
+    function name(record) {
+        const english = record.name_en || record.name;
+        return record[`name_${language}`] || english || record.name_mr || '';
+    }
+
+    const numbers = numberFormats({ t, speller, digits, currencySymbol });
+    const writers = { ...numbers, ...dateFormats({ t, digits: numbers.digits }), name };
+    const format = Object.fromEntries(Object.entries(writers).map(([key, write]) => [key, blankWhenAbsent(write)]));
+
+    function errorText(error) {
+        if (!error) return '';
+        return t([`errors.${error.code}`, 'format.unknownError'], error.values);
+    }
+
+    const kit = { t, format, errorText, language, i18n };
+    i18n.kit = kit;
+    return kit;
+}
+
+/** `{ t, format, errorText, language }` for these preferences. The same preferences give the same object. */
+export function languageKit({ language, digits, currency_symbol } = {}) {
+    const choices = [language ?? 'en', digits ?? 'latin', currency_symbol ?? '₹'];
+    const key = choices.join();
+    if (!kits.has(key)) kits.set(key, buildKit(...choices));
+    return kits.get(key);
+}

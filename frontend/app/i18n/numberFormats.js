@@ -1,0 +1,72 @@
+import { devanagariDigits } from '@catering/domain/values/digits.js';
+
+const MINUS = '−';
+const LEAST_PLACES = { kg: 1, L: 1 };
+const SHORT_STEPS = [
+    { name: 'crore', size: 1e7 },
+    { name: 'lakh', size: 1e5 },
+    { name: 'thousand', size: 1e3 },
+];
+
+const DIGIT_WRITERS = {
+    latin: (text) => String(text),
+    devanagari: (text) => devanagariDigits(String(text)),
+};
+
+const groupInLakhs = (whole) => whole.replace(/\B(?=(\d\d)*\d{3}$)/g, ',');
+
+/** Amounts, counts, quantities and phones, the Indian way on every platform. */
+export function numberFormats({ t, speller, digits: digitKind, currencySymbol }) {
+    const digits = DIGIT_WRITERS[digitKind];
+    const symbol = () => (currencySymbol === 'Rs.' ? `${t('format.rupeeLetters')}\u00a0` : currencySymbol);
+
+    function decimal(value, { most, least = 0, prefix = '' }) {
+        const [whole, fraction = ''] = Math.abs(value).toFixed(most).split('.');
+        const places = fraction.replace(/0+$/, '').padEnd(least, '0');
+        const sign = value < 0 && /[1-9]/.test(whole + fraction) ? MINUS : '';
+        return sign + prefix + digits(groupInLakhs(whole) + (places && `.${places}`));
+    }
+
+    function money(amount) {
+        const hasPaise = !amount.toFixed(2).endsWith('.00');
+        return decimal(amount, { most: 2, least: hasPaise ? 2 : 0, prefix: symbol() });
+    }
+
+    function moneyShort(amount) {
+        // A step starts where the one below would round up to it: 99,960 is 1L, never 100K.
+        const step = SHORT_STEPS.find(({ size }) => Math.abs(amount) >= size * 0.9995);
+        if (!step) return decimal(amount, { most: 0 });
+        const tenths = Math.sign(amount) * Math.round((Math.abs(amount) * 10) / step.size);
+        return t(`format.short.${step.name}`, { figure: decimal(tenths / 10, { most: 1 }) });
+    }
+
+    function moneyInWords(amount) {
+        const [rupees, paise] = Math.abs(amount).toFixed(2).split('.').map(Number);
+        const spell = (key, count) => t(key, { count, words: speller.convert(count) });
+        const words = list([
+            (rupees > 0 || paise === 0) && spell('format.rupeesInWords', rupees),
+            paise > 0 && spell('format.paiseInWords', paise),
+        ]);
+        return t(amount < 0 ? 'format.minusAmountInWords' : 'format.amountInWords', { words });
+    }
+
+    function list(texts) {
+        const present = texts.filter(Boolean);
+        if (present.length < 2) return present.join('');
+        return t('format.list', { others: present.slice(0, -1).join(', '), last: present[present.length - 1] });
+    }
+
+    const unit = (name) => t(`unit.${name}`);
+
+    return {
+        digits,
+        money,
+        moneyShort,
+        moneyInWords,
+        list,
+        unit,
+        number: (value) => decimal(value, { most: 3 }),
+        quantity: (value, name) => `${decimal(value, { most: 3, least: LEAST_PLACES[name] })} ${unit(name)}`,
+        phone: (number) => digits(number.replace(/^(\d{5})(\d{5})$/, '$1 $2')),
+    };
+}
