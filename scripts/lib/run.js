@@ -1,0 +1,26 @@
+import { spawnSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+export const FRONTEND = path.join(ROOT, 'frontend');
+
+/** Runs Node on `args` with this terminal, and ends this process too if that fails. */
+export function runNode(args, { cwd = ROOT, env = {} } = {}) {
+    const { status, error } = spawnSync(process.execPath, args, {
+        cwd,
+        env: { ...process.env, ...env },
+        stdio: 'inherit',
+    });
+    if (error) throw error;
+    if (status !== 0) process.exit(status ?? 1);
+}
+
+/** npm's own entry point. Windows cannot start `npm` by name without a shell. */
+export function runNpm(args) {
+    if (!process.env.npm_execpath) throw new Error('Run this through npm, as in "npm start".');
+    runNode([process.env.npm_execpath, ...args]);
+}
+
+export const installedFile = (request) => createRequire(path.join(FRONTEND, 'package.json')).resolve(request);
