@@ -1,0 +1,31 @@
+import { latinDigits } from './digits.js';
+
+// Accents, the nukta and invisible joiners. Without them the eyelash ra's two encodings (ऱ्, and र् + ZWJ) are one.
+const UNHEARD = /[\u0300-\u036f\u093c\u200b-\u200f\u2060'’]/g;
+
+const BETWEEN_WORDS = /[^\p{L}\p{M}\p{N}]+/u;
+
+/** Lower-case words with Latin digits, the same however a keyboard encoded them. Vowel signs stay: काळे is not काळा. */
+export const plainWords = (text) =>
+    latinDigits(text.normalize('NFKD').toLowerCase().replace(UNHEARD, ''))
+        .replace(/अॅ|ॲ/g, 'ऍ')
+        .replace(/अॉ|आॅ/g, 'ऑ')
+        .replace(/ाॅ/g, 'ॉ')
+        .split(BETWEEN_WORDS)
+        .filter(Boolean);
+
+const MOST_REMEMBERED = 50_000;
+
+/** Caches a function of one text. Names repeat across a list and from one key press to the next. */
+export function remembering(compute) {
+    const known = new Map();
+    return (text) => {
+        let value = known.get(text);
+        if (value === undefined) {
+            if (known.size >= MOST_REMEMBERED) known.clear();
+            value = compute(text);
+            known.set(text, value);
+        }
+        return value;
+    };
+}
