@@ -82,7 +82,10 @@ export default defineConfig([
     {
         languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
         // Only this project's modules are followed, which keeps the import rules quick.
-        settings: { 'import/ignore': ['node_modules', '\\.(json|css|png|ttf)$'] },
+        settings: {
+            'import/ignore': ['node_modules', '\\.(json|css|png|ttf)$'],
+            'import/resolver': { node: { preserveSymlinks: false } },
+        },
         rules: {
             'import/no-cycle': ['error', { ignoreExternal: true }],
             'import/no-named-as-default': 'off',
