@@ -20,7 +20,10 @@ const padded = (parts) => ` ${parts.join(' ')} `;
 // Each word with those after it, written as one, so that 'puranpoli' is found in 'Special Puran Poli'.
 const runsOf = (parts, join) => padded(parts.map((_, at) => join(parts.slice(at, at + LONGEST_RUN))));
 
+const SOUNDLESS = { letterRuns: '', sounds: '', soundRuns: '', outlines: '', tellingOutlines: '' };
+
 const keysOf = remembering((text) => {
+    if (/^\d+$/.test(text)) return { letters: text, ...SOUNDLESS, latin: false, devanagari: false };
     const words = plainWords(text);
     const sounds = words.map(wordSound);
     const outlines = words.map(wordOutline);
@@ -29,7 +32,7 @@ const keysOf = remembering((text) => {
         letterRuns: runsOf(words, (run) => run.join('')),
         sounds: padded(sounds),
         soundRuns: runsOf(sounds, joinSounds),
-        outlines: padded(outlines.map(({ outline }) => outline)),
+        outlines: padded(outlines.flatMap(({ outline }, at) => [outline, outline + (outlines[at + 1]?.outline ?? '')])),
         tellingOutlines: padded(outlines.filter(({ telling }) => telling).map(({ outline }) => outline)),
         latin: /[a-z]/i.test(text),
         devanagari: DEVANAGARI.test(text),
@@ -40,7 +43,8 @@ const keysOf = remembering((text) => {
 function termRanker(words) {
     const letters = words.join('');
     const sound = joinSounds(words.map(wordSound));
-    const { outline, telling } = wordOutline(letters);
+    const outline = words.map((word) => wordOutline(word).outline).join('');
+    const { telling } = wordOutline(letters);
     const otherScript = DEVANAGARI.test(letters) ? 'latin' : 'devanagari';
     const isNumber = /^\d+$/.test(letters);
     const [wordStart, soundStart, wholeSound] = [` ${letters}`, ` ${sound}`, ` ${sound} `];

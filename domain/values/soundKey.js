@@ -58,12 +58,11 @@ const UNSPOKEN_IN_ENGLISH = [
     [/tion/g, 'shan'],
     [/ture/g, 'char'],
     [/que/g, 'kve'],
-    [/d?ge$/, 'j'],
-    [/g(?=e[nt])/g, 'j'],
+    [/dge/g, 'j'],
     [/tch/g, 'ch'],
 ];
 
-const ENGLISH_SPELLING = /[ॅॉँऍऑ]|c(?!h)|ll$|ea|oa|o[iu]|igh|aw(?![aeiou])/;
+const ENGLISH_SPELLING = /[ॅॉँऍऑ]|^व्ह|c(?!h)|ll$|ea|oa|o[iu]|igh|aw(?![aeiou])/;
 
 /**
  * A word's consonants, for English words whose vowels Marathi writes as they are heard: hall is हॉल, rice is राईस.
@@ -72,6 +71,7 @@ const ENGLISH_SPELLING = /[ॅॉँऍऑ]|c(?!h)|ll$|ea|oa|o[iu]|igh|aw(?![aei
 export const wordOutline = remembering((word) => {
     const outline = wordSound(applying(UNSPOKEN_IN_ENGLISH, word))
         .replace(/^[aeiou]/, '_')
-        .replace(/[eiou]/g, '');
+        .replace(/[eiou]/g, '')
+        .replace(/(?!^)j/g, 'g');
     return { outline, telling: outline.length >= (ENGLISH_SPELLING.test(word) ? 2 : 3) };
 });

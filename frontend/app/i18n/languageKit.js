@@ -12,7 +12,7 @@ const blankWhenAbsent =
         value === null || value === undefined || value === '' ? '' : write(value, ...rest);
 
 function buildKit(language, digits, currencySymbol) {
-    const { strings, pluralForm, speller } = LANGUAGE_PACKS[language];
+    const { strings, pluralForm, spellNumber } = LANGUAGE_PACKS[language];
     const i18n = createInstance().use({
         type: 'i18nFormat',
         parse: (sentence, options) => fillPlaceholders(sentence, options.values ?? {}, format),
@@ -36,7 +36,7 @@ function buildKit(language, digits, currencySymbol) {
         return record[`name_${language}`] || english || record.name_mr || '';
     }
 
-    const numbers = numberFormats({ t, speller, digits, currencySymbol });
+    const numbers = numberFormats({ t, spellNumber, digits, currencySymbol });
     const writers = { ...numbers, ...dateFormats({ t, digits: numbers.digits }), name };
     const format = Object.fromEntries(Object.entries(writers).map(([key, write]) => [key, blankWhenAbsent(write)]));
 

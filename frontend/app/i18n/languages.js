@@ -1,11 +1,15 @@
-import { ToWords } from 'to-words';
+import { toWords as englishWords } from 'to-words/en-IN';
+import { toWords as marathiWords } from 'to-words/mr-IN';
 import en from './en/index.js';
 import mr from './mr/index.js';
 
 const oneOrOther = (count) => (count === 1 ? 'one' : 'other');
 
+// एकशे is only said before more words (एकशे दहा).
+const spellInMarathi = (number) => (number === 100 ? 'शंभर' : marathiWords(number));
+
 /** What each language brings. Plural rules are ours because Hermes has no Intl.PluralRules. */
 export const LANGUAGE_PACKS = {
-    en: { strings: en, pluralForm: oneOrOther, speller: new ToWords({ localeCode: 'en-IN' }) },
-    mr: { strings: mr, pluralForm: oneOrOther, speller: new ToWords({ localeCode: 'mr-IN' }) },
+    en: { strings: en, pluralForm: oneOrOther, spellNumber: englishWords },
+    mr: { strings: mr, pluralForm: oneOrOther, spellNumber: spellInMarathi },
 };

@@ -16,7 +16,7 @@ const DIGIT_WRITERS = {
 const groupInLakhs = (whole) => whole.replace(/\B(?=(\d\d)*\d{3}$)/g, ',');
 
 /** Amounts, counts, quantities and phones, the Indian way on every platform. */
-export function numberFormats({ t, speller, digits: digitKind, currencySymbol }) {
+export function numberFormats({ t, spellNumber, digits: digitKind, currencySymbol }) {
     const digits = DIGIT_WRITERS[digitKind];
     const symbol = () => (currencySymbol === 'Rs.' ? `${t('format.rupeeLetters')}\u00a0` : currencySymbol);
 
@@ -42,7 +42,7 @@ export function numberFormats({ t, speller, digits: digitKind, currencySymbol })
 
     function moneyInWords(amount) {
         const [rupees, paise] = Math.abs(amount).toFixed(2).split('.').map(Number);
-        const spell = (key, count) => t(key, { count, words: speller.convert(count) });
+        const spell = (key, count) => t(key, { count, words: spellNumber(count) });
         const words = list([
             (rupees > 0 || paise === 0) && spell('format.rupeesInWords', rupees),
             paise > 0 && spell('format.paiseInWords', paise),

@@ -1,0 +1,36 @@
+import { File } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { withFonts } from './paperFonts.js';
+import { shareFile } from './sharing';
+
+// In points. Android takes its margins from the page's @page rule, and iOS only from here.
+const A4 = { width: 595, height: 842, margins: { top: 40, right: 42, bottom: 45, left: 42 } };
+
+// The printing web view cannot read the app's files, so the font travels inside the page.
+async function dataUrlOf(asset) {
+    const { localUri } = await asset.downloadAsync();
+    return `data:font/ttf;base64,${await new File(localUri).base64()}`;
+}
+
+// textZoom keeps the phone's large-text setting off the paper.
+const makePdf = async (html) => printToFileAsync({ html: await withFonts(html, dataUrlOf), textZoom: 100, ...A4 });
+
+/** `name` has no extension. Resolves to 'shared'; on the web, 'printed', as the print dialog is what saves a PDF. */
+export async function sharePdf({ name, html }) {
+    const pdf = new File((await makePdf(html)).uri);
+    const content = await pdf.bytes();
+    pdf.delete();
+    return shareFile({ name: `${name}.pdf`, mimeType: 'application/pdf', content });
+}
+
+/** Opens the print dialog. Resolves to 'printed', or to 'dismissed' where the phone tells. */
+export async function printPdf({ html }) {
+    const { uri } = await makePdf(html);
+    try {
+        await printAsync({ uri });
+        return 'printed';
+    } catch (error) {
+        if (error.code === 'ERR_PRINT_INCOMPLETE') return 'dismissed';
+        throw error;
+    }
+}
