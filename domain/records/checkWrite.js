@@ -19,7 +19,12 @@ export function checkWrite(table, fields, { isNew }) {
             : 'unknown_field';
         if (error) return { error, field: key };
     }
-    if (!isNew) return null;
+    return isNew ? checkNewRecord(table, fields) : null;
+}
+
+/** Checks that a write holds all that a new record needs. Returns `{ error, field }`, or null when it does. */
+export function checkNewRecord(table, fields) {
+    const definition = TABLES[table];
     for (const key in definition.fields) {
         if (definition.fields[key].required && fields[key] === undefined) return { error: 'required', field: key };
     }

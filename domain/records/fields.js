@@ -21,7 +21,8 @@ function decimal(kind, places, max, signed) {
 }
 
 export const uuidSchema = z.guid(INVALID);
-export const timestampSchema = z.iso.datetime(INVALID);
+// UTC only, in either of its spellings.
+export const timestampSchema = z.iso.datetime({ ...INVALID, offset: true }).regex(/(Z|\+00:00)$/, INVALID);
 
 export const name = () => ({ kind: 'text', max: LIMITS.name, schema: text(LIMITS.name) });
 export const note = () => ({ kind: 'text', max: LIMITS.note, schema: text(LIMITS.note) });

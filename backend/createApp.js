@@ -1,0 +1,51 @@
+import { constants as zlib } from 'node:zlib';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import Fastify from 'fastify';
+import { LIMITS } from '#domain/values/limits.js';
+import { openDatabase } from './database/openDatabase.js';
+import api from './routes/api.js';
+import { replyWithError } from './routes/errors.js';
+import webApp from './routes/webApp.js';
+
+const SECURITY_HEADERS = {
+    contentSecurityPolicy: {
+        useDefaults: false,
+        directives: {
+            defaultSrc: ["'self'"],
+            // React Native's web build and the printed documents style themselves inline.
+            styleSrc: ["'self'", "'unsafe-inline'"],
+            imgSrc: ["'self'", 'blob:', 'data:'],
+            fontSrc: ["'self'", 'blob:', 'data:'],
+            connectSrc: ["'self'", 'blob:', 'data:'],
+            objectSrc: ["'none'"],
+            baseUri: ["'self'"],
+            formAction: ["'self'"],
+            frameAncestors: ["'self'"],
+        },
+    },
+};
+
+// Records are mostly random ids, so higher levels cost time and save few bytes.
+const COMPRESSION = {
+    encodings: ['br', 'gzip'],
+    brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 2, [zlib.BROTLI_PARAM_LGWIN]: 20 } },
+    zlibOptions: { level: 3 },
+};
+
+/** The Fastify app on an open, migrated database, ready but not listening. Closing it closes the database. */
+export async function createApp(settings) {
+    const database = await openDatabase(settings);
+    const app = Fastify({
+        bodyLimit: LIMITS.requestBytes,
+        logger: { level: 'error' },
+        frameworkErrors: replyWithError,
+    });
+    app.addHook('onClose', () => database.close());
+    app.setErrorHandler(replyWithError);
+    await app.register(helmet, SECURITY_HEADERS);
+    await app.register(compress, COMPRESSION);
+    await app.register(api, { database, settings });
+    await app.register(webApp, { webDir: settings.webDir });
+    return app.ready();
+}

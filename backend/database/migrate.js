@@ -1,0 +1,15 @@
+import { Migrator } from 'kysely';
+import * as accounts from './migrations/001-accounts.js';
+import * as records from './migrations/002-records.js';
+
+// The names are stored in the database: add to this list, and change nothing in it.
+const MIGRATIONS = {
+    '001-accounts': accounts,
+    '002-records': records,
+};
+
+export async function migrate(sql) {
+    const migrator = new Migrator({ db: sql, provider: { getMigrations: async () => MIGRATIONS } });
+    const { error } = await migrator.migrateToLatest();
+    if (error) throw error;
+}

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { readInput } from '../services/readInput.js';
+
+const passwordBody = z.object({ password: z.string() });
+const credentialsBody = passwordBody.extend({ email: z.string() });
+const recoveryBody = credentialsBody.extend({ recovery_code: z.string() });
+
+/** The routes that issue a token, and so need none. */
+export async function signInRoutes(app, { accounts }) {
+    app.post('/auth/signup', async (request, reply) => {
+        const session = await accounts.signUp(readInput(credentialsBody, request.body));
+        return reply.code(201).send(session);
+    });
+
+    app.post('/auth/login', async (request) => accounts.logIn(readInput(credentialsBody, request.body)));
+
+    app.post('/auth/recover', async (request) => accounts.recover(readInput(recoveryBody, request.body)));
+}
+
+export async function accountRoutes(app, { accounts }) {
+    app.post('/auth/logout', async (request, reply) => {
+        await accounts.logOut(request.token);
+        return reply.code(204).send();
+    });
+
+    app.delete('/account', async (request, reply) => {
+        await accounts.erase(request.ownerId, readInput(passwordBody, request.body).password);
+        return reply.code(204).send();
+    });
+}

@@ -1,0 +1,38 @@
+import { accountService } from '../services/accounts.js';
+import { accountRoutes, signInRoutes } from './accounts.js';
+import syncRoutes from './sync.js';
+
+/** Whether a URL belongs to the API rather than to the web app. */
+export const isApiUrl = (url) => /^\/(health|auth|account|sync|media|ai)([/?]|$)/.test(url);
+
+// Many HTTP clients declare JSON on every request, even on one with no body.
+function acceptJsonOrNothing(app) {
+    const parseJson = app.getDefaultJsonParser('error', 'error');
+    app.removeAllContentTypeParsers();
+    app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
+        text ? parseJson(request, text, done) : done(null),
+    );
+}
+
+/** Everything registered here needs a token, which is checked before the body is read. */
+async function privateRoutes(app, { database, accounts }) {
+    app.decorateRequest('token', '');
+    app.decorateRequest('ownerId', '');
+    app.addHook('onRequest', async (request) => {
+        request.token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+        request.ownerId = await accounts.ownerOf(request.token);
+    });
+    app.register(accountRoutes, { accounts });
+    app.register(syncRoutes, { database });
+}
+
+export default async function api(app, { database, settings }) {
+    const accounts = accountService(database, settings);
+    acceptJsonOrNothing(app);
+    app.addHook('onRequest', async (request, reply) => {
+        reply.header('cache-control', 'no-store');
+    });
+    app.get('/health', async () => ({ status: 'ok' }));
+    app.register(signInRoutes, { accounts });
+    app.register(privateRoutes, { database, accounts });
+}

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { timestampSchema, uuidSchema } from '#domain/records/fields.js';
+import { readInput } from '../services/readInput.js';
+import { pullPage } from '../services/sync/pull.js';
+import { pushChanges } from '../services/sync/push.js';
+
+// Only the id is needed to answer for a change. Any other fault refuses that change alone, so it cannot jam a queue.
+const pushBody = z.object({ changes: z.array(z.looseObject({ id: uuidSchema })) });
+const pullQuery = z.object({ since: timestampSchema.optional() });
+
+export default async function syncRoutes(app, { database }) {
+    app.post('/sync', async (request) => {
+        const { changes } = readInput(pushBody, request.body);
+        return { results: await pushChanges(database.sql, request.ownerId, changes) };
+    });
+
+    app.get('/sync', async (request, reply) => {
+        const { since } = readInput(pullQuery, request.query);
+        const page = await pullPage(database.sql, request.ownerId, since);
+        return reply.type('application/json; charset=utf-8').send(page);
+    });
+}

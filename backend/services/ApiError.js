@@ -1,0 +1,25 @@
+const STATUS_OF = {
+    unauthorized: 401,
+    wrong_credentials: 401,
+    wrong_recovery_code: 401,
+    wrong_password: 403,
+    not_found: 404,
+    unknown_link: 404,
+    email_taken: 409,
+    still_linked: 409,
+    append_only: 409,
+    request_too_large: 413,
+    too_many_changes: 413,
+    too_many_writes: 413,
+    unsupported_type: 415,
+    server_error: 500,
+};
+
+/** A refusal of a request or of one change. Its code is all that the client learns; most codes mean status 400. */
+export default class ApiError extends Error {
+    constructor(code, field) {
+        super(code);
+        this.status = STATUS_OF[code] ?? 400;
+        this.body = { error: code, field };
+    }
+}

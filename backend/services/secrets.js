@@ -1,0 +1,46 @@
+import { createHash, randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import { promisify } from 'node:util';
+import { latinDigits } from '#domain/values/digits.js';
+
+// One of OWASP's equal-strength settings, chosen for needing only 16 MB a hash.
+const PASSWORD_COST = { N: 2 ** 14, r: 8, p: 5 };
+const KEY_BYTES = 32;
+
+// Crockford's base 32, which has no letter that reads as a digit.
+const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+const CODE_LENGTH = 20;
+
+// Two keyboards can encode the same Marathi word differently.
+const deriveKey = (password, salt, cost) => promisify(scrypt)(password.normalize('NFKC'), salt, KEY_BYTES, cost);
+
+/** A hash that carries its own salt and cost, so that the cost can rise later. */
+export async function hashPassword(password, cost = PASSWORD_COST) {
+    const salt = randomBytes(16).toString('base64url');
+    const key = await deriveKey(password, salt, cost);
+    return ['scrypt', cost.N, cost.r, cost.p, salt, key.toString('base64url')].join('$');
+}
+
+export async function matchesPassword(password, hash) {
+    const [, N, r, p, salt, key] = hash.split('$');
+    const derived = await deriveKey(password, salt, { N: Number(N), r: Number(r), p: Number(p) });
+    return timingSafeEqual(derived, Buffer.from(key, 'base64url'));
+}
+
+export const newToken = () => randomBytes(32).toString('base64url');
+
+/** Tokens and recovery codes are too random to guess, so a fast hash protects them. */
+export const hashToken = (token) => createHash('sha256').update(token).digest('base64url');
+
+/** 100 random bits, as `7KQ2-M9XD-…`. */
+export function newRecoveryCode() {
+    const letters = Array.from(randomBytes(CODE_LENGTH), (byte) => CODE_ALPHABET[byte % CODE_ALPHABET.length]);
+    return letters.join('').match(/.{4}/g).join('-');
+}
+
+/** The same hash however the code was copied from paper: any case, any separators, O for 0, I or L for 1. */
+export function hashRecoveryCode(typed) {
+    const letters = latinDigits(typed)
+        .toUpperCase()
+        .replace(/[^0-9A-Z]/g, '');
+    return hashToken(letters.replaceAll('O', '0').replace(/[IL]/g, '1'));
+}

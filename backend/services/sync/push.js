@@ -1,0 +1,61 @@
+import { LIMITS } from '#domain/values/limits.js';
+import { lockAccount, updateAccount } from '../../database/accounts.js';
+import { recordQueries } from '../../database/records.js';
+import ApiError from '../ApiError.js';
+import { applyChange } from './applyChange.js';
+import { readChange } from './readChange.js';
+import WorkingSet from './WorkingSet.js';
+
+const ACCEPTED = { status: 200 };
+
+async function workingSetFor(queries, changes) {
+    const writes = changes.flatMap((change) => change.writes);
+    const records = new WorkingSet(queries);
+    await records.load(writes.flatMap(({ key, links }) => [key, ...links.map(({ target }) => target)]));
+    await records.loadHoldersOf(writes.filter(({ fields }) => fields.deleted_at).map(({ key }) => key));
+    return records;
+}
+
+async function attempt(records, change, context) {
+    try {
+        if (change.refusal) throw change.refusal;
+        await applyChange(records, change, context);
+        records.keepDraft();
+        return ACCEPTED;
+    } catch (refusal) {
+        if (!(refusal instanceof ApiError)) throw refusal;
+        records.dropDraft();
+        return { status: refusal.status, ...refusal.body };
+    }
+}
+
+/** Applies a phone's queue in order, in one transaction, and resolves after its commit to one result a change. */
+export async function pushChanges(sql, ownerId, sent) {
+    if (sent.length > LIMITS.changesPerPush) throw new ApiError('too_many_changes');
+    return sql.transaction().execute(async (transaction) => {
+        // The lock makes stamps commit in the order they were issued, so a reader's cursor never passes an unseen row.
+        const account = await lockAccount(transaction, ownerId);
+        if (!account) throw new ApiError('unauthorized');
+        const now = new Date().toISOString();
+        const changes = sent.map((change) => readChange(change, now));
+
+        const queries = recordQueries(transaction, ownerId);
+        const repeats = await queries.appliedAmong(changes.map(({ id }) => id));
+        const appliedBefore = new Set(repeats.map(({ id }) => id));
+        const appliedNow = new Set();
+        const records = await workingSetFor(queries, changes);
+
+        const results = [];
+        for (const [index, change] of changes.entries()) {
+            const isRepeat = appliedBefore.has(change.id) || appliedNow.has(change.id);
+            const outcome = isRepeat ? ACCEPTED : await attempt(records, change, { ownerId, now });
+            if (!isRepeat && outcome === ACCEPTED) appliedNow.add(change.id);
+            results.push({ id: sent[index].id, ...outcome });
+        }
+
+        const lastStamp = await records.save(Number(account.last_stamp), now);
+        await queries.markApplied([...appliedNow]);
+        await updateAccount(transaction, ownerId, { last_stamp: lastStamp });
+        return results;
+    });
+}
