@@ -23,7 +23,7 @@ export function readNumber(text, kind) {
     if (whole === undefined || !/\d/.test(bare)) return { error: 'not_a_number' };
     if (!WELL_GROUPED.test(whole)) return { error: 'unclear_grouping' };
     if (fraction.length > PLACES[kind]) {
-        if (kind !== 'whole') return { error: 'too_many_decimals', values: { places: PLACES[kind] } };
+        if (kind !== 'whole') return { error: 'too_many_decimals' };
         // 350.0 is 350, but 1.000 may be meant as a thousand.
         if (!/^00?$/.test(fraction)) return { error: 'not_whole' };
     }

@@ -1,1 +1,16 @@
-export default {};
+export default {
+    'errors.required': 'Fill this in.',
+    'errors.invalid_value': 'This has a character or value that cannot be saved. Enter it again.',
+    'errors.too_long': 'This text is too long. Shorten it.',
+    'errors.too_small': 'Enter {{min, number}} or more.',
+    'errors.too_large': 'Enter {{max, number}} or less.',
+    'errors.too_many_decimals': 'Too many digits after the point. An amount takes 2 and a quantity 3.',
+    'errors.not_whole': 'Enter a whole number, with no decimal point.',
+    'errors.not_a_number': 'This is not a number. Use digits only, like 1250.',
+    'errors.unclear_grouping': 'A comma or space is out of place. Write 1,25,000, or use a point for decimals: 12.5.',
+    'errors.invalid_phone': 'Enter one 10-digit number. For a landline, add its STD code.',
+    'errors.invalid_date': 'This date is not on the calendar. Choose it again.',
+    'errors.invalid_time': 'This is not a time of day. Choose it again.',
+    'errors.unknown_table': 'This kind of record is not known. The app and the server may be different versions.',
+    'errors.unknown_field': 'One detail of this record is not known. The app and the server may be different versions.',
+};

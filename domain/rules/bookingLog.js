@@ -1,0 +1,53 @@
+import { descending } from './order.js';
+
+/**
+ * Each kind of `booking_log` row, with what its `from` and `to` hold. A table's name means the id of such a record.
+ * The sentence for a kind is `history.<kind>`. Rows of one change read in this order.
+ */
+export const LOG_KINDS = {
+    created: { to: 'status' },
+    quoted: { to: 'money' }, // the total it was first saved with
+    reopened: {},
+    customer: { from: 'customer', to: 'customer' },
+    date: { from: 'day', to: 'day' },
+    time_set: { to: 'time' },
+    venue_set: { to: 'text' },
+    headcount: { from: 'number', to: 'number' },
+    prices_updated: {},
+    package_chosen: { to: 'package' },
+    package_dropped: { from: 'package' },
+    dish_added: { to: 'menu_item' },
+    dish_dropped: { from: 'menu_item' },
+    total: { from: 'money', to: 'money' },
+    payment: { to: 'money' },
+    confirmed: {},
+    confirmed_by_payment: { to: 'customer_payment' }, // taken on another function; `statusOf` reads this row
+    completed: {},
+    cancelled: { from: 'status' }, // the stored status, which reopening restores; `note` is the reason
+    refund: { to: 'money' }, // positive, like the other amounts of a refund here
+    payment_corrected: { from: 'money', to: 'money' },
+    refund_corrected: { from: 'money', to: 'money' },
+    payment_date: { from: 'day', to: 'day' },
+    payment_mode: { from: 'mode', to: 'mode' },
+    payment_voided: { from: 'money' }, // `note` is the reason
+    refund_voided: { from: 'money' },
+};
+
+const KINDS = Object.keys(LOG_KINDS);
+
+const newestFirst = descending(
+    (row) => row.created_at,
+    (row) => KINDS.indexOf(row.kind),
+    (row) => row.id,
+);
+
+/** A booking's log rows, of all the kinds above or of one, newest first. `created_at` says when. */
+export const historyOf = (records, booking, kind) =>
+    records
+        .where('booking_log', 'booking_id', booking.id)
+        .filter((row) => (kind ? row.kind === kind : KINDS.includes(row.kind)))
+        .sort(newestFirst);
+
+/** True for an old event that was entered after it took place, whose stock has long been used. */
+export const wasEnteredAsCompleted = (records, booking) =>
+    historyOf(records, booking, 'created')[0]?.to === 'completed';

@@ -1,0 +1,73 @@
+import { derivedId } from '../records/derivedId.js';
+import { ascending } from './order.js';
+import { dishesOf, priceOf, priceTerms } from './pricing.js';
+
+/** A dish has one row in a booking, however and on whichever phone it was added. */
+export const bookingItemId = (bookingId, dishId) => derivedId('booking_item', bookingId, dishId);
+
+/** The ids of the dishes that a package has today. */
+export const packageDishIds = (records, packageId) =>
+    packageId ? records.where('package_item', 'package_id', packageId).map((row) => row.menu_item_id) : [];
+
+/** The same, less the archived ones, which are no longer offered. */
+export const offeredDishIds = (records, packageId) =>
+    packageDishIds(records, packageId).filter((id) => !records.stored('menu_item', id)?.archived);
+
+export const todaysPrice = (records, table, id) => records.stored(table, id)?.price_per_plate ?? 0;
+
+const inMenuOrder = (pick) =>
+    ascending(
+        (entry) => pick(entry)?.sort ?? 0,
+        (entry) => pick(entry)?.created_at ?? '',
+        (entry) => pick(entry)?.name_en ?? pick(entry)?.name_mr ?? '',
+    );
+
+/** Dishes (of `dishesOf` or a draft) as `[{ category, dishes }]` in the menu's order; each gains `item`, its record. */
+export function menuByCategory(records, dishes) {
+    const groups = new Map();
+    for (const dish of dishes) {
+        const item = records.stored('menu_item', dish.menu_item_id);
+        // In the middle of a first sync, a booking can arrive before its dishes.
+        const category = item && records.stored('category', item.category_id);
+        if (!category) continue;
+        if (!groups.has(category.id)) groups.set(category.id, { category, dishes: [] });
+        groups.get(category.id).dishes.push({ ...dish, item });
+    }
+    for (const group of groups.values()) group.dishes.sort(inMenuOrder(({ item }) => item));
+    return [...groups.values()].sort(inMenuOrder(({ category }) => category));
+}
+
+/**
+ * What "Update to today's prices" would do: `{ differs, before, after, packagePrice, dishes, added, dropped, repriced }`.
+ * `before` and `after` are prices; `added` and `dropped` are ids of dishes that joined or left the package;
+ * `repriced` is `[{ menu_item_id, from, to }]`. The owner's own swaps stay, as do a rate and a manual total.
+ */
+export function atTodaysPrices(records, booking) {
+    const agreed = dishesOf(records, booking);
+    const inPackage = packageDishIds(records, booking.package_id);
+    const hasLeft = (dish) => dish.from_package && booking.package_id && !inPackage.includes(dish.menu_item_id);
+    const kept = agreed.filter((dish) => !hasLeft(dish)).map((dish) => dish.menu_item_id);
+    // A deleted row that came from the package is a dish that the owner took out.
+    const added = offeredDishIds(records, booking.package_id).filter(
+        (id) => !kept.includes(id) && !records.stored('booking_item', bookingItemId(booking.id, id))?.from_package,
+    );
+    const dishes = [...kept, ...added].map((id) => ({
+        menu_item_id: id,
+        price_per_plate: todaysPrice(records, 'menu_item', id),
+        from_package: inPackage.includes(id),
+    }));
+    const dropped = agreed.filter(hasLeft).map((dish) => dish.menu_item_id);
+    const repriced = agreed
+        .map(({ menu_item_id: id, price_per_plate: from }) => ({
+            menu_item_id: id,
+            from,
+            to: todaysPrice(records, 'menu_item', id),
+        }))
+        .filter(({ menu_item_id: id, from, to }) => from !== to && kept.includes(id));
+    const packagePrice = booking.package_id && todaysPrice(records, 'package', booking.package_id);
+    const differs =
+        added.length + dropped.length + repriced.length > 0 || packagePrice !== (booking.package_price ?? packagePrice);
+    const before = priceOf(records, booking);
+    const after = priceTerms({ ...booking, package_price: packagePrice }, dishes);
+    return { differs, before, after, packagePrice, dishes, added, dropped, repriced };
+}

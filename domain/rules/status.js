@@ -1,0 +1,26 @@
+import { historyOf } from './bookingLog.js';
+import { hasReceipt, isReceipt } from './payments.js';
+
+// A payment that confirms the occasion's other enquiries leaves a log row on each and writes no status,
+// which from a phone that was offline would undo a cancellation or completion made meanwhile.
+const isPaidForElsewhere = (records, booking) =>
+    booking.occasion_id !== null &&
+    historyOf(records, booking, 'confirmed_by_payment').some((row) => {
+        const payment = records.get('customer_payment', row.to);
+        return payment && isReceipt(payment);
+    });
+
+/** The status to show and act on everywhere: an enquiry that has been paid for is confirmed. */
+export const statusOf = (records, booking) =>
+    booking.status === 'enquiry' && (hasReceipt(records, booking) || isPaidForElsewhere(records, booking))
+        ? 'confirmed'
+        : booking.status;
+
+/** Confirmed or completed: the booking is real business, and its total is owed. */
+export const isFirm = (status) => status === 'confirmed' || status === 'completed';
+
+export const hasPassed = (booking, today) => booking.event_date < today;
+
+/** The stored status that a cancelled booking had before, so that reopening never turns an enquiry into an order. */
+export const statusBeforeCancelling = (records, booking) =>
+    historyOf(records, booking, 'cancelled')[0]?.from === 'confirmed' ? 'confirmed' : 'enquiry';
