@@ -1,1 +1,15 @@
-export default {};
+export default {
+    'errors.unauthorized': 'You have been signed out. Sign in again.',
+    'errors.wrong_credentials': 'The email or password is wrong.',
+    'errors.wrong_recovery_code': 'The email or recovery code is wrong.',
+    'errors.wrong_password': 'The password is wrong.',
+    'errors.email_taken': 'This email already has an account. Sign in instead.',
+    'errors.unknown_link': 'This belongs to a record that has not reached the server. Retry that change first.',
+    'errors.append_only': 'A booking’s history cannot be changed.',
+    'errors.not_found': 'The server could not find this.',
+    'errors.bad_request': 'The server could not read this. Update the app and try again.',
+    'errors.unsupported_type': 'The server does not take this kind of file.',
+    'errors.request_too_large': 'This is too large to send. Save it in smaller parts.',
+    'errors.too_many_changes': 'Too many changes were sent at once. Try again.',
+    'errors.server_error': 'The server had a problem. Try again in a little while.',
+};

@@ -1,1 +1,15 @@
-export default {};
+export default {
+    'errors.unauthorized': 'तुम्ही साइन आउट झाला आहात. पुन्हा साइन इन करा.',
+    'errors.wrong_credentials': 'ईमेल किंवा पासवर्ड चुकीचा आहे.',
+    'errors.wrong_recovery_code': 'ईमेल किंवा रिकव्हरी कोड चुकीचा आहे.',
+    'errors.wrong_password': 'पासवर्ड चुकीचा आहे.',
+    'errors.email_taken': 'या ईमेलचे खाते आधीच आहे. साइन इन करा.',
+    'errors.unknown_link': 'याच्याशी जोडलेली नोंद अजून सर्व्हरवर पोहोचलेली नाही. आधी तो बदल पुन्हा पाठवा.',
+    'errors.append_only': 'बुकिंगचा इतिहास बदलता येत नाही.',
+    'errors.not_found': 'हे सर्व्हरवर सापडले नाही.',
+    'errors.bad_request': 'सर्व्हरला हे वाचता आले नाही. ॲप अपडेट करून पुन्हा प्रयत्न करा.',
+    'errors.unsupported_type': 'या प्रकारची फाईल चालत नाही.',
+    'errors.request_too_large': 'हे पाठवायला खूप मोठे आहे. लहान भागांत सेव्ह करा.',
+    'errors.too_many_changes': 'एकाच वेळी खूप बदल पाठवले गेले. पुन्हा प्रयत्न करा.',
+    'errors.server_error': 'सर्व्हरवर अडचण आली. थोड्या वेळाने पुन्हा प्रयत्न करा.',
+};
