@@ -48,8 +48,14 @@ describe('accounts', () => {
 
     it('recovers once with a code as people type it, and kills older tokens', async () => {
         const { email, recovery_code, token } = suite.owner;
-        const typed = { email, password: 'नवीन पासवर्ड', recovery_code: recovery_code.toLowerCase().replaceAll('-', ' ') };
-        const [won, lost] = (await Promise.all([post('recover', typed), post('recover', typed)])).sort((a, b) => a.status - b.status);
+        const typed = {
+            email,
+            password: 'नवीन पासवर्ड',
+            recovery_code: recovery_code.toLowerCase().replaceAll('-', ' '),
+        };
+        const [won, lost] = (await Promise.all([post('recover', typed), post('recover', typed)])).sort(
+            (a, b) => a.status - b.status,
+        );
         assert.deepEqual([won.status, lost.status], [200, 401]);
         assert.deepEqual([await statusWith(token), await statusWith(won.body.token)], [401, 200]);
         assert.equal((await post('login', typed)).status, 200);
@@ -71,7 +77,9 @@ it('keeps no secret in the SQLite files, and nothing of a deleted account', asyn
     const server = await startServer({ dataDir, port: 0 });
     test.after(server.close);
     const foundOnDisk = (...texts) =>
-        texts.filter((text) => readdirSync(dataDir).some((file) => readFileSync(path.join(dataDir, file)).includes(text)));
+        texts.filter((text) =>
+            readdirSync(dataDir).some((file) => readFileSync(path.join(dataDir, file)).includes(text)),
+        );
     const owner = await newOwner(server);
     await owner.push(change(1, vendor('Gupta Kirana')));
     assert.deepEqual(foundOnDisk('Gupta Kirana', PASSWORD, owner.token, owner.recovery_code), ['Gupta Kirana']);

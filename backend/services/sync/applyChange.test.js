@@ -15,7 +15,8 @@ for (const batches of [inOnePush, inSeparatePushes]) {
             for (const batch of batches(changes)) all.push(...(await suite.owner.outcomes(...batch)));
             return all;
         }
-        const areLive = (...writes) => Promise.all(writes.map(async (write) => !(await suite.owner.read(write)).deleted_at));
+        const areLive = (...writes) =>
+            Promise.all(writes.map(async (write) => !(await suite.owner.read(write)).deleted_at));
 
         it('refuses to delete what live records link to, unless they go too', async () => {
             const { owner, booking, item } = suite;
@@ -86,7 +87,13 @@ for (const batches of [inOnePush, inSeparatePushes]) {
             await owner.push(shared);
             const before = await owner.pull();
             assert.deepEqual((await stranger.pull()).records, {});
-            const writes = [paymentOn(booking), edit(booking, { venue: 'X' }), remove(booking), customer, remove(customer)];
+            const writes = [
+                paymentOn(booking),
+                edit(booking, { venue: 'X' }),
+                remove(booking),
+                customer,
+                remove(customer),
+            ];
             const results = await stranger.outcomes(...writes.map((write) => change(5, write)), shared);
             assert.deepEqual(results, ['unknown_link', 'required', 200, 200, 200, 200]);
             assert.equal((await stranger.read(shared.writes[0])).owner_id, stranger.owner_id);

@@ -23,7 +23,10 @@ describe('a pull', () => {
     });
 
     const longRecord = () => create('vendor', { name: 'A', supplies: 'x'.repeat(2000) });
-    for (const [kind, make, count] of [['many', vendor, PAGE_RECORDS + 1000], ['long', longRecord, 2000]]) {
+    for (const [kind, make, count] of [
+        ['many', vendor, PAGE_RECORDS + 1000],
+        ['long', longRecord, 2000],
+    ]) {
         it(`pages ${kind} records, each once`, async () => {
             const { owner } = suite;
             for (let sent = 0; sent < count; sent += 1000) {
@@ -44,7 +47,7 @@ describe('a pull', () => {
             writing--;
         });
         const ids = [];
-        for (let since, isLast = false; !isLast; ) {
+        for (let since, isLast = false; !isLast;) {
             isLast = writing === 0;
             const page = await owner.pull(since);
             ids.push(...idsIn(page));
