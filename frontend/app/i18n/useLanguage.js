@@ -6,5 +6,3 @@ import { languageKit } from './languageKit.js';
 export function useLanguage() {
     return useContext(I18nContext)?.i18n.kit ?? languageKit();
 }
-
-export default useLanguage;
