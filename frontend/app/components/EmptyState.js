@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import Glyph from './Glyph.js';
+import PillButton from './PillButton.js';
+import Words from './Words.js';
+
+export default function EmptyState({
+    icon, // an Octicons name
+    title,
+    hint = null, // what to do next
+    action = null, // PillButton props
+}) {
+    return (
+        <View className="items-center gap-2 px-2 py-8">
+            <View className="h-16 w-16 items-center justify-center rounded-full bg-tint">
+                <Glyph name={icon} size={28} />
+            </View>
+            <Words variant="heading" className="text-center">
+                {title}
+            </Words>
+            {hint && (
+                <Words tone="muted" className="text-center">
+                    {hint}
+                </Words>
+            )}
+            {action && <PillButton icon="plus" className="mt-2" {...action} />}
+        </View>
+    );
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { usePalette } from '../theme/palette.js';
+import Glyph from './Glyph.js';
+import Tappable from './Tappable.js';
+import Words from './Words.js';
+
+export default function Panel({
+    title = null, // without one there is no header
+    icon = null, // an Octicons name
+    action = null, // an element at the header's end
+    folds = false, // the header opens and shuts the body
+    startsShut = false,
+    flush = false, // no padding, for a stack of ListRows
+    children,
+}) {
+    const { shadow } = usePalette();
+    const [isOpen, setOpen] = useState(!startsShut);
+    const heading = (
+        <>
+            {icon && <Glyph name={icon} />}
+            <Words role={folds ? undefined : 'heading'} variant="heading" tone="brand" className="flex-1">
+                {title}
+            </Words>
+        </>
+    );
+    const headingBox = 'min-h-12 flex-1 flex-row items-center gap-2 px-4 py-1.5';
+
+    return (
+        <View style={shadow} className="overflow-hidden rounded-xl bg-surface">
+            {title && (
+                <View className="flex-row items-center bg-tint">
+                    {folds ? (
+                        <Tappable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} className={headingBox}>
+                            {heading}
+                            <Glyph name={isOpen ? 'chevron-up' : 'chevron-down'} />
+                        </Tappable>
+                    ) : (
+                        <View className={headingBox}>{heading}</View>
+                    )}
+                    {action && <View className="flex-row items-center pr-2">{action}</View>}
+                </View>
+            )}
+            {isOpen && <View className={flush ? '' : 'gap-3 p-4'}>{children}</View>}
+        </View>
+    );
+}

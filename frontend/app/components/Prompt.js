@@ -1,0 +1,52 @@
+import { Keyboard, ScrollView, View } from 'react-native';
+import { useEffect } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Modal, Portal } from 'react-native-paper';
+import { useLanguage } from '../i18n/useLanguage.js';
+import ButtonRow from './ButtonRow.js';
+import PillButton from './PillButton.js';
+import Words from './Words.js';
+
+const FRAME = { marginHorizontal: 16, maxHeight: '92%', boxShadow: 'none' };
+
+/** A dialog, open for as long as it is rendered. Its children cannot use the navigation hooks. */
+export default function Prompt({
+    title,
+    text = null,
+    actions = [], // PillButton props; the way out is added before them
+    onClose,
+    closeTitle = null, // "Back" unless given
+    children = null,
+}) {
+    const { t } = useLanguage();
+    const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+    useEffect(() => Keyboard.dismiss, []);
+
+    return (
+        <Portal>
+            <Modal
+                visible
+                onDismiss={onClose}
+                overlayAccessibilityLabel={t('common.closeDialog')}
+                style={{ paddingBottom: keyboardHeight }}
+                contentContainerStyle={FRAME}
+            >
+                <View role="dialog" aria-modal aria-label={title} className="w-full max-w-md shrink self-center overflow-hidden rounded-xl bg-surface">
+                    <Words role="heading" variant="heading" tone="brand" className="!shrink-0 bg-tint px-4 py-3">
+                        {title}
+                    </Words>
+                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
+                        {text && <Words>{text}</Words>}
+                        {children}
+                        <ButtonRow>
+                            <PillButton variant="outlined" title={closeTitle ?? t('common.back')} onPress={onClose} className="grow" />
+                            {actions.map((action) => (
+                                <PillButton key={action.title} className="grow" {...action} />
+                            ))}
+                        </ButtonRow>
+                    </ScrollView>
+                </View>
+            </Modal>
+        </Portal>
+    );
+}

@@ -1,0 +1,17 @@
+import { Pressable } from 'react-native';
+
+export default function Tappable({
+    role = 'button',
+    className = '',
+    disabled = false,
+    ...pressableProps
+}) {
+    return (
+        <Pressable
+            role={role}
+            disabled={disabled}
+            className={`min-h-11 min-w-11 active:opacity-60 ${disabled ? 'opacity-50' : 'opacity-100'} ${className}`}
+            {...pressableProps}
+        />
+    );
+}

@@ -1,0 +1,22 @@
+import { Text } from 'react-native';
+import { TEXT_TONES } from '../theme/tones.js';
+
+const VARIANTS = {
+    hero: 'font-heavy text-hero',
+    title: 'font-heavy text-title',
+    heading: 'font-heavy text-heading',
+    strong: 'font-heavy text-body',
+    body: 'font-regular text-body',
+    label: 'font-heavy text-small',
+    small: 'font-regular text-small',
+    tiny: 'font-heavy text-tiny',
+};
+
+export default function Words({
+    variant = 'body', // a key of VARIANTS
+    tone = 'ink', // a key of TEXT_TONES
+    className = '', // layout only
+    ...textProps
+}) {
+    return <Text className={`shrink ${VARIANTS[variant]} ${TEXT_TONES[tone]} ${className}`} {...textProps} />;
+}

@@ -1,0 +1,40 @@
+import { addMonths, monthOf } from '@catering/domain/values/day.js';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useLanguage } from '../../i18n/useLanguage.js';
+import ButtonRow from '../ButtonRow.js';
+import MonthBar from '../MonthBar.js';
+import MonthGrid from '../MonthGrid.js';
+import PillButton from '../PillButton.js';
+import Sheet from '../Sheet.js';
+
+// The app's own calendar: Android's date dialog takes neither the app's language nor its theme, and cannot mark busy days.
+export default function DaySheet({
+    title,
+    value = null,
+    today,
+    onChoose,
+    onClose,
+    statusesOn = undefined, // day => the statuses of its bookings
+}) {
+    const { t } = useLanguage();
+    const [month, setMonth] = useState(monthOf(value || today));
+    const yearButton = (buttonTitle, months) => (
+        <PillButton compact variant="link" title={buttonTitle} className="grow" onPress={() => setMonth(addMonths(month, months))} />
+    );
+
+    return (
+        <Sheet title={title} onClose={onClose}>
+            <ScrollView contentContainerClassName="gap-3 px-1.5 py-4">
+                <View className="px-3">
+                    <MonthBar month={month} today={today} onChange={setMonth} onToday={() => onChoose(today)} />
+                </View>
+                <MonthGrid month={month} today={today} chosen={value} onChoose={onChoose} statusesOn={statusesOn} />
+                <ButtonRow>
+                    {yearButton(t('common.previousYear'), -12)}
+                    {yearButton(t('common.nextYear'), 12)}
+                </ButtonRow>
+            </ScrollView>
+        </Sheet>
+    );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { usePalette } from '../../theme/palette.js';
+import FieldFrame from './FieldFrame.js';
+
+export default function TextField({
+    label,
+    value,
+    onChange,
+    error = null,
+    hint = null,
+    hidesLabel = false, // the label is then only the accessible name
+    lead = null, // an element inside the pill, before the text
+    trail = null, // and one after it
+    multiline = false,
+    onBlur = null,
+    onFocus = null,
+    ...inputProps
+}) {
+    const { colors, isDark } = usePalette();
+    const [hasFocus, setFocus] = useState(false);
+    const border = error ? 'border-danger' : hasFocus ? 'border-brand' : 'border-outline';
+    // The padding gives back what the thicker border takes, so the text does not move.
+    const ring = hasFocus || error ? 'border-2 p-0' : 'border p-px';
+
+    const track = (focused, listener) => () => {
+        setFocus(focused);
+        listener?.();
+    };
+
+    return (
+        <FieldFrame label={hidesLabel ? null : label} error={error} hint={hint}>
+            <View className={`flex-row items-center bg-surface ${multiline ? 'rounded-xl' : 'rounded-full'} ${ring} ${border}`}>
+                {lead && <View className="pl-4">{lead}</View>}
+                <TextInput
+                    aria-label={label}
+                    aria-invalid={!!error}
+                    value={value}
+                    onChangeText={onChange}
+                    onFocus={track(true, onFocus)}
+                    onBlur={track(false, onBlur)}
+                    multiline={multiline}
+                    textAlignVertical={multiline ? 'top' : 'center'}
+                    placeholderTextColor={colors.muted}
+                    cursorColor={colors.brand}
+                    keyboardAppearance={isDark ? 'dark' : 'light'}
+                    className={`min-w-0 flex-1 py-2 pr-4 font-regular text-body text-ink web:outline-none ${lead ? 'pl-2' : 'pl-4'} ${multiline ? 'min-h-24' : 'min-h-11'}`}
+                    {...inputProps}
+                />
+                {trail}
+            </View>
+        </FieldFrame>
+    );
+}

@@ -1,0 +1,14 @@
+import { createContext, useContext } from 'react';
+import palettes from './palettes.json';
+
+export const PALETTES = Object.fromEntries(
+    Object.entries(palettes).map(([name, colors]) => [
+        name,
+        { colors, isDark: name === 'charcoal', shadow: { boxShadow: `0 1px 4px ${colors.ink}24` } },
+    ]),
+);
+
+export const PaletteContext = createContext(PALETTES.saffron);
+
+/** `{ colors, isDark, shadow }`, for what a class name cannot reach. */
+export const usePalette = () => useContext(PaletteContext);
