@@ -1,5 +1,25 @@
-import { View } from 'react-native';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import Shell from './Shell.js';
+import startStore from './startStore.js';
+
+preventAutoHideAsync();
 
 export default function App() {
-    return <View className="flex-1 bg-canvas" />;
+    const [store] = useState(startStore);
+    return (
+        <GestureHandlerRootView>
+            <SafeAreaProvider>
+                <KeyboardProvider>
+                    <StoreProvider store={store}>
+                        <Shell />
+                    </StoreProvider>
+                </KeyboardProvider>
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
 }

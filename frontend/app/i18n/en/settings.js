@@ -1,1 +1,16 @@
-export default {};
+export default {
+    'settings.title': "Settings",
+    'settings.business': "Business details",
+    'settings.addBusiness': "Add your business's name",
+    'settings.businessHint': "Printed on quotations and receipts",
+    'settings.businessName': "Business name",
+    'settings.businessPhone': "Phone number",
+    'settings.businessAddress': "Address",
+    'settings.terms': "Terms",
+    'settings.termsHint': "For example: half the amount in advance; final count two days before.",
+    'settings.look': "Language and look",
+    'settings.theme': "Theme",
+    'settings.digits': "Digits",
+    'settings.currency': "Rupee sign",
+    'settings.data': "Your records",
+};

@@ -1,1 +1,16 @@
-export default {};
+export default {
+    'settings.title': "सेटिंग्ज",
+    'settings.business': "व्यवसायाची माहिती",
+    'settings.addBusiness': "तुमच्या व्यवसायाचे नाव भरा",
+    'settings.businessHint': "कोटेशन आणि पावतीवर छापली जाते",
+    'settings.businessName': "व्यवसायाचे नाव",
+    'settings.businessPhone': "मोबाईल नंबर",
+    'settings.businessAddress': "पत्ता",
+    'settings.terms': "अटी",
+    'settings.termsHint': "उदा. निम्मी रक्कम ॲडव्हान्स; अंतिम संख्या दोन दिवस आधी कळवावी.",
+    'settings.look': "भाषा आणि रंग",
+    'settings.theme': "थीम",
+    'settings.digits': "आकडे",
+    'settings.currency': "रुपयाचे चिन्ह",
+    'settings.data': "तुमच्या नोंदी",
+};

@@ -1,0 +1,41 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { useLanguage } from '../i18n/useLanguage.js';
+import { useSignIn } from '../store/hooks.js';
+import { usePalette } from '../theme/palette.js';
+import linking from './linking.js';
+import { PUSHED_ROUTES, SIGNED_OUT_ROUTES } from './routes.js';
+import screenGuard from './screenGuard.js';
+import Tabs from './Tabs.js';
+
+// On the web too, so that a tab which is not shown is out of reach of the keyboard and of screen readers.
+enableScreens();
+
+const Stack = createNativeStackNavigator();
+const screenFor = ({ name, load }) => <Stack.Screen key={name} name={name} getComponent={load} />;
+
+export default function AppNavigator({ onReady }) {
+    const { t } = useLanguage();
+    const { colors, isDark } = usePalette();
+    const isSignedIn = useSignIn().status === 'signedIn';
+    const [links] = useState(linking);
+    const theme = useMemo(
+        () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: colors.canvas } }),
+        [colors, isDark],
+    );
+
+    return (
+        <NavigationContainer linking={links} theme={theme} documentTitle={{ formatter: () => t('common.appName') }} onReady={onReady}>
+            <Stack.Navigator
+                screenOptions={{ headerShown: false }}
+                screenLayout={screenGuard}
+                UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+            >
+                {isSignedIn && <Stack.Screen name="Tabs" component={Tabs} />}
+                {(isSignedIn ? PUSHED_ROUTES : SIGNED_OUT_ROUTES).map(screenFor)}
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+}

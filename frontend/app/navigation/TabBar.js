@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Glyph from '../components/Glyph.js';
+import Tappable from '../components/Tappable.js';
+import Words from '../components/Words.js';
+import { useLanguage } from '../i18n/useLanguage.js';
+import { TAB_ROUTES } from './routes.js';
+
+/** Grows with the text size, which the stock bar's fixed height does not. */
+export default function TabBar({ state, navigation, insets }) {
+    const { t } = useLanguage();
+    const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+
+    if (isTyping) return null;
+    return (
+        <View role="tablist" className="flex-row bg-bar" style={{ paddingBottom: insets.bottom }}>
+            {TAB_ROUTES.map(({ name, tab }, index) => {
+                const isCurrent = index === state.index;
+                return (
+                    <Tappable
+                        key={name}
+                        role="tab"
+                        aria-label={t(tab.titleKey)}
+                        aria-selected={isCurrent}
+                        onPress={() => navigation.navigate(name)}
+                        className="shrink grow basis-14 items-center gap-0.5 pb-1.5 pt-2"
+                    >
+                        <View className={`h-8 w-14 items-center justify-center rounded-2xl ${isCurrent ? 'bg-onBar' : 'bg-bar'}`}>
+                            <Glyph name={tab.icon} size={24} tone={isCurrent ? 'bar' : 'onBar'} />
+                        </View>
+                        <Words variant="tiny" tone="onBar" className="text-center">
+                            {t(tab.titleKey)}
+                        </Words>
+                    </Tappable>
+                );
+            })}
+        </View>
+    );
+}

@@ -1,0 +1,16 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { TAB_ROUTES } from './routes.js';
+import screenGuard from './screenGuard.js';
+import TabBar from './TabBar.js';
+
+const Tab = createBottomTabNavigator();
+
+export default function Tabs() {
+    return (
+        <Tab.Navigator screenOptions={{ headerShown: false }} screenLayout={screenGuard} tabBar={(props) => <TabBar {...props} />}>
+            {TAB_ROUTES.map(({ name, load }) => (
+                <Tab.Screen key={name} name={name} getComponent={load} />
+            ))}
+        </Tab.Navigator>
+    );
+}

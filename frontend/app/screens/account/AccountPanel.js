@@ -1,0 +1,29 @@
+import { signOut } from '../../commands/session.js';
+import { useFeedback } from '../../components/feedback.js';
+import Panel from '../../components/Panel.js';
+import PillButton from '../../components/PillButton.js';
+import Words from '../../components/Words.js';
+import { useLanguage } from '../../i18n/useLanguage.js';
+import { useSignIn, useSyncStatus } from '../../store/hooks.js';
+import useAction from '../shared/useAction.js';
+
+export default function AccountPanel() {
+    const { t } = useLanguage();
+    const { ask } = useFeedback();
+    const act = useAction();
+    const { email } = useSignIn();
+    const { waiting, refused } = useSyncStatus();
+
+    async function askToSignOut() {
+        const count = waiting + refused;
+        const text = count ? t('account.signOutUnsynced', { count }) : t('account.signOutText');
+        if (await ask({ title: t('account.signOutTitle'), text, confirmTitle: t('account.signOut') })) await act(signOut());
+    }
+
+    return (
+        <Panel title={t('account.title')} icon="person">
+            <Words>{email}</Words>
+            <PillButton variant="outlined" icon="sign-out" title={t('account.signOut')} onPress={askToSignOut} />
+        </Panel>
+    );
+}

@@ -1,0 +1,3 @@
+export default [
+    { name: 'More', path: 'more', tab: { icon: 'apps', titleKey: 'more.title' }, load: () => require('./MorePage.js').default },
+];

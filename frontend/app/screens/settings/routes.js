@@ -1,0 +1,4 @@
+export default [
+    { name: 'Settings', path: 'settings', load: () => require('./SettingsPage.js').default },
+    { name: 'Business', path: 'settings/business', load: () => require('./BusinessPage.js').default },
+];

@@ -1,0 +1,32 @@
+import { TABLES } from '@catering/domain/records/tables.js';
+import { useDispatch } from 'react-redux';
+import { saveRecord } from '../../commands/records.js';
+import useTypedForm from './useTypedForm.js';
+
+/**
+ * A useTypedForm over some fields of one record.
+ *   inputs   FormField props, of which only `name` is read here
+ *   record   the record to edit; without one a new record starts from `initial`
+ *   save     a command in place of saveRecord, given `{ table, id, fields, ...extras }`
+ */
+export default function useRecordForm({ table, inputs, record, initial, extras = {}, draftKey, check, save = saveRecord, onSaved }) {
+    const dispatch = useDispatch();
+    const { fields: definitions, names } = TABLES[table];
+    const fields = Object.fromEntries(inputs.filter(({ name }) => name in definitions).map(({ name }) => [name, definitions[name]]));
+    const only = (values, wanted) => Object.fromEntries(Object.entries(values).filter(([name]) => name in wanted));
+
+    return useTypedForm({
+        fields,
+        record: record ?? initial,
+        extras,
+        draftKey,
+        check: (values) => ({
+            ...(names?.every((name) => values[name] === null) && { [names[0]]: { code: 'needs_a_name' } }),
+            ...check?.(values),
+        }),
+        async onSave(values, changed) {
+            const written = record ? only(changed, fields) : { ...initial, ...only(values, fields) };
+            await onSaved(await dispatch(save({ table, id: record?.id, fields: written, ...only(values, extras) })));
+        },
+    });
+}

@@ -1,0 +1,1 @@
+export default [{ name: 'Sync', path: 'changes', load: () => require('./SyncPage.js').default }];
