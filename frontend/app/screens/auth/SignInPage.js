@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { signIn } from '../../commands/session.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
-import { EMAIL, PASSWORD } from '../shared/credentialFields.js';
+import { EMAIL, PASSWORD } from '@catering/domain/records/credentials.js';
 import FormField from '../shared/FormField.js';
 import useTypedForm from '../shared/useTypedForm.js';
 import CredentialsPage from './CredentialsPage.js';

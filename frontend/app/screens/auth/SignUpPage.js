@@ -2,7 +2,7 @@ import { LIMITS } from '@catering/domain/values/limits.js';
 import { useDispatch } from 'react-redux';
 import { signUp } from '../../commands/session.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
-import { EMAIL, NEW_PASSWORD } from '../shared/credentialFields.js';
+import { EMAIL, NEW_PASSWORD } from '@catering/domain/records/credentials.js';
 import FormField from '../shared/FormField.js';
 import useTypedForm from '../shared/useTypedForm.js';
 import CredentialsPage from './CredentialsPage.js';

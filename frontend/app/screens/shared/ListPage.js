@@ -18,6 +18,7 @@ export default function ListPage({
     renderRow,
     keyOf = idOf,
     search = null, // { textsOf, placeholder?, among? }: a stable `textsOf`, and rows to search in place of those shown
+    tabs = null, // chips that swap this list for another, above the search
     header = null, // filters and sums, above the rows
     empty, // { icon, title, hint? }
     add = null, // { title, onPress }
@@ -58,6 +59,7 @@ export default function ListPage({
                 contentContainerClassName="px-5 pb-24"
                 ListHeaderComponent={
                     <View className="gap-3 pb-3 pt-1">
+                        {tabs}
                         {search && <SearchField value={typed} onChange={setTyped} placeholder={search.placeholder} />}
                         {header}
                     </View>

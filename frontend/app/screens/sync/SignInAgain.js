@@ -5,7 +5,7 @@ import PillButton from '../../components/PillButton.js';
 import Words from '../../components/Words.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useSignIn } from '../../store/hooks.js';
-import { PASSWORD } from '../shared/credentialFields.js';
+import { PASSWORD } from '@catering/domain/records/credentials.js';
 import FormFault from '../shared/FormFault.js';
 import FormField from '../shared/FormField.js';
 import useTypedForm from '../shared/useTypedForm.js';

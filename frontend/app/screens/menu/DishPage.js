@@ -1,0 +1,9 @@
+import { useLanguage } from '../../i18n/useLanguage.js';
+import RecordFormPage from '../shared/RecordFormPage.js';
+import { dishInputs } from './inputs.js';
+
+export default function DishPage({ route }) {
+    const { t } = useLanguage();
+    const id = route.params?.menuItemId;
+    return <RecordFormPage table="menu_item" id={id} title={id ? t('table.menu_item') : t('menu.addDish')} inputs={dishInputs(t)} />;
+}
