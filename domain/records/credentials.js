@@ -4,7 +4,10 @@ import { required } from './fields.js';
 
 const EMAIL_SHAPE = /^[^\s@\p{C}]+@[^\s@\p{C}]+\.[^\s@\p{C}]+$/u;
 
-export const EMAIL = required({ kind: 'text', schema: z.string().max(254, 'invalid_email').regex(EMAIL_SHAPE, 'invalid_email') });
+export const EMAIL = required({
+    kind: 'text',
+    schema: z.string().max(254, 'invalid_email').regex(EMAIL_SHAPE, 'invalid_email'),
+});
 
 export const PASSWORD = required({ kind: 'password', schema: z.string() });
 

@@ -34,14 +34,23 @@ export default function ChipRow({
         );
     });
     const group = (
-        <View role={GROUP_ROLES[role]} aria-label={label} className={`flex-row gap-2 ${scrolls ? 'px-5' : 'flex-wrap'}`}>
+        <View
+            role={GROUP_ROLES[role]}
+            aria-label={label}
+            className={`flex-row gap-2 ${scrolls ? 'px-5' : 'flex-wrap'}`}
+        >
             {chips}
         </View>
     );
 
     if (!scrolls) return group;
     return (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" className="-mx-5 shrink-0 grow-0">
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            className="-mx-5 shrink-0 grow-0"
+        >
             {group}
         </ScrollView>
     );

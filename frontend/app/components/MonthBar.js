@@ -19,9 +19,17 @@ export default function MonthBar({
                 {format.month(month)}
             </Words>
             <View className="flex-row items-center gap-1.5">
-                <RoundButton icon="chevron-left" label={t('common.previousMonth')} onPress={() => onChange(addMonths(month, -1))} />
+                <RoundButton
+                    icon="chevron-left"
+                    label={t('common.previousMonth')}
+                    onPress={() => onChange(addMonths(month, -1))}
+                />
                 <PillButton compact variant="outlined" title={todayTitle ?? t('common.today')} onPress={onToday} />
-                <RoundButton icon="chevron-right" label={t('common.nextMonth')} onPress={() => onChange(addMonths(month, 1))} />
+                <RoundButton
+                    icon="chevron-right"
+                    label={t('common.nextMonth')}
+                    onPress={() => onChange(addMonths(month, 1))}
+                />
             </View>
         </View>
     );

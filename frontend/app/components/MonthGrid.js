@@ -21,7 +21,8 @@ export default function MonthGrid({
 
     function dayCell(day) {
         const statuses = statusesOn(day);
-        const frame = day === chosen ? 'border-brand bg-tint' : day === today ? 'border-highlight' : 'border-transparent';
+        const frame =
+            day === chosen ? 'border-brand bg-tint' : day === today ? 'border-highlight' : 'border-transparent';
         return (
             <Tappable
                 key={day}
@@ -30,12 +31,20 @@ export default function MonthGrid({
                 onPress={() => onChoose(day)}
                 className={`flex-1 items-center rounded-lg border-2 pb-0.5 ${frame}`}
             >
-                <Words variant={day === today || statuses.length ? 'strong' : 'body'} tone={day === today ? 'brand' : 'ink'}>
+                <Words
+                    variant={day === today || statuses.length ? 'strong' : 'body'}
+                    tone={day === today ? 'brand' : 'ink'}
+                >
                     {format.number(Number(day.slice(8)))}
                 </Words>
                 <View className="h-4 flex-row items-center gap-px">
                     {statuses.map((status) => (
-                        <Glyph key={status} name={STATUS_LOOKS[status].icon} tone={STATUS_LOOKS[status].tone} size={12} />
+                        <Glyph
+                            key={status}
+                            name={STATUS_LOOKS[status].icon}
+                            tone={STATUS_LOOKS[status].tone}
+                            size={12}
+                        />
                     ))}
                 </View>
             </Tappable>
@@ -53,7 +62,9 @@ export default function MonthGrid({
             </View>
             {monthGrid(month).map((week, row) => (
                 <View key={row} className="flex-row">
-                    {week.map((day, column) => (day ? dayCell(day) : <View key={column} className="flex-1 border-2 border-transparent" />))}
+                    {week.map((day, column) =>
+                        day ? dayCell(day) : <View key={column} className="flex-1 border-2 border-transparent" />,
+                    )}
                 </View>
             ))}
         </View>

@@ -31,7 +31,12 @@ export default function Prompt({
                 style={{ paddingBottom: keyboardHeight }}
                 contentContainerStyle={FRAME}
             >
-                <View role="dialog" aria-modal aria-label={title} className="w-full max-w-md shrink self-center overflow-hidden rounded-xl bg-surface">
+                <View
+                    role="dialog"
+                    aria-modal
+                    aria-label={title}
+                    className="w-full max-w-md shrink self-center overflow-hidden rounded-xl bg-surface"
+                >
                     <Words role="heading" variant="heading" tone="brand" className="!shrink-0 bg-tint px-4 py-3">
                         {title}
                     </Words>
@@ -39,7 +44,12 @@ export default function Prompt({
                         {text && <Words>{text}</Words>}
                         {children}
                         <ButtonRow>
-                            <PillButton variant="outlined" title={closeTitle ?? t('common.back')} onPress={onClose} className="grow" />
+                            <PillButton
+                                variant="outlined"
+                                title={closeTitle ?? t('common.back')}
+                                onPress={onClose}
+                                className="grow"
+                            />
                             {actions.map((action) => (
                                 <PillButton key={action.title} className="grow" {...action} />
                             ))}

@@ -42,7 +42,12 @@ export default function Sheet({
     return (
         <Portal>
             <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
-                <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]} />
+                <Pressable
+                    aria-hidden
+                    tabIndex={-1}
+                    onPress={onClose}
+                    style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
+                />
                 <BottomSheet
                     snapPoints={HEIGHT}
                     topInset={insets.top}
@@ -66,7 +71,9 @@ export default function Sheet({
                             <RoundButton variant="bare" icon="x" label={t('common.close')} onPress={onClose} />
                         </View>
                         <View className="flex-1">{children}</View>
-                        {footer && <View className="gap-2 border-t border-highlight bg-surface px-5 py-3">{footer}</View>}
+                        {footer && (
+                            <View className="gap-2 border-t border-highlight bg-surface px-5 py-3">{footer}</View>
+                        )}
                     </View>
                 </BottomSheet>
             </View>

@@ -9,7 +9,9 @@ export default function Tag({
     icon = null, // an Octicons name
 }) {
     return (
-        <View className={`max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-0.5 ${SOFT_GROUNDS[tone]}`}>
+        <View
+            className={`max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-0.5 ${SOFT_GROUNDS[tone]}`}
+        >
             {icon && <Glyph name={icon} tone={tone} size={14} />}
             <Words variant="label" tone={tone}>
                 {title}

@@ -1,11 +1,6 @@
 import { Pressable } from 'react-native';
 
-export default function Tappable({
-    role = 'button',
-    className = '',
-    disabled = false,
-    ...pressableProps
-}) {
+export default function Tappable({ role = 'button', className = '', disabled = false, ...pressableProps }) {
     return (
         <Pressable
             role={role}

@@ -27,7 +27,12 @@ export default function AppNavigator({ onReady }) {
     );
 
     return (
-        <NavigationContainer linking={links} theme={theme} documentTitle={{ formatter: () => t('common.appName') }} onReady={onReady}>
+        <NavigationContainer
+            linking={links}
+            theme={theme}
+            documentTitle={{ formatter: () => t('common.appName') }}
+            onReady={onReady}
+        >
             <Stack.Navigator
                 screenOptions={{ headerShown: false }}
                 screenLayout={screenGuard}

@@ -25,7 +25,9 @@ export default function TabBar({ state, navigation, insets }) {
                         onPress={() => navigation.navigate(name)}
                         className="shrink grow basis-14 items-center gap-0.5 pb-1.5 pt-2"
                     >
-                        <View className={`h-8 w-14 items-center justify-center rounded-2xl ${isCurrent ? 'bg-onBar' : 'bg-bar'}`}>
+                        <View
+                            className={`h-8 w-14 items-center justify-center rounded-2xl ${isCurrent ? 'bg-onBar' : 'bg-bar'}`}
+                        >
                             <Glyph name={tab.icon} size={24} tone={isCurrent ? 'bar' : 'onBar'} />
                         </View>
                         <Words variant="tiny" tone="onBar" className="text-center">

@@ -7,7 +7,11 @@ const Tab = createBottomTabNavigator();
 
 export default function Tabs() {
     return (
-        <Tab.Navigator screenOptions={{ headerShown: false }} screenLayout={screenGuard} tabBar={(props) => <TabBar {...props} />}>
+        <Tab.Navigator
+            screenOptions={{ headerShown: false }}
+            screenLayout={screenGuard}
+            tabBar={(props) => <TabBar {...props} />}
+        >
             {TAB_ROUTES.map(({ name, load }) => (
                 <Tab.Screen key={name} name={name} getComponent={load} />
             ))}

@@ -7,7 +7,11 @@ export default function linking() {
     return {
         prefixes: [createURL('/')],
         config: {
-            screens: { Tabs: { screens: pathsOf(TAB_ROUTES) }, ...pathsOf(PUSHED_ROUTES), ...pathsOf(SIGNED_OUT_ROUTES) },
+            screens: {
+                Tabs: { screens: pathsOf(TAB_ROUTES) },
+                ...pathsOf(PUSHED_ROUTES),
+                ...pathsOf(SIGNED_OUT_ROUTES),
+            },
         },
     };
 }

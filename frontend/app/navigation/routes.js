@@ -27,7 +27,30 @@ import vendors from '../screens/vendors/routes.js';
 
 export const SIGNED_OUT_ROUTES = auth;
 
-const signedIn = [home, calendar, bookings, menu, more, bookingForm, bookingDetail, payments, papers, customers, dues, ingredients, kirana, vendors, staff, godown, expenses, reports, ai, settings, account, sync].flat();
+const signedIn = [
+    home,
+    calendar,
+    bookings,
+    menu,
+    more,
+    bookingForm,
+    bookingDetail,
+    payments,
+    papers,
+    customers,
+    dues,
+    ingredients,
+    kirana,
+    vendors,
+    staff,
+    godown,
+    expenses,
+    reports,
+    ai,
+    settings,
+    account,
+    sync,
+].flat();
 
 export const TAB_ROUTES = signedIn.filter((route) => route.tab);
 export const PUSHED_ROUTES = signedIn.filter((route) => !route.tab);

@@ -20,7 +20,13 @@ export default function DaySheet({
     const { t } = useLanguage();
     const [month, setMonth] = useState(monthOf(value || today));
     const yearButton = (buttonTitle, months) => (
-        <PillButton compact variant="link" title={buttonTitle} className="grow" onPress={() => setMonth(addMonths(month, months))} />
+        <PillButton
+            compact
+            variant="link"
+            title={buttonTitle}
+            className="grow"
+            onPress={() => setMonth(addMonths(month, months))}
+        />
     );
 
     return (

@@ -12,7 +12,13 @@ export default function FieldFrame({ label = null, error = null, hint = null, ch
             )}
             {children}
             {!!(error || hint) && (
-                <Words key={error ? 'error' : 'hint'} role={error ? 'alert' : undefined} variant="small" tone={error ? 'danger' : 'muted'} className="px-1">
+                <Words
+                    key={error ? 'error' : 'hint'}
+                    role={error ? 'alert' : undefined}
+                    variant="small"
+                    tone={error ? 'danger' : 'muted'}
+                    className="px-1"
+                >
                     {error || hint}
                 </Words>
             )}

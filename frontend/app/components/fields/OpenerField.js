@@ -23,12 +23,20 @@ export default function OpenerField({
 
     return (
         <FieldFrame label={label} error={error} hint={hint}>
-            <View className={`flex-row items-center rounded-3xl bg-surface ${error ? 'border-2 border-danger' : 'border border-outline p-px'}`}>
-                <Tappable aria-label={`${label}: ${shown}`} onPress={() => setOpen(true)} className="flex-1 flex-row items-center gap-2 px-4 py-1">
+            <View
+                className={`flex-row items-center rounded-3xl bg-surface ${error ? 'border-2 border-danger' : 'border border-outline p-px'}`}
+            >
+                <Tappable
+                    aria-label={`${label}: ${shown}`}
+                    onPress={() => setOpen(true)}
+                    className="flex-1 flex-row items-center gap-2 px-4 py-1"
+                >
                     <Glyph name={icon} size={18} />
                     <Words tone={text ? 'ink' : 'muted'}>{shown}</Words>
                 </Tappable>
-                {onClear && !!text && <RoundButton variant="bare" icon="x" label={t('common.clearField', { label })} onPress={onClear} />}
+                {onClear && !!text && (
+                    <RoundButton variant="bare" icon="x" label={t('common.clearField', { label })} onPress={onClear} />
+                )}
             </View>
             {isOpen && renderChooser(() => setOpen(false))}
         </FieldFrame>

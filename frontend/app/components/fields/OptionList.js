@@ -31,9 +31,18 @@ export default function OptionList({
                 keyExtractor={(option) => String(option.value)}
                 keyboardShouldPersistTaps="handled"
                 extraData={isChosen}
-                ListEmptyComponent={<EmptyState icon="search" title={query ? t('common.nothingFound') : t('common.nothingYet')} />}
+                ListEmptyComponent={
+                    <EmptyState icon="search" title={query ? t('common.nothingFound') : t('common.nothingYet')} />
+                }
                 renderItem={({ item: { value, title, detail, lead, amount } }) => (
-                    <ListRow title={title} detail={detail} lead={lead} value={amount} checked={isChosen(value)} onPress={() => onPress(value)} />
+                    <ListRow
+                        title={title}
+                        detail={detail}
+                        lead={lead}
+                        value={amount}
+                        checked={isChosen(value)}
+                        onPress={() => onPress(value)}
+                    />
                 )}
             />
         </>

@@ -31,9 +31,22 @@ export default function PickField({
                 <Sheet
                     title={label}
                     onClose={close}
-                    footer={add && <PillButton variant="outlined" icon="plus" title={add.title} onPress={closing(close, add.onPress)} />}
+                    footer={
+                        add && (
+                            <PillButton
+                                variant="outlined"
+                                icon="plus"
+                                title={add.title}
+                                onPress={closing(close, add.onPress)}
+                            />
+                        )
+                    }
                 >
-                    <OptionList options={options} isChosen={(option) => option === value} onPress={closing(close, onChange)} />
+                    <OptionList
+                        options={options}
+                        isChosen={(option) => option === value}
+                        onPress={closing(close, onChange)}
+                    />
                 </Sheet>
             )}
         />

@@ -16,7 +16,11 @@ export default function SearchField({ value, onChange, placeholder = null }) {
             autoCorrect={false}
             enterKeyHint="search"
             lead={<Glyph name="search" tone="muted" size={18} />}
-            trail={!!value && <RoundButton variant="bare" icon="x" label={t('common.clearTyping')} onPress={() => onChange('')} />}
+            trail={
+                !!value && (
+                    <RoundButton variant="bare" icon="x" label={t('common.clearTyping')} onPress={() => onChange('')} />
+                )
+            }
         />
     );
 }

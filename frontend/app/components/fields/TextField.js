@@ -30,7 +30,9 @@ export default function TextField({
 
     return (
         <FieldFrame label={hidesLabel ? null : label} error={error} hint={hint}>
-            <View className={`flex-row items-center bg-surface ${multiline ? 'rounded-xl' : 'rounded-full'} ${ring} ${border}`}>
+            <View
+                className={`flex-row items-center bg-surface ${multiline ? 'rounded-xl' : 'rounded-full'} ${ring} ${border}`}
+            >
                 {lead && <View className="pl-4">{lead}</View>}
                 <TextInput
                     aria-label={label}

@@ -22,7 +22,9 @@ export default function TimeField({
             onClear={() => onChange(null)}
             error={error}
             hint={hint}
-            renderChooser={(close) => <TimePrompt title={label} value={value || LUNCH} onChoose={onChange} onClose={close} />}
+            renderChooser={(close) => (
+                <TimePrompt title={label} value={value || LUNCH} onChoose={onChange} onClose={close} />
+            )}
         />
     );
 }

@@ -4,7 +4,8 @@ import { useLanguage } from '../../i18n/useLanguage.js';
 import { usePalette } from '../../theme/palette.js';
 import FieldFrame from './FieldFrame.js';
 
-const twoDigits = (count, from = 0) => Array.from({ length: count }, (_, i) => String((from + i) % count).padStart(2, '0'));
+const twoDigits = (count, from = 0) =>
+    Array.from({ length: count }, (_, i) => String((from + i) % count).padStart(2, '0'));
 const HOURS = twoDigits(24, 5);
 const MINUTES = twoDigits(60);
 
@@ -36,7 +37,13 @@ export default function TimeWheels({ value, onChange }) {
 
     return (
         <>
-            {wheel(t('common.hour'), hour, HOURS, (option) => format.time(`${option}:${minute}`), (option) => `${option}:${minute}`)}
+            {wheel(
+                t('common.hour'),
+                hour,
+                HOURS,
+                (option) => format.time(`${option}:${minute}`),
+                (option) => `${option}:${minute}`,
+            )}
             {wheel(t('common.minutes'), minute, MINUTES, format.digits, (option) => `${hour}:${option}`)}
         </>
     );

@@ -17,7 +17,8 @@ export default function AccountPanel() {
     async function askToSignOut() {
         const count = waiting + refused;
         const text = count ? t('account.signOutUnsynced', { count }) : t('account.signOutText');
-        if (await ask({ title: t('account.signOutTitle'), text, confirmTitle: t('account.signOut') })) await act(signOut());
+        if (await ask({ title: t('account.signOutTitle'), text, confirmTitle: t('account.signOut') }))
+            await act(signOut());
     }
 
     return (

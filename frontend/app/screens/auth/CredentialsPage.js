@@ -24,7 +24,15 @@ export default function CredentialsPage({
                 </Words>
                 <LanguageChips />
             </View>
-            <FormField form={form} name="email" label={t('auth.email')} inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} />
+            <FormField
+                form={form}
+                name="email"
+                label={t('auth.email')}
+                inputMode="email"
+                autoComplete="email"
+                autoCapitalize="none"
+                autoCorrect={false}
+            />
             {children}
             <FormFault form={form} />
             <PillButton title={submitTitle} onPress={form.submit} className="mt-2" />

@@ -9,7 +9,10 @@ import CredentialsPage from './CredentialsPage.js';
 export default function SignInPage({ navigation }) {
     const { t } = useLanguage();
     const dispatch = useDispatch();
-    const form = useTypedForm({ fields: { email: EMAIL, password: PASSWORD }, onSave: (values) => dispatch(signIn(values)) });
+    const form = useTypedForm({
+        fields: { email: EMAIL, password: PASSWORD },
+        onSave: (values) => dispatch(signIn(values)),
+    });
     const links = [{ title: t('auth.toSignUp'), onPress: () => navigation.replace('SignUp') }];
 
     return (

@@ -10,7 +10,10 @@ import CredentialsPage from './CredentialsPage.js';
 export default function SignUpPage({ navigation }) {
     const { t } = useLanguage();
     const dispatch = useDispatch();
-    const form = useTypedForm({ fields: { email: EMAIL, password: NEW_PASSWORD }, onSave: (values) => dispatch(signUp(values)) });
+    const form = useTypedForm({
+        fields: { email: EMAIL, password: NEW_PASSWORD },
+        onSave: (values) => dispatch(signUp(values)),
+    });
     const links = [{ title: t('auth.toSignIn'), onPress: () => navigation.replace('SignIn') }];
 
     return (

@@ -29,7 +29,11 @@ export default function WelcomePage({ navigation }) {
                     <LanguageChips />
                     <View className="w-full gap-3">
                         <PillButton title={t('auth.signUp')} onPress={() => navigation.navigate('SignUp')} />
-                        <PillButton variant="outlined" title={t('auth.signIn')} onPress={() => navigation.navigate('SignIn')} />
+                        <PillButton
+                            variant="outlined"
+                            title={t('auth.signIn')}
+                            onPress={() => navigation.navigate('SignIn')}
+                        />
                     </View>
                 </View>
             </ScrollView>

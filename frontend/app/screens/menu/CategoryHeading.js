@@ -6,7 +6,11 @@ import { useLanguage } from '../../i18n/useLanguage.js';
 export default function CategoryHeading({ title, count, isOpen, onToggle }) {
     const { format } = useLanguage();
     return (
-        <Tappable aria-expanded={isOpen} onPress={onToggle} className="flex-row items-center gap-2 border-b border-highlight bg-tint px-4 py-2">
+        <Tappable
+            aria-expanded={isOpen}
+            onPress={onToggle}
+            className="flex-row items-center gap-2 border-b border-highlight bg-tint px-4 py-2"
+        >
             <Words variant="heading" tone="brand" className="flex-1">
                 {title}
             </Words>

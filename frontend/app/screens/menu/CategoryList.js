@@ -25,7 +25,9 @@ export default function CategoryList(pageProps) {
             renderRow={(category, index) => (
                 <ListRow
                     title={format.name(category)}
-                    detail={t('tableCount.menu_item', { count: records.where('menu_item', 'category_id', category.id).length })}
+                    detail={t('tableCount.menu_item', {
+                        count: records.where('menu_item', 'category_id', category.id).length,
+                    })}
                     onPress={() => navigation.navigate('Category', { categoryId: category.id })}
                     action={
                         <RoundButton

@@ -18,7 +18,11 @@ export default function DishList(pageProps) {
             search={dishes.length ? { textsOf: nameTexts, among: dishes } : null}
             empty={{ icon: 'book', title: t('menu.noDishes'), hint: t('menu.noDishesHint') }}
             add={{ title: t('menu.addDish'), onPress: () => navigation.navigate('NewDish') }}
-            renderRow={(row) => row.heading ?? <DishRow dish={row} onPress={() => navigation.navigate('Dish', { menuItemId: row.id })} />}
+            renderRow={(row) =>
+                row.heading ?? (
+                    <DishRow dish={row} onPress={() => navigation.navigate('Dish', { menuItemId: row.id })} />
+                )
+            }
         />
     );
 }

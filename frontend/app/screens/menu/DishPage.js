@@ -5,5 +5,12 @@ import { dishInputs } from './inputs.js';
 export default function DishPage({ route }) {
     const { t } = useLanguage();
     const id = route.params?.menuItemId;
-    return <RecordFormPage table="menu_item" id={id} title={id ? t('table.menu_item') : t('menu.addDish')} inputs={dishInputs(t)} />;
+    return (
+        <RecordFormPage
+            table="menu_item"
+            id={id}
+            title={id ? t('table.menu_item') : t('menu.addDish')}
+            inputs={dishInputs(t)}
+        />
+    );
 }

@@ -19,7 +19,13 @@ export default function DishSheet({ chosenIds, onToggle, onClose }) {
     const [isCreating, setCreating] = useState(false);
     const footer = (
         <ButtonRow>
-            <PillButton variant="outlined" icon="plus" title={t('menu.addDish')} onPress={() => setCreating(true)} className="grow" />
+            <PillButton
+                variant="outlined"
+                icon="plus"
+                title={t('menu.addDish')}
+                onPress={() => setCreating(true)}
+                className="grow"
+            />
             <PillButton title={t('common.done')} onPress={onClose} className="grow" />
         </ButtonRow>
     );
@@ -29,7 +35,15 @@ export default function DishSheet({ chosenIds, onToggle, onClose }) {
             <Sheet title={t('menu.chooseDishes')} onClose={onClose} footer={footer}>
                 <DishChoices chosenIds={chosenIds} onToggle={onToggle} />
             </Sheet>
-            {isCreating && <RecordPrompt table="menu_item" title={t('menu.addDish')} inputs={dishInputs(t)} onSaved={onToggle} onClose={() => setCreating(false)} />}
+            {isCreating && (
+                <RecordPrompt
+                    table="menu_item"
+                    title={t('menu.addDish')}
+                    inputs={dishInputs(t)}
+                    onSaved={onToggle}
+                    onClose={() => setCreating(false)}
+                />
+            )}
         </>
     );
 }
@@ -50,8 +64,14 @@ function DishChoices({ chosenIds, onToggle }) {
                 data={query.trim() ? searchIn(offered, query, nameTexts) : rows}
                 extraData={chosenIds}
                 keyboardShouldPersistTaps="handled"
-                ListEmptyComponent={<EmptyState icon="book" title={query ? t('common.nothingFound') : t('menu.noDishes')} />}
-                renderItem={({ item }) => item.heading ?? <DishRow dish={item} checked={chosenIds.includes(item.id)} onPress={() => onToggle(item.id)} />}
+                ListEmptyComponent={
+                    <EmptyState icon="book" title={query ? t('common.nothingFound') : t('menu.noDishes')} />
+                }
+                renderItem={({ item }) =>
+                    item.heading ?? (
+                        <DishRow dish={item} checked={chosenIds.includes(item.id)} onPress={() => onToggle(item.id)} />
+                    )
+                }
             />
         </>
     );

@@ -31,13 +31,30 @@ export default function PackageDishes({
                     <DishRow
                         key={dish.id}
                         dish={dish}
-                        action={<RoundButton variant="bare" icon="x" label={t('menu.dropDish', { name: format.name(dish) })} onPress={() => toggle(dish.id)} />}
+                        action={
+                            <RoundButton
+                                variant="bare"
+                                icon="x"
+                                label={t('menu.dropDish', { name: format.name(dish) })}
+                                onPress={() => toggle(dish.id)}
+                            />
+                        }
                     />
                 ))}
             <View className="gap-3 p-4">
-                {chosen.length > 0 && <FactRow label={t('menu.sumOfDishes')} value={format.money(sumMoney(chosen, (dish) => dish.price_per_plate))} />}
+                {chosen.length > 0 && (
+                    <FactRow
+                        label={t('menu.sumOfDishes')}
+                        value={format.money(sumMoney(chosen, (dish) => dish.price_per_plate))}
+                    />
+                )}
                 <FieldFrame error={error}>
-                    <PillButton variant="outlined" icon="plus" title={t('menu.chooseDishes')} onPress={() => setChoosing(true)} />
+                    <PillButton
+                        variant="outlined"
+                        icon="plus"
+                        title={t('menu.chooseDishes')}
+                        onPress={() => setChoosing(true)}
+                    />
                 </FieldFrame>
             </View>
             {isChoosing && <DishSheet chosenIds={value} onToggle={toggle} onClose={() => setChoosing(false)} />}

@@ -7,7 +7,11 @@ import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
 import ListPage from '../shared/ListPage.js';
 
-const CHEAPEST_FIRST = ascending((row) => row.archived, (row) => row.price_per_plate, (row) => row.id);
+const CHEAPEST_FIRST = ascending(
+    (row) => row.archived,
+    (row) => row.price_per_plate,
+    (row) => row.id,
+);
 
 export default function PackageList(pageProps) {
     const { t, format } = useLanguage();
@@ -24,7 +28,11 @@ export default function PackageList(pageProps) {
             renderRow={(row) => (
                 <ListRow
                     title={format.name(row)}
-                    detail={row.archived ? t('common.archived') : t('tableCount.menu_item', { count: offeredDishIds(records, row.id).length })}
+                    detail={
+                        row.archived
+                            ? t('common.archived')
+                            : t('tableCount.menu_item', { count: offeredDishIds(records, row.id).length })
+                    }
                     value={format.money(row.price_per_plate)}
                     valueDetail={t('menu.aPlate')}
                     onPress={() => navigation.navigate('Package', { packageId: row.id })}

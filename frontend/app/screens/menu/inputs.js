@@ -3,7 +3,11 @@ import ChoiceField from '../../components/fields/ChoiceField.js';
 import LinkField from '../shared/LinkField.js';
 import { nameInputs } from '../shared/names.js';
 
-export const categoryForm = (t) => ({ title: t('menu.addCategory'), inputs: nameInputs('category', t), save: saveCategory });
+export const categoryForm = (t) => ({
+    title: t('menu.addCategory'),
+    inputs: nameInputs('category', t),
+    save: saveCategory,
+});
 
 export const priceInput = (t) => ({ name: 'price_per_plate', label: t('menu.price') });
 

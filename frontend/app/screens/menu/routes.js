@@ -3,7 +3,12 @@ const dish = () => require('./DishPage.js').default;
 const menuPackage = () => require('./PackagePage.js').default;
 
 export default [
-    { name: 'Menu', path: 'menu', tab: { icon: 'book', titleKey: 'menu.title' }, load: () => require('./MenuPage.js').default },
+    {
+        name: 'Menu',
+        path: 'menu',
+        tab: { icon: 'book', titleKey: 'menu.title' },
+        load: () => require('./MenuPage.js').default,
+    },
     { name: 'NewCategory', path: 'menu/categories/new', load: category },
     { name: 'Category', path: 'menu/categories/:categoryId', load: category },
     { name: 'NewDish', path: 'menu/items/new', load: dish },

@@ -16,7 +16,10 @@ export default function useDishRows(dishes) {
     const [folded, setFolded] = useState({ [ARCHIVE]: true });
 
     return useMemo(() => {
-        const sections = dishesByCategory(records, dishes.filter((dish) => !dish.archived)).map((group) => ({
+        const sections = dishesByCategory(
+            records,
+            dishes.filter((dish) => !dish.archived),
+        ).map((group) => ({
             id: group.category.id,
             title: format.name(group.category),
             members: group.dishes,
@@ -26,7 +29,9 @@ export default function useDishRows(dishes) {
 
         return sections.flatMap(({ id, title, members }) => {
             const toggle = () => setFolded({ ...folded, [id]: !folded[id] });
-            const heading = <CategoryHeading title={title} count={members.length} isOpen={!folded[id]} onToggle={toggle} />;
+            const heading = (
+                <CategoryHeading title={title} count={members.length} isOpen={!folded[id]} onToggle={toggle} />
+            );
             return [{ id, heading }, ...(folded[id] ? [] : members)];
         });
     }, [records, dishes, folded, t, format]);

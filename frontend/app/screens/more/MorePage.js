@@ -46,7 +46,12 @@ export default function MorePage({ navigation }) {
             {GROUPS.map(({ key, links }) => (
                 <Panel key={key} title={t(`more.group.${key}`)} flush>
                     {links.map(({ screen, icon }) => (
-                        <ListRow key={screen} lead={<Glyph name={icon} />} title={t(`more.link.${screen}`)} onPress={() => navigation.navigate(screen)} />
+                        <ListRow
+                            key={screen}
+                            lead={<Glyph name={icon} />}
+                            title={t(`more.link.${screen}`)}
+                            onPress={() => navigation.navigate(screen)}
+                        />
                     ))}
                 </Panel>
             ))}

@@ -20,7 +20,12 @@ function DayInput({ definition, ...props }) {
 }
 
 function ChoiceInput({ definition, titleOf, ...props }) {
-    return <ChoiceField options={titleOf && definition.options.map((value) => ({ value, title: titleOf(value) }))} {...props} />;
+    return (
+        <ChoiceField
+            options={titleOf && definition.options.map((value) => ({ value, title: titleOf(value) }))}
+            {...props}
+        />
+    );
 }
 
 const INPUTS = {

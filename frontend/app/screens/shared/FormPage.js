@@ -27,7 +27,13 @@ export default function FormPage({
             <View ref={keepContent} collapsable={false} className="gap-4">
                 {form.isRestored && (
                     <Notice icon="history" text={t('common.draftRestored')}>
-                        <PillButton compact variant="outlined" title={t('common.startOver')} onPress={form.startOver} className="self-start" />
+                        <PillButton
+                            compact
+                            variant="outlined"
+                            title={t('common.startOver')}
+                            onPress={form.startOver}
+                            className="self-start"
+                        />
                     </Notice>
                 )}
                 {children}

@@ -20,12 +20,21 @@ export default function FormPrompt({
 
     // A stray tap beside the dialog must not throw typing away.
     async function dismiss() {
-        const question = { title: t('common.discardTitle'), text: t('common.discardText'), confirmTitle: t('common.discard') };
+        const question = {
+            title: t('common.discardTitle'),
+            text: t('common.discardText'),
+            confirmTitle: t('common.discard'),
+        };
         if (!isDirty || (await ask({ ...question, variant: 'danger' }))) onClose();
     }
 
     return (
-        <Prompt title={title} text={text} onClose={dismiss} actions={[{ title: saveTitle ?? t('common.save'), variant, onPress: form.submit }]}>
+        <Prompt
+            title={title}
+            text={text}
+            onClose={dismiss}
+            actions={[{ title: saveTitle ?? t('common.save'), variant, onPress: form.submit }]}
+        >
             {children}
             <FormFault form={form} />
         </Prompt>

@@ -9,6 +9,16 @@ import useAction from './useAction.js';
 export default function LanguageChips() {
     const { t, language } = useLanguage();
     const act = useAction();
-    const options = LANGUAGES.map((value) => ({ value, title: languageKit({ language: value }).t('common.languageName') }));
-    return <ChipRow label={t('common.language')} options={options} value={language} onChange={(chosen) => act(saveSettings({ language: chosen }))} />;
+    const options = LANGUAGES.map((value) => ({
+        value,
+        title: languageKit({ language: value }).t('common.languageName'),
+    }));
+    return (
+        <ChipRow
+            label={t('common.language')}
+            options={options}
+            value={language}
+            onChange={(chosen) => act(saveSettings({ language: chosen }))}
+        />
+    );
 }

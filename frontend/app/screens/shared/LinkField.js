@@ -17,7 +17,12 @@ export default function LinkField({
     const [isCreating, setCreating] = useState(false);
     const rows = useRecords().all(definition.table);
     const options = useMemo(
-        () => sortByText(rows, format.name).map((row) => ({ value: row.id, title: format.name(row), texts: nameTexts(row) })),
+        () =>
+            sortByText(rows, format.name).map((row) => ({
+                value: row.id,
+                title: format.name(row),
+                texts: nameTexts(row),
+            })),
         [rows, format],
     );
 
@@ -30,7 +35,14 @@ export default function LinkField({
                 onChange={onChange}
                 {...pickProps}
             />
-            {isCreating && <RecordPrompt table={definition.table} {...create} onSaved={onChange} onClose={() => setCreating(false)} />}
+            {isCreating && (
+                <RecordPrompt
+                    table={definition.table}
+                    {...create}
+                    onSaved={onChange}
+                    onClose={() => setCreating(false)}
+                />
+            )}
         </>
     );
 }

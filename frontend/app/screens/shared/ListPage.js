@@ -35,8 +35,10 @@ export default function ListPage({
     const found = useMemo(() => (query ? searchIn(among, query, textsOf) : rows), [rows, among, query, textsOf]);
 
     function emptyState() {
-        if (query && among.length) return { icon: 'search', title: t('common.nothingFound'), hint: t('common.nothingFoundHint'), action: add };
-        if (!firstSyncDone) return { icon: 'sync', title: t('sync.firstSync'), hint: t('sync.firstSyncHint'), action: add };
+        if (query && among.length)
+            return { icon: 'search', title: t('common.nothingFound'), hint: t('common.nothingFoundHint'), action: add };
+        if (!firstSyncDone)
+            return { icon: 'sync', title: t('sync.firstSync'), hint: t('sync.firstSyncHint'), action: add };
         return { ...empty, action: add };
     }
 

@@ -42,7 +42,9 @@ export default function RecordForm({
                 ))}
             </Panel>
             {renderMore?.(form)}
-            {record && remove !== null && <RemoveButtons table={table} record={record} remove={remove} onDeleted={onDeleted ?? goBack} />}
+            {record && remove !== null && (
+                <RemoveButtons table={table} record={record} remove={remove} onDeleted={onDeleted ?? goBack} />
+            )}
         </FormPage>
     );
 }

@@ -23,7 +23,13 @@ export default function RemoveButtons({
                     className="grow"
                 />
             )}
-            <PillButton variant="danger" icon="trash" title={t('common.delete')} onPress={() => askToDelete(record)} className="grow" />
+            <PillButton
+                variant="danger"
+                icon="trash"
+                title={t('common.delete')}
+                onPress={() => askToDelete(record)}
+                className="grow"
+            />
         </ButtonRow>
     );
 }

@@ -20,7 +20,11 @@ export default function SyncBadge() {
 
     if (!badge || status !== 'signedIn') return null;
     return (
-        <Tappable aria-label={badge.title} onPress={() => navigation.navigate('Sync')} className="max-w-full justify-center">
+        <Tappable
+            aria-label={badge.title}
+            onPress={() => navigation.navigate('Sync')}
+            className="max-w-full justify-center"
+        >
             <Tag {...badge} />
         </Tappable>
     );

@@ -9,10 +9,22 @@ import useTypedForm from './useTypedForm.js';
  *   record   the record to edit; without one a new record starts from `initial`
  *   save     a command in place of saveRecord, given `{ table, id, fields, ...extras }`
  */
-export default function useRecordForm({ table, inputs, record, initial, extras = {}, draftKey, check, save = saveRecord, onSaved }) {
+export default function useRecordForm({
+    table,
+    inputs,
+    record,
+    initial,
+    extras = {},
+    draftKey,
+    check,
+    save = saveRecord,
+    onSaved,
+}) {
     const dispatch = useDispatch();
     const { fields: definitions, names } = TABLES[table];
-    const fields = Object.fromEntries(inputs.filter(({ name }) => name in definitions).map(({ name }) => [name, definitions[name]]));
+    const fields = Object.fromEntries(
+        inputs.filter(({ name }) => name in definitions).map(({ name }) => [name, definitions[name]]),
+    );
     const only = (values, wanted) => Object.fromEntries(Object.entries(values).filter(([name]) => name in wanted));
 
     return useTypedForm({

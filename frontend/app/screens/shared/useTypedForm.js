@@ -8,7 +8,8 @@ import useDraft from './useDraft.js';
 
 const NO_ERRORS = () => ({});
 const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
-const mapEntries = (object, convert) => Object.fromEntries(Object.entries(object).map(([key, value]) => [key, convert(value, key)]));
+const mapEntries = (object, convert) =>
+    Object.fromEntries(Object.entries(object).map(([key, value]) => [key, convert(value, key)]));
 
 /**
  * The one form pattern: react-hook-form, read and checked by the domain's field definitions.
@@ -48,7 +49,10 @@ export default function useTypedForm({ fields, record, extras, draftKey, check =
 
     async function save(values) {
         try {
-            await onSave(values, mapEntries(editsOf(form.getValues()), (_, name) => values[name]));
+            await onSave(
+                values,
+                mapEntries(editsOf(form.getValues()), (_, name) => values[name]),
+            );
             await forgetDraft();
         } catch (error) {
             const name = finder.has(error.field) ? error.field : 'root';
@@ -69,7 +73,15 @@ export default function useTypedForm({ fields, record, extras, draftKey, check =
         forgetDraft();
     }
 
-    return { ...form, fields, finder, read, submit: form.handleSubmit(save, showErrors), isRestored: !!draft, startOver };
+    return {
+        ...form,
+        fields,
+        finder,
+        read,
+        submit: form.handleSubmit(save, showErrors),
+        isRestored: !!draft,
+        startOver,
+    };
 }
 
 const asFormError = ({ code, values }) => ({ type: code ?? 'unknown', code, values });

@@ -19,7 +19,11 @@ export default function ChangeCard({ change }) {
     const { title, detail } = describeChange(useRecords(), change, language);
 
     async function askToDiscard() {
-        const question = { title: t('sync.discardTitle'), text: t('sync.discardText'), confirmTitle: t('common.discard') };
+        const question = {
+            title: t('sync.discardTitle'),
+            text: t('sync.discardText'),
+            confirmTitle: t('common.discard'),
+        };
         if (await ask({ ...question, variant: 'danger' })) await act(discardChange(change.id));
     }
 
@@ -38,8 +42,20 @@ export default function ChangeCard({ change }) {
                 <Notice tone="warning" icon="clock" text={t('sync.waiting')} />
             )}
             <ButtonRow>
-                <PillButton compact variant="outlined" title={t('common.tryAgain')} onPress={() => act(retryChange(change.id))} className="grow" />
-                <PillButton compact variant="danger" title={t('common.discard')} onPress={askToDiscard} className="grow" />
+                <PillButton
+                    compact
+                    variant="outlined"
+                    title={t('common.tryAgain')}
+                    onPress={() => act(retryChange(change.id))}
+                    className="grow"
+                />
+                <PillButton
+                    compact
+                    variant="danger"
+                    title={t('common.discard')}
+                    onPress={askToDiscard}
+                    className="grow"
+                />
             </ButtonRow>
         </Panel>
     );

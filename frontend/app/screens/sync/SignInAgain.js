@@ -14,7 +14,10 @@ export default function SignInAgain() {
     const { t } = useLanguage();
     const dispatch = useDispatch();
     const { email } = useSignIn();
-    const form = useTypedForm({ fields: { password: PASSWORD }, onSave: ({ password }) => dispatch(signIn({ email, password })) });
+    const form = useTypedForm({
+        fields: { password: PASSWORD },
+        onSave: ({ password }) => dispatch(signIn({ email, password })),
+    });
 
     return (
         <Panel title={t('sync.badge.expired')} icon="sign-in">

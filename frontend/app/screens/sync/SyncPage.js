@@ -28,8 +28,18 @@ export default function SyncPage() {
             {expired ? (
                 <SignInAgain />
             ) : (
-                <Notice icon={online ? 'cloud' : 'cloud-offline'} title={online ? null : t('sync.offline')} text={lastSynced}>
-                    <PillButton compact icon="sync" title={t('sync.now')} onPress={() => dispatch(syncNow())} className="self-start" />
+                <Notice
+                    icon={online ? 'cloud' : 'cloud-offline'}
+                    title={online ? null : t('sync.offline')}
+                    text={lastSynced}
+                >
+                    <PillButton
+                        compact
+                        icon="sync"
+                        title={t('sync.now')}
+                        onPress={() => dispatch(syncNow())}
+                        className="self-start"
+                    />
                 </Notice>
             )}
         </>

@@ -17,5 +17,8 @@ export default function describeChange(records, change, { t, format }) {
     const facts = [format.name(subject), record.amount && format.money(record.amount), day && format.day(day)];
     const kind = t(`table.${table}`);
 
-    return { title: fields.deleted_at ? t('sync.deletion', { kind }) : kind, detail: facts.filter(Boolean).join(' · ') };
+    return {
+        title: fields.deleted_at ? t('sync.deletion', { kind }) : kind,
+        detail: facts.filter(Boolean).join(' · '),
+    };
 }
