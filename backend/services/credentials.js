@@ -1,13 +1,14 @@
-import { LIMITS } from '#domain/values/limits.js';
+import { checkValue } from '#domain/records/checkWrite.js';
+import { EMAIL, NEW_PASSWORD } from '#domain/records/credentials.js';
 import ApiError from './ApiError.js';
 
-export function readEmail(typed) {
-    const email = typed.trim().toLowerCase();
-    return email.length <= 254 && /^[^\s@\p{C}]+@[^\s@\p{C}]+\.[^\s@\p{C}]+$/u.test(email) ? email : undefined;
-}
+const storedForm = (email) => email.trim().toLowerCase();
+
+/** An email as it is stored, or undefined when no account could have it. */
+export const readEmail = (typed) => (checkValue(EMAIL, storedForm(typed)) ? undefined : storedForm(typed));
 
 export function checkCredentials({ email, password }) {
     if (!readEmail(email)) throw new ApiError('invalid_email', 'email');
-    if (password.length < LIMITS.passwordMin) throw new ApiError('password_too_short', 'password');
-    if (password.length > LIMITS.passwordMax) throw new ApiError('password_too_long', 'password');
+    const fault = checkValue(NEW_PASSWORD, password);
+    if (fault) throw new ApiError(fault, 'password');
 }

@@ -1,6 +1,13 @@
 import { heldBy } from './links.js';
 import { stampAfter } from './stamp.js';
 
+// One Marathi letter would make a whole page a two-byte string, which is slower to join, encode and parse.
+const asciiJson = (record) =>
+    JSON.stringify(record).replace(
+        /[\u0080-\uffff]/g,
+        (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+    );
+
 function addTo(setsByName, name, key) {
     if (!setsByName.has(name)) setsByName.set(name, new Set());
     setsByName.get(name).add(key);
@@ -91,7 +98,7 @@ export default class WorkingSet {
                 table_name: entry.table,
                 stamp,
                 deleted_in: entry.deletedIn,
-                body: JSON.stringify(entry.record),
+                body: asciiJson(entry.record),
             });
             const before = this.#stored.get(key) ? heldBy(this.#stored.get(key)) : [];
             const after = heldBy(entry);
