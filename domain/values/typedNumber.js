@@ -19,7 +19,7 @@ export function readNumber(text, kind) {
     const typed = plainTyping(text);
     if (!typed) return { value: null };
     const bare = kind === 'money' ? typed.replace(RUPEES_BEFORE, '$1').replace(RUPEES_AFTER, '') : typed;
-    const [, sign = '', whole, fraction = ''] = NUMBER.exec(bare) ?? [];
+    const [, sign, whole, fraction = ''] = NUMBER.exec(bare) ?? [];
     if (whole === undefined || !/\d/.test(bare)) return { error: 'not_a_number' };
     if (!WELL_GROUPED.test(whole)) return { error: 'unclear_grouping' };
     if (fraction.length > PLACES[kind]) {
@@ -27,5 +27,7 @@ export function readNumber(text, kind) {
         // 350.0 is 350, but 1.000 may be meant as a thousand.
         if (!/^00?$/.test(fraction)) return { error: 'not_whole' };
     }
-    return { value: Number(`${sign}0${whole.replace(/\D/g, '')}.${fraction}`) + 0 };
+    // Hundreds of digits read as Infinity, which a range check would not call too large.
+    const size = Math.min(Number(`0${whole.replace(/\D/g, '')}.${fraction}`), Number.MAX_SAFE_INTEGER);
+    return { value: sign === '-' ? 0 - size : size };
 }
