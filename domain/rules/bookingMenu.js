@@ -1,4 +1,5 @@
 import { derivedId } from '../records/derivedId.js';
+import { historyOf } from './bookingLog.js';
 import { ascending } from './order.js';
 import { dishesOf, priceOf, priceTerms } from './pricing.js';
 
@@ -47,10 +48,11 @@ export function atTodaysPrices(records, booking) {
     const inPackage = packageDishIds(records, booking.package_id);
     const hasLeft = (dish) => dish.from_package && booking.package_id && !inPackage.includes(dish.menu_item_id);
     const kept = agreed.filter((dish) => !hasLeft(dish)).map((dish) => dish.menu_item_id);
-    // A deleted row that came from the package is a dish that the owner took out.
-    const added = offeredDishIds(records, booking.package_id).filter(
-        (id) => !kept.includes(id) && !records.stored('booking_item', bookingItemId(booking.id, id))?.from_package,
-    );
+    // A dish that the owner took out has a deleted row from the package or, if it was never saved, only a log row.
+    const wasTakenOut = (id) =>
+        records.stored('booking_item', bookingItemId(booking.id, id))?.from_package ??
+        historyOf(records, booking, 'dish_dropped').some((row) => row.from === id);
+    const added = offeredDishIds(records, booking.package_id).filter((id) => !kept.includes(id) && !wasTakenOut(id));
     const dishes = [...kept, ...added].map((id) => ({
         menu_item_id: id,
         price_per_plate: todaysPrice(records, 'menu_item', id),

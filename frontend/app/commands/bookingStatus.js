@@ -1,0 +1,65 @@
+import Refusal from '@catering/domain/records/Refusal.js';
+import { whyNot, whyNotOn } from '@catering/domain/rules/moves.js';
+import { statusBeforeCancelling } from '@catering/domain/rules/status.js';
+import { liveBooking, log, logEdits } from './bookingHistory.js';
+import { command } from './command.js';
+import { writeRefund } from './payments.js';
+
+// Each takes `{ id, ... }`, and is refused with the code that `movesOf` gives when the move is not valid now.
+const move = (name, write) =>
+    command((context, input) => {
+        const booking = liveBooking(context.records, input.id);
+        const why = whyNot(context.records, booking, name, context.today);
+        if (why) throw new Refusal(why);
+        write(context, booking, input);
+        return booking.id;
+    });
+
+function needComingDay(day, today) {
+    const code = day ? whyNotOn(day, 'confirmed', today) : 'required';
+    if (code) throw new Refusal(code, { field: 'event_date' });
+}
+
+export const confirmBooking = move('confirm', (context, { id }) => {
+    context.change.put('booking', id, { status: 'confirmed' });
+    log(context, id, 'confirmed');
+});
+
+/** All that completing an event posts belongs in this one change, so that it is saved whole or not at all. */
+export const completeBooking = move('complete', (context, { id }) => {
+    context.change.put('booking', id, { status: 'completed' });
+    log(context, id, 'completed');
+});
+
+/** `{ id, reason, refund? }`, the refund as for `recordRefund`. */
+export const cancelBooking = move('cancel', (context, booking, { reason, refund }) => {
+    const note = reason?.trim();
+    if (!note) throw new Refusal('reason_needed', { field: 'reason' });
+    context.change.put('booking', booking.id, { status: 'cancelled', cancel_reason: note });
+    log(context, booking.id, 'cancelled', { from: booking.status, note });
+    if (refund?.amount) writeRefund(context, booking, refund);
+});
+
+/** `{ id, event_date? }`; the date is needed once the booking's own has passed. */
+export const reopenBooking = move('reopen', (context, booking, { event_date = booking.event_date }) => {
+    needComingDay(event_date, context.today);
+    const status = statusBeforeCancelling(context.records, booking);
+    context.change.put('booking', booking.id, { status, cancel_reason: null, event_date });
+    log(context, booking.id, 'reopened');
+    logEdits(context, booking.id);
+});
+
+/** `{ id, event_date, start_time? }` */
+export const postponeBooking = move('postpone', (context, booking, { event_date, start_time = booking.start_time }) => {
+    needComingDay(event_date, context.today);
+    context.change.put('booking', booking.id, { event_date, start_time });
+    logEdits(context, booking.id);
+});
+
+/** Its dishes and staff assignments go with it. */
+export const deleteBooking = move('delete', ({ records, change }, { id }) => {
+    for (const table of ['booking_item', 'staff_assignment']) {
+        for (const row of records.where(table, 'booking_id', id)) change.remove(table, row.id);
+    }
+    change.remove('booking', id);
+});
