@@ -1,1 +1,15 @@
-export default {};
+export default {
+    'dues.title': 'To collect',
+    'dues.total': 'Total to collect',
+    'dues.onBookings_one': 'On {{count, number}} booking',
+    'dues.onBookings_other': 'On {{count, number}} bookings',
+    'dues.none': 'Nobody owes you anything',
+    'dues.noneHint': 'A confirmed booking stays here until it is fully paid.',
+    'dues.outOf': 'of {{total, money}}',
+    'dues.overdueFor_one': '{{count, number}} day overdue',
+    'dues.overdueFor_other': '{{count, number}} days overdue',
+    'dues.remind': 'Remind',
+    'dues.remindWho': 'Remind {{name}}',
+    'dues.recordPayment': 'Record payment',
+    'dues.recordPaymentFrom': 'Record payment from {{name}}',
+};

@@ -1,1 +1,15 @@
-export default {};
+export default {
+    'dues.title': 'येणे बाकी',
+    'dues.total': 'एकूण येणे बाकी',
+    'dues.onBookings_one': '{{count, number}} बुकिंगचे',
+    'dues.onBookings_other': '{{count, number}} बुकिंगचे मिळून',
+    'dues.none': 'कोणाकडूनही येणे बाकी नाही',
+    'dues.noneHint': 'पक्क्या ऑर्डरचे पैसे पूर्ण जमा होईपर्यंत ती इथे दिसते.',
+    'dues.outOf': 'एकूण {{total, money}}',
+    'dues.overdueFor_one': '{{count, number}} दिवसाची थकबाकी',
+    'dues.overdueFor_other': '{{count, number}} दिवसांची थकबाकी',
+    'dues.remind': 'आठवण पाठवा',
+    'dues.remindWho': 'आठवण पाठवा: {{name}}',
+    'dues.recordPayment': 'जमा नोंदवा',
+    'dues.recordPaymentFrom': 'जमा नोंदवा: {{name}}',
+};

@@ -1,1 +1,8 @@
-export default [];
+export default [
+    {
+        name: 'Calendar',
+        path: 'calendar',
+        tab: { icon: 'calendar', titleKey: 'calendar.title' },
+        load: () => require('./CalendarPage.js').default,
+    },
+];

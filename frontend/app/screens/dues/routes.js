@@ -1,1 +1,1 @@
-export default [];
+export default [{ name: 'Dues', path: 'dues', load: () => require('./DuesPage.js').default }];

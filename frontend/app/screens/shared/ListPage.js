@@ -17,10 +17,12 @@ export default function ListPage({
     rows, // in the order shown; keep the array's identity between renders
     renderRow,
     keyOf = idOf,
-    search = null, // { textsOf, placeholder?, among? }: a stable `textsOf`, and rows to search in place of those shown
+    // { textsOf, placeholder?, among?, empty? }: a stable `textsOf`, rows to search in place of those shown, and what
+    // to say when nothing is found. A list with a search of its own gives a stable `find(query)` for `textsOf`.
+    search = null,
     tabs = null, // chips that swap this list for another, above the search
     header = null, // filters and sums, above the rows
-    empty, // { icon, title, hint? }
+    empty, // { icon, title, hint?, action? }
     add = null, // { title, onPress }
     actions = null, // as Page takes them
     spaced = false, // the rows are cards of their own, not ListRows
@@ -30,16 +32,23 @@ export default function ListPage({
     const refreshControl = usePullToSync();
     const [typed, setTyped] = useState('');
     const query = useDeferredValue(search ? typed.trim() : '');
-    const textsOf = search?.textsOf;
+    const { textsOf, find } = search ?? {};
     const among = search?.among ?? rows;
-    const found = useMemo(() => (query ? searchIn(among, query, textsOf) : rows), [rows, among, query, textsOf]);
+    const found = useMemo(() => {
+        if (!query) return rows;
+        return find ? find(query) : searchIn(among, query, textsOf);
+    }, [rows, among, query, textsOf, find]);
 
     function emptyState() {
         if (query && among.length)
-            return { icon: 'search', title: t('common.nothingFound'), hint: t('common.nothingFoundHint'), action: add };
-        if (!firstSyncDone)
-            return { icon: 'sync', title: t('sync.firstSync'), hint: t('sync.firstSyncHint'), action: add };
-        return { ...empty, action: add };
+            return {
+                icon: 'search',
+                title: t('common.nothingFound'),
+                hint: t('common.nothingFoundHint'),
+                ...search.empty,
+            };
+        if (!firstSyncDone) return { icon: 'sync', title: t('sync.firstSync'), hint: t('sync.firstSyncHint') };
+        return empty;
     }
 
     function rowFrame(index) {
@@ -66,7 +75,7 @@ export default function ListPage({
                         {header}
                     </View>
                 }
-                ListEmptyComponent={<EmptyState {...emptyState()} />}
+                ListEmptyComponent={<EmptyState action={add} {...emptyState()} />}
             />
             {add && found.length > 0 && (
                 <View className="absolute bottom-4 right-5 max-w-[85%]">

@@ -1,0 +1,41 @@
+import { bookingTexts } from '@catering/domain/rules/findBookings.js';
+import { useCallback } from 'react';
+import Panel from '../../components/Panel.js';
+import { useLanguage } from '../../i18n/useLanguage.js';
+import { useRecords } from '../../store/hooks.js';
+import ListPage from '../shared/ListPage.js';
+import DueCard from './DueCard.js';
+import DuesSum from './DuesSum.js';
+import useDues from './useDues.js';
+
+const keyOf = (entry) => entry.booking.id;
+
+export default function DuesPage() {
+    const { t } = useLanguage();
+    const records = useRecords();
+    const dues = useDues();
+    const textsOf = useCallback(
+        (entry) => entry.functions.flatMap((booking) => bookingTexts(records, booking)),
+        [records],
+    );
+    const isOwed = dues.entries.length > 0;
+
+    return (
+        <ListPage
+            spaced
+            title={t('dues.title')}
+            rows={dues.entries}
+            keyOf={keyOf}
+            tabs={
+                isOwed && (
+                    <Panel flush>
+                        <DuesSum dues={dues} />
+                    </Panel>
+                )
+            }
+            search={isOwed ? { textsOf, placeholder: t('bookings.searchHint') } : null}
+            empty={{ icon: 'check-circle', title: t('dues.none'), hint: t('dues.noneHint') }}
+            renderRow={(entry) => <DueCard entry={entry} />}
+        />
+    );
+}

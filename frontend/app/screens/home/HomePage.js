@@ -1,0 +1,32 @@
+import { currentSettings } from '@catering/domain/rules/settings.js';
+import Notice from '../../components/Notice.js';
+import { useLanguage } from '../../i18n/useLanguage.js';
+import { useRecords, useSyncStatus } from '../../store/hooks.js';
+import Page from '../shared/Page.js';
+import usePullToSync from '../shared/usePullToSync.js';
+import FirstSteps from './FirstSteps.js';
+import NextEvents from './NextEvents.js';
+import QuickAdd from './QuickAdd.js';
+import ToCollect from './ToCollect.js';
+
+export default function HomePage() {
+    const { t } = useLanguage();
+    const records = useRecords();
+    const { firstSyncDone } = useSyncStatus();
+    const refreshControl = usePullToSync();
+    const hasBookings = records.all('booking').length > 0;
+
+    return (
+        <Page title={currentSettings(records).business_name || t('home.title')} scrollProps={{ refreshControl }}>
+            <QuickAdd hasBookings={hasBookings} />
+            {!firstSyncDone && <Notice icon="sync" title={t('sync.firstSync')} text={t('sync.firstSyncHint')} />}
+            {firstSyncDone && !hasBookings && <FirstSteps />}
+            {hasBookings && (
+                <>
+                    <ToCollect />
+                    <NextEvents />
+                </>
+            )}
+        </Page>
+    );
+}
