@@ -90,6 +90,8 @@ export default defineConfig([
             'import/no-cycle': ['error', { ignoreExternal: true }],
             'import/no-named-as-default': 'off',
             'import/no-named-as-default-member': 'off',
+            'import/named': 'error',
+            'import/default': 'error',
             'prefer-const': 'error',
             // These advise the React Compiler, which this app does not use.
             'react-hooks/incompatible-library': 'off',
