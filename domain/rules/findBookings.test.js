@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { recordsFrom } from '../records/recordSet.js';
+import { findBookings } from './findBookings.js';
+import { referenceOf } from './reference.js';
+
+const TODAY = '2027-05-09';
+
+const booking = (id, event_date, customer_id, fields) => ({ id, event_date, customer_id, headcount: 100, ...fields });
+
+const records = recordsFrom({
+    customer: [
+        { id: 'patil', name: 'सुनीता पाटील', phone: '9100000001', alt_phone: '9200000002' },
+        { id: 'joshi', name: 'Anil Joshi', phone: '9300000003' },
+    ],
+    booking: [
+        booking('last year', '2026-05-09', 'patil', { status: 'completed', venue: 'Shubham Hall' }),
+        booking('wedding', '2027-06-02', 'patil', { occasion_id: 'wedding', venue: 'Green Lawns' }),
+        booking('dinner', TODAY, 'joshi', { start_time: '19:30', status: 'confirmed', venue: 'शुभम हॉल' }),
+        booking('yesterday', '2027-05-08', 'joshi', { status: 'cancelled' }),
+        booking('haldi', '2027-06-01', 'patil', { occasion_id: 'wedding', function_name: 'Haldi' }),
+        booking('lunch', TODAY, 'joshi', { start_time: '12:00' }),
+        booking('deleted', TODAY, 'joshi', { deleted_at: '2027-05-01T00:00:00Z' }),
+    ],
+    customer_payment: [{ id: 'advance', booking_id: 'wedding', date: TODAY, amount: 5000 }],
+});
+
+function found(filters) {
+    const { upcoming, past } = findBookings(records, TODAY, filters);
+    return [upcoming, past].map((list) => list.map(({ id }) => id));
+}
+
+const PATIL = [['haldi', 'wedding'], ['last year']];
+
+test("upcoming bookings start with today's, and past ones with the newest", () => {
+    assert.deepEqual(found(), [
+        ['lunch', 'dinner', 'haldi', 'wedding'],
+        ['yesterday', 'last year'],
+    ]);
+});
+
+test('a name or a venue is found in either script', () => {
+    for (const query of ['patil', 'पाटील', ' Sunita  PATIL ']) assert.deepEqual(found({ query }), PATIL, query);
+    for (const query of ['shubham', 'शुभम']) assert.deepEqual(found({ query }), [['dinner'], ['last year']], query);
+    assert.deepEqual(found({ query: 'जोशी' }), [['lunch', 'dinner'], ['yesterday']]);
+    assert.deepEqual(found({ query: 'haldi' }), [['haldi'], []]);
+    assert.deepEqual(found({ query: 'patil shubham' }), [[], ['last year']]);
+    assert.deepEqual(found({ query: 'kulkarni' }), [[], []]);
+});
+
+test('either phone is found however it is typed', () => {
+    const spellings = [
+        '9100000001',
+        '+91 91000 00001',
+        '091000-00001',
+        '९१०००००००१',
+        '+91 92000 00002',
+        '92000',
+        '0002',
+    ];
+    for (const query of spellings) assert.deepEqual(found({ query }), PATIL, query);
+});
+
+test("a paper's reference finds every function of its occasion", () => {
+    const reference = referenceOf('wedding');
+    const spellings = [reference, reference.toLowerCase().replace('-', ' '), reference.slice(0, 6), reference.slice(4)];
+    for (const query of spellings) assert.deepEqual(found({ query }), [['haldi', 'wedding'], []], query);
+});
+
+test('an enquiry that has been paid for is found as confirmed', () => {
+    assert.deepEqual(found({ status: 'confirmed' }), [['dinner', 'wedding'], []]);
+    assert.deepEqual(found({ status: 'enquiry' }), [['lunch', 'haldi'], []]);
+    assert.deepEqual(found({ status: 'cancelled' }), [[], ['yesterday']]);
+});
+
+test('a date range includes both its ends, and either may be left open', () => {
+    assert.deepEqual(found({ from: '2027-05-08', to: TODAY }), [['lunch', 'dinner'], ['yesterday']]);
+    assert.deepEqual(found({ from: '2027-06-02' }), [['wedding'], []]);
+    assert.deepEqual(found({ to: '2026-05-09' }), [[], ['last year']]);
+    assert.deepEqual(found({ from: TODAY, to: '2027-05-08' }), [[], []]);
+});
+
+test('the search, the status and the range narrow together', () => {
+    assert.deepEqual(found({ query: 'patil', status: 'enquiry', from: TODAY }), [['haldi'], []]);
+});
