@@ -2,13 +2,13 @@ import { checkValue } from '#domain/records/checkWrite.js';
 import { EMAIL, NEW_PASSWORD } from '#domain/records/credentials.js';
 import ApiError from './ApiError.js';
 
-const storedForm = (email) => email.trim().toLowerCase();
-
-/** An email as it is stored, or undefined when no account could have it. */
-export const readEmail = (typed) => (checkValue(EMAIL, storedForm(typed)) ? undefined : storedForm(typed));
+export function readEmail(typed) {
+    const email = typed.trim().toLowerCase();
+    return checkValue(EMAIL, email) ? undefined : email;
+}
 
 export function checkCredentials({ email, password }) {
     if (!readEmail(email)) throw new ApiError('invalid_email', 'email');
-    const fault = checkValue(NEW_PASSWORD, password);
+    const fault = NEW_PASSWORD.schema.safeParse(password).error?.issues[0].message;
     if (fault) throw new ApiError(fault, 'password');
 }

@@ -5,7 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import Shell from './Shell.js';
-import startStore from './startStore.js';
+import { startStore } from './startStore.js';
 
 preventAutoHideAsync();
 

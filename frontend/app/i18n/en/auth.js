@@ -9,4 +9,10 @@ export default {
     'auth.email': 'Email',
     'auth.password': 'Password',
     'auth.passwordHint': 'At least {{min, number}} characters.',
+    'errors.invalid_email': 'This does not look like an email address. Check it.',
+    'errors.password_too_short': 'This password is too short. Make it longer.',
+    'errors.password_too_long': 'This password is too long. Shorten it.',
+    'errors.needs_internet': 'This needs internet. Check your connection and try again.',
+    'errors.insecure_server': 'This app was set up with a server address that is not secure. Ask whoever installed it.',
+    'errors.signed_out': 'You are signed out. Sign in again.',
 };

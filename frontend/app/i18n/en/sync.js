@@ -22,4 +22,9 @@ export default {
     'sync.deletion': 'Deleted: {{kind}}',
     'sync.discardTitle': 'Discard this change?',
     'sync.discardText': 'It is only on this phone. Once discarded, it is gone.',
+    'errors.still_linked': 'This cannot be deleted, because other records depend on it.',
+    'errors.too_many_writes': 'This is too much to save at once. Save it in smaller parts.',
+    'errors.storage_full': 'Not saved: the phone has no space left. Free some space and try again.',
+    'errors.storage_unreadable':
+        'The phone could not read your records. Nothing has been wiped. Close the app and open it again.',
 };

@@ -9,4 +9,10 @@ export default {
     'auth.email': 'ईमेल',
     'auth.password': 'पासवर्ड',
     'auth.passwordHint': 'कमीत कमी {{min, number}} अक्षरे.',
+    'errors.invalid_email': 'हा ईमेल बरोबर दिसत नाही. एकदा तपासा.',
+    'errors.password_too_short': 'हा पासवर्ड खूप लहान आहे. आणखी अक्षरे लिहा.',
+    'errors.password_too_long': 'हा पासवर्ड खूप मोठा आहे. थोडा लहान करा.',
+    'errors.needs_internet': 'यासाठी इंटरनेट आवश्यक आहे. नेटवर्क तपासून पुन्हा प्रयत्न करा.',
+    'errors.insecure_server': 'या ॲपमधला सर्व्हरचा पत्ता सुरक्षित नाही. ॲप टाकून देणाऱ्यांना विचारा.',
+    'errors.signed_out': 'तुम्ही साइन आउट झाला आहात. पुन्हा साइन इन करा.',
 };

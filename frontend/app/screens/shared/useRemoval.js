@@ -1,5 +1,5 @@
 import { deleteRecord, saveRecord } from '../../commands/records.js';
-import { planDelete } from '@catering/domain/records/planDelete.js';
+import { planDelete } from '@catering/domain/records/deletePlan.js';
 import { useFeedback } from '../../components/feedback.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
