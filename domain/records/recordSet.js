@@ -1,14 +1,45 @@
+import { Table } from './Table.js';
 import { TABLES } from './tables.js';
 
-/** A read-only view of an account from plain rows, `{ booking: [...] }`; absent fields take their defaults. */
-export function recordsFrom(rowsByTable) {
-    const rows = (table) => (rowsByTable[table] ?? []).map((row) => ({ ...TABLES[table].defaults, ...row }));
-    const all = (table) => rows(table).filter((row) => !row.deleted_at);
-    return {
-        all,
-        get: (table, id) => all(table).find((row) => row.id === id),
-        stored: (table, id) => rows(table).find((row) => row.id === id),
-        where: (table, field, value) => all(table).filter((row) => row[field] === value),
-        inMonth: (table, month) => all(table).filter((row) => row[TABLES[table].dayField].startsWith(month)),
+/** An immutable view of an account. Lists hold live records only, in no promised order, and must not be mutated. */
+export function recordSet(tables = {}) {
+    const tableOf = (name) => tables[name] ?? EMPTY_TABLE;
+    const replacing = (entries, replace) => {
+        if (entries.length === 0) return records;
+        const next = { ...tables };
+        for (const [name, rows] of entries) next[name] = replace(tableOf(name), rows);
+        return recordSet(next);
     };
+    const records = {
+        tables,
+        stored: (table, id) => tableOf(table).stored(id),
+        get(table, id) {
+            const row = tableOf(table).stored(id);
+            return row?.deleted_at ? undefined : row;
+        },
+        all: (table) => tableOf(table).all(),
+        where: (table, field, value) => tableOf(table).lookUp(field, (row) => row[field], value),
+        inMonth: (table, month) =>
+            tableOf(table).lookUp('#month', (row) => row[TABLES[table].dayField]?.slice(0, 7), month),
+
+        /** With whole rows, `{ booking: [...] }`, stored in the buckets. Tables that this app does not know are kept too. */
+        withRows: (rowsByTable) =>
+            replacing(
+                Object.entries(rowsByTable).filter(([, rows]) => rows.length > 0),
+                (table, rows) => table.withRows(rows),
+            ),
+
+        /** With unconfirmed rows, a Map of tables to Maps by id, laid over it. Costs nothing per stored record. */
+        patched: (patches) => replacing([...patches], (table, rowsById) => table.patched(rowsById)),
+    };
+    return records;
+}
+
+const EMPTY_TABLE = new Table();
+
+/** A view from plain rows, `{ booking: [...] }`; absent fields take their defaults. */
+export function recordsFrom(rowsByTable) {
+    const whole = (table) => (row, at) => ({ id: `${table}-${at}-row`, ...TABLES[table].defaults, ...row });
+    const entries = Object.entries(rowsByTable).map(([table, rows]) => [table, rows.map(whole(table))]);
+    return recordSet().withRows(Object.fromEntries(entries));
 }

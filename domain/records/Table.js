@@ -1,0 +1,125 @@
+/** Part of the phone's stored format. */
+export const BUCKET_COUNT = 64;
+
+// Past this many changed rows, building an index afresh is cheaper than mending it.
+const SMALL_CHANGE = 200;
+const NONE = Object.freeze([]);
+
+const bucketOf = (id) => parseInt(id.slice(-2), 16) & (BUCKET_COUNT - 1);
+const isLive = (row) => !row.deleted_at;
+
+function groupBy(rows, keyOf) {
+    const groups = new Map();
+    for (const row of rows) {
+        const key = keyOf(row);
+        const group = groups.get(key);
+        if (group) group.push(row);
+        else groups.set(key, [row]);
+    }
+    return groups;
+}
+
+/** Some of a table's rows, by id. `load` runs at first use, so a table that no screen reads is never parsed. */
+export function lazyBucket(load) {
+    let rows;
+    return () => {
+        if (!rows) {
+            rows = new Map();
+            for (const row of load()) rows.set(row.id, row);
+            load = null;
+        }
+        return rows;
+    };
+}
+
+/** An immutable table in hashed buckets. A change copies only the buckets that it touches. */
+export class Table {
+    constructor(buckets = []) {
+        this.buckets = buckets;
+        this.indexes = new Map();
+    }
+
+    stored(id) {
+        return typeof id === 'string' ? this.buckets[bucketOf(id)]?.().get(id) : undefined;
+    }
+
+    everyRow() {
+        const rows = [];
+        for (const bucket of this.buckets) bucket?.().forEach((row) => rows.push(row));
+        return rows;
+    }
+
+    all() {
+        return (this.live ??= this.everyRow().filter(isLive));
+    }
+
+    lookUp(name, keyOf, key) {
+        if (!this.indexes.has(name)) this.indexes.set(name, { keyOf, groups: groupBy(this.all(), keyOf) });
+        return this.indexes.get(name).groups.get(key) ?? NONE;
+    }
+
+    withRows(rows) {
+        const copies = [];
+        for (const row of rows) {
+            const at = bucketOf(row.id);
+            (copies[at] ??= new Map(this.buckets[at]?.())).set(row.id, row);
+        }
+        const next = new Table(this.buckets.slice());
+        copies.forEach((copy, at) => (next.buckets[at] = () => copy));
+        if (rows.length <= SMALL_CHANGE) this.handIndexesTo(next, new Set(rows.map((row) => row.id)));
+        return next;
+    }
+
+    // The indexes move rather than being copied; this table, now outdated, builds its own again if it is ever asked.
+    handIndexesTo(next, changedIds) {
+        for (const { keyOf, groups } of this.indexes.values()) {
+            for (const id of changedIds) {
+                const [before, after] = [this.stored(id), next.stored(id)];
+                if (before && isLive(before)) {
+                    const others = groups.get(keyOf(before)).filter((row) => row !== before);
+                    groups.set(keyOf(before), others);
+                }
+                if (isLive(after)) groups.set(keyOf(after), [...(groups.get(keyOf(after)) ?? NONE), after]);
+            }
+        }
+        [next.indexes, this.indexes] = [this.indexes, next.indexes];
+    }
+
+    patched(rowsById) {
+        return new PatchedTable(this, rowsById);
+    }
+}
+
+/** A few rows laid over a table, whose buckets and indexes it goes on using. */
+class PatchedTable {
+    constructor(base, patch) {
+        this.base = base;
+        this.patch = patch;
+        this.indexes = new Map();
+    }
+
+    stored(id) {
+        return this.patch.get(id) ?? this.base.stored(id);
+    }
+
+    over(baseRows, patchRows) {
+        return baseRows.filter((row) => !this.patch.has(row.id)).concat(patchRows);
+    }
+
+    livePatch() {
+        return [...this.patch.values()].filter(isLive);
+    }
+
+    all() {
+        return (this.live ??= this.over(this.base.all(), this.livePatch()));
+    }
+
+    lookUp(name, keyOf, key) {
+        if (!this.indexes.has(name)) this.indexes.set(name, groupBy(this.livePatch(), keyOf));
+        return this.over(this.base.lookUp(name, keyOf, key), this.indexes.get(name).get(key) ?? NONE);
+    }
+
+    patched(rowsById) {
+        return new PatchedTable(this.base, new Map([...this.patch, ...rowsById]));
+    }
+}

@@ -1,0 +1,43 @@
+import { LANGUAGES } from '@catering/domain/records/choices.js';
+import { dayOf } from '@catering/domain/values/day.js';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { AppState } from 'react-native';
+import { createSender } from '../services/api.js';
+import { deviceStorage } from '../services/deviceStorage';
+import { watchConnection } from '../services/network';
+import { serverAddress } from '../services/serverAddress';
+import { tokenVault } from '../services/tokenVault';
+import { phoneChanged } from '../store/phone.js';
+import { createSyncedStore } from '../sync/createSyncedStore.js';
+
+const DAY_CHECK_MS = 15_000;
+
+/** The app's Redux store on the real phone, with its sync loop running while the app is in front. */
+export function startStore() {
+    const { store, opened, sync } = createSyncedStore({
+        storage: deviceStorage,
+        vault: tokenVault,
+        send: createSender(serverAddress),
+        clock: { now: () => Date.now() },
+        newId: randomUUID,
+        defaultLanguage: getLocales()
+            .map((locale) => locale.languageCode)
+            .find((code) => LANGUAGES.includes(code)),
+    });
+
+    // Checked rather than timed to midnight: the owner can also change the clock or the time zone.
+    const checkDay = () => store.dispatch(phoneChanged({ today: dayOf(new Date()) }));
+    setInterval(checkDay, DAY_CHECK_MS);
+
+    opened.then(() => {
+        sync.start();
+        watchConnection((connected) => (connected ? sync.wake() : store.dispatch(phoneChanged({ online: false }))));
+        AppState.addEventListener('change', (state) => {
+            checkDay();
+            if (state === 'active') sync.start();
+            else sync.stop();
+        });
+    });
+    return store;
+}

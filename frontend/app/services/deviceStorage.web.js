@@ -1,0 +1,21 @@
+import { createStore, delMany, getMany, keys, setMany } from 'idb-keyval';
+
+const NAME = 'catering-business-manager';
+const database = createStore(NAME, 'cache');
+const otherTabs = new BroadcastChannel(NAME);
+
+// Each tab pulls records for itself; telling of those too would have the tabs wake each other for ever.
+function announce(changedKeys) {
+    if (changedKeys.some((key) => /^(session|preferences)$|\/outbox\//.test(key))) otherTabs.postMessage('written');
+}
+
+/** Text by key, in IndexedDB: localStorage ends at 5 MB. */
+export const deviceStorage = {
+    keys: () => keys(database),
+    read: (wanted) => getMany(wanted, database),
+    write: (entries) => setMany(entries, database).then(() => announce(entries.map(([key]) => key))),
+    remove: (unwanted) => delMany(unwanted, database).then(() => announce(unwanted)),
+    // Browsers withhold locks from plain-HTTP pages, which the demo on a local network is.
+    exclusively: (job) => (navigator.locks ? navigator.locks.request(NAME, job) : job()),
+    onOtherTabWrite: (listener) => otherTabs.addEventListener('message', listener),
+};

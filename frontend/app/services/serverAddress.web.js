@@ -1,0 +1,2 @@
+/** The backend serves the web app itself. */
+export const serverAddress = () => window.location.origin;

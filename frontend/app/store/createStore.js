@@ -1,0 +1,42 @@
+import { dayOf } from '@catering/domain/values/day.js';
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { accountReducer } from './account.js';
+import { createDisk } from './disk.js';
+import { readStorage } from './opening.js';
+import { phoneChanged, phoneSlice } from './phone.js';
+import { takingTurns } from './turns.js';
+
+/**
+ * The Redux store on `{ storage, vault, clock, newId, defaultLanguage }`, and `extra`, the third argument of its
+ * thunks. `opened` resolves once the storage has been read, or has failed to be.
+ */
+export function createStore({ storage, vault, clock, newId, defaultLanguage = 'en' }) {
+    const disk = createDisk(storage, {
+        onFault: (storageFault) => store.dispatch(phoneChanged({ storageFault })),
+        // Buckets are parsed while a screen renders, which is no time to dispatch.
+        onDamage: () => Promise.resolve().then(() => extra.sync.pullAfresh()),
+    });
+    const extra = { disk, vault, clock, newId, inTurn: takingTurns(), credentials: { token: null } };
+
+    // redux-persist says when to read and write; the disk does it by the bucket, and reports its own faults.
+    const adapter = {
+        getItem: () => store.dispatch(readStorage()),
+        setItem: (_, { account }) => (account ? disk.saveAccount(account).catch(() => {}) : Promise.resolve()),
+    };
+    const reducer = persistReducer(
+        { key: 'cache', storage: adapter, whitelist: ['account'], serialize: false, deserialize: false, timeout: 0 },
+        combineReducers({ phone: phoneSlice.reducer, account: accountReducer }),
+    );
+    const store = configureStore({
+        reducer,
+        devTools: false,
+        middleware: (defaults) =>
+            defaults({ thunk: { extraArgument: extra }, serializableCheck: false, immutableCheck: false }),
+    });
+    store.dispatch(phoneChanged({ defaultLanguage, today: dayOf(new Date(clock.now())) }));
+    const opened = new Promise((resolve) => {
+        extra.flush = persistStore(store, null, resolve).flush;
+    });
+    return { store, extra, opened };
+}

@@ -1,0 +1,29 @@
+import Refusal from '@catering/domain/records/Refusal.js';
+
+// docs/sync.md describes these keys. Every value is JSON.
+export const KEYS = {
+    version: 'version',
+    session: 'session',
+    preferences: 'preferences',
+    clockOffset: 'clockOffset',
+    owner: (ownerId) => `owner/${ownerId}/`,
+    cursor: (ownerId) => `owner/${ownerId}/cursor`,
+    change: (ownerId, id = '') => `owner/${ownerId}/outbox/${id}`,
+    draft: (ownerId, key = '') => `owner/${ownerId}/draft/${key}`,
+    buckets: (ownerId) => `owner/${ownerId}/records/`,
+    bucket: (ownerId, table, at) => `owner/${ownerId}/records/${table}/${at}`,
+};
+
+/** `MIGRATIONS[n - 1](storage)` turns version n into n + 1. The app can be killed in one, so each must bear a rerun. */
+export const MIGRATIONS = [];
+
+export async function migrateStorage(storage, migrations = MIGRATIONS) {
+    const latest = migrations.length + 1;
+    const [stored] = await storage.read([KEYS.version]);
+    if (!stored) return storage.write([[KEYS.version, String(latest)]]);
+    if (!(Number(stored) <= latest)) throw new Refusal('storage_newer');
+    for (let version = Number(stored); version < latest; version++) {
+        await migrations[version - 1](storage);
+        await storage.write([[KEYS.version, String(version + 1)]]);
+    }
+}

@@ -1,0 +1,36 @@
+import { changeQueued, outboxReplaced } from './account.js';
+import { KEYS } from './diskFormat.js';
+import { phoneChanged } from './phone.js';
+
+// Every edit of the outbox reaches the disk before the state. Call these from inside `inTurn`.
+
+export const queueChange =
+    (built) =>
+    async (dispatch, getState, { disk, clock, newId }) => {
+        const { ownerId, outbox } = getState().account;
+        // The clock interleaves two tabs' changes; the count keeps the order when the clock goes back.
+        const order = Math.max(clock.now(), (outbox[outbox.length - 1]?.order ?? 0) + 1);
+        const change = { id: newId(), ...built, order, refusal: null };
+        await disk.write([[KEYS.change(ownerId, change.id), change]]);
+        dispatch(changeQueued(change));
+        dispatch(phoneChanged({ storageFault: null }));
+    };
+
+/** Adds changes, or replaces those with the same ids. */
+export const putChanges =
+    (changes) =>
+    async (dispatch, getState, { disk }) => {
+        if (changes.length === 0) return;
+        const { ownerId, outbox } = getState().account;
+        await disk.write(changes.map((change) => [KEYS.change(ownerId, change.id), change]));
+        const byId = new Map([...outbox, ...changes].map((change) => [change.id, change]));
+        dispatch(outboxReplaced([...byId.values()]));
+    };
+
+export const dropChange =
+    (id) =>
+    async (dispatch, getState, { disk }) => {
+        const { ownerId, outbox } = getState().account;
+        await disk.remove([KEYS.change(ownerId, id)]);
+        dispatch(outboxReplaced(outbox.filter((change) => change.id !== id)));
+    };

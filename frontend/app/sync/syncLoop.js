@@ -1,0 +1,77 @@
+import Refusal from '@catering/domain/records/Refusal.js';
+import { readStorage } from '../store/opening.js';
+import { phoneChanged } from '../store/phone.js';
+import { takingTurns } from '../store/turns.js';
+import { createExchange } from './exchange.js';
+
+const POLL_MS = 20_000;
+const FIRST_RETRY_MS = 1000;
+const LAST_RETRY_MS = 60_000;
+
+// The spread keeps every phone from coming back at once after an outage.
+const retryDelay = (failures) =>
+    Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LAST_RETRY_MS) * (1 + Math.random() / 4);
+
+/** Runs one round at a time. Between `start()` and `stop()` it does so by itself; `now()` works at any time. */
+export function createSyncLoop(store, extra) {
+    const { dispatch, getState } = store;
+    const inTurn = takingTurns();
+    let current = {};
+    let upcoming = null;
+    let running = false;
+    let failures = 0;
+    let timer;
+
+    function exchange() {
+        const { token } = extra.credentials;
+        const { ownerId } = getState().account;
+        const isCurrent = () => token === extra.credentials.token && ownerId === getState().account.ownerId;
+        if (!current.isCurrent?.()) current = { isCurrent, ...createExchange(store, extra, isCurrent) };
+        return current;
+    }
+
+    async function round() {
+        upcoming = null;
+        clearTimeout(timer);
+        try {
+            if (!getState().phone.opened) await dispatch(readStorage());
+            if (!getState().account.ownerId || getState().phone.expired) return false;
+            dispatch(phoneChanged({ syncing: true }));
+            await exchange().round();
+            failures = 0;
+            return true;
+        } catch (error) {
+            failures += 1;
+            if (error instanceof Refusal) return false;
+            throw error;
+        } finally {
+            dispatch(phoneChanged({ syncing: false }));
+            if (running) timer = setTimeout(wake, failures ? retryDelay(failures) : POLL_MS);
+        }
+    }
+
+    /** Resolves, with whether it got through, when a round that began after this call has ended. */
+    const now = () => (upcoming ??= inTurn(round));
+
+    function wake() {
+        if (running) now();
+    }
+
+    return {
+        now,
+        wake,
+        start() {
+            running = true;
+            failures = 0;
+            wake();
+        },
+        stop() {
+            running = false;
+            clearTimeout(timer);
+        },
+        pullAfresh() {
+            exchange().pullAfresh();
+            wake();
+        },
+    };
+}

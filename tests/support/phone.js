@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import Refusal from '#domain/records/Refusal.js';
+import { recordsFrom } from '#domain/records/recordSet.js';
+import { createSender } from '../../frontend/app/services/api.js';
+import { createDisk } from '../../frontend/app/store/disk.js';
+import { KEYS } from '../../frontend/app/store/diskFormat.js';
+import * as selectors from '../../frontend/app/store/selectors.js';
+import { createSyncedStore } from '../../frontend/app/sync/createSyncedStore.js';
+import { memoryStorage, memoryVault } from './memoryStorage.js';
+
+const LONG_AGO = '2020-01-01T00:00:00.000Z';
+
+async function seedAccount(storage, vault, rows) {
+    const ownerId = randomUUID();
+    const stamp = (row) => ({ owner_id: ownerId, created_at: LONG_AGO, updated_at: LONG_AGO, ...row });
+    const confirmed = recordsFrom(
+        Object.fromEntries(Object.entries(rows).map(([table, list]) => [table, list.map(stamp)])),
+    );
+    const disk = createDisk(storage, { onFault() {} });
+    await vault.write({ ownerId, token: 'no server' });
+    await disk.write([[KEYS.session, { ownerId, email: 'owner@example.com' }]]);
+    await disk.readAccount(ownerId);
+    const cursor = { next: LONG_AGO, epoch: randomUUID(), syncedAt: LONG_AGO };
+    await disk.saveAccount({ ownerId, confirmed, cursor, settled: [] });
+}
+
+/**
+ * The app's real store, commands and sync on in-memory storage. With a `url` it starts signed out. Without one it is
+ * offline and signed in to an account that holds `rows`, `{ booking: [...] }`. It syncs only on `sync()`, unless
+ * `loop.start()` is called. Give two phones one `storage` and `vault` to make them two browser tabs.
+ */
+export async function startPhone({ url, today, rows = {}, storage, vault = memoryVault(), defaultLanguage } = {}) {
+    const sendToServer = createSender(() => url);
+    let life;
+
+    const phone = {
+        storage: storage ?? memoryStorage(),
+        vault,
+        clockError: 0, // milliseconds ahead of the true time
+        offline: !url,
+        /** Replace it to lose or alter a request or its reply. */
+        intercept: (request, send) => send(request),
+
+        run: async (thunk) => phone.store.dispatch(thunk),
+        sync: () => phone.loop.now(),
+        goOffline: () => void (phone.offline = true),
+        goOnline: () => void (phone.offline = false),
+        setToday: (day) => void (phone.clockError = new Date(`${day}T12:00:00`) - Date.now()),
+
+        /** Kills the app, so that nothing more of it reaches the disk or the server, and opens it again. */
+        async restart() {
+            phone.loop?.stop();
+            const thisLife = (life = {});
+            const whileAlive =
+                (call) =>
+                (...args) =>
+                    life === thisLife ? call(...args) : new Promise(() => {});
+            const { store, opened, sync } = createSyncedStore({
+                storage: {
+                    ...phone.storage,
+                    write: whileAlive(phone.storage.write),
+                    remove: whileAlive(phone.storage.remove),
+                },
+                vault,
+                defaultLanguage,
+                newId: randomUUID,
+                clock: { now: () => Date.now() + phone.clockError },
+                send: whileAlive(async (request) => {
+                    if (phone.offline) throw new Refusal('needs_internet');
+                    return phone.intercept(request, sendToServer);
+                }),
+            });
+            Object.assign(phone, { store, loop: sync });
+            await opened;
+        },
+    };
+    const views = {
+        state: (state) => state,
+        records: selectors.selectRecords,
+        outbox: selectors.selectOutbox,
+        status: selectors.selectSyncStatus,
+        signIn: selectors.selectSignIn,
+        preferences: selectors.selectPreferences,
+    };
+    for (const [name, select] of Object.entries(views))
+        Object.defineProperty(phone, name, { get: () => select(phone.store.getState()) });
+
+    if (today) phone.setToday(today);
+    if (!url && !storage) await seedAccount(phone.storage, vault, rows);
+    await phone.restart();
+    return phone;
+}
