@@ -1,17 +1,27 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { editDraft, functionDraft, newDraft, withDish } from '@catering/domain/rules/bookingDraft.js';
-import { balanceOf } from '@catering/domain/rules/occasion.js';
+import { editDraft, functionDraft, newDraft, repeatDraft, withDish } from '@catering/domain/rules/bookingDraft.js';
+import { historyOf } from '@catering/domain/rules/bookingLog.js';
+import { duesOf } from '@catering/domain/rules/dues.js';
+import { balanceOf, quotationOf } from '@catering/domain/rules/occasion.js';
 import { dishesOf, totalOf } from '@catering/domain/rules/pricing.js';
 import { readDraft } from '@catering/domain/rules/readDraft.js';
 import { statusOf } from '@catering/domain/rules/status.js';
 import { startPhone } from '../../../tests/support/phone.js';
 import { updateToTodaysPrices } from './bookingDishes.js';
 import { saveBooking } from './bookings.js';
-import { cancelBooking, completeBooking, confirmBooking, deleteBooking, reopenBooking } from './bookingStatus.js';
+import {
+    cancelBooking,
+    completeBooking,
+    confirmBooking,
+    deleteBooking,
+    postponeBooking,
+    reopenBooking,
+} from './bookingStatus.js';
 import { saveCustomer } from './customers.js';
 import { correctPayment, recordPayment, recordRefund, voidPayment } from './payments.js';
+import { savePackage } from './menu.js';
 import { saveRecord } from './records.js';
 
 const [category_id, thali, dal, sweet, package_id] = Array.from({ length: 5 }, () => randomUUID());
@@ -129,4 +139,76 @@ test("an old event's money is dated on its own day", async () => {
         advance: '80000',
     });
     assert.equal(phone.records.all('customer_payment')[0].date, '2026-05-09');
+});
+
+test('totals are exact for typed figures in either kind of digit', async () => {
+    const cases = [
+        ['३५०', '२५०', 87500],
+        ['333', '99.99', 33296.67],
+        ['2,500', '₹ 450/-', 1125000],
+    ];
+    for (const [headcount, rate_per_plate, total] of cases)
+        assert.equal((await book({ headcount, rate_per_plate })).ask(totalOf), total);
+});
+
+test('a dearer dish changes neither a saved booking nor its edit, and does change "Book again"', async () => {
+    const { phone, ask, run } = await book();
+    await run(saveRecord({ table: 'menu_item', id: thali, fields: { price_per_plate: 300 } }));
+    await run(saveBooking({ ...ask(editDraft), venue: 'Hall' }));
+    const again = repeatDraft(
+        phone.records,
+        ask((records, booking) => booking),
+        randomUUID(),
+    );
+    const copy = await run(saveBooking({ ...again, event_date: '2027-06-01' }));
+    assert.deepEqual([ask(totalOf), ask(totalOf, copy)], [50000, 60000]);
+    assert.equal(phone.records.all('customer').length, 1);
+});
+
+test('a dish that leaves the package stays on a booking until its prices are updated', async () => {
+    const { id, ask, run } = await book({ package_id, added_ids: [] });
+    await run(savePackage({ id: package_id, fields: {}, dishIds: [thali, sweet] }));
+    const menu = () =>
+        ask(dishesOf)
+            .map((dish) => dish.menu_item_id)
+            .sort();
+    assert.deepEqual(menu(), [thali, dal].sort());
+    await run(updateToTodaysPrices({ id }));
+    assert.deepEqual(menu(), [thali, sweet].sort());
+});
+
+test('a total that drops below what was paid is a refund due, until it is refunded', async () => {
+    const { id, ask, run } = await book({ headcount: '240', advance: '60000' });
+    await run(saveBooking({ ...ask(editDraft), headcount: '216' }));
+    assert.deepEqual([ask(totalOf), ask(balanceOf).refundDue, ask(balanceOf).due], [54000, 6000, 0]);
+    await run(recordRefund({ bookingId: id, amount: 6000 }));
+    assert.deepEqual([ask(balanceOf).refundDue, ask(balanceOf).due], [0, 0]);
+});
+
+test('an enquiry beside confirmed functions changes only the quotation', async () => {
+    const { phone, id, ask, run } = await book({ manual_total: '30000' });
+    const addFunction = (manual_total) =>
+        run(saveBooking({ ...functionDraft(phone.records.get('booking', id), randomUUID()), ...FILLED, manual_total }));
+    await run(confirmBooking({ id: await addFunction('200000') }));
+    await run(recordPayment({ bookingId: id, amount: 100000 }));
+    const enquiry = await addFunction('80000');
+    assert.deepEqual([ask(balanceOf, enquiry).due, ask(quotationOf).total], [130000, 310000]);
+    assert.deepEqual(
+        duesOf(phone.records, TODAY).entries.map((entry) => entry.due),
+        [130000],
+    );
+});
+
+test('postponing needs a coming day, and the history keeps each change', async () => {
+    const { id, ask, run } = await book();
+    await assert.rejects(run(postponeBooking({ id, event_date: '2027-04-30' })), { code: 'date_in_past' });
+    await run(postponeBooking({ id, event_date: '2027-06-09' }));
+    await run(saveBooking({ ...ask(editDraft), headcount: '220' }));
+    const changeOf = (kind) =>
+        ask((records, booking) => historyOf(records, booking, kind)).map((row) => [row.from, row.to]);
+    assert.deepEqual(['date', 'headcount', 'total'].map(changeOf), [
+        [['2027-05-09', '2027-06-09']],
+        [[200, 220]],
+        [[50000, 55000]],
+    ]);
 });

@@ -35,7 +35,7 @@ export default function Prompt({
                     role="dialog"
                     aria-modal
                     aria-label={title}
-                    className="w-full max-w-md shrink self-center overflow-hidden rounded-xl bg-surface"
+                    className="w-full max-w-md shrink self-center overflow-hidden rounded-xl border border-highlight bg-surface"
                 >
                     <Words role="heading" variant="heading" tone="brand" className="!shrink-0 bg-tint px-4 py-3">
                         {title}
