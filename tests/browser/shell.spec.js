@@ -93,14 +93,18 @@ async function addCategory(page, name) {
     await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 }
 
-test('a refused change is kept with its reason, to retry or discard', async ({ page, server, signIn, stored }) => {
+test('a refused change is kept with its reason, to retry or discard', async ({ page, signIn, stored }) => {
     await signIn(page);
-    server.fail(400);
+    await page.route('**/sync', (route) =>
+        route.request().method() === 'POST'
+            ? route.fulfill({ status: 400, json: { error: 'bad_request' } })
+            : route.continue(),
+    );
     await addCategory(page, 'Sweets');
     await addCategory(page, 'Typo');
     await button(page, '2 not synced').click();
     await expect(page.getByRole('alert').first()).toContainText('The server did not accept this');
-    server.heal();
+    await page.unroute('**/sync');
     await button(page, 'Discard').last().click();
     await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
     await button(page, 'Try again').click();
