@@ -12,7 +12,8 @@ export function watchForFaults(context, backendUrl) {
     });
     context.on('request', (request) => {
         const { protocol, origin } = new URL(request.url());
-        if (protocol !== 'data:' && origin !== backendUrl) faults.push(`Request to another host: ${request.url()}`);
+        if (!['data:', 'tel:'].includes(protocol) && origin !== backendUrl)
+            faults.push(`Request to another host: ${request.url()}`);
     });
     context.on('response', (response) => {
         const { pathname } = new URL(response.url());

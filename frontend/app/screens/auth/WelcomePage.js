@@ -1,5 +1,4 @@
-import { Image } from 'expo-image';
-import { ScrollView, View } from 'react-native';
+import { Image, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import PillButton from '../../components/PillButton.js';
 import Words from '../../components/Words.js';
@@ -18,7 +17,7 @@ export default function WelcomePage({ navigation }) {
             <ScrollView contentContainerClassName="grow p-5">
                 <View className="w-full max-w-md grow items-center justify-evenly gap-6 self-center rounded-2xl bg-tint p-5">
                     <View className="max-w-full items-center gap-2">
-                        <Image source={LOGO} style={LOGO_SIZE} alt="" />
+                        <Image source={LOGO} style={LOGO_SIZE} aria-hidden />
                         <Words role="heading" variant="hero" className="text-center">
                             {t('common.appName')}
                         </Words>

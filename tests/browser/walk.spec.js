@@ -1,0 +1,112 @@
+/* global document */
+import AxeBuilder from '@axe-core/playwright';
+import { THEMES } from '#domain/records/choices.js';
+import { PUSHED_ROUTES, SIGNED_OUT_ROUTES, TAB_ROUTES } from '../../frontend/app/navigation/routes.js';
+import { hardAccount, linksTo } from '../support/hardAccount.js';
+import { findFlaws } from './support/findFlaws.js';
+import { expect, test } from './support/fixtures.js';
+
+// Every registered screen, and every dialog that one of its buttons opens. `WALK_PICTURES=<folder>` keeps a picture of each.
+
+const SIGNED_IN_ROUTES = [...TAB_ROUTES, ...PUSHED_ROUTES];
+const SETTLE_MS = 350;
+
+function accountIn(today, settings) {
+    const rows = hardAccount(today);
+    Object.assign(rows.settings[0], settings);
+    return rows;
+}
+
+async function open(page, link) {
+    await page.goto(link);
+    await page.getByRole('heading').or(page.getByRole('button')).first().waitFor();
+    await page.waitForTimeout(SETTLE_MS);
+}
+
+async function accessFaults(page, onlyRule) {
+    const axe = new AxeBuilder({ page }).setLegacyMode();
+    if (await page.getByRole('dialog').count()) axe.include('[role=dialog]');
+    const { violations } = await (onlyRule ? axe.withRules(onlyRule) : axe).analyze();
+    return violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
+
+async function inspect(page, place) {
+    const flaws = [...(await page.evaluate(findFlaws)), ...(await accessFaults(page))];
+    if (process.env.WALK_PICTURES)
+        await page.screenshot({ path: `${process.env.WALK_PICTURES}/${place.replaceAll('/', '-')}.png` });
+    expect.soft(flaws, place).toEqual([]);
+}
+
+/** Presses each button once. Buttons whose names differ only in a figure or a weekday count as one. */
+async function walk(page, link, place) {
+    await open(page, link);
+    await expect(page.getByText('हे पान उघडता आले नाही')).toBeHidden();
+    await inspect(page, place);
+    const home = page.url();
+    const buttons = page.getByRole('button', { disabled: false });
+    const pressed = new Set(['मागे जा']);
+
+    for (;;) {
+        const names = await buttons.evaluateAll((all) =>
+            all.map((one) => (one.ariaLabel ?? one.textContent).replace(/\d+|\S+वार,/g, '')),
+        );
+        const next = names.findIndex((name) => !pressed.has(name));
+        if (next < 0) return;
+        pressed.add(names[next]);
+        await buttons.nth(next).dispatchEvent('click');
+        await page.waitForTimeout(SETTLE_MS);
+        const hasDialog = await page.getByRole('dialog').count();
+        const hasLeft = page.url() !== home;
+        if (hasDialog || !hasLeft) await inspect(page, `${place} ${pressed.size}`);
+        if (hasDialog || hasLeft) await open(page, link);
+        if (page.url() !== home) return;
+    }
+}
+
+test.describe('in Marathi at 320 px with text at 130%', () => {
+    test.use({ viewport: { width: 320, height: Number(process.env.WALK_HEIGHT ?? 640) } });
+    test.describe.configure({ timeout: 300_000 });
+    test.beforeEach(({ page }) =>
+        page.addInitScript(() => {
+            document.addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '130%'));
+        }),
+    );
+
+    SIGNED_IN_ROUTES.forEach((route, index) => {
+        test(route.name, async ({ page, seed, signIn, today }) => {
+            const rows = accountIn(today, { language: 'mr', theme: THEMES[index % THEMES.length] });
+            await seed(rows);
+            await signIn(page);
+            for (const [at, link] of linksTo(route, rows).entries()) await walk(page, link, `${route.name}${at || ''}`);
+        });
+    });
+
+    test.describe('signed out', () => {
+        test.use({ locale: 'mr-IN' });
+        for (const { name, path } of SIGNED_OUT_ROUTES) test(name, ({ page }) => walk(page, `/${path}`, name));
+    });
+
+    test('a new account', async ({ page, seed, signIn }) => {
+        await seed({ settings: [{ language: 'mr' }] });
+        await signIn(page);
+        for (const { name, path } of SIGNED_IN_ROUTES.filter((route) => !route.path.includes(':'))) {
+            await open(page, `/${path}`);
+            await inspect(page, `empty ${name}`);
+        }
+    });
+});
+
+for (const theme of THEMES) {
+    test(`every screen keeps its contrast in the ${theme} theme`, async ({ page, seed, signIn, today }) => {
+        test.setTimeout(300_000);
+        const rows = accountIn(today, { theme });
+        await seed(rows);
+        await signIn(page);
+        for (const route of SIGNED_IN_ROUTES) {
+            await open(page, linksTo(route, rows)[0]);
+            expect.soft(await accessFaults(page, 'color-contrast'), route.name).toEqual([]);
+        }
+    });
+}
