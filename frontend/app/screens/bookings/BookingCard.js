@@ -1,73 +1,24 @@
 import { totalOf } from '@catering/domain/rules/pricing.js';
 import { statusOf } from '@catering/domain/rules/status.js';
-import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
-import { View } from 'react-native';
-import Glyph from '../../components/Glyph.js';
-import Panel from '../../components/Panel.js';
-import StatusTag from '../../components/StatusTag.js';
-import Tappable from '../../components/Tappable.js';
-import Words from '../../components/Words.js';
-import { functionTitle } from '../../documents/bookingParts.js';
-import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../store/hooks.js';
 import balanceNote from './balanceNote.js';
+import BookingCardFace from './BookingCardFace.js';
 
-function BookingCard({ booking }) {
-    const { t, format } = useLanguage();
-    const navigation = useNavigation();
+/** A booking as every list shows it. It opens the booking. */
+export default function BookingCard({ booking }) {
     const records = useRecords();
     const today = useToday();
-    const status = statusOf(records, booking);
     const note = balanceNote(records, booking, today);
-    const when = [format.relativeDay(booking.event_date, today), format.time(booking.start_time)];
-    const what = [functionTitle({ t }, booking), t('bookings.plates', { count: booking.headcount })];
-
     return (
-        <Panel flush>
-            <Tappable onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}>
-                <View className="flex-row flex-wrap items-center justify-between gap-x-2 bg-tint py-1.5 pl-4 pr-2">
-                    <Words variant="strong" tone="brand">
-                        {when.filter(Boolean).join(' · ')}
-                    </Words>
-                    <StatusTag status={status} />
-                </View>
-                <View className="px-4 pb-3 pt-2">
-                    <View className="flex-row flex-wrap justify-between gap-x-3">
-                        <Words variant="strong" className="grow basis-32">
-                            {records.stored('customer', booking.customer_id)?.name}
-                        </Words>
-                        <Words
-                            variant="strong"
-                            tone={status === 'cancelled' ? 'muted' : 'ink'}
-                            className={status === 'cancelled' ? 'line-through' : ''}
-                        >
-                            {format.money(totalOf(records, booking))}
-                        </Words>
-                    </View>
-                    <View className="flex-row flex-wrap justify-between gap-x-3">
-                        <Words variant="small">{what.join(' · ')}</Words>
-                        {note && (
-                            <Words variant="label" tone={note.tone}>
-                                {t(note.key, note)}
-                            </Words>
-                        )}
-                    </View>
-                    {!!booking.venue && (
-                        <View className="flex-row gap-1">
-                            <View className="pt-0.5">
-                                <Glyph name="location" tone="muted" size={14} />
-                            </View>
-                            <Words variant="small" tone="muted">
-                                {booking.venue}
-                            </Words>
-                        </View>
-                    )}
-                </View>
-            </Tappable>
-        </Panel>
+        <BookingCardFace
+            booking={booking}
+            today={today}
+            customerName={records.stored('customer', booking.customer_id)?.name}
+            status={statusOf(records, booking)}
+            total={totalOf(records, booking)}
+            noteKey={note?.key}
+            noteAmount={note?.amount}
+            noteTone={note?.tone}
+        />
     );
 }
-
-// A key typed in the search above must not redraw the cards.
-export default memo(BookingCard);
