@@ -19,7 +19,7 @@ export default function Panel({
     const heading = (
         <>
             {icon && <Glyph name={icon} />}
-            <Words role={folds ? undefined : 'heading'} variant="heading" tone="brand" className="flex-1">
+            <Words role={folds ? undefined : 'heading'} variant="heading" tone="brand" className="min-w-0 flex-1">
                 {title}
             </Words>
         </>

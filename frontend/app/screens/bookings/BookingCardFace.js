@@ -34,8 +34,8 @@ function BookingCardFace({
                     <StatusTag status={status} />
                 </View>
                 <View className="px-4 pb-3 pt-2">
-                    <View className="flex-row flex-wrap justify-between gap-x-3">
-                        <Words variant="strong" className="grow basis-32">
+                    <View className="flex-row flex-wrap justify-end gap-x-3">
+                        <Words variant="strong" className="min-w-0 grow basis-32">
                             {customerName}
                         </Words>
                         <Words
@@ -46,8 +46,10 @@ function BookingCardFace({
                             {format.money(total)}
                         </Words>
                     </View>
-                    <View className="flex-row flex-wrap justify-between gap-x-3">
-                        <Words variant="small">{what.join(' · ')}</Words>
+                    <View className="flex-row flex-wrap justify-end gap-x-3">
+                        <Words variant="small" className="grow">
+                            {what.join(' · ')}
+                        </Words>
                         {noteKey && (
                             <Words variant="label" tone={noteTone}>
                                 {t(noteKey, { amount: noteAmount })}
@@ -59,7 +61,7 @@ function BookingCardFace({
                             <View className="pt-0.5">
                                 <Glyph name="location" tone="muted" size={14} />
                             </View>
-                            <Words variant="small" tone="muted">
+                            <Words variant="small" tone="muted" className="min-w-0">
                                 {booking.venue}
                             </Words>
                         </View>

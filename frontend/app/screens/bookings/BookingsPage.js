@@ -1,12 +1,11 @@
 import { findBookings } from '@catering/domain/rules/findBookings.js';
 import { useCallback, useMemo, useState } from 'react';
-import { View } from 'react-native';
-import PillButton from '../../components/PillButton.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../store/hooks.js';
 import ListPage from '../shared/ListPage.js';
 import BookingCard from './BookingCard.js';
 import DayRange from './DayRange.js';
+import HeaderPill from './HeaderPill.js';
 import ListHeading from './ListHeading.js';
 import StatusChips from './StatusChips.js';
 
@@ -44,15 +43,11 @@ export default function BookingsPage({ navigation }) {
         action: { title: t('bookings.clearFilters'), icon: 'x', variant: 'outlined', onPress: clearFilters },
     };
     const datesButton = (
-        <View className="pr-2">
-            <PillButton
-                compact
-                variant="outlined"
-                icon={range ? 'x' : 'calendar'}
-                title={range ? t('bookings.anyDate') : t('bookings.byDate')}
-                onPress={() => setRange(range ? null : ANY_DAY)}
-            />
-        </View>
+        <HeaderPill
+            icon={range ? 'x' : 'calendar'}
+            title={range ? t('bookings.anyDate') : t('bookings.byDate')}
+            onPress={() => setRange(range ? null : ANY_DAY)}
+        />
     );
     const filters = (
         <>

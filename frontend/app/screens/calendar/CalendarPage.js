@@ -7,9 +7,10 @@ import MonthGrid from '../../components/MonthGrid.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../store/hooks.js';
 import BookingCard from '../bookings/BookingCard.js';
+import HeaderPill from '../bookings/HeaderPill.js';
+import ListHeading from '../bookings/ListHeading.js';
 import StatusChips from '../bookings/StatusChips.js';
 import ListPage from '../shared/ListPage.js';
-import AgendaHeading from './AgendaHeading.js';
 
 const NARROWEST_WITH_MARGINS = 350;
 
@@ -26,7 +27,7 @@ function agendaOf(busy, period) {
 }
 
 export default function CalendarPage({ navigation }) {
-    const { t } = useLanguage();
+    const { t, format } = useLanguage();
     const records = useRecords();
     const today = useToday();
     const isNarrow = useWindowDimensions().width < NARROWEST_WITH_MARGINS;
@@ -41,6 +42,16 @@ export default function CalendarPage({ navigation }) {
         [records, month, status],
     );
     const { bookings, plates } = useMemo(() => agendaOf(busy, period), [busy, period]);
+
+    const sums = [
+        bookings.length && t('calendar.events', { count: bookings.length }),
+        plates && t('bookings.plates', { count: plates }),
+    ];
+
+    function addTitle() {
+        if (!day) return t('bookings.add');
+        return day < today ? t('calendar.addPastEvent') : t('calendar.bookDay');
+    }
 
     function emptyState() {
         if (status)
@@ -62,12 +73,9 @@ export default function CalendarPage({ navigation }) {
                     statusesOn={(date) => busy[date]?.statuses ?? []}
                 />
             </View>
-            <AgendaHeading
-                day={day}
-                count={bookings.length}
-                plates={plates}
-                onBook={() => navigation.navigate('NewBooking', { day })}
-                onWholeMonth={() => choose(month)}
+            <ListHeading
+                title={day ? format.shortDay(day) : t('calendar.wholeMonth')}
+                detail={sums.filter(Boolean).join(' · ') || null}
             />
         </>
     );
@@ -76,7 +84,10 @@ export default function CalendarPage({ navigation }) {
         <ListPage
             spaced
             title={t('calendar.title')}
+            actions={day && <HeaderPill title={t('calendar.wholeMonth')} onPress={() => choose(month)} />}
             header={header}
+            addStays
+            add={{ title: addTitle(), onPress: () => navigation.navigate('NewBooking', day ? { day } : {}) }}
             rows={bookings}
             empty={emptyState()}
             renderRow={(booking) => <BookingCard booking={booking} />}

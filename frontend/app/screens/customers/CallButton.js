@@ -6,7 +6,7 @@ import { callPhone } from '../../services/copyAndCall.js';
 export default function CallButton({
     phone, // its 10 digits
     label, // the accessible name
-    className = '', // layout only
+    ...buttonProps // as PillButton takes them
 }) {
     const { t } = useLanguage();
     const { ask } = useFeedback();
@@ -16,9 +16,9 @@ export default function CallButton({
             compact
             variant="outlined"
             title={t('customers.dial')}
-            className={className}
             label={label}
             onPress={() => callPhone(phone).catch(explain)}
+            {...buttonProps}
         />
     );
 }

@@ -12,7 +12,7 @@ export default function ContactPanel({ customer }) {
             <ListRow
                 title={format.phone(phone)}
                 detail={detail}
-                action={<CallButton phone={phone} label={t('customers.callNumber', { phone })} />}
+                action={<CallButton phone={phone} label={t('customers.callNumber', { phone })} icon="device-mobile" />}
             />
         );
 

@@ -67,6 +67,7 @@ export default function CustomerPage({ navigation, route }) {
     return (
         <ListPage
             {...listProps}
+            addStays
             title={t('table.customer')}
             actions={actions}
             header={header}

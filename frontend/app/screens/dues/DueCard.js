@@ -2,7 +2,6 @@ import { daysBetween } from '@catering/domain/values/day.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
-import ButtonRow from '../../components/ButtonRow.js';
 import ListRow from '../../components/ListRow.js';
 import Panel from '../../components/Panel.js';
 import PillButton from '../../components/PillButton.js';
@@ -41,28 +40,31 @@ function DueCard({
                     />
                 )}
             </ListRow>
-            <View className="px-3 py-2">
-                <ButtonRow>
-                    {customer && (
-                        <CallButton phone={customer.phone} label={t('customers.call', { name })} className="grow" />
-                    )}
-                    <PillButton
-                        compact
-                        variant="outlined"
-                        title={t('dues.remind')}
-                        label={t('dues.remindWho', { name })}
-                        onPress={open('Paper', { kind: 'reminder' })}
+            <View className="flex-row flex-wrap">
+                {customer && (
+                    <CallButton
+                        variant="link"
+                        phone={customer.phone}
+                        label={t('customers.call', { name })}
                         className="grow"
                     />
-                    <PillButton
-                        compact
-                        variant="outlined"
-                        title={t('dues.recordPayment')}
-                        label={t('dues.recordPaymentFrom', { name })}
-                        onPress={open('NewPayment')}
-                        className="grow"
-                    />
-                </ButtonRow>
+                )}
+                <PillButton
+                    compact
+                    variant="link"
+                    title={t('dues.remind')}
+                    label={t('dues.remindWho', { name })}
+                    onPress={open('Paper', { kind: 'reminder' })}
+                    className="grow"
+                />
+                <PillButton
+                    compact
+                    variant="link"
+                    title={t('dues.recordPayment')}
+                    label={t('dues.recordPaymentFrom', { name })}
+                    onPress={open('NewPayment')}
+                    className="grow"
+                />
             </View>
         </Panel>
     );

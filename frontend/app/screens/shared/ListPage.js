@@ -24,6 +24,7 @@ export default function ListPage({
     header = null, // filters and sums, above the rows
     empty, // { icon, title, hint?, action? }
     add = null, // { title, onPress }
+    addStays = false, // the add button floats over an empty list too, where a tall header would push it out of view
     actions = null, // as Page takes them
     spaced = false, // the rows are cards of their own, not ListRows
 }) {
@@ -63,7 +64,8 @@ export default function ListPage({
                 keyExtractor={keyOf}
                 renderItem={({ item, index }) => <View className={rowFrame(index)}>{renderRow(item, index)}</View>}
                 initialNumToRender={8}
-                windowSize={7}
+                maxToRenderPerBatch={4}
+                windowSize={5}
                 refreshControl={refreshControl}
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="on-drag"
@@ -75,9 +77,9 @@ export default function ListPage({
                         {header}
                     </View>
                 }
-                ListEmptyComponent={<EmptyState action={add} {...emptyState()} />}
+                ListEmptyComponent={<EmptyState action={addStays ? null : add} {...emptyState()} />}
             />
-            {add && found.length > 0 && (
+            {add && (addStays || found.length > 0) && (
                 <View className="absolute bottom-4 right-5 max-w-[85%]">
                     <PillButton icon="plus" title={add.title} onPress={add.onPress} />
                 </View>
