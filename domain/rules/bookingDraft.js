@@ -120,6 +120,12 @@ export function menuOfDraft(records, draft) {
     };
 }
 
+/** Sets the date. Completed and cancelled are for an old event, so a new booking loses them on a day to come. */
+export function withDay(draft, eventDate, today) {
+    const wasOld = !draft.opened && ['completed', 'cancelled'].includes(draft.status);
+    return { ...draft, event_date: eventDate, ...(wasOld && eventDate >= today && { status: 'enquiry' }) };
+}
+
 /** Chooses a package, or none with null. Dishes that were picked one by one stay. */
 export const withPackage = (draft, packageId) =>
     (packageId ?? '') === draft.package_id ? draft : { ...draft, package_id: packageId ?? '', dropped_ids: [] };

@@ -45,6 +45,10 @@ function priceErrors(values, dishes, { basis, subtotal, total, discount }) {
     };
 }
 
+/** The advance's day, unless one was chosen: today, but an old event's money did not come in today. */
+export const advanceDayOf = ({ advance_date: chosen, event_date: eventDate }, today) =>
+    chosen ?? (eventDate && eventDate < today ? eventDate : today);
+
 /**
  * Reads a draft, however little of it is filled in: `{ values, customer, dishes, price, previous, errors }`.
  *   customer   the chosen one, else the one who has the typed phone; undefined means a new customer

@@ -3,7 +3,7 @@ import { derivedId } from '@catering/domain/records/derivedId.js';
 import { TABLES } from '@catering/domain/records/tables.js';
 import { EDITED_FIELDS, editDraft } from '@catering/domain/rules/bookingDraft.js';
 import { functionsOf, occasionIdOf } from '@catering/domain/rules/occasion.js';
-import { readDraft } from '@catering/domain/rules/readDraft.js';
+import { advanceDayOf, readDraft } from '@catering/domain/rules/readDraft.js';
 import { logLeftOut, writeDishes } from './bookingDishes.js';
 import { liveBooking, log, logEdits } from './bookingHistory.js';
 import { command } from './command.js';
@@ -61,8 +61,7 @@ function writeAdvance(context, bookingId, values, options) {
     const { records, change, today } = context;
     const id = derivedId('customer_payment', bookingId, 'advance');
     if (values.advance === 0 || records.stored('customer_payment', id)) return;
-    // An old event's money did not come in today.
-    const date = values.advance_date ?? (values.event_date < today ? values.event_date : today);
+    const date = advanceDayOf(values, today);
     const advance = { id, date, amount: values.advance, mode: values.advance_mode, field: 'advance' };
     writePayment(context, change.records.get('booking', bookingId), { ...advance, ...options });
 }
@@ -81,6 +80,8 @@ export const saveBooking = command((context, { overpay, confirmOthers, ...draft 
     // A new draft that is already saved, by a double tap or before the app was killed, is an edit of itself.
     if (saved) writeEdit(context, saved, draft.opened ?? editDraft(records, saved).opened, form);
     else writeNew(context, draft.id, joined, form);
-    if (!draft.opened) writeAdvance(context, draft.id, form.values, { overpay, confirmOthers });
+    // A cancelled event has no balance, so what was paid for it is held against its total.
+    const wasKept = form.values.status === 'cancelled' && form.values.advance <= form.price.total;
+    if (!draft.opened) writeAdvance(context, draft.id, form.values, { overpay: overpay || wasKept, confirmOthers });
     return draft.id;
 });

@@ -9,6 +9,7 @@ export default function DayField({
     onChange,
     optional = false,
     statusesOn = undefined, // day => the statuses of its bookings
+    opensAt = null, // a day whose month shows first, while there is no value
     error = null,
     hint = null,
 }) {
@@ -26,6 +27,7 @@ export default function DayField({
                     title={label}
                     value={value}
                     today={today}
+                    opensAt={opensAt}
                     statusesOn={statusesOn}
                     onClose={close}
                     onChoose={(day) => {

@@ -13,12 +13,13 @@ export default function DaySheet({
     title,
     value = null,
     today,
+    opensAt = null, // a day whose month shows first, while there is no value
     onChoose,
     onClose,
     statusesOn = undefined, // day => the statuses of its bookings
 }) {
     const { t } = useLanguage();
-    const [month, setMonth] = useState(monthOf(value || today));
+    const [month, setMonth] = useState(monthOf(value || opensAt || today));
     const yearButton = (buttonTitle, months) => (
         <PillButton
             compact

@@ -2,6 +2,7 @@ import { searchIn } from '@catering/domain/values/search.js';
 import { useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import ButtonRow from '../../components/ButtonRow.js';
+import ChipRow from '../../components/ChipRow.js';
 import EmptyState from '../../components/EmptyState.js';
 import SearchField from '../../components/fields/SearchField.js';
 import PillButton from '../../components/PillButton.js';
@@ -9,64 +10,93 @@ import Sheet from '../../components/Sheet.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
 import { nameTexts } from '../shared/names.js';
-import RecordPrompt from '../shared/RecordPrompt.js';
 import DishRow from './DishRow.js';
-import { dishInputs } from './inputs.js';
+import NewDishPrompt from './NewDishPrompt.js';
 import useDishRows from './useDishRows.js';
 
-export default function DishSheet({ chosenIds, onToggle, onClose }) {
+export default function DishSheet({
+    chosenIds,
+    summary = null, // an element above the buttons, such as the running total
+    onToggle,
+    onClose,
+}) {
     const { t } = useLanguage();
-    const [isCreating, setCreating] = useState(false);
+    const [newName, setNewName] = useState(null);
     const footer = (
-        <ButtonRow>
-            <PillButton
-                variant="outlined"
-                icon="plus"
-                title={t('menu.addDish')}
-                onPress={() => setCreating(true)}
-                className="grow"
-            />
-            <PillButton title={t('common.done')} onPress={onClose} className="grow" />
-        </ButtonRow>
+        <>
+            {summary && <View className="flex-row">{summary}</View>}
+            <ButtonRow>
+                <PillButton
+                    variant="outlined"
+                    icon="plus"
+                    title={t('menu.addDish')}
+                    onPress={() => setNewName('')}
+                    className="grow"
+                />
+                <PillButton title={t('common.done')} onPress={onClose} className="grow" />
+            </ButtonRow>
+        </>
     );
 
     return (
         <>
             <Sheet title={t('menu.chooseDishes')} onClose={onClose} footer={footer}>
-                <DishChoices chosenIds={chosenIds} onToggle={onToggle} />
+                <DishChoices chosenIds={chosenIds} onToggle={onToggle} onCreate={setNewName} />
             </Sheet>
-            {isCreating && (
-                <RecordPrompt
-                    table="menu_item"
-                    title={t('menu.addDish')}
-                    inputs={dishInputs(t)}
-                    onSaved={onToggle}
-                    onClose={() => setCreating(false)}
-                />
+            {newName !== null && (
+                <NewDishPrompt typedName={newName} onSaved={onToggle} onClose={() => setNewName(null)} />
             )}
         </>
     );
 }
 
-function DishChoices({ chosenIds, onToggle }) {
+function DishChoices({ chosenIds, onToggle, onCreate }) {
     const { t } = useLanguage();
     const [query, setQuery] = useState('');
+    // These are the ids as they were, so that a dish unticked by mistake stays in sight to be ticked again.
+    const [openedWith] = useState(chosenIds);
+    const [onlyIds, setOnlyIds] = useState(null);
     const all = useRecords().all('menu_item');
-    const offered = useMemo(() => all.filter((dish) => !dish.archived), [all]);
-    const rows = useDishRows(offered);
+    const offered = useMemo(
+        () => all.filter((dish) => !dish.archived || openedWith.includes(dish.id)),
+        [all, openedWith],
+    );
+    const listed = useMemo(
+        () => (onlyIds ? offered.filter((dish) => onlyIds.includes(dish.id)) : offered),
+        [offered, onlyIds],
+    );
+    const rows = useDishRows(listed);
+    const typed = query.trim();
+    const found = useMemo(() => typed && searchIn(offered, typed, nameTexts), [offered, typed]);
+    const empty = typed
+        ? {
+              title: t('common.nothingFound'),
+              action: { title: t('newDish.addTyped', { name: typed }), icon: 'plus', onPress: () => onCreate(typed) },
+          }
+        : { title: onlyIds ? t('common.nothingYet') : t('menu.noDishes') };
 
     return (
         <>
-            <View className="px-5 py-3">
+            <View className="gap-2 px-5 py-3">
                 <SearchField value={query} onChange={setQuery} />
+                {!typed && (
+                    <ChipRow
+                        label={t('menu.chooseDishes')}
+                        options={[
+                            { value: false, title: t('bookings.all') },
+                            { value: true, title: t('newDish.chosen', { number: chosenIds.length }) },
+                        ]}
+                        value={!!onlyIds}
+                        onChange={(isOnly) => setOnlyIds(isOnly ? chosenIds : null)}
+                    />
+                )}
             </View>
             <FlatList
-                data={query.trim() ? searchIn(offered, query, nameTexts) : rows}
+                data={found || rows}
                 extraData={chosenIds}
                 keyboardShouldPersistTaps="handled"
-                ListEmptyComponent={
-                    <EmptyState icon="book" title={query ? t('common.nothingFound') : t('menu.noDishes')} />
-                }
+                windowSize={5}
+                ListEmptyComponent={<EmptyState icon="book" {...empty} />}
                 renderItem={({ item }) =>
                     item.heading ?? (
                         <DishRow dish={item} checked={chosenIds.includes(item.id)} onPress={() => onToggle(item.id)} />

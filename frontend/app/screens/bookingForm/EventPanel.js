@@ -1,0 +1,104 @@
+import { earlierVenues } from '@catering/domain/rules/schedule.js';
+import { searchIn } from '@catering/domain/values/search.js';
+import { useMemo, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import Notice from '../../components/Notice.js';
+import Panel from '../../components/Panel.js';
+import { useLanguage } from '../../i18n/useLanguage.js';
+import { useRecords } from '../../store/hooks.js';
+import FormField from '../shared/FormField.js';
+import EventDay from './EventDay.js';
+import OptionalFields from './OptionalFields.js';
+import Suggestions from './Suggestions.js';
+
+const MOST_VENUES = 3;
+const USUAL_FUNCTIONS = ['haldi', 'lunch', 'reception'];
+
+export default function EventPanel({ form }) {
+    const { t } = useLanguage();
+    const { draft, update } = form;
+    const booking = useRecords().get('booking', draft.id);
+    const isFunction = !!(draft.joins || booking?.occasion_id);
+    const functionName = { name: 'function_name', label: t('bookingForm.functionName') };
+    const notes = { name: 'notes', label: t('bookingForm.notes'), multiline: true };
+
+    return (
+        <Panel title={t('bookingForm.event')} icon="calendar">
+            {isFunction && <FormField form={form} {...functionName} />}
+            {isFunction && !draft.function_name && (
+                <Suggestions
+                    texts={USUAL_FUNCTIONS.map((name) => t(`bookingForm.function.${name}`))}
+                    onChoose={(name) => update({ function_name: name })}
+                />
+            )}
+            <EventDay form={form} />
+            <View className="flex-row flex-wrap gap-3">
+                <FormField
+                    form={form}
+                    name="headcount"
+                    label={t('bookingForm.headcount')}
+                    onBlur={form.checkOnLeaving('headcount')}
+                    className="grow basis-28"
+                />
+                <FormField form={form} name="start_time" label={t('bookingForm.time')} className="basis-44 grow" />
+            </View>
+            <TotalChange reading={form.reading} />
+            <FormField
+                form={form}
+                name="event_type"
+                label={t('bookingForm.eventType')}
+                titleOf={(type) => t(`eventType.${type}`)}
+            />
+            <Venue form={form} />
+            <OptionalFields form={form} inputs={isFunction ? [notes] : [notes, functionName]} />
+        </Panel>
+    );
+}
+
+function TotalChange({ reading: { previous, price } }) {
+    const { t } = useLanguage();
+    if (!previous?.total || !price.headcount || price.total === null) return null;
+    if (previous.headcount === price.headcount) return null;
+    const stays = price.basis === 'manual' && price.total === previous.total;
+    return (
+        <Notice
+            tone="info"
+            title={t('bookingForm.headcountChange', { from: previous.headcount, to: price.headcount })}
+            text={
+                stays
+                    ? t('bookingForm.totalStays', { amount: price.total })
+                    : t('bookingForm.totalChange', { from: previous.total, to: price.total })
+            }
+        />
+    );
+}
+
+function Venue({ form }) {
+    const { t } = useLanguage();
+    const [isOffering, setOffering] = useState(false);
+    const venues = earlierVenues(useRecords());
+    const typed = form.draft.venue;
+    const matches = useMemo(
+        () => (isOffering ? searchIn(venues, typed, (venue) => venue).slice(0, MOST_VENUES) : []),
+        [isOffering, venues, typed],
+    );
+
+    function choose(venue) {
+        Keyboard.dismiss();
+        setOffering(false);
+        form.update({ venue });
+    }
+
+    return (
+        <>
+            <FormField
+                form={form}
+                name="venue"
+                label={t('bookingForm.venue')}
+                autoCapitalize="words"
+                onFocus={() => setOffering(true)}
+            />
+            <Suggestions texts={matches.filter((venue) => venue !== typed)} onChoose={choose} />
+        </>
+    );
+}

@@ -1,0 +1,109 @@
+import { withDish, withPackage } from '@catering/domain/rules/bookingDraft.js';
+import { menuByCategory } from '@catering/domain/rules/bookingMenu.js';
+import { sortByText } from '@catering/domain/values/search.js';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import ChoiceField from '../../components/fields/ChoiceField.js';
+import FieldFrame from '../../components/fields/FieldFrame.js';
+import PickField from '../../components/fields/PickField.js';
+import Panel from '../../components/Panel.js';
+import PillButton from '../../components/PillButton.js';
+import VegMark from '../../components/VegMark.js';
+import Words from '../../components/Words.js';
+import { useLanguage } from '../../i18n/useLanguage.js';
+import { useRecords } from '../../store/hooks.js';
+import DishSheet from '../menu/DishSheet.js';
+import NewDishPrompt from '../menu/NewDishPrompt.js';
+import FormField from '../shared/FormField.js';
+import { nameTexts } from '../shared/names.js';
+import LiveTotal from './LiveTotal.js';
+
+const MOST_PACKAGE_CHIPS = 5;
+
+export default function MenuPanel({ form }) {
+    const { t } = useLanguage();
+    const records = useRecords();
+    const { draft, reading, update } = form;
+    // With no dishes yet, an empty sheet would only be one more tap.
+    const isBlank = records.all('menu_item').length === 0;
+    const [chooser, setChooser] = useState(null);
+    const chosenIds = reading.dishes.map((dish) => dish.menu_item_id);
+    const toggle = (id) => update(withDish(records, draft, id, !chosenIds.includes(id)));
+    const close = () => setChooser(null);
+    const titleKey = chosenIds.length > 0 ? 'bookingForm.changeDishes' : 'menu.chooseDishes';
+
+    return (
+        <Panel title={t('menu.title')} icon="book">
+            <Packages form={form} />
+            <ChosenDishes dishes={reading.dishes} />
+            <FormField
+                form={form}
+                name="dishes"
+                as={DishesButton}
+                title={t(isBlank ? 'menu.addDish' : titleKey)}
+                onPress={() => setChooser(isBlank ? 'prompt' : 'sheet')}
+            />
+            {chooser === 'prompt' && <NewDishPrompt onSaved={toggle} onClose={close} />}
+            {chooser === 'sheet' && (
+                <DishSheet
+                    chosenIds={chosenIds}
+                    summary={<LiveTotal reading={reading} />}
+                    onToggle={toggle}
+                    onClose={close}
+                />
+            )}
+        </Panel>
+    );
+}
+
+function DishesButton({ title, error, onPress }) {
+    return (
+        <FieldFrame error={error}>
+            <PillButton variant="outlined" icon="plus" title={title} onPress={onPress} />
+        </FieldFrame>
+    );
+}
+
+function Packages({ form: { draft, update } }) {
+    const { t, format } = useLanguage();
+    const all = useRecords().all('package');
+    const agreed = draft.opened?.booking;
+    const options = useMemo(() => {
+        const offered = all.filter(
+            ({ id, archived }) => !archived || [draft.package_id, agreed?.package_id].includes(id),
+        );
+        return sortByText(offered, format.name).map((row) => {
+            const price = row.id === agreed?.package_id ? agreed.package_price : row.price_per_plate;
+            const title = [format.name(row), price > 0 && format.money(price)].filter(Boolean).join(' · ');
+            return { value: row.id, title, texts: nameTexts(row) };
+        });
+    }, [all, draft.package_id, agreed, format]);
+    const props = {
+        label: t('table.package'),
+        value: draft.package_id,
+        onChange: (id) => update(withPackage(draft, id)),
+    };
+
+    if (options.length === 0) return null;
+    if (options.length > MOST_PACKAGE_CHIPS) return <PickField optional options={options} {...props} />;
+    return <ChoiceField options={[...options, { value: '', title: t('bookingForm.noPackage') }]} {...props} />;
+}
+
+function ChosenDishes({ dishes }) {
+    const { format } = useLanguage();
+    return menuByCategory(useRecords(), dishes).map((group) => (
+        <View key={group.category.id} className="px-1">
+            <Words variant="label" tone="muted">
+                {format.name(group.category)}
+            </Words>
+            <View className="flex-row flex-wrap gap-x-4">
+                {group.dishes.map(({ item }) => (
+                    <View key={item.id} className="max-w-full flex-row items-center gap-1.5">
+                        <VegMark veg={item.veg} />
+                        <Words>{format.name(item)}</Words>
+                    </View>
+                ))}
+            </View>
+        </View>
+    ));
+}

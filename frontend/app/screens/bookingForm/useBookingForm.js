@@ -1,0 +1,66 @@
+import { DRAFT_FIELDS } from '@catering/domain/rules/bookingDraft.js';
+import { readDraft } from '@catering/domain/rules/readDraft.js';
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useDispatch } from 'react-redux';
+import { saveBooking } from '../../commands/bookings.js';
+import { useFeedback } from '../../components/feedback.js';
+import { useLanguage } from '../../i18n/useLanguage.js';
+import { useRecords, useToday } from '../../store/hooks.js';
+import useTypedForm from '../shared/useTypedForm.js';
+
+/**
+ * A useTypedForm over a booking's draft, with:
+ *   draft, reading   what is typed now, and `readDraft` of it
+ *   update           sets several of the draft's values
+ *   checkOnLeaving   name => an `onBlur` that shows what is wrong with the text typed there
+ */
+export default function useBookingForm(draftKey, open) {
+    const dispatch = useDispatch();
+    const navigation = useNavigation();
+    const { t, errorText } = useLanguage();
+    const { ask, toast } = useFeedback();
+    const records = useRecords();
+    const today = useToday();
+    const [opening] = useState(() => ({ ...open(randomUUID()), confirmOthers: false }));
+
+    async function save(typed) {
+        try {
+            return await dispatch(saveBooking(typed));
+        } catch (error) {
+            if (error.code !== 'more_than_balance') throw error;
+            const question = { title: t('bookingForm.overpay'), confirmTitle: t('bookingForm.overpayConfirm') };
+            if (!(await ask({ ...question, text: errorText(error) }))) throw error;
+            return dispatch(saveBooking({ ...typed, overpay: true }));
+        }
+    }
+
+    const form = useTypedForm({
+        fields: DRAFT_FIELDS,
+        extras: opening,
+        draftKey,
+        check: () => readDraft(records, form.getValues(), today).errors,
+        async onSave() {
+            const bookingId = await save(form.getValues());
+            toast(t('common.saved'));
+            navigation[opening.opened ? 'popTo' : 'replace']('Booking', { bookingId });
+        },
+    });
+    const { control, getValues, setValue, trigger, getFieldState } = form;
+    const draft = useWatch({ control });
+    const reading = useMemo(() => readDraft(records, draft, today), [records, draft, today]);
+
+    // One field can mend another's error, as a larger headcount mends too large a discount.
+    useEffect(() => {
+        const shown = [...Object.keys(DRAFT_FIELDS), 'dishes'].filter((name) => getFieldState(name).invalid);
+        if (shown.length > 0) trigger(shown);
+    }, [draft, getFieldState, trigger]);
+
+    function update(values) {
+        for (const [name, value] of Object.entries(values)) if (value !== draft[name]) setValue(name, value);
+    }
+
+    return { ...form, draft, reading, update, checkOnLeaving: (name) => () => getValues(name) && trigger(name) };
+}
