@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { constants as zlib } from 'node:zlib';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
@@ -5,6 +6,7 @@ import Fastify from 'fastify';
 import { LIMITS } from '#domain/values/limits.js';
 import { openDatabase } from './database/openDatabase.js';
 import api from './routes/api.js';
+import { refuseUnencrypted } from './routes/encryption.js';
 import { replyWithError } from './routes/errors.js';
 import webApp from './routes/webApp.js';
 
@@ -33,16 +35,25 @@ const COMPRESSION = {
     zlibOptions: { level: 3 },
 };
 
+// Long enough for a full push over a weak network; a stalled upload is then let go.
+const REQUEST_TIMEOUT_MS = 300_000;
+
 /** The Fastify app on an open, migrated database, ready but not listening. Closing it closes the database. */
 export async function createApp(settings) {
+    const { tls, trustProxy } = settings;
+    const https = tls && { cert: await readFile(tls.certFile), key: await readFile(tls.keyFile) };
     const database = await openDatabase(settings);
     const app = Fastify({
         bodyLimit: LIMITS.requestBytes,
+        https,
+        trustProxy,
+        requestTimeout: REQUEST_TIMEOUT_MS,
         logger: { level: 'error' },
         frameworkErrors: replyWithError,
     });
     app.addHook('onClose', () => database.close());
     app.setErrorHandler(replyWithError);
+    if (trustProxy) app.addHook('onRequest', refuseUnencrypted);
     await app.register(helmet, SECURITY_HEADERS);
     await app.register(compress, COMPRESSION);
     await app.register(api, { database, settings });

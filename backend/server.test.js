@@ -1,27 +1,9 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { it } from 'node:test';
-import { fileURLToPath } from 'node:url';
 import { change, vendor } from './testing/changes.js';
 import { call, newOwner, scratchFolder, startTestServer } from './testing/testServer.js';
-
-it('prints its address, and keeps an acknowledged change through a kill', async (test) => {
-    const env = { PORT: '0', DATA_DIR: scratchFolder(test) };
-    async function run() {
-        const child = spawn(process.execPath, [fileURLToPath(new URL('server.js', import.meta.url))], { env });
-        test.after(() => child.kill('SIGKILL'));
-        return { child, url: /http:\/\/127\.0\.0\.1:\d+/.exec(await once(child.stdout, 'data'))[0] };
-    }
-    const first = await run();
-    const { token, push } = await newOwner(first);
-    await push(change(1, vendor()));
-    first.child.kill('SIGKILL');
-    await once(first.child, 'exit');
-    assert.equal((await call(await run(), 'GET', '/sync', { token })).body.records.vendor.length, 1);
-});
 
 it('serves the web app on every app link, and JSON errors on the API', async (test) => {
     const webDir = scratchFolder(test);

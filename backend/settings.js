@@ -1,17 +1,27 @@
 import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
 
+const MEGABYTE = 1024 * 1024;
+
 /** The server's settings from environment variables; a blank variable counts as unset. */
 export function readSettings(env) {
-    const port = env.PORT || '3000';
-    if (!/^\d+$/.test(port) || Number(port) > 65535) {
-        throw new Error(`PORT must be a number from 0 to 65535, not "${port}"`);
+    function whole(name, fallback, most = 1_000_000) {
+        const typed = env[name] || String(fallback);
+        if (!/^\d+$/.test(typed) || Number(typed) > most)
+            throw new Error(`${name} must be a number from 0 to ${most}, not "${typed}"`);
+        return Number(typed);
     }
+
+    if (!env.TLS_CERT !== !env.TLS_KEY) throw new Error('Set both TLS_CERT and TLS_KEY, or neither');
     return {
-        port: Number(port),
+        port: whole('PORT', 3000, 65535),
         host: env.HOST || '127.0.0.1',
         dataDir: env.DATA_DIR || envPaths('catering-business-manager', { suffix: '' }).data,
         databaseUrl: env.DATABASE_URL || undefined,
         webDir: env.WEB_DIR || fileURLToPath(new URL('../frontend/dist', import.meta.url)),
+        tls: env.TLS_CERT ? { certFile: env.TLS_CERT, keyFile: env.TLS_KEY } : undefined,
+        trustProxy: env.TRUST_PROXY || undefined,
+        signUpsPerHour: whole('SIGNUPS_PER_HOUR', 600),
+        recordBytesPerAccount: whole('RECORDS_MB_PER_ACCOUNT', 200) * MEGABYTE,
     };
 }

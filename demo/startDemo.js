@@ -26,5 +26,5 @@ export async function startDemo({ env = process.env, host = '127.0.0.1', fresh =
         await fill(dataDir);
         writeFileSync(filled, '');
     }
-    return startServer({ dataDir, host, port: settings.port });
+    return startServer({ dataDir, host, port: settings.port, holdsOnlyDemo: true });
 }

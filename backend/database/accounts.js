@@ -27,3 +27,10 @@ export const updateAccount = (sql, id, columns) =>
 
 /** Every table's `owner_id` cascades, so this removes all that the account holds. */
 export const removeAccount = (sql, id) => sql.deleteFrom('account').where('id', '=', id).execute();
+
+export const rememberDeleted = (sql, idHash) =>
+    sql
+        .insertInto('deleted_account')
+        .values({ id_hash: idHash })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();

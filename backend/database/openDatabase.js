@@ -3,9 +3,13 @@ import { migrate } from './migrate.js';
 import { postgresEngine } from './postgres.js';
 import { sqliteEngine } from './sqlite.js';
 
+// A row can be a 2 MB photo.
+const ROWS_PER_BATCH = 50;
+
 /**
  * Opens PostgreSQL at `databaseUrl`, else SQLite in `dataDir` (or in memory), and brings its schema up to date.
- * `sql` is the Kysely instance that the queries of this folder take; `purgeDeleted` wipes deleted rows from the files.
+ * `sql` is the Kysely instance that the queries of this folder take; `purgeDeleted` wipes deleted rows from the files;
+ * `snapshot(read)` gives `read` a `batchesOf(table)` that sees every table as it stood at one moment.
  */
 export async function openDatabase(settings) {
     const engine = settings.databaseUrl ? postgresEngine(settings) : sqliteEngine(settings);
@@ -16,5 +20,9 @@ export async function openDatabase(settings) {
         await sql.destroy();
         throw fault;
     }
-    return { sql, purgeDeleted: () => engine.purgeDeleted(sql), close: () => sql.destroy() };
+    const snapshot = (read) =>
+        engine
+            .beginSnapshot(sql)
+            .execute((transaction) => read((table) => engine.batchesOf(transaction, table, ROWS_PER_BATCH)));
+    return { sql, snapshot, purgeDeleted: () => engine.purgeDeleted(sql), close: () => sql.destroy() };
 }

@@ -16,4 +16,5 @@ export async function ownerOfSession(sql, tokenHash) {
 export const removeSession = (sql, tokenHash) =>
     sql.deleteFrom('session').where('token_hash', '=', tokenHash).execute();
 
-export const removeSessionsOf = (sql, ownerId) => sql.deleteFrom('session').where('owner_id', '=', ownerId).execute();
+export const removeSessionsOf = (sql, ownerId, keptTokenHash = '') =>
+    sql.deleteFrom('session').where('owner_id', '=', ownerId).where('token_hash', '!=', keptTokenHash).execute();

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { sql as raw, SqliteAdapter, SqliteDialect } from 'kysely';
@@ -16,15 +16,28 @@ class AtomicMigrationDialect extends SqliteDialect {
     }
 }
 
-export function sqliteEngine({ dataDir, inMemory = false }) {
+export const sqliteFileIn = (dataDir) => path.join(dataDir, 'catering.sqlite');
+
+export function sqliteEngine({ dataDir, inMemory = false, mustExist = false }) {
+    if (mustExist && !existsSync(sqliteFileIn(dataDir))) throw new Error(`There is no database in ${dataDir}`);
     if (!inMemory) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    const database = new Sqlite(inMemory ? ':memory:' : path.join(dataDir, 'catering.sqlite'));
+    const database = new Sqlite(inMemory ? ':memory:' : sqliteFileIn(dataDir));
     database.pragma('journal_mode = WAL');
     // The driver's default lets a power cut undo a commit that a phone was told is safe.
     database.pragma('synchronous = FULL');
     database.pragma('foreign_keys = ON');
     return {
         dialect: new AtomicMigrationDialect({ database }),
+        beginSnapshot: (sql) => sql.transaction(),
+        async *batchesOf(transaction, table, size) {
+            let batch = [];
+            for await (const row of transaction.selectFrom(table).selectAll().stream()) {
+                if (batch.push(row) < size) continue;
+                yield batch;
+                batch = [];
+            }
+            yield batch;
+        },
         async purgeDeleted(sql) {
             await raw`vacuum`.execute(sql);
             await raw`pragma wal_checkpoint(truncate)`.execute(sql);

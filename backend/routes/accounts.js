@@ -3,16 +3,17 @@ import { readInput } from '../services/readInput.js';
 
 const passwordBody = z.object({ password: z.string() });
 const credentialsBody = passwordBody.extend({ email: z.string() });
+const newPasswordBody = passwordBody.extend({ new_password: z.string() });
 const recoveryBody = credentialsBody.extend({ recovery_code: z.string() });
 
 /** The routes that issue a token, and so need none. */
 export async function signInRoutes(app, { accounts }) {
     app.post('/auth/signup', async (request, reply) => {
-        const session = await accounts.signUp(readInput(credentialsBody, request.body));
+        const session = await accounts.signUp(readInput(credentialsBody, request.body), request.ip);
         return reply.code(201).send(session);
     });
 
-    app.post('/auth/login', async (request) => accounts.logIn(readInput(credentialsBody, request.body)));
+    app.post('/auth/login', async (request) => accounts.logIn(readInput(credentialsBody, request.body), request.ip));
 
     app.post('/auth/recover', async (request) => accounts.recover(readInput(recoveryBody, request.body)));
 }
@@ -23,8 +24,22 @@ export async function accountRoutes(app, { accounts }) {
         return reply.code(204).send();
     });
 
+    app.post('/auth/logout-others', async (request, reply) => {
+        await accounts.logOutOthers(request);
+        return reply.code(204).send();
+    });
+
+    app.post('/account/password', async (request, reply) => {
+        await accounts.changePassword(request, readInput(newPasswordBody, request.body));
+        return reply.code(204).send();
+    });
+
+    app.post('/account/recovery-code', async (request) =>
+        accounts.renewRecoveryCode(request, readInput(passwordBody, request.body).password),
+    );
+
     app.delete('/account', async (request, reply) => {
-        await accounts.erase(request.ownerId, readInput(passwordBody, request.body).password);
+        await accounts.erase(request, readInput(passwordBody, request.body).password);
         return reply.code(204).send();
     });
 }

@@ -15,7 +15,7 @@ function acceptJsonOrNothing(app) {
 }
 
 /** Everything registered here needs a token, which is checked before the body is read. */
-async function privateRoutes(app, { database, accounts }) {
+async function privateRoutes(app, { database, accounts, settings }) {
     app.decorateRequest('token', '');
     app.decorateRequest('ownerId', '');
     app.addHook('onRequest', async (request) => {
@@ -23,7 +23,7 @@ async function privateRoutes(app, { database, accounts }) {
         request.ownerId = await accounts.ownerOf(request.token);
     });
     app.register(accountRoutes, { accounts });
-    app.register(syncRoutes, { database });
+    app.register(syncRoutes, { database, settings });
 }
 
 export default async function api(app, { database, settings }) {
@@ -34,5 +34,5 @@ export default async function api(app, { database, settings }) {
     });
     app.get('/health', async () => ({ status: 'ok' }));
     app.register(signInRoutes, { accounts });
-    app.register(privateRoutes, { database, accounts });
+    app.register(privateRoutes, { database, accounts, settings });
 }

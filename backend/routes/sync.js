@@ -8,10 +8,10 @@ import { pushChanges } from '../services/sync/push.js';
 const pushBody = z.object({ changes: z.array(z.looseObject({ id: uuidSchema })) });
 const pullQuery = z.object({ since: timestampSchema.optional() });
 
-export default async function syncRoutes(app, { database }) {
+export default async function syncRoutes(app, { database, settings }) {
     app.post('/sync', async (request) => {
         const { changes } = readInput(pushBody, request.body);
-        return { results: await pushChanges(database.sql, request.ownerId, changes) };
+        return { results: await pushChanges(database.sql, request.ownerId, changes, settings) };
     });
 
     app.get('/sync', async (request, reply) => {

@@ -3,6 +3,7 @@ const STATUS_OF = {
     wrong_credentials: 401,
     wrong_recovery_code: 401,
     wrong_password: 403,
+    https_required: 403,
     not_found: 404,
     unknown_link: 404,
     email_taken: 409,
@@ -11,7 +12,9 @@ const STATUS_OF = {
     request_too_large: 413,
     too_many_changes: 413,
     too_many_writes: 413,
+    account_full: 413,
     unsupported_type: 415,
+    too_many_attempts: 429,
     server_error: 500,
 };
 

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import * as accounts from '../database/accounts.js';
 import * as sessions from '../database/sessions.js';
 import ApiError from './ApiError.js';
-import { checkCredentials, readEmail } from './credentials.js';
+import { checkCredentials, checkNewPassword, readEmail } from './credentials.js';
+import { pacingService } from './pacing.js';
 import { hashPassword, hashRecoveryCode, hashToken, matchesPassword, newRecoveryCode, newToken } from './secrets.js';
 
 async function openSession(transaction, ownerId) {
@@ -11,7 +12,16 @@ async function openSession(transaction, ownerId) {
     return { token, owner_id: ownerId };
 }
 
-export function accountService({ sql, purgeDeleted }, { passwordCost }) {
+async function replaceSecrets(transaction, ownerId, hashes) {
+    await accounts.updateAccount(transaction, ownerId, hashes);
+    await sessions.removeSessionsOf(transaction, ownerId);
+}
+
+/** A `caller` is a signed-in request's `{ ownerId, token, ip }`. */
+export function accountService({ sql, purgeDeleted }, settings) {
+    const { passwordCost } = settings;
+    const pacing = pacingService(sql, settings);
+
     async function newSecrets(password) {
         const code = newRecoveryCode();
         const password_hash = await hashPassword(password, passwordCost);
@@ -23,9 +33,28 @@ export function accountService({ sql, purgeDeleted }, { passwordCost }) {
         return email && accounts.accountByEmail(sql, email);
     };
 
+    const isPasswordOf = (account, password, address) =>
+        pacing.guess(account.id, address, () => matchesPassword(password, account.password_hash));
+
+    async function confirmOwner({ ownerId, ip }, password) {
+        const account = await accounts.accountById(sql, ownerId);
+        if (!account) throw new ApiError('unauthorized');
+        if (!(await isPasswordOf(account, password, ip))) throw new ApiError('wrong_password', 'password');
+        return account;
+    }
+
+    // The password may have been replaced while it was being checked.
+    const whilePasswordStands = (account, refusal, work) =>
+        sql.transaction().execute(async (transaction) => {
+            const current = await accounts.lockAccount(transaction, account.id);
+            if (current?.password_hash !== account.password_hash) throw new ApiError(refusal);
+            return work(transaction);
+        });
+
     return {
-        async signUp({ email, password }) {
+        async signUp({ email, password }, address) {
             checkCredentials({ email, password });
+            await pacing.countSignUp(address);
             const { code, hashes } = await newSecrets(password);
             const account = { id: randomUUID(), email: readEmail(email), ...hashes };
             return sql.transaction().execute(async (transaction) => {
@@ -34,17 +63,12 @@ export function accountService({ sql, purgeDeleted }, { passwordCost }) {
             });
         },
 
-        async logIn({ email, password }) {
+        async logIn({ email, password }, address) {
             const account = await findAccount(email);
-            if (!account || !(await matchesPassword(password, account.password_hash))) {
-                throw new ApiError('wrong_credentials');
-            }
-            return sql.transaction().execute(async (transaction) => {
-                // The password may have been replaced while it was being checked.
-                const current = await accounts.lockAccount(transaction, account.id);
-                if (current?.password_hash !== account.password_hash) throw new ApiError('wrong_credentials');
-                return openSession(transaction, account.id);
-            });
+            if (!account || !(await isPasswordOf(account, password, address))) throw new ApiError('wrong_credentials');
+            return whilePasswordStands(account, 'wrong_credentials', (transaction) =>
+                openSession(transaction, account.id),
+            );
         },
 
         async recover({ email, recovery_code, password }) {
@@ -57,8 +81,7 @@ export function accountService({ sql, purgeDeleted }, { passwordCost }) {
                 // A code works once, even when it is sent twice at the same moment.
                 const current = await accounts.lockAccount(transaction, account.id);
                 if (current?.recovery_hash !== offered) throw new ApiError('wrong_recovery_code');
-                await accounts.updateAccount(transaction, account.id, hashes);
-                await sessions.removeSessionsOf(transaction, account.id);
+                await replaceSecrets(transaction, account.id, hashes);
                 return { ...(await openSession(transaction, account.id)), recovery_code: code };
             });
         },
@@ -71,13 +94,43 @@ export function accountService({ sql, purgeDeleted }, { passwordCost }) {
 
         logOut: (token) => sessions.removeSession(sql, hashToken(token)),
 
-        async erase(ownerId, password) {
-            const account = await accounts.accountById(sql, ownerId);
-            if (!account) throw new ApiError('unauthorized');
-            if (!(await matchesPassword(password, account.password_hash))) {
-                throw new ApiError('wrong_password', 'password');
-            }
-            await accounts.removeAccount(sql, ownerId);
+        logOutOthers: ({ ownerId, token }) => sessions.removeSessionsOf(sql, ownerId, hashToken(token)),
+
+        /** Other phones are signed out too, since a lost one is the usual reason. */
+        async changePassword(caller, { password, new_password }) {
+            checkNewPassword(new_password, 'new_password');
+            const account = await confirmOwner(caller, password);
+            const password_hash = await hashPassword(new_password, passwordCost);
+            await whilePasswordStands(account, 'wrong_password', async (transaction) => {
+                await accounts.updateAccount(transaction, account.id, { password_hash });
+                await sessions.removeSessionsOf(transaction, account.id, hashToken(caller.token));
+            });
+        },
+
+        async renewRecoveryCode(caller, password) {
+            const account = await confirmOwner(caller, password);
+            const code = newRecoveryCode();
+            await whilePasswordStands(account, 'wrong_password', (transaction) =>
+                accounts.updateAccount(transaction, account.id, { recovery_hash: hashRecoveryCode(code) }),
+            );
+            return { recovery_code: code };
+        },
+
+        /** For the operator: resolves to a recovery code that is then the only way in, or to nothing for an unknown email. */
+        async reset(email) {
+            const account = await findAccount(email);
+            if (!account) return undefined;
+            const { code, hashes } = await newSecrets(newToken());
+            await sql.transaction().execute((transaction) => replaceSecrets(transaction, account.id, hashes));
+            return code;
+        },
+
+        async erase(caller, password) {
+            const account = await confirmOwner(caller, password);
+            await whilePasswordStands(account, 'wrong_password', async (transaction) => {
+                await accounts.removeAccount(transaction, account.id);
+                await accounts.rememberDeleted(transaction, hashToken(account.id));
+            });
             await purgeDeleted();
         },
     };

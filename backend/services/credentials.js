@@ -7,8 +7,12 @@ export function readEmail(typed) {
     return checkValue(EMAIL, email) ? undefined : email;
 }
 
+export function checkNewPassword(password, field) {
+    const fault = NEW_PASSWORD.schema.safeParse(password).error?.issues[0].message;
+    if (fault) throw new ApiError(fault, field);
+}
+
 export function checkCredentials({ email, password }) {
     if (!readEmail(email)) throw new ApiError('invalid_email', 'email');
-    const fault = NEW_PASSWORD.schema.safeParse(password).error?.issues[0].message;
-    if (fault) throw new ApiError(fault, 'password');
+    checkNewPassword(password, 'password');
 }

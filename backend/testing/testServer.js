@@ -13,14 +13,27 @@ async function administer(statement) {
     await client.query(statement).finally(() => client.end());
 }
 
-/** The stand-in on an empty database of its own: SQLite, or PostgreSQL when TEST_DATABASE_URL is set. */
-export async function startTestServer(options) {
-    if (!process.env.TEST_DATABASE_URL) return startStandIn(options);
+async function newPostgresDatabase() {
     const name = `test_${randomUUID().replaceAll('-', '')}`;
     await administer(`create database ${name}`);
     const databaseUrl = Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name }).href;
+    return { databaseUrl, drop: () => administer(`drop database ${name} with (force)`) };
+}
+
+/** The stand-in on an empty database of its own: SQLite, or PostgreSQL when TEST_DATABASE_URL is set. */
+export async function startTestServer(options) {
+    if (!process.env.TEST_DATABASE_URL) return startStandIn(options);
+    const { databaseUrl, drop } = await newPostgresDatabase();
     const server = await startStandIn({ ...options, databaseUrl });
-    return { ...server, close: () => server.close().then(() => administer(`drop database ${name}`)) };
+    return { ...server, close: () => server.close().then(drop) };
+}
+
+/** The environment of a server process with an empty database, chosen in the same way, that lasts for the test. */
+export async function emptyDatabase(test) {
+    if (!process.env.TEST_DATABASE_URL) return { DATA_DIR: scratchFolder(test) };
+    const { databaseUrl, drop } = await newPostgresDatabase();
+    test.after(drop);
+    return { DATABASE_URL: databaseUrl };
 }
 
 export function scratchFolder(test) {
@@ -30,10 +43,10 @@ export function scratchFolder(test) {
 }
 
 /** One JSON request. A string body goes as it is. */
-export async function call(server, method, route, { body, token } = {}) {
+export async function call(server, method, route, { body, token, headers } = {}) {
     const response = await fetch(server.url + route, {
         method,
-        headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) },
+        headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }), ...headers },
         body: typeof body === 'string' ? body : JSON.stringify(body),
     });
     const text = await response.text();
@@ -43,12 +56,16 @@ export async function call(server, method, route, { body, token } = {}) {
 /** Signs up a new owner and returns the sign-up's reply with that owner's calls. */
 export async function newOwner(server, email = `${randomUUID()}@example.com`) {
     const { body: account } = await call(server, 'POST', '/auth/signup', { body: { email, password: PASSWORD } });
+    return ownerOn(server, { ...account, email });
+}
+
+/** An account's calls on a server. */
+export function ownerOn(server, account) {
     const send = (method, route, body) => call(server, method, route, { body, token: account.token });
     const pull = async (since) => (await send('GET', since ? `/sync?since=${since}` : '/sync')).body;
     const push = async (...changes) => (await send('POST', '/sync', { changes })).body.results;
     return {
         ...account,
-        email,
         send,
         pull,
         push,
@@ -57,3 +74,6 @@ export async function newOwner(server, email = `${randomUUID()}@example.com`) {
         read: async ({ table, id }) => (await pull()).records[table]?.find((record) => record.id === id),
     };
 }
+
+export const logIn = (server, { email }, password = PASSWORD, headers) =>
+    call(server, 'POST', '/auth/login', { body: { email, password }, headers });

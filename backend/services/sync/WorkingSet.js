@@ -35,7 +35,12 @@ export default class WorkingSet {
         const unread = [...new Set(keys)].filter((key) => !this.#stored.has(key));
         for (const key of unread) this.#stored.set(key, undefined);
         for (const { key, table_name, deleted_in, body } of await this.#queries.byKeys(unread)) {
-            this.#stored.set(key, { table: table_name, record: JSON.parse(body), deletedIn: deleted_in });
+            this.#stored.set(key, {
+                table: table_name,
+                record: JSON.parse(body),
+                deletedIn: deleted_in,
+                bytes: body.length,
+            });
         }
     }
 
@@ -85,21 +90,18 @@ export default class WorkingSet {
         return candidates.filter((key) => this.get(key)?.deletedIn === changeId);
     }
 
-    /** Writes what was kept, each record under a new stamp, and resolves to the last stamp. */
+    /** Writes what was kept, each record under a new stamp, and resolves to the last stamp and the bytes added. */
     async save(lastStamp, now) {
         const rows = [];
         const unlinked = [];
         const links = [];
         let stamp = lastStamp;
+        let addedBytes = 0;
         for (const [key, entry] of this.#kept) {
             stamp = stampAfter(stamp, now);
-            rows.push({
-                key,
-                table_name: entry.table,
-                stamp,
-                deleted_in: entry.deletedIn,
-                body: asciiJson(entry.record),
-            });
+            const body = asciiJson(entry.record);
+            rows.push({ key, table_name: entry.table, stamp, deleted_in: entry.deletedIn, body });
+            addedBytes += body.length - (this.#stored.get(key)?.bytes ?? 0);
             const before = this.#stored.get(key) ? heldBy(this.#stored.get(key)) : [];
             const after = heldBy(entry);
             if (before.join() === after.join()) continue;
@@ -109,6 +111,6 @@ export default class WorkingSet {
         await this.#queries.save(rows);
         await this.#queries.removeLinksFrom(unlinked);
         await this.#queries.addLinks(links);
-        return stamp;
+        return { stamp, addedBytes };
     }
 }

@@ -7,6 +7,7 @@ import { readChange } from './readChange.js';
 import WorkingSet from './WorkingSet.js';
 
 const ACCEPTED = { status: 200 };
+const BYTES_PER_APPLIED_ID = 80;
 
 async function workingSetFor(queries, changes) {
     const writes = changes.flatMap((change) => change.writes);
@@ -19,6 +20,7 @@ async function workingSetFor(queries, changes) {
 async function attempt(records, change, context) {
     try {
         if (change.refusal) throw change.refusal;
+        if (context.isFull) throw new ApiError('account_full');
         await applyChange(records, change, context);
         records.keepDraft();
         return ACCEPTED;
@@ -30,7 +32,7 @@ async function attempt(records, change, context) {
 }
 
 /** Applies a phone's queue in order, in one transaction, and resolves after its commit to one result a change. */
-export async function pushChanges(sql, ownerId, sent) {
+export async function pushChanges(sql, ownerId, sent, { recordBytesPerAccount }) {
     if (sent.length > LIMITS.changesPerPush) throw new ApiError('too_many_changes');
     return sql.transaction().execute(async (transaction) => {
         // The lock makes stamps commit in the order they were issued, so a reader's cursor never passes an unseen row.
@@ -45,17 +47,23 @@ export async function pushChanges(sql, ownerId, sent) {
         const appliedNow = new Set();
         const records = await workingSetFor(queries, changes);
 
+        const recordBytes = Number(account.record_bytes);
+        const context = { ownerId, now, isFull: recordBytes >= recordBytesPerAccount };
+
         const results = [];
         for (const [index, change] of changes.entries()) {
             const isRepeat = appliedBefore.has(change.id) || appliedNow.has(change.id);
-            const outcome = isRepeat ? ACCEPTED : await attempt(records, change, { ownerId, now });
+            const outcome = isRepeat ? ACCEPTED : await attempt(records, change, context);
             if (!isRepeat && outcome === ACCEPTED) appliedNow.add(change.id);
             results.push({ id: sent[index].id, ...outcome });
         }
 
-        const lastStamp = await records.save(Number(account.last_stamp), now);
+        const { stamp, addedBytes } = await records.save(Number(account.last_stamp), now);
         await queries.markApplied([...appliedNow]);
-        await updateAccount(transaction, ownerId, { last_stamp: lastStamp });
+        await updateAccount(transaction, ownerId, {
+            last_stamp: stamp,
+            record_bytes: recordBytes + addedBytes + appliedNow.size * BYTES_PER_APPLIED_ID,
+        });
         return results;
     });
 }

@@ -12,4 +12,7 @@ export default {
     'errors.request_too_large': 'This is too large to send. Save it in smaller parts.',
     'errors.too_many_changes': 'Too many changes were sent at once. Try again.',
     'errors.server_error': 'The server had a problem. Try again in a little while.',
+    'errors.too_many_attempts': 'Too many tries from this network. Wait a little and try again.',
+    'errors.account_full': 'Your account has no space left. Ask whoever runs your server for more, then try again.',
+    'errors.https_required': "This address is not secure. Open the server's secure address.",
 };
