@@ -43,3 +43,10 @@ test('a month lists all its events, and Today comes back', async ({ page }) => {
     await button(page, 'Today').click();
     await expect(cardsOn(page)).toHaveText(venuesOf('lunch', 'dinner'));
 });
+
+test('a booking starts on the tapped day', async ({ page }) => {
+    await button(page, 'Tuesday, 25 May 2027').click();
+    await button(page, 'Book this day').click();
+    await expect(page).toHaveURL('/bookings/new?day=2027-05-25');
+    await expect(page.getByRole('button', { name: ': Tuesday, 25 May 2027' })).toBeVisible();
+});

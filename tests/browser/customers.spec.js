@@ -79,3 +79,9 @@ test('a customer can be deleted only when nothing links to them', async ({ page 
     await page.goto(`/customers/${CUSTOMERS.deshmukh.id}`);
     await expect(page.getByText('This is not here')).toBeVisible();
 });
+
+test('a booking starts from the customer', async ({ page }) => {
+    await button(page, 'Meera Kale').click();
+    await button(page, 'Add booking').click();
+    await expect(page).toHaveURL(`/bookings/new?customerId=${CUSTOMERS.kale.id}`);
+});
