@@ -55,4 +55,9 @@ export default {
     'common.restore': 'Restore',
     'common.restored': 'Restored',
     'errors.needs_a_name': 'Type a name, in English or in Marathi.',
+    'common.copy': "Copy",
+    'common.share': "Share",
+    'common.handedOver.copied': "Copied. Paste it where you need it.",
+    'common.handedOver.downloaded': "Saved to your downloads",
+    'common.notHandedOver': "The phone could not open that. Try again.",
 };

@@ -55,4 +55,9 @@ export default {
     'common.restore': 'परत घ्या',
     'common.restored': 'परत घेतले',
     'errors.needs_a_name': 'मराठी किंवा इंग्रजी, कोणतेही एक नाव लिहा.',
+    'common.copy': "कॉपी करा",
+    'common.share': "शेअर करा",
+    'common.handedOver.copied': "कॉपी झाले. हवे तिथे पेस्ट करा.",
+    'common.handedOver.downloaded': "डाउनलोडमध्ये सेव्ह झाले",
+    'common.notHandedOver': "फोनला हे उघडता आले नाही. पुन्हा प्रयत्न करा.",
 };

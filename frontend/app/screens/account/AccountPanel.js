@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { signOut } from '../../commands/session.js';
 import { useFeedback } from '../../components/feedback.js';
 import Panel from '../../components/Panel.js';
@@ -10,6 +11,7 @@ import useAction from '../shared/useAction.js';
 export default function AccountPanel() {
     const { t } = useLanguage();
     const { ask } = useFeedback();
+    const navigation = useNavigation();
     const act = useAction();
     const { email } = useSignIn();
     const { waiting, refused } = useSyncStatus();
@@ -24,6 +26,7 @@ export default function AccountPanel() {
     return (
         <Panel title={t('account.title')} icon="person">
             <Words>{email}</Words>
+<PillButton variant="outlined" icon="shield-lock" title={t('account.safety')} onPress={() => navigation.navigate('Account')} />
             <PillButton variant="outlined" icon="sign-out" title={t('account.signOut')} onPress={askToSignOut} />
         </Panel>
     );
