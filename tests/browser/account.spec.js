@@ -3,9 +3,14 @@ import { expect, test } from './support/fixtures.js';
 
 const CODE = /^\w{4}(-\w{4}){4}$/;
 
-const logInStatus = async (request, { email }, password) => (await request.post('/auth/login', { data: { email, password } })).status();
+const logInStatus = async (request, { email }, password) =>
+    (await request.post('/auth/login', { data: { email, password } })).status();
 
-test('the recovery code is shown once, and opens the account when the password is forgotten', async ({ page, server, secondPhone }) => {
+test('the recovery code is shown once, and opens the account when the password is forgotten', async ({
+    page,
+    server,
+    secondPhone,
+}) => {
     await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
     await page.goto('/sign-up');
     await field(page, 'Email').fill('asha@example.com');

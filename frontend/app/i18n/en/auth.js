@@ -15,10 +15,11 @@ export default {
     'errors.needs_internet': 'This needs internet. Check your connection and try again.',
     'errors.insecure_server': 'This app was set up with a server address that is not secure. Ask whoever installed it.',
     'errors.signed_out': 'You are signed out. Sign in again.',
-    'auth.forgot': "Forgot password?",
-    'auth.recoveryCode': "Recovery code",
-    'auth.recoveryCodeHint': "You were shown it when you made the account. If it is lost, whoever runs your server can give you a new one.",
-    'auth.newPassword': "New password",
-    'auth.setPassword': "Set new password",
-    'errors.session_expired': "This phone has been signed out. Sign in again, then try once more.",
+    'auth.forgot': 'Forgot password?',
+    'auth.recoveryCode': 'Recovery code',
+    'auth.recoveryCodeHint':
+        'You were shown it when you made the account. If it is lost, whoever runs your server can give you a new one.',
+    'auth.newPassword': 'New password',
+    'auth.setPassword': 'Set new password',
+    'errors.session_expired': 'This phone has been signed out. Sign in again, then try once more.',
 };

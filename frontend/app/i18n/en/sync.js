@@ -27,7 +27,7 @@ export default {
     'errors.storage_full': 'Not saved: the phone has no space left. Free some space and try again.',
     'errors.storage_unreadable':
         'The phone could not read your records. Nothing has been wiped. Close the app and open it again.',
-    'errors.storage_newer': "A newer version of the app saved these records. Update the app to open them.",
-    'errors.missing_link': "What was chosen here no longer exists. Choose again.",
-    'errors.change_too_large': "This is too much to save at once. Save it in smaller parts.",
+    'errors.storage_newer': 'A newer version of the app saved these records. Update the app to open them.',
+    'errors.missing_link': 'What was chosen here no longer exists. Choose again.',
+    'errors.change_too_large': 'This is too much to save at once. Save it in smaller parts.',
 };

@@ -12,9 +12,27 @@ import PasswordPrompt from './PasswordPrompt.js';
 import RecoveryCodeCard from './RecoveryCodeCard.js';
 
 const promptsIn = (t) => ({
-    password: { title: t('account.changePassword'), text: t('account.changePasswordText'), command: changePassword, asksForNew: true, doneText: t('account.passwordChanged') },
-    code: { title: t('account.newCode'), text: t('account.newCodeText'), command: renewRecoveryCode, saveTitle: t('account.showCode') },
-    deletion: { title: t('account.delete'), text: t('account.deleteText'), command: deleteAccount, saveTitle: t('account.deleteForGood'), variant: 'danger', doneText: t('account.deleted') },
+    password: {
+        title: t('account.changePassword'),
+        text: t('account.changePasswordText'),
+        command: changePassword,
+        asksForNew: true,
+        doneText: t('account.passwordChanged'),
+    },
+    code: {
+        title: t('account.newCode'),
+        text: t('account.newCodeText'),
+        command: renewRecoveryCode,
+        saveTitle: t('account.showCode'),
+    },
+    deletion: {
+        title: t('account.delete'),
+        text: t('account.deleteText'),
+        command: deleteAccount,
+        saveTitle: t('account.deleteForGood'),
+        variant: 'danger',
+        doneText: t('account.deleted'),
+    },
 });
 
 export default function AccountPage() {
@@ -24,7 +42,11 @@ export default function AccountPage() {
     const [open, setOpen] = useState(null);
 
     async function askToSignOutOthers() {
-        const question = { title: t('account.signOutOthers'), text: t('account.signOutOthersText'), confirmTitle: t('account.signOut') };
+        const question = {
+            title: t('account.signOutOthers'),
+            text: t('account.signOutOthersText'),
+            confirmTitle: t('account.signOut'),
+        };
         if (await ask(question)) await act(signOutOtherPhones(), t('account.signedOutOthers'));
     }
 
@@ -33,8 +55,16 @@ export default function AccountPage() {
             <RecoveryCodeCard />
             <Panel flush>
                 <ListRow title={t('account.changePassword')} onPress={() => setOpen('password')} />
-                <ListRow title={t('account.newCode')} detail={t('account.newCodeHint')} onPress={() => setOpen('code')} />
-                <ListRow title={t('account.signOutOthers')} detail={t('account.signOutOthersHint')} onPress={askToSignOutOthers} />
+                <ListRow
+                    title={t('account.newCode')}
+                    detail={t('account.newCodeHint')}
+                    onPress={() => setOpen('code')}
+                />
+                <ListRow
+                    title={t('account.signOutOthers')}
+                    detail={t('account.signOutOthersHint')}
+                    onPress={askToSignOutOthers}
+                />
             </Panel>
             <PillButton variant="danger" icon="trash" title={t('account.delete')} onPress={() => setOpen('deletion')} />
             {open && <PasswordPrompt {...promptsIn(t)[open]} onClose={() => setOpen(null)} />}

@@ -26,7 +26,12 @@ export default function AccountPanel() {
     return (
         <Panel title={t('account.title')} icon="person">
             <Words>{email}</Words>
-<PillButton variant="outlined" icon="shield-lock" title={t('account.safety')} onPress={() => navigation.navigate('Account')} />
+            <PillButton
+                variant="outlined"
+                icon="shield-lock"
+                title={t('account.safety')}
+                onPress={() => navigation.navigate('Account')}
+            />
             <PillButton variant="outlined" icon="sign-out" title={t('account.signOut')} onPress={askToSignOut} />
         </Panel>
     );

@@ -28,7 +28,11 @@ export default function PasswordPrompt({
 
     return (
         <FormPrompt form={form} onClose={onClose} {...promptProps}>
-            <FormField form={form} name="password" label={asksForNew ? t('account.currentPassword') : t('auth.password')} />
+            <FormField
+                form={form}
+                name="password"
+                label={asksForNew ? t('account.currentPassword') : t('auth.password')}
+            />
             {asksForNew && <FormField form={form} name="new_password" isNew label={t('auth.newPassword')} />}
         </FormPrompt>
     );

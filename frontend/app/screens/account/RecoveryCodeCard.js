@@ -24,7 +24,14 @@ export default function RecoveryCodeCard() {
                 {code}
             </Words>
             <ButtonRow>
-                <PillButton compact variant="outlined" icon="copy" title={t('common.copy')} onPress={() => handOver(() => copyText(code))} className="grow" />
+                <PillButton
+                    compact
+                    variant="outlined"
+                    icon="copy"
+                    title={t('common.copy')}
+                    onPress={() => handOver(() => copyText(code))}
+                    className="grow"
+                />
                 <PillButton
                     compact
                     variant="outlined"
@@ -33,7 +40,13 @@ export default function RecoveryCodeCard() {
                     onPress={() => handOver(() => shareText(t('account.codeMessage', { email, code })))}
                     className="grow"
                 />
-                <PillButton compact icon="check" title={t('account.codeKept')} onPress={() => dispatch(forgetRecoveryCode())} className="grow" />
+                <PillButton
+                    compact
+                    icon="check"
+                    title={t('account.codeKept')}
+                    onPress={() => dispatch(forgetRecoveryCode())}
+                    className="grow"
+                />
             </ButtonRow>
         </Panel>
     );

@@ -16,7 +16,14 @@ export default function RecoverPage() {
 
     return (
         <CredentialsPage form={form} title={t('auth.forgot')} submitTitle={t('auth.setPassword')} links={[]}>
-            <FormField form={form} name="recovery_code" label={t('auth.recoveryCode')} hint={t('auth.recoveryCodeHint')} autoCapitalize="characters" autoCorrect={false} />
+            <FormField
+                form={form}
+                name="recovery_code"
+                label={t('auth.recoveryCode')}
+                hint={t('auth.recoveryCodeHint')}
+                autoCapitalize="characters"
+                autoCorrect={false}
+            />
             <FormField form={form} name="password" isNew label={t('auth.newPassword')} onSubmitEditing={form.submit} />
         </CredentialsPage>
     );

@@ -13,7 +13,10 @@ export default function SignInPage({ navigation }) {
         fields: { email: EMAIL, password: PASSWORD },
         onSave: (values) => dispatch(signIn(values)),
     });
-    const links = [{ title: t('auth.forgot'), onPress: () => navigation.navigate('Recover') }, { title: t('auth.toSignUp'), onPress: () => navigation.replace('SignUp') }];
+    const links = [
+        { title: t('auth.forgot'), onPress: () => navigation.navigate('Recover') },
+        { title: t('auth.toSignUp'), onPress: () => navigation.replace('SignUp') },
+    ];
 
     return (
         <CredentialsPage form={form} title={t('auth.signInTitle')} submitTitle={t('auth.signIn')} links={links}>

@@ -2,6 +2,7 @@ import { currentSettings } from '@catering/domain/rules/settings.js';
 import Notice from '../../components/Notice.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useSyncStatus } from '../../store/hooks.js';
+import RecoveryCodeCard from '../account/RecoveryCodeCard.js';
 import Page from '../shared/Page.js';
 import usePullToSync from '../shared/usePullToSync.js';
 import FirstSteps from './FirstSteps.js';
@@ -18,6 +19,7 @@ export default function HomePage() {
 
     return (
         <Page title={currentSettings(records).business_name || t('home.title')} scrollProps={{ refreshControl }}>
+            <RecoveryCodeCard />
             <QuickAdd hasBookings={hasBookings} />
             {!firstSyncDone && <Notice icon="sync" title={t('sync.firstSync')} text={t('sync.firstSyncHint')} />}
             {firstSyncDone && !hasBookings && <FirstSteps />}
