@@ -46,7 +46,7 @@ export default function TextField({
                     placeholderTextColor={colors.muted}
                     cursorColor={colors.brand}
                     keyboardAppearance={isDark ? 'dark' : 'light'}
-                    className={`min-w-0 flex-1 py-2 pr-4 font-regular text-body text-ink placeholder:text-muted web:outline-none ${lead ? 'pl-2' : 'pl-4'} ${multiline ? 'min-h-24' : 'min-h-11'}`}
+                    className={`min-w-0 flex-1 py-2 pr-4 font-regular text-body text-ink placeholder:text-muted web:!text-ink web:outline-none ${lead ? 'pl-2' : 'pl-4'} ${multiline ? 'min-h-24' : 'min-h-11'}`}
                     {...inputProps}
                 />
                 {trail}
