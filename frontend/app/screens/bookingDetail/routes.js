@@ -1,1 +1,2 @@
-export default [];
+
+export default [{ name: 'Booking', path: 'bookings/:bookingId', load: () => require('./BookingPage.js').default }];

@@ -1,1 +1,2 @@
-export default [];
+
+export default [{ name: 'Paper', path: 'bookings/:bookingId/paper', load: () => require('./PaperPage.js').default }];

@@ -1,1 +1,6 @@
-export default [];
+
+export default [
+{ name: 'NewPayment', path: 'bookings/:bookingId/pay', load: () => require('./NewPaymentPage.js').default },
+{ name: 'ChoosePayer', path: 'payments/new', load: () => require('./ChoosePayerPage.js').default },
+{ name: 'Payment', path: 'payments/:customerPaymentId', load: () => require('./PaymentPage.js').default },
+];

@@ -1,0 +1,37 @@
+import RoundButton from '../../components/RoundButton.js';
+import { functionTitle } from '../../documents/bookingParts.js';
+import { useLanguage } from '../../i18n/useLanguage.js';
+import { useRecords } from '../../store/hooks.js';
+import MissingPage from '../shared/MissingPage.js';
+import Page from '../shared/Page.js';
+import AgreedPricePanel from './AgreedPricePanel.js';
+import BookingActions from './BookingActions.js';
+import CustomerHeading from './CustomerHeading.js';
+import DishesPanel from './DishesPanel.js';
+import EventFacts from './EventFacts.js';
+import FunctionsPanel from './FunctionsPanel.js';
+import HistoryPanel from './HistoryPanel.js';
+import MoneyPanel from './MoneyPanel.js';
+import PaymentsPanel from './PaymentsPanel.js';
+import StatusPanel from './StatusPanel.js';
+
+export default function BookingPage({ route, navigation }) {
+const { t } = useLanguage();
+const { bookingId } = route.params;
+const booking = useRecords().get('booking', bookingId);
+if (!booking) return <MissingPage />;
+const edit = () => navigation.navigate('EditBooking', { bookingId });
+
+return (<Page key={bookingId} title={functionTitle({ t }, booking)} actions={<RoundButton icon="pencil" label={t('detail.edit')} onPress={edit} />}>
+<CustomerHeading booking={booking} />
+<MoneyPanel booking={booking} />
+<EventFacts booking={booking} />
+<StatusPanel booking={booking} />
+<FunctionsPanel booking={booking} />
+<AgreedPricePanel booking={booking} />
+<DishesPanel booking={booking} />
+<PaymentsPanel booking={booking} />
+<HistoryPanel booking={booking} />
+<BookingActions booking={booking} />
+</Page>);
+}
