@@ -16,22 +16,28 @@ import PaymentsPanel from './PaymentsPanel.js';
 import StatusPanel from './StatusPanel.js';
 
 export default function BookingPage({ route, navigation }) {
-const { t } = useLanguage();
-const { bookingId } = route.params;
-const booking = useRecords().get('booking', bookingId);
-if (!booking) return <MissingPage />;
-const edit = () => navigation.navigate('EditBooking', { bookingId });
+    const { t } = useLanguage();
+    const { bookingId } = route.params;
+    const booking = useRecords().get('booking', bookingId);
+    if (!booking) return <MissingPage />;
+    const edit = () => navigation.navigate('EditBooking', { bookingId });
 
-return (<Page key={bookingId} title={functionTitle({ t }, booking)} actions={<RoundButton icon="pencil" label={t('detail.edit')} onPress={edit} />}>
-<CustomerHeading booking={booking} />
-<MoneyPanel booking={booking} />
-<EventFacts booking={booking} />
-<StatusPanel booking={booking} />
-<FunctionsPanel booking={booking} />
-<AgreedPricePanel booking={booking} />
-<DishesPanel booking={booking} />
-<PaymentsPanel booking={booking} />
-<HistoryPanel booking={booking} />
-<BookingActions booking={booking} />
-</Page>);
+    return (
+        <Page
+            key={bookingId}
+            title={functionTitle({ t }, booking)}
+            actions={<RoundButton icon="pencil" label={t('detail.edit')} onPress={edit} />}
+        >
+            <CustomerHeading booking={booking} />
+            <MoneyPanel booking={booking} />
+            <EventFacts booking={booking} />
+            <StatusPanel booking={booking} />
+            <FunctionsPanel booking={booking} />
+            <AgreedPricePanel booking={booking} />
+            <DishesPanel booking={booking} />
+            <PaymentsPanel booking={booking} />
+            <HistoryPanel booking={booking} />
+            <BookingActions booking={booking} />
+        </Page>
+    );
 }

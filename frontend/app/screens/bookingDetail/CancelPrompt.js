@@ -1,4 +1,3 @@
-import { required } from '@catering/domain/records/fields.js';
 import { TABLES } from '@catering/domain/records/tables.js';
 import { balanceOf } from '@catering/domain/rules/occasion.js';
 import { PAYMENT_FIELDS } from '@catering/domain/rules/payments.js';
@@ -9,18 +8,46 @@ import FormField from '../shared/FormField.js';
 import FormPrompt from '../shared/FormPrompt.js';
 import usePromptForm from './usePromptForm.js';
 
-const FIELDS = { reason: TABLES.booking.fields.cancel_reason, amount: { ...PAYMENT_FIELDS.amount, required: false }, mode: PAYMENT_FIELDS.mode };
+const FIELDS = {
+    reason: TABLES.booking.fields.cancel_reason,
+    amount: { ...PAYMENT_FIELDS.amount, required: false },
+    mode: PAYMENT_FIELDS.mode,
+};
 
 export default function CancelPrompt({ booking, onClose }) {
-const { t } = useLanguage();
-const { paid } = balanceOf(useRecords(), booking);
-const form = usePromptForm({ fields: FIELDS, commandOf: ({ reason, ...refund }) => cancelBooking({ id: booking.id, reason, refund }), onClose });
+    const { t } = useLanguage();
+    const { paid } = balanceOf(useRecords(), booking);
+    const form = usePromptForm({
+        fields: FIELDS,
+        commandOf: ({ reason, ...refund }) => cancelBooking({ id: booking.id, reason, refund }),
+        onClose,
+    });
 
-return (<FormPrompt form={form} variant="danger" title={t('detail.cancelTitle')} saveTitle={t('detail.move.cancel')} onClose={onClose}>
-<FormField form={form} name="reason" label={t('detail.cancelReason')} />
-{paid > 0 && <>
-<FormField form={form} name="amount" label={t('detail.refundNow')} hint={t('payments.held', { amount: paid })} />
-<FormField form={form} name="mode" label={t('payments.mode')} titleOf={(mode) => t(`mode.${mode}`)} />
-</>}
-</FormPrompt>);
+    return (
+        <FormPrompt
+            form={form}
+            variant="danger"
+            title={t('detail.cancelTitle')}
+            saveTitle={t('detail.move.cancel')}
+            onClose={onClose}
+        >
+            <FormField form={form} name="reason" label={t('detail.cancelReason')} />
+            {paid > 0 && (
+                <>
+                    <FormField
+                        form={form}
+                        name="amount"
+                        label={t('detail.refundNow')}
+                        hint={t('payments.held', { amount: paid })}
+                    />
+                    <FormField
+                        form={form}
+                        name="mode"
+                        label={t('payments.mode')}
+                        titleOf={(mode) => t(`mode.${mode}`)}
+                    />
+                </>
+            )}
+        </FormPrompt>
+    );
 }

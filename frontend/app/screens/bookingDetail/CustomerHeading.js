@@ -11,17 +11,28 @@ import { useRecords } from '../../store/hooks.js';
 import CallButton from '../customers/CallButton.js';
 
 export default function CustomerHeading({ booking }) {
-const { t, format } = useLanguage();
-const navigation = useNavigation();
-const records = useRecords();
-const customer = customerOf(records, booking);
+    const { t, format } = useLanguage();
+    const navigation = useNavigation();
+    const records = useRecords();
+    const customer = customerOf(records, booking);
 
-return (<Panel flush>
-{customer && <ListRow title={customer.name} detail={format.phone(customer.phone)} onPress={() => navigation.navigate('Customer', { customerId: customer.id })}
-action={<CallButton phone={customer.phone} label={t('customers.call', { name: customer.name })} />} />}
-<View className="flex-row flex-wrap items-center justify-between gap-2 px-4 py-3">
-<StatusTag status={statusOf(records, booking)} />
-<Words variant="small" tone="muted">{`${format.day(booking.event_date)} · ${bookingReference(booking)}`}</Words>
-</View>
-</Panel>);
+    return (
+        <Panel flush>
+            {customer && (
+                <ListRow
+                    title={customer.name}
+                    detail={format.phone(customer.phone)}
+                    onPress={() => navigation.navigate('Customer', { customerId: customer.id })}
+                    action={<CallButton phone={customer.phone} label={t('customers.call', { name: customer.name })} />}
+                />
+            )}
+            <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 py-3">
+                <StatusTag status={statusOf(records, booking)} />
+                <Words
+                    variant="small"
+                    tone="muted"
+                >{`${format.day(booking.event_date)} · ${bookingReference(booking)}`}</Words>
+            </View>
+        </Panel>
+    );
 }

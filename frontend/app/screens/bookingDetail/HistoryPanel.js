@@ -10,15 +10,30 @@ import historySentence from './historySentence.js';
 const PAGE = 20;
 
 export default function HistoryPanel({ booking }) {
-const kit = useLanguage();
-const { t, format } = kit;
-const records = useRecords();
-const [limit, setLimit] = useState(PAGE);
-const rows = historyOf(records, booking);
-if (rows.length === 0) return null;
+    const kit = useLanguage();
+    const { t, format } = kit;
+    const records = useRecords();
+    const [limit, setLimit] = useState(PAGE);
+    const rows = historyOf(records, booking);
+    if (rows.length === 0) return null;
 
-return (<Panel flush folds startsShut title={t('detail.history')} icon="history">
-{rows.slice(0, limit).map((row) => <ListRow key={row.id} title={historySentence(kit, records, row)} detail={[format.moment(row.created_at), row.note].filter(Boolean).join(' · ')} />)}
-{rows.length > limit && <PillButton compact variant="link" title={t('detail.showOlder')} onPress={() => setLimit(limit + PAGE)} />}
-</Panel>);
+    return (
+        <Panel flush folds startsShut title={t('detail.history')} icon="history">
+            {rows.slice(0, limit).map((row) => (
+                <ListRow
+                    key={row.id}
+                    title={historySentence(kit, records, row)}
+                    detail={[format.moment(row.created_at), row.note].filter(Boolean).join(' · ')}
+                />
+            ))}
+            {rows.length > limit && (
+                <PillButton
+                    compact
+                    variant="link"
+                    title={t('detail.showOlder')}
+                    onPress={() => setLimit(limit + PAGE)}
+                />
+            )}
+        </Panel>
+    );
 }

@@ -10,25 +10,42 @@ import RefundPrompt from '../payments/RefundPrompt.js';
 import BalanceLines from './BalanceLines.js';
 
 export default function MoneyPanel({ booking }) {
-const { t } = useLanguage();
-const navigation = useNavigation();
-const records = useRecords();
-const [isRefunding, setRefunding] = useState(false);
-const { stage, functions, due, refundDue } = balanceOf(records, booking);
-// Money for an occasion goes on a function that still stands.
-const payee = booking.status === 'cancelled' ? functions[0] : booking;
-const isSettled = !payee || payableOn(records, payee) === 0;
-const paperButton = (kind) => <PillButton compact variant="outlined" className="grow" title={t(`detail.send.${kind}`)} onPress={() => navigation.navigate('Paper', { bookingId: booking.id, kind })} />;
+    const { t } = useLanguage();
+    const navigation = useNavigation();
+    const records = useRecords();
+    const [isRefunding, setRefunding] = useState(false);
+    const { stage, functions, due, refundDue } = balanceOf(records, booking);
+    // Money for an occasion goes on a function that still stands.
+    const payee = booking.status === 'cancelled' ? functions[0] : booking;
+    const isSettled = !payee || payableOn(records, payee) === 0;
+    const paperButton = (kind) => (
+        <PillButton
+            compact
+            variant="outlined"
+            className="grow"
+            title={t(`detail.send.${kind}`)}
+            onPress={() => navigation.navigate('Paper', { bookingId: booking.id, kind })}
+        />
+    );
 
-return (<Panel>
-<BalanceLines booking={booking} />
-{refundDue > 0 && <PillButton title={t('payments.recordRefund')} onPress={() => setRefunding(true)} />}
-{payee && refundDue === 0 && <PillButton icon="plus" variant={isSettled ? 'outlined' : 'filled'} title={t('payments.record')} onPress={() => navigation.navigate('NewPayment', { bookingId: payee.id })} />}
-<ButtonRow>
-{stage !== 'cancelled' && booking.status !== 'completed' && paperButton('quotation')}
-{stage !== 'quoted' && paperButton('statement')}
-{booking.status === 'completed' && due > 0 && paperButton('reminder')}
-</ButtonRow>
-{isRefunding && <RefundPrompt booking={booking} onClose={() => setRefunding(false)} />}
-</Panel>);
+    return (
+        <Panel>
+            <BalanceLines booking={booking} />
+            {refundDue > 0 && <PillButton title={t('payments.recordRefund')} onPress={() => setRefunding(true)} />}
+            {payee && refundDue === 0 && (
+                <PillButton
+                    icon="plus"
+                    variant={isSettled ? 'outlined' : 'filled'}
+                    title={t('payments.record')}
+                    onPress={() => navigation.navigate('NewPayment', { bookingId: payee.id })}
+                />
+            )}
+            <ButtonRow>
+                {stage !== 'cancelled' && booking.status !== 'completed' && paperButton('quotation')}
+                {stage !== 'quoted' && paperButton('statement')}
+                {booking.status === 'completed' && due > 0 && paperButton('reminder')}
+            </ButtonRow>
+            {isRefunding && <RefundPrompt booking={booking} onClose={() => setRefunding(false)} />}
+        </Panel>
+    );
 }

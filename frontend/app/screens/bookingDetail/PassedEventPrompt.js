@@ -16,25 +16,49 @@ const DISMISSED = 'passedEvents';
 
 /** Asks about confirmed events whose day has passed, oldest first. "Not now" holds for the day. */
 export default function PassedEventPrompt() {
-const { t, format } = useLanguage();
-const navigation = useNavigation();
-const dispatch = useDispatch();
-const records = useRecords();
-const today = useToday();
-const kept = useSelector((state) => selectDraft(state, DISMISSED));
-const [completing, setCompleting] = useState(null);
-const passed = useMemo(() => records.all('booking').filter((one) => hasPassed(one, today) && statusOf(records, one) === 'confirmed').sort(byEventTime), [records, today]);
-const dismissed = kept?.day === today ? kept.ids : [];
-const booking = passed.find(({ id }) => !dismissed.includes(id));
-if (!booking) return null;
-const about = [customerOf(records, booking)?.name, functionTitle({ t }, booking), format.day(booking.event_date)];
+    const { t, format } = useLanguage();
+    const navigation = useNavigation();
+    const dispatch = useDispatch();
+    const records = useRecords();
+    const today = useToday();
+    const kept = useSelector((state) => selectDraft(state, DISMISSED));
+    const [completing, setCompleting] = useState(null);
+    const passed = useMemo(
+        () =>
+            records
+                .all('booking')
+                .filter((one) => hasPassed(one, today) && statusOf(records, one) === 'confirmed')
+                .sort(byEventTime),
+        [records, today],
+    );
+    const dismissed = kept?.day === today ? kept.ids : [];
+    const booking = passed.find(({ id }) => !dismissed.includes(id));
+    if (!booking) return null;
+    const about = [customerOf(records, booking)?.name, functionTitle({ t }, booking), format.day(booking.event_date)];
 
-return (<Notice tone="info" icon="checklist" title={t('detail.passedTitle')} text={about.filter(Boolean).join(' · ')}>
-<ButtonRow>
-<PillButton compact variant="outlined" title={t('detail.move.complete')} onPress={() => setCompleting(booking)} />
-<PillButton compact variant="outlined" title={t('detail.open')} onPress={() => navigation.navigate('Booking', { bookingId: booking.id })} />
-<PillButton compact variant="outlined" title={t('detail.notNow')} onPress={() => dispatch(keepDraft(DISMISSED, { day: today, ids: [...dismissed, booking.id] }))} />
-</ButtonRow>
-{completing && <CompletePrompt booking={completing} onClose={() => setCompleting(null)} />}
-</Notice>);
+    return (
+        <Notice tone="info" icon="checklist" title={t('detail.passedTitle')} text={about.filter(Boolean).join(' · ')}>
+            <ButtonRow>
+                <PillButton
+                    compact
+                    variant="outlined"
+                    title={t('detail.move.complete')}
+                    onPress={() => setCompleting(booking)}
+                />
+                <PillButton
+                    compact
+                    variant="outlined"
+                    title={t('detail.open')}
+                    onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
+                />
+                <PillButton
+                    compact
+                    variant="outlined"
+                    title={t('detail.notNow')}
+                    onPress={() => dispatch(keepDraft(DISMISSED, { day: today, ids: [...dismissed, booking.id] }))}
+                />
+            </ButtonRow>
+            {completing && <CompletePrompt booking={completing} onClose={() => setCompleting(null)} />}
+        </Notice>
+    );
 }

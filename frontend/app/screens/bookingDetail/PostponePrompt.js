@@ -8,11 +8,18 @@ import usePromptForm from './usePromptForm.js';
 const { event_date, start_time } = TABLES.booking.fields;
 
 export default function PostponePrompt({ booking, onClose }) {
-const { t } = useLanguage();
-const form = usePromptForm({ fields: { event_date, start_time }, record: booking, commandOf: (values) => postponeBooking({ id: booking.id, ...values }), onClose });
+    const { t } = useLanguage();
+    const form = usePromptForm({
+        fields: { event_date, start_time },
+        record: booking,
+        commandOf: (values) => postponeBooking({ id: booking.id, ...values }),
+        onClose,
+    });
 
-return (<FormPrompt form={form} title={t('detail.move.postpone')} text={t('detail.postponeText')} onClose={onClose}>
-<FormField form={form} name="event_date" label={t('detail.newDate')} />
-<FormField form={form} name="start_time" label={t('detail.time')} />
-</FormPrompt>);
+    return (
+        <FormPrompt form={form} title={t('detail.move.postpone')} text={t('detail.postponeText')} onClose={onClose}>
+            <FormField form={form} name="event_date" label={t('detail.newDate')} />
+            <FormField form={form} name="start_time" label={t('detail.time')} />
+        </FormPrompt>
+    );
 }

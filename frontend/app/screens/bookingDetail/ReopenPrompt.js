@@ -8,11 +8,18 @@ import usePromptForm from './usePromptForm.js';
 const { event_date } = TABLES.booking.fields;
 
 export default function ReopenPrompt({ booking, onClose }) {
-const { t } = useLanguage();
-const form = usePromptForm({ fields: { event_date }, record: booking, commandOf: (values) => reopenBooking({ id: booking.id, ...values }), onClose });
-const title = t('detail.move.reopen');
+    const { t } = useLanguage();
+    const form = usePromptForm({
+        fields: { event_date },
+        record: booking,
+        commandOf: (values) => reopenBooking({ id: booking.id, ...values }),
+        onClose,
+    });
+    const title = t('detail.move.reopen');
 
-return (<FormPrompt form={form} title={title} text={t('detail.reopenText')} saveTitle={title} onClose={onClose}>
-<FormField form={form} name="event_date" label={t('papers.date')} />
-</FormPrompt>);
+    return (
+        <FormPrompt form={form} title={title} text={t('detail.reopenText')} saveTitle={title} onClose={onClose}>
+            <FormField form={form} name="event_date" label={t('papers.date')} />
+        </FormPrompt>
+    );
 }

@@ -16,28 +16,50 @@ import ReopenPrompt from './ReopenPrompt.js';
 
 // The moves that an owner looks for in each status; one that is not valid yet says why.
 const EXPECTED = {
-enquiry: ['confirm', 'postpone', 'cancel'],
-confirmed: ['complete', 'postpone', 'cancel'],
-completed: ['cancel'],
-cancelled: ['reopen'],
+    enquiry: ['confirm', 'postpone', 'cancel'],
+    confirmed: ['complete', 'postpone', 'cancel'],
+    completed: ['cancel'],
+    cancelled: ['reopen'],
 };
 
 const PROMPTS = { complete: CompletePrompt, postpone: PostponePrompt, cancel: CancelPrompt, reopen: ReopenPrompt };
 
 export default function StatusPanel({ booking }) {
-const { t, errorText } = useLanguage();
-const records = useRecords();
-const act = useAction();
-const [open, setOpen] = useState(null);
-const moves = movesOf(records, booking, useToday());
-const expected = EXPECTED[statusOf(records, booking)];
-const offered = expected.filter((move) => moves[move].allowed);
-const start = (move) => move === 'confirm' ? act(confirmBooking({ id: booking.id }), t('common.saved')) : setOpen(move);
-const MovePrompt = PROMPTS[open];
+    const { t, errorText } = useLanguage();
+    const records = useRecords();
+    const act = useAction();
+    const [open, setOpen] = useState(null);
+    const moves = movesOf(records, booking, useToday());
+    const expected = EXPECTED[statusOf(records, booking)];
+    const offered = expected.filter((move) => moves[move].allowed);
+    const start = (move) =>
+        move === 'confirm' ? act(confirmBooking({ id: booking.id }), t('common.saved')) : setOpen(move);
+    const MovePrompt = PROMPTS[open];
 
-return (<Panel title={t('detail.status')} icon="checklist">
-{offered.length > 0 && <ButtonRow>{offered.map((move) => <PillButton key={move} compact className="grow" variant={move === 'cancel' ? 'danger' : 'outlined'} title={t(`detail.move.${move}`)} onPress={() => start(move)} />)}</ButtonRow>}
-{expected.filter((move) => !moves[move].allowed).map((move) => <Words key={move} variant="small" tone="muted">{errorText({ code: moves[move].why })}</Words>)}
-{MovePrompt && <MovePrompt booking={booking} onClose={() => setOpen(null)} />}
-</Panel>);
+    return (
+        <Panel title={t('detail.status')} icon="checklist">
+            {offered.length > 0 && (
+                <ButtonRow>
+                    {offered.map((move) => (
+                        <PillButton
+                            key={move}
+                            compact
+                            className="grow"
+                            variant={move === 'cancel' ? 'danger' : 'outlined'}
+                            title={t(`detail.move.${move}`)}
+                            onPress={() => start(move)}
+                        />
+                    ))}
+                </ButtonRow>
+            )}
+            {expected
+                .filter((move) => !moves[move].allowed)
+                .map((move) => (
+                    <Words key={move} variant="small" tone="muted">
+                        {errorText({ code: moves[move].why })}
+                    </Words>
+                ))}
+            {MovePrompt && <MovePrompt booking={booking} onClose={() => setOpen(null)} />}
+        </Panel>
+    );
 }

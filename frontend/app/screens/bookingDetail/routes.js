@@ -1,2 +1,1 @@
-
 export default [{ name: 'Booking', path: 'bookings/:bookingId', load: () => require('./BookingPage.js').default }];

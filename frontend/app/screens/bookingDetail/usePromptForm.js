@@ -5,12 +5,15 @@ import useTypedForm from '../shared/useTypedForm.js';
 
 /** A dialog's form that runs one command, made by `commandOf(values)`, and then closes. */
 export default function usePromptForm({ commandOf, onClose, ...options }) {
-const dispatch = useDispatch();
-const { t } = useLanguage();
-const { toast } = useFeedback();
-return useTypedForm({ ...options, async onSave(values) {
-await dispatch(commandOf(values));
-toast(t('common.saved'));
-onClose();
-} });
+    const dispatch = useDispatch();
+    const { t } = useLanguage();
+    const { toast } = useFeedback();
+    return useTypedForm({
+        ...options,
+        async onSave(values) {
+            await dispatch(commandOf(values));
+            toast(t('common.saved'));
+            onClose();
+        },
+    });
 }

@@ -10,24 +10,32 @@ import MissingPage from '../shared/MissingPage.js';
 import PaperSender from './PaperSender.js';
 
 const PAPERS = {
-quotation: quotationPaper,
-statement: statementPaper,
-receipt: (context) => (context.payment ? receiptPaper(context) : null),
-reminder(context) {
-const text = reminderText(context);
-return text && { text };
-},
+    quotation: quotationPaper,
+    statement: statementPaper,
+    receipt: (context) => (context.payment ? receiptPaper(context) : null),
+    reminder(context) {
+        const text = reminderText(context);
+        return text && { text };
+    },
 };
 
 export default function PaperPage({ route }) {
-const { t } = useLanguage();
-const records = useRecords();
-const today = useToday();
-const { bookingId, customerPaymentId, kind: asked } = route.params;
-const booking = records.get('booking', bookingId);
-if (!booking) return <MissingPage />;
-const kind = Object.keys(PAPERS).includes(asked) ? asked : 'quotation';
-const payment = paymentsOn(records, functionsOf(records, booking)).find((one) => customerPaymentId ? one.id === customerPaymentId : isReceipt(one));
+    const { t } = useLanguage();
+    const records = useRecords();
+    const today = useToday();
+    const { bookingId, customerPaymentId, kind: asked } = route.params;
+    const booking = records.get('booking', bookingId);
+    if (!booking) return <MissingPage />;
+    const kind = Object.keys(PAPERS).includes(asked) ? asked : 'quotation';
+    const payment = paymentsOn(records, functionsOf(records, booking)).find((one) =>
+        customerPaymentId ? one.id === customerPaymentId : isReceipt(one),
+    );
 
-return (<PaperSender title={t(`sender.title.${kind}`)} emptyText={t(`sender.none.${kind}`)} paperIn={(kit) => PAPERS[kind]({ records, kit, today, booking, payment })} />);
+    return (
+        <PaperSender
+            title={t(`sender.title.${kind}`)}
+            emptyText={t(`sender.none.${kind}`)}
+            paperIn={(kit) => PAPERS[kind]({ records, kit, today, booking, payment })}
+        />
+    );
 }

@@ -19,39 +19,70 @@ import PaperPreview from './PaperPreview.js';
 
 /** A page that previews any paper in a chosen language, and sends it as text or as a PDF. */
 export default function PaperSender({
-title,
-paperIn, // language kit => { text, name?, html? }, or null when there is nothing to send
-emptyText, // why there is nothing to send
-children = null, // above the preview
+    title,
+    paperIn, // language kit => { text, name?, html? }, or null when there is nothing to send
+    emptyText, // why there is nothing to send
+    children = null, // above the preview
 }) {
-const { t, language: ownLanguage } = useLanguage();
-const { toast, ask } = useFeedback();
-const navigation = useNavigation();
-const { digits, currency_symbol } = usePreferences();
-const hasName = !!currentSettings(useRecords()).business_name;
-const [language, setLanguage] = useState(ownLanguage);
-const paper = paperIn(languageKit({ language, digits, currency_symbol }));
-if (!paper) return <Page title={title}>{children}<EmptyState icon="file" title={emptyText} /></Page>;
+    const { t, language: ownLanguage } = useLanguage();
+    const { toast, ask } = useFeedback();
+    const navigation = useNavigation();
+    const { digits, currency_symbol } = usePreferences();
+    const hasName = !!currentSettings(useRecords()).business_name;
+    const [language, setLanguage] = useState(ownLanguage);
+    const paper = paperIn(languageKit({ language, digits, currency_symbol }));
+    if (!paper)
+        return (
+            <Page title={title}>
+                {children}
+                <EmptyState icon="file" title={emptyText} />
+            </Page>
+        );
 
-async function send(sending) {
-try {
-if ((await sending) === 'copied') toast(t('sender.copied'));
-} catch {
-await ask({ title: t('common.notDone'), text: t('sender.failed') });
-}
-}
+    async function send(sending) {
+        try {
+            if ((await sending) === 'copied') toast(t('sender.copied'));
+        } catch {
+            await ask({ title: t('common.notDone'), text: t('sender.failed') });
+        }
+    }
 
-const footer = (<ButtonRow>
-<PillButton compact className="grow" icon="share-android" title={t('sender.share')} onPress={() => send(shareText(paper.text))} />
-{!!paper.html && <PillButton compact variant="outlined" title={t('sender.pdf')} onPress={() => send(sharePdf(paper))} />}
-<RoundButton icon="copy" label={t('sender.copy')} onPress={() => send(copyText(paper.text))} />
-</ButtonRow>);
-const options = LANGUAGES.map((value) => ({ value, title: languageKit({ language: value }).t('common.languageName') }));
+    const footer = (
+        <ButtonRow>
+            <PillButton
+                compact
+                className="grow"
+                icon="share-android"
+                title={t('sender.share')}
+                onPress={() => send(shareText(paper.text))}
+            />
+            {!!paper.html && (
+                <PillButton compact variant="outlined" title={t('sender.pdf')} onPress={() => send(sharePdf(paper))} />
+            )}
+            <RoundButton icon="copy" label={t('sender.copy')} onPress={() => send(copyText(paper.text))} />
+        </ButtonRow>
+    );
+    const options = LANGUAGES.map((value) => ({
+        value,
+        title: languageKit({ language: value }).t('common.languageName'),
+    }));
 
-return (<Page title={title} footer={footer}>
-{children}
-<ChipRow label={t('common.language')} options={options} value={language} onChange={setLanguage} />
-{!hasName && <Notice tone="warning" text={t('sender.noName')}><PillButton compact variant="outlined" className="self-start" title={t('sender.addName')} onPress={() => navigation.navigate('Business')} /></Notice>}
-<PaperPreview text={paper.text} />
-</Page>);
+    return (
+        <Page title={title} footer={footer}>
+            {children}
+            <ChipRow label={t('common.language')} options={options} value={language} onChange={setLanguage} />
+            {!hasName && (
+                <Notice tone="warning" text={t('sender.noName')}>
+                    <PillButton
+                        compact
+                        variant="outlined"
+                        className="self-start"
+                        title={t('sender.addName')}
+                        onPress={() => navigation.navigate('Business')}
+                    />
+                </Notice>
+            )}
+            <PaperPreview text={paper.text} />
+        </Page>
+    );
 }

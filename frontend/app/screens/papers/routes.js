@@ -1,2 +1,1 @@
-
 export default [{ name: 'Paper', path: 'bookings/:bookingId/paper', load: () => require('./PaperPage.js').default }];

@@ -11,18 +11,37 @@ import ListPage from '../shared/ListPage.js';
 
 /** Those who owe, oldest first, then the enquiries that an advance would confirm. */
 function payersOf(records, today) {
-const dues = duesOf(records, today).entries.map(({ booking, due }) => ({ id: booking.id, booking, due }));
-const enquiries = findBookings(records, today, { status: 'enquiry' });
-return [...dues, ...[...enquiries.upcoming, ...enquiries.past].map((booking) => ({ id: booking.id, booking }))];
+    const dues = duesOf(records, today).entries.map(({ booking, due }) => ({ id: booking.id, booking, due }));
+    const enquiries = findBookings(records, today, { status: 'enquiry' });
+    return [...dues, ...[...enquiries.upcoming, ...enquiries.past].map((booking) => ({ id: booking.id, booking }))];
 }
 
 export default function ChoosePayerPage({ navigation }) {
-const { t, format } = useLanguage();
-const records = useRecords();
-const today = useToday();
-const rows = useMemo(() => payersOf(records, today), [records, today]);
-const textsOf = useCallback(({ booking }) => functionsOf(records, booking).flatMap((one) => bookingTexts(records, one)), [records]);
+    const { t, format } = useLanguage();
+    const records = useRecords();
+    const today = useToday();
+    const rows = useMemo(() => payersOf(records, today), [records, today]);
+    const textsOf = useCallback(
+        ({ booking }) => functionsOf(records, booking).flatMap((one) => bookingTexts(records, one)),
+        [records],
+    );
 
-return (<ListPage title={t('payments.whoPays')} rows={rows} search={{ textsOf, placeholder: t('bookings.searchHint') }} empty={{ icon: 'check-circle', title: t('dues.none'), hint: t('dues.noneHint') }}
-renderRow={({ booking, due }) => <ListRow title={customerOf(records, booking)?.name} detail={`${functionTitle({ t }, booking)} · ${format.day(booking.event_date)}`} value={format.money(due ?? totalOf(records, booking))} valueTone={due ? 'brand' : 'muted'} valueDetail={due ? t('papers.balanceDue') : t('status.enquiry')} onPress={() => navigation.replace('NewPayment', { bookingId: booking.id })} />} />);
+    return (
+        <ListPage
+            title={t('payments.whoPays')}
+            rows={rows}
+            search={{ textsOf, placeholder: t('bookings.searchHint') }}
+            empty={{ icon: 'check-circle', title: t('dues.none'), hint: t('dues.noneHint') }}
+            renderRow={({ booking, due }) => (
+                <ListRow
+                    title={customerOf(records, booking)?.name}
+                    detail={`${functionTitle({ t }, booking)} · ${format.day(booking.event_date)}`}
+                    value={format.money(due ?? totalOf(records, booking))}
+                    valueTone={due ? 'brand' : 'muted'}
+                    valueDetail={due ? t('papers.balanceDue') : t('status.enquiry')}
+                    onPress={() => navigation.replace('NewPayment', { bookingId: booking.id })}
+                />
+            )}
+        />
+    );
 }

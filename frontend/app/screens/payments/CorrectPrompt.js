@@ -7,12 +7,20 @@ import PaymentInputs from './PaymentInputs.js';
 import useAskingIfOver from './useAskingIfOver.js';
 
 export default function CorrectPrompt({ payment, onClose }) {
-const { t } = useLanguage();
-const run = useAskingIfOver();
-const form = useTypedForm({ fields: PAYMENT_FIELDS, record: { ...payment, amount: Math.abs(payment.amount) }, async onSave(_, changed) {
-await run(correctPayment, { ...changed, id: payment.id });
-onClose();
-} });
+    const { t } = useLanguage();
+    const run = useAskingIfOver();
+    const form = useTypedForm({
+        fields: PAYMENT_FIELDS,
+        record: { ...payment, amount: Math.abs(payment.amount) },
+        async onSave(_, changed) {
+            await run(correctPayment, { ...changed, id: payment.id });
+            onClose();
+        },
+    });
 
-return (<FormPrompt form={form} title={t('payments.correct')} onClose={onClose}><PaymentInputs form={form} /></FormPrompt>);
+    return (
+        <FormPrompt form={form} title={t('payments.correct')} onClose={onClose}>
+            <PaymentInputs form={form} />
+        </FormPrompt>
+    );
 }

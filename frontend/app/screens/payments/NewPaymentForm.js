@@ -23,37 +23,56 @@ import PaymentInputs from './PaymentInputs.js';
 import useAskingIfOver from './useAskingIfOver.js';
 
 export default function NewPaymentForm({ booking }) {
-const { t, format } = useLanguage();
-const { toast } = useFeedback();
-const navigation = useNavigation();
-const records = useRecords();
-const today = useToday();
-const run = useAskingIfOver();
-const [id] = useState(() => randomUUID());
-const isOld = wasEnteredAsCompleted(records, booking);
-const enquiries = otherEnquiries(records, booking);
-const form = useTypedForm({
-fields: PAYMENT_FIELDS,
-record: { date: isOld ? booking.event_date : today, mode: 'cash' },
-extras: { confirmOthers: false },
-draftKey: `payment:${booking.id}`,
-async onSave(values) {
-await run(recordPayment, { ...values, id, bookingId: booking.id });
-toast(t('history.payment', { to: values.amount }));
-navigation.popTo('Booking', { bookingId: booking.id });
-},
-});
-const confirmOthers = useWatch({ control: form.control, name: 'confirmOthers' });
-const payable = payableOn(records, booking, { confirmOthers });
-const names = format.list(enquiries.map((one) => functionTitle({ t }, one)));
+    const { t, format } = useLanguage();
+    const { toast } = useFeedback();
+    const navigation = useNavigation();
+    const records = useRecords();
+    const today = useToday();
+    const run = useAskingIfOver();
+    const [id] = useState(() => randomUUID());
+    const isOld = wasEnteredAsCompleted(records, booking);
+    const enquiries = otherEnquiries(records, booking);
+    const form = useTypedForm({
+        fields: PAYMENT_FIELDS,
+        record: { date: isOld ? booking.event_date : today, mode: 'cash' },
+        extras: { confirmOthers: false },
+        draftKey: `payment:${booking.id}`,
+        async onSave(values) {
+            await run(recordPayment, { ...values, id, bookingId: booking.id });
+            toast(t('history.payment', { to: values.amount }));
+            navigation.popTo('Booking', { bookingId: booking.id });
+        },
+    });
+    const confirmOthers = useWatch({ control: form.control, name: 'confirmOthers' });
+    const payable = payableOn(records, booking, { confirmOthers });
+    const names = format.list(enquiries.map((one) => functionTitle({ t }, one)));
 
-return (<FormPage form={form} title={t('payments.record')}>
-<Panel title={customerOf(records, booking)?.name} icon="person"><BalanceLines booking={booking} /></Panel>
-<PaymentInputs form={form}>
-{payable > 0 && <PillButton compact variant="outlined" className="self-start" title={t('payments.payBalance', { amount: payable })} onPress={() => form.setValue('amount', String(payable), { shouldValidate: true })} />}
-{enquiries.length > 0 && <FormField form={form} name="confirmOthers" as={TickField} label={t('payments.confirmOthers', { names })} />}
-</PaymentInputs>
-{isOld && <Notice text={t('payments.oldEvent')} />}
-{statusOf(records, booking) === 'enquiry' && <Notice tone="info" text={t('payments.confirms')} />}
-</FormPage>);
+    return (
+        <FormPage form={form} title={t('payments.record')}>
+            <Panel title={customerOf(records, booking)?.name} icon="person">
+                <BalanceLines booking={booking} />
+            </Panel>
+            <PaymentInputs form={form}>
+                {payable > 0 && (
+                    <PillButton
+                        compact
+                        variant="outlined"
+                        className="self-start"
+                        title={t('payments.payBalance', { amount: payable })}
+                        onPress={() => form.setValue('amount', String(payable), { shouldValidate: true })}
+                    />
+                )}
+                {enquiries.length > 0 && (
+                    <FormField
+                        form={form}
+                        name="confirmOthers"
+                        as={TickField}
+                        label={t('payments.confirmOthers', { names })}
+                    />
+                )}
+            </PaymentInputs>
+            {isOld && <Notice text={t('payments.oldEvent')} />}
+            {statusOf(records, booking) === 'enquiry' && <Notice tone="info" text={t('payments.confirms')} />}
+        </FormPage>
+    );
 }

@@ -3,6 +3,6 @@ import MissingPage from '../shared/MissingPage.js';
 import NewPaymentForm from './NewPaymentForm.js';
 
 export default function NewPaymentPage({ route }) {
-const booking = useRecords().get('booking', route.params.bookingId);
-return booking ? <NewPaymentForm key={booking.id} booking={booking} /> : <MissingPage />;
+    const booking = useRecords().get('booking', route.params.bookingId);
+    return booking ? <NewPaymentForm key={booking.id} booking={booking} /> : <MissingPage />;
 }

@@ -2,16 +2,18 @@ import { useLanguage } from '../../i18n/useLanguage.js';
 import FormField from '../shared/FormField.js';
 
 export default function PaymentInputs({
-form,
-hint = null, // below the amount
-children = null, // shortcuts that fill the amount
+    form,
+    hint = null, // below the amount
+    children = null, // shortcuts that fill the amount
 }) {
-const { t } = useLanguage();
-return (<>
-<FormField form={form} name="amount" label={t('payments.amount')} hint={hint} />
-{children}
-<FormField form={form} name="mode" label={t('payments.mode')} titleOf={(mode) => t(`mode.${mode}`)} />
-<FormField form={form} name="date" label={t('papers.date')} />
-<FormField form={form} name="note" label={t('papers.note')} />
-</>);
+    const { t } = useLanguage();
+    return (
+        <>
+            <FormField form={form} name="amount" label={t('payments.amount')} hint={hint} />
+            {children}
+            <FormField form={form} name="mode" label={t('payments.mode')} titleOf={(mode) => t(`mode.${mode}`)} />
+            <FormField form={form} name="date" label={t('papers.date')} />
+            <FormField form={form} name="note" label={t('papers.note')} />
+        </>
+    );
 }

@@ -10,12 +10,19 @@ import FormPrompt from '../shared/FormPrompt.js';
 import PaymentInputs from './PaymentInputs.js';
 
 export default function RefundPrompt({ booking, onClose }) {
-const { t } = useLanguage();
-const { paid, refundDue } = balanceOf(useRecords(), booking);
-const [id] = useState(() => randomUUID());
-const form = usePromptForm({ fields: PAYMENT_FIELDS, record: { amount: refundDue || null, date: useToday(), mode: 'cash' }, commandOf: (values) => recordRefund({ ...values, id, bookingId: booking.id }), onClose });
+    const { t } = useLanguage();
+    const { paid, refundDue } = balanceOf(useRecords(), booking);
+    const [id] = useState(() => randomUUID());
+    const form = usePromptForm({
+        fields: PAYMENT_FIELDS,
+        record: { amount: refundDue || null, date: useToday(), mode: 'cash' },
+        commandOf: (values) => recordRefund({ ...values, id, bookingId: booking.id }),
+        onClose,
+    });
 
-return (<FormPrompt form={form} title={t('payments.recordRefund')} onClose={onClose}>
-<PaymentInputs form={form} hint={t('payments.held', { amount: paid })} />
-</FormPrompt>);
+    return (
+        <FormPrompt form={form} title={t('payments.recordRefund')} onClose={onClose}>
+            <PaymentInputs form={form} hint={t('payments.held', { amount: paid })} />
+        </FormPrompt>
+    );
 }

@@ -8,11 +8,24 @@ import FormPrompt from '../shared/FormPrompt.js';
 const FIELDS = { reason: TABLES.customer_payment.fields.void_reason };
 
 export default function VoidPrompt({ payment, onClose }) {
-const { t } = useLanguage();
-const form = usePromptForm({ fields: FIELDS, commandOf: ({ reason }) => voidPayment({ id: payment.id, reason }), onClose });
-const title = t('payments.void');
+    const { t } = useLanguage();
+    const form = usePromptForm({
+        fields: FIELDS,
+        commandOf: ({ reason }) => voidPayment({ id: payment.id, reason }),
+        onClose,
+    });
+    const title = t('payments.void');
 
-return (<FormPrompt form={form} variant="danger" title={title} text={t('payments.voidText')} saveTitle={title} onClose={onClose}>
-<FormField form={form} name="reason" label={t('payments.reason')} />
-</FormPrompt>);
+    return (
+        <FormPrompt
+            form={form}
+            variant="danger"
+            title={title}
+            text={t('payments.voidText')}
+            saveTitle={title}
+            onClose={onClose}
+        >
+            <FormField form={form} name="reason" label={t('payments.reason')} />
+        </FormPrompt>
+    );
 }

@@ -1,6 +1,5 @@
-
 export default [
-{ name: 'NewPayment', path: 'bookings/:bookingId/pay', load: () => require('./NewPaymentPage.js').default },
-{ name: 'ChoosePayer', path: 'payments/new', load: () => require('./ChoosePayerPage.js').default },
-{ name: 'Payment', path: 'payments/:customerPaymentId', load: () => require('./PaymentPage.js').default },
+    { name: 'NewPayment', path: 'bookings/:bookingId/pay', load: () => require('./NewPaymentPage.js').default },
+    { name: 'ChoosePayer', path: 'payments/new', load: () => require('./ChoosePayerPage.js').default },
+    { name: 'Payment', path: 'payments/:customerPaymentId', load: () => require('./PaymentPage.js').default },
 ];
