@@ -1,0 +1,45 @@
+const owned = (query, ownerId, key) => query.where('owner_id', '=', ownerId).where('key', '=', key);
+
+export const addPhoto = (sql, photo) =>
+    sql
+        .insertInto('media')
+        .values({ ...photo, size: photo.bytes.length })
+        .execute();
+
+export async function photoBytes(sql, ownerId, key) {
+    const row = await owned(sql.selectFrom('media').select('bytes'), ownerId, key).executeTakeFirst();
+    return row?.bytes;
+}
+
+/** How many bytes an account's photos take. It reads only an index. */
+export async function photoBytesUsed(sql, ownerId) {
+    const { used } = await sql
+        .selectFrom('media')
+        .select(({ fn }) => fn.sum('size').as('used'))
+        .where('owner_id', '=', ownerId)
+        .executeTakeFirst();
+    return Number(used ?? 0);
+}
+
+/** Resolves to false when the account has no such photo. */
+export async function setReview(sql, ownerId, key, review_at) {
+    const { numUpdatedRows } = await owned(sql.updateTable('media').set({ review_at }), ownerId, key).executeTakeFirst();
+    return numUpdatedRows > 0;
+}
+
+export const photosToReview = (sql, now, limit) =>
+    sql.selectFrom('media').select(['owner_id', 'key']).where('review_at', '<=', now).limit(limit).execute();
+
+export const removeReviewedPhoto = (sql, ownerId, key, now) =>
+    owned(sql.deleteFrom('media'), ownerId, key).where('review_at', '<=', now).execute();
+
+/** The keys in `photo_key`, `receipt_key` and the like. Deleted records count, since they can be brought back. */
+export async function keysInRecords(sql, ownerId) {
+    const rows = await sql
+        .selectFrom('record')
+        .select('body')
+        .where('owner_id', '=', ownerId)
+        .where('body', 'like', '%_key":"%')
+        .execute();
+    return new Set(rows.flatMap(({ body }) => Object.values(JSON.parse(body))));
+}

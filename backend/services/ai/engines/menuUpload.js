@@ -1,0 +1,1 @@
+export { readMenu as default } from '../menu/readMenu.js';
