@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
+import { LIMITS } from '#domain/values/limits.js';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -23,5 +24,9 @@ export function readSettings(env) {
         trustProxy: env.TRUST_PROXY || undefined,
         signUpsPerHour: whole('SIGNUPS_PER_HOUR', 600),
         recordBytesPerAccount: whole('RECORDS_MB_PER_ACCOUNT', 200) * MEGABYTE,
+        photoBytesPerAccount: whole('PHOTO_MB_PER_ACCOUNT', 1000) * MEGABYTE,
+        menuReaders: Math.max(1, whole('MENU_READERS', 1)),
+        aiTimeoutMs: LIMITS.aiJobSeconds * 1000,
+        aiEngines: {},
     };
 }

@@ -23,7 +23,11 @@ export async function photoBytesUsed(sql, ownerId) {
 
 /** Resolves to false when the account has no such photo. */
 export async function setReview(sql, ownerId, key, review_at) {
-    const { numUpdatedRows } = await owned(sql.updateTable('media').set({ review_at }), ownerId, key).executeTakeFirst();
+    const { numUpdatedRows } = await owned(
+        sql.updateTable('media').set({ review_at }),
+        ownerId,
+        key,
+    ).executeTakeFirst();
     return numUpdatedRows > 0;
 }
 

@@ -2,12 +2,14 @@ import { Migrator } from 'kysely';
 import * as accounts from './migrations/001-accounts.js';
 import * as records from './migrations/002-records.js';
 import * as safeguards from './migrations/003-safeguards.js';
+import * as mediaAndJobs from './migrations/004-media-and-jobs.js';
 
 // The names are stored in the database: add to this list, and change nothing in it.
 const MIGRATIONS = {
     '001-accounts': accounts,
     '002-records': records,
     '003-safeguards': safeguards,
+    '004-media-and-jobs': mediaAndJobs,
 };
 
 export async function migrate(sql) {

@@ -1,5 +1,7 @@
 import { accountService } from '../services/accounts.js';
 import { accountRoutes, signInRoutes } from './accounts.js';
+import jobRoutes from './jobs.js';
+import mediaRoutes from './media.js';
 import syncRoutes from './sync.js';
 
 /** Whether a URL belongs to the API rather than to the web app. */
@@ -24,6 +26,8 @@ async function privateRoutes(app, { database, accounts, settings }) {
     });
     app.register(accountRoutes, { accounts });
     app.register(syncRoutes, { database, settings });
+    app.register(mediaRoutes, { database, settings });
+    app.register(jobRoutes, { database, settings });
 }
 
 export default async function api(app, { database, settings }) {

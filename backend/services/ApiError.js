@@ -13,8 +13,12 @@ const STATUS_OF = {
     too_many_changes: 413,
     too_many_writes: 413,
     account_full: 413,
+    photo_too_large: 413,
+    photo_space_full: 413,
     unsupported_type: 415,
+    not_a_photo: 415,
     too_many_attempts: 429,
+    ai_limit_reached: 429,
     server_error: 500,
 };
 

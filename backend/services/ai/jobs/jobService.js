@@ -63,7 +63,15 @@ export async function startJobService(sql, settings, report) {
                 if (today >= LIMITS.aiJobsPerDay) throw new ApiError('ai_limit_reached');
                 if (input_key) await claimForJob(transaction, ownerId, input_key);
                 const times = { created_at: now.toISOString(), seen_at: now.toISOString() };
-                const row = { id: randomUUID(), owner_id: ownerId, kind, input_key, status: 'pending', progress: 0, ...times };
+                const row = {
+                    id: randomUUID(),
+                    owner_id: ownerId,
+                    kind,
+                    input_key,
+                    status: 'pending',
+                    progress: 0,
+                    ...times,
+                };
                 await jobs.addJob(transaction, row);
                 return row;
             });
