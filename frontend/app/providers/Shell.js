@@ -1,8 +1,10 @@
 import Octicons from '@expo/vector-icons/Octicons';
 import { useFonts } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
+import { useSelector } from 'react-redux';
 import LanguageProvider from '../i18n/LanguageProvider.js';
 import AppNavigator from '../navigation/AppNavigator.js';
+import UnreadablePage from '../screens/sync/UnreadablePage.js';
 import { usePreferences, useSignIn } from '../store/hooks.js';
 import { FONT_FILES } from '../theme/fonts.js';
 import FeedbackProvider from './FeedbackProvider.js';
@@ -12,14 +14,19 @@ import PaletteProvider from './PaletteProvider.js';
 export default function Shell() {
     const [hasFonts, fontFault] = useFonts({ ...FONT_FILES, ...Octicons.font });
     const { theme, ...wording } = usePreferences();
-    const { status } = useSignIn();
+    const isLoading = useSignIn().status === 'loading';
+    const startFault = useSelector((state) => isLoading && state.phone.storageFault);
 
-    if (status === 'loading' || !(hasFonts || fontFault)) return null;
+    if ((isLoading && !startFault) || !(hasFonts || fontFault)) return null;
     return (
         <LanguageProvider {...wording}>
             <PaletteProvider theme={theme}>
                 <FeedbackProvider>
-                    <AppNavigator onReady={hideAsync} />
+                    {startFault ? (
+                        <UnreadablePage code={startFault} onShown={hideAsync} />
+                    ) : (
+                        <AppNavigator onReady={hideAsync} />
+                    )}
                 </FeedbackProvider>
             </PaletteProvider>
         </LanguageProvider>
