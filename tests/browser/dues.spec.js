@@ -43,4 +43,14 @@ test.describe('with a season of bookings', () => {
         await expect(duesOn(page)).toHaveText([/Anil Joshi/, /Anil Joshi/]);
         await expect(page.getByText('₹45,000')).toBeVisible();
     });
+
+    test("a reminder and a payment open with the occasion's balance", async ({ page }) => {
+        await page.getByRole('button', { name: 'Remind सुनीता पाटील' }).click();
+        await expect(page).toHaveURL(new RegExp(`${BOOKINGS.haldi.id}.*reminder`));
+        await expect(page.getByText('₹1,30,000').filter({ visible: true }).first()).toBeVisible();
+        await page.getByRole('button', { name: 'Go back' }).click();
+        await page.getByRole('button', { name: 'Record payment from सुनीता पाटील' }).click();
+        await expect(page).toHaveURL(new RegExp(`${BOOKINGS.haldi.id}.*pay`));
+        await expect(page.getByText('₹1,30,000').filter({ visible: true }).first()).toBeVisible();
+    });
 });

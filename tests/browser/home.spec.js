@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures.js';
-import { cardsOn, SEASON, TODAY, venuesOf } from './support/smallSeason.js';
+import { BOOKINGS, cardsOn, SEASON, TODAY, venuesOf } from './support/smallSeason.js';
 
 test.use({ today: TODAY });
 
@@ -29,4 +29,17 @@ test('Home shows the next five events and the money to collect', async ({ page, 
     await expect(toCollect).toHaveText(/₹1,75,000.*On 3 bookings.*₹30,000 overdue/);
     await toCollect.click();
     await expect(page).toHaveURL('/dues');
+});
+
+test('a booking, a payment and an event are each one tap from Home', async ({ page, signIn, seed }) => {
+    await seed(SEASON);
+    await signIn(page);
+    await page.getByRole('button', { name: 'Add booking' }).click();
+    await expect(page).toHaveURL('/bookings/new');
+    await page.getByRole('button', { name: 'Go back' }).click();
+    await page.getByRole('button', { name: 'Record payment' }).click();
+    await expect(page).toHaveURL(/payments/);
+    await page.getByRole('button', { name: 'Go back' }).click();
+    await cardsOn(page).first().click();
+    await expect(page).toHaveURL(`/bookings/${BOOKINGS.lunch.id}`);
 });

@@ -3,6 +3,7 @@ import Notice from '../../components/Notice.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useSyncStatus } from '../../store/hooks.js';
 import RecoveryCodeCard from '../account/RecoveryCodeCard.js';
+import PassedEventPrompt from '../bookingDetail/PassedEventPrompt.js';
 import Page from '../shared/Page.js';
 import usePullToSync from '../shared/usePullToSync.js';
 import FirstSteps from './FirstSteps.js';
@@ -25,6 +26,7 @@ export default function HomePage() {
             {firstSyncDone && !hasBookings && <FirstSteps />}
             {hasBookings && (
                 <>
+                    <PassedEventPrompt />
                     <ToCollect />
                     <NextEvents />
                 </>
