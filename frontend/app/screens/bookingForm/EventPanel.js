@@ -1,7 +1,7 @@
 import { earlierVenues } from '@catering/domain/rules/schedule.js';
 import { searchIn } from '@catering/domain/values/search.js';
 import { useMemo, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import Notice from '../../components/Notice.js';
 import Panel from '../../components/Panel.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
@@ -32,16 +32,12 @@ export default function EventPanel({ form }) {
                 />
             )}
             <EventDay form={form} />
-            <View className="flex-row flex-wrap gap-3">
-                <FormField
-                    form={form}
-                    name="headcount"
-                    label={t('bookingForm.headcount')}
-                    onBlur={form.checkOnLeaving('headcount')}
-                    className="grow basis-28"
-                />
-                <FormField form={form} name="start_time" label={t('bookingForm.time')} className="basis-44 grow" />
-            </View>
+            <FormField
+                form={form}
+                name="headcount"
+                label={t('bookingForm.headcount')}
+                onBlur={form.checkOnLeaving('headcount')}
+            />
             <TotalChange reading={form.reading} />
             <FormField
                 form={form}
@@ -49,6 +45,7 @@ export default function EventPanel({ form }) {
                 label={t('bookingForm.eventType')}
                 titleOf={(type) => t(`eventType.${type}`)}
             />
+            <FormField form={form} name="start_time" label={t('bookingForm.time')} />
             <Venue form={form} />
             <OptionalFields form={form} inputs={isFunction ? [notes] : [notes, functionName]} />
         </Panel>
