@@ -15,7 +15,12 @@ const named = (shape) =>
         .refine(({ name_en, name_mr }) => name_en?.trim() || name_mr?.trim(), { path: ['name_en'] });
 
 const missingDish = named({ id: name().schema, plates: z.int().min(0).max(MOST_PLATES) });
-const kiranaLine = named({ id: name().schema, unit: z.enum(UNITS), qty: quantity().schema });
+const kiranaLine = named({
+    id: name().schema,
+    unit: z.enum(UNITS),
+    qty: quantity().schema,
+    spare: quantity().schema.optional(),
+});
 
 const jobBody = z.discriminatedUnion('kind', [
     z.object({ kind: z.literal('menu_upload'), input_key: uuidSchema }),

@@ -124,3 +124,17 @@ test('a blocked engine shows progress, and stops when its account is erased', as
     assert.equal((await owner.send('DELETE', '/account', { password: PASSWORD })).status, 204);
     await eventually(() => isGone(pid));
 });
+
+test('the real engines answer recipe and kirana jobs', async (t) => {
+    const { owner, submit } = await setUp(t);
+    const run = async (kind, payload) => jobWhen(owner, await submit({ kind, payload }));
+    const { result } = await run('ingredients', { name_en: null, name_mr: 'साधा भात' });
+    const [rice] = result.lines;
+    assert.deepEqual(
+        [result.based_on, result.estimate, rice.name_mr, rice.unit, rice.qty_per_100],
+        ['Steamed rice', false, 'तांदूळ', 'kg', 6],
+    );
+    assert.equal((await run('ingredients', { name_en: 'Sushi' })).error, 'unknown_dish');
+    const list = await run('kirana', { missing: [{ id: 'a', name_en: 'Plain rice', plates: 110 }] });
+    assert.deepEqual([list.result.lines[0].estimated, list.result.lines[0].buy], [6.6, 7]);
+});

@@ -1,4 +1,4 @@
-import { multiplyQuantity, neededQuantity, sumQuantity } from '#domain/values/quantity.js';
+import { multiplyQuantity, neededQuantity, subtractQuantity, sumQuantity } from '#domain/values/quantity.js';
 import { ingredientNamed } from '../recipes/ingredients.js';
 import { proposeRecipe } from '../recipes/proposeRecipe.js';
 
@@ -20,8 +20,9 @@ const packOf = (ingredient, unit) =>
 
 function purchase(line, ingredient, estimated) {
     const pack = packOf(ingredient, line.unit);
+    const uncovered = Math.max(0, subtractQuantity(estimated, line.spare ?? 0));
     // In thousandths, where 0.3 is exactly three packs of 0.1.
-    const packs = Math.ceil(Math.round(sumQuantity([line.qty, estimated]) * 1000) / Math.round(pack * 1000));
+    const packs = Math.ceil(Math.round(sumQuantity([line.qty, uncovered]) * 1000) / Math.round(pack * 1000));
     return { ...line, estimated, pack, buy: multiplyQuantity(pack, packs) };
 }
 

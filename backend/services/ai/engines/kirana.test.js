@@ -58,3 +58,15 @@ test('a line in a unit that does not convert gets no estimate', () => {
         ['new Oil', 0, 0.5, 1],
     ]);
 });
+
+test('spare stock covers an estimate first', () => {
+    const lines = [
+        { ...line('Rice', 0, 'kg'), spare: 2.5 },
+        { ...line('Salt', 0, 'kg'), spare: 9 },
+    ];
+    const result = kirana({ missing: [{ id: 'a', name_en: 'Steamed rice', plates: 100 }], lines });
+    assert.deepEqual(figures(result), [
+        ['Rice', 0, 6, 4],
+        ['Salt', 0, 0.1, 0],
+    ]);
+});

@@ -1,5 +1,5 @@
 import { closest, distance } from 'fastest-levenshtein';
-import { plainWords } from '#domain/values/plainText.js';
+import { plainWords, remembering } from '#domain/values/plainText.js';
 import { wordOutline, wordSound } from '#domain/values/soundKey.js';
 import { FILLERS, GRAVY_STYLES, MAIN_INGREDIENTS, SAME_WORDS } from './data/words.js';
 import { namesOf } from './ingredients.js';
@@ -88,12 +88,10 @@ export const tellingWords = (name) =>
 
 export const isKnownWord = (word) => byWord.has(word);
 
+const meaningOf = remembering((word) => knownMeaning(word) ?? splitMeanings(word) ?? guessedMeaning(word) ?? word);
+
 /** What each word of a name means, whatever its script or spelling. An unknown word stands for itself. */
-export const meaningsOf = (name) => [
-    ...new Set(
-        tellingWords(name).flatMap((word) => knownMeaning(word) ?? splitMeanings(word) ?? guessedMeaning(word) ?? word),
-    ),
-];
+export const meaningsOf = (name) => [...new Set(tellingWords(name).flatMap(meaningOf))];
 
 for (const group of [MAIN_INGREDIENTS.savoury, MAIN_INGREDIENTS.fruit, SAME_WORDS, GRAVY_STYLES].flatMap(groupsIn)) {
     for (const word of group) learn(plainWords(word).join(''), group[0]);
