@@ -23,7 +23,12 @@ test('blocked work stops when its server is killed', { timeout: 30_000 }, async 
     t.after(() => server.kill('SIGKILL'));
 
     const [connection] = await once(listener, 'connection');
-    const closed = new Promise((resolve) => connection.on('error', () => {}).on('close', resolve).resume());
+    const closed = new Promise((resolve) =>
+        connection
+            .on('error', () => {})
+            .on('close', resolve)
+            .resume(),
+    );
     server.kill('SIGKILL');
     await closed;
     assert.ok(connection.destroyed);
