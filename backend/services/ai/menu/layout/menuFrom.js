@@ -1,0 +1,86 @@
+import { LIMITS } from '#domain/values/limits.js';
+import { lowest } from '../numbers.js';
+import { namesIn, pairScripts } from './bothScripts.js';
+import { findDishes } from './findDishes.js';
+import { centreOf, inOneRow, overlapOf } from './look.js';
+import { pricedLines } from './pricedLines.js';
+import { guessVeg, hasDevanagari, letterCount, namesFood, proseScore } from './words.js';
+
+const finished = (name) =>
+    name
+        .replace(/[ ,+&]+$|(?<=[\p{L}\p{M}]{3})\.$/u, '')
+        .slice(0, LIMITS.name)
+        .trim();
+
+/** The nearest heading above that no other column's heading or dishes come between. */
+function headingOf(dish, headings, dishes) {
+    const above = headings.filter((heading) => heading.y < dish.y - dish.size * 0.5);
+    const reaches = (heading) => {
+        if (overlapOf(heading, dish) > 0) return true;
+        const midList = dishes.some((other) => inOneRow(other, heading, 1) && overlapOf(other, dish) > 0);
+        return !midList;
+    };
+    const sideways = (heading) => Math.max(0, -overlapOf(heading, dish)) * (heading.left > centreOf(dish) ? 3 : 1);
+    const nearest = lowest(above.filter(reaches), (heading) => dish.y - heading.y);
+    const rivals = above.filter(
+        (heading) =>
+            reaches(heading) &&
+            nearest.y - heading.y < nearest.size * 2.5 &&
+            (heading === nearest || overlapOf(heading, nearest) < 0),
+    );
+    const own = lowest(
+        above.filter((heading) => overlapOf(heading, dish) > 0),
+        (heading) => dish.y - heading.y,
+    );
+    // In a column that runs on past another column's heading, the dish stays with the one above it.
+    const previous = dish.above;
+    const runsOn = dishes.includes(previous) && dish.y - previous.y < dish.size * 3.2 && !(own?.y > previous.y);
+    return runsOn ? previous.heading : lowest(rivals, sideways);
+}
+
+/** Column by column, as a person would read them. */
+function inReadingOrder(lines) {
+    const starts = [];
+    const columnOf = new Map();
+    for (const line of [...lines].sort((one, other) => one.left - other.left)) {
+        if (!starts.length || overlapOf(starts.at(-1), line) < 0) starts.push(line);
+        columnOf.set(line, starts.length);
+    }
+    return [...lines].sort((one, other) => columnOf.get(one) - columnOf.get(other) || one.y - other.y);
+}
+
+function itemOf({ text, twinText, price }, heading) {
+    const names = Object.entries({ ...namesIn(text), ...(twinText && namesIn(twinText)) });
+    return {
+        ...Object.fromEntries(names.map(([key, name]) => [key, finished(name)])),
+        ...(price && { price_per_plate: price }),
+        veg: guessVeg(`${text} ${twinText ?? ''}`, heading),
+    };
+}
+
+/** A menu is mostly short lines, and a fair share of them name food. Prices alone would let in any bill. */
+function isMenu(dishes, lines) {
+    const foods = dishes.filter(({ text, twinText }) => namesFood(`${text} ${twinText ?? ''}`)).length;
+    const priced = dishes.filter(({ price }) => price).length;
+    const sentences = lines.filter(({ text }) => proseScore(text) >= 0.6 && letterCount(text) > 25).length;
+    if (sentences > dishes.length * 4) return false;
+    return foods >= (priced ? 1 : 2) && foods >= dishes.length * (priced > dishes.length / 2 ? 0.08 : 0.15);
+}
+
+/** The categories and dishes among a page's pieces of text; none if the page is no menu. */
+export function menuFrom(pieces) {
+    const lines = pairScripts(pricedLines(pieces));
+    const { dishes, headings } = findDishes(lines);
+    if (!isMenu(dishes, lines)) return [];
+    for (const dish of dishes) dish.heading = headingOf(dish, headings, dishes);
+
+    const marathi = dishes.filter(({ text }) => hasDevanagari(text)).length > dishes.length / 2;
+    const categories = new Map();
+    for (const heading of [undefined, ...headings]) {
+        const name = heading ? finished(heading.text) : marathi ? 'इतर' : 'Other';
+        const own = inReadingOrder(dishes.filter((dish) => dish.heading === heading));
+        const items = own.map((dish) => itemOf(dish, name));
+        if (items.length) categories.set(name, [...(categories.get(name) ?? []), ...items]);
+    }
+    return [...categories].map(([name, items]) => ({ name, items }));
+}

@@ -1,0 +1,103 @@
+// Turns pieces into lines of words, and gives each price to the line that it stands beside.
+import { lowest, median } from '../numbers.js';
+import { centreOf, inOneRow, lookAlike, overlapOf, sameScript } from './look.js';
+import { partsOf } from './readText.js';
+import { hasDevanagari, isColumnLabel, isNote, letterCount } from './words.js';
+
+function isLegible({ text, confidence }) {
+    if (hasDevanagari(text)) return confidence > (letterCount(text) > 4 ? 0.35 : 0.7);
+    return confidence > (letterCount(text) > 3 || /[\d०-९]{2}/.test(text) ? 0.65 : 0.85);
+}
+
+function takeApart(piece) {
+    const parts = partsOf(piece.text);
+    const isPriceRow = parts.length === 1 && parts[0].price && /[ /]/.test(piece.text) && !/\d{5}/.test(piece.text);
+    const endsInPrices =
+        parts.length === 2 && parts[1].price && !isNote(parts[0].text ?? '') && !/[\d०-९]{5}/.test(piece.text);
+    if (isNote(piece.text) && !isPriceRow && !endsInPrices) return [{ ...piece, note: true }];
+    const at = (share) => piece.left + share * (piece.right - piece.left);
+    return parts.map(({ from, to, ...part }) => ({ ...piece, text: '', ...part, left: at(from), right: at(to) }));
+}
+
+/** Numbers that count up a column, just before names. */
+function isSerial(number, numbers, lines) {
+    const next = lines.some(
+        (line) => inOneRow(line, number) && line.left > number.left && line.left - number.right < number.size * 6,
+    );
+    const follows = (other) =>
+        Math.abs(centreOf(other) - centreOf(number)) < number.size &&
+        Math.abs(other.y - number.y) < number.size * 9 &&
+        [1, 2].includes((other.price - number.price) * Math.sign(other.y - number.y));
+    return next && (number.price < 5 || numbers.some(follows));
+}
+
+/** The detector sometimes breaks a name at a space. A break that a neighbouring row shares is a column's edge. */
+function rejoined(lines, numbers) {
+    const whole = [];
+    const startsColumn = (line) =>
+        lines.some(
+            (other) =>
+                !inOneRow(other, line) &&
+                Math.abs(other.y - line.y) < line.size * 5 &&
+                Math.abs(other.left - line.left) < line.size * 0.4,
+        );
+    for (const line of [...lines].sort((one, other) => one.left - other.left)) {
+        const isStart = (other) =>
+            inOneRow(other, line, 0.4) &&
+            Math.abs(line.left - other.right) < line.size * 1.1 &&
+            sameScript(other, line) &&
+            lookAlike(other, line) &&
+            !numbers.some((number) => inOneRow(number, line) && number.left > other.left && number.left < line.left);
+        const start = !startsColumn(line) && whole.find(isStart);
+        if (start)
+            Object.assign(start, {
+                text: `${start.text} ${line.text}`,
+                right: line.right,
+                note: start.note || line.note,
+            });
+        else whole.push(line);
+    }
+    return whole;
+}
+
+function lineBeside(number, lines, drift = 0) {
+    const level = { ...number, y: number.y - drift };
+    const before = lines.filter((line) => inOneRow(line, level, 0.9) && line.right < centreOf(number));
+    const nearest = lowest(before, (line) => number.left - line.right);
+    const inColumn = before.filter((line) => overlapOf(line, nearest) > 0);
+    return lowest(inColumn, (line) => Math.abs(line.y - level.y));
+}
+
+function lineAbove(number, lines) {
+    const above = lines.filter((line) => line.y < number.y && number.y - line.y < number.size * 3.5);
+    const over = above.filter((line) => overlapOf(line, number) > 0);
+    return lowest(over, (line) => number.y - line.y);
+}
+
+/** On a curved page a column of prices sits a little above or below its names, by about as much as its neighbours do. */
+function driftAround(number, numbers) {
+    const near = numbers.filter(
+        (other) => other.beside && overlapOf(other, number) > 0 && Math.abs(other.y - number.y) < number.size * 8,
+    );
+    return median(near.map((other) => other.y - other.beside.y));
+}
+
+/** Lines are pieces with a tidy `text`, and with `price` or `note` where that applies. */
+export function pricedLines(pieces) {
+    const parts = pieces.filter(isLegible).flatMap(takeApart);
+    const allNumbers = parts.filter((part) => part.price > 0);
+    const lines = rejoined(
+        parts.filter(({ text }) => text && !isColumnLabel(text)),
+        allNumbers,
+    );
+    const numbers = allNumbers.filter((number) => !isSerial(number, allNumbers, lines));
+    for (const number of numbers) number.beside = lineBeside(number, lines);
+    for (const number of numbers.sort((one, other) => one.left - other.left)) {
+        const beside = lineBeside(number, lines, driftAround(number, numbers));
+        const above = lineAbove(number, lines);
+        const standsAlone = !beside || (beside.price && above && overlapOf(above, beside) < 0);
+        const owner = standsAlone ? above : beside;
+        if (owner) owner.price ??= number.price;
+    }
+    return lines.sort((one, other) => one.y - other.y);
+}

@@ -1,0 +1,65 @@
+// Takes one line's text apart into names and prices.
+import { latinDigits } from '#domain/values/digits.js';
+import { letterCount } from './words.js';
+
+const DIGIT = '[0-9०-९]';
+const CURRENCY = String.raw`(?:₹|[$£¥?*@]|(?<![\p{L}\p{M}])(?:rs|inr|रु|रू|रुपये)\.?)`;
+const AMOUNT = String.raw`${DIGIT}{1,2},${DIGIT}{3}|${DIGIT}{1,5}(?:\.${DIGIT}{1,2})?`;
+const PRICE = String.raw`(?:${CURRENCY} ?)?(?:${AMOUNT})(?!${DIGIT})(?: ?(?:\/ ?[-=]|\/$|-$|${CURRENCY}(?!\p{L}| ?${DIGIT})))?`;
+const PER = String.raw`(?: ?(?:\/|per|प्रति) ?(?:plate|person|head|pc|piece|kg|प्लेट|ताट|किलो|नग)| each)?`;
+const PRICES = new RegExp(String.raw`${PRICE}${PER}(?:[ /|,-]+${PRICE}${PER})*`, 'giu');
+const UNIT = /^ ?(?:pcs?|pieces?|nos?|ml|ltrs?|l|gms?|g|grams?|kg|inch|in|%|"|नग|पीस|ग्रॅम|किलो|मिली)(?![\p{L}\p{M}])/iu;
+// Dishes that end in a number of their own.
+const NUMBERED_DISH =
+    /(?:chicken|paneer|gobi|gobhi|mushroom|veg|aloo|fish|egg|corn|prawns?|चिकन|पनीर|गोबी|मशरूम|व्हेज)[ -]*$/i;
+const SERIAL = /^(?:[0-9०-९]{1,3} ?[.)\]]+(?![0-9०-९])|\([0-9०-९]{1,3}\)|[IVX]{1,4}\.|[a-z]\)) */;
+
+/** A name without bullets, numbering and leaders. */
+export function tidyName(text) {
+    const name = text
+        .replace(/^[^\p{L}\p{N}(]+/u, '')
+        .replace(SERIAL, '')
+        .replace(/^[^\p{L}\p{N}(]+|^[oe०0] (?=[A-Z\u0904-\u0939])/u, '')
+        .replace(/[^\p{L}\p{M}\p{N})+&,.]+$|(?:[ .]*\.){2,}\W*$| [.,]$/u, '')
+        .replace(/ ?([+&]) ?/g, ' $1 ')
+        .replace(/ ?\( ?/g, ' (')
+        .replace(/ ([),])/g, '$1')
+        .replace(/(?<=[A-Z]{2})0|0(?=[A-Z]{2})(?<!\d0)/g, 'O')
+        .replace(/(?<=[a-z])0(?=[a-z])/g, 'o');
+    return name.replace(/\s+/g, ' ').trim();
+}
+
+const amountOf = (prices) => Number(latinDigits(prices.match(new RegExp(AMOUNT))[0]).replace(',', ''));
+
+function isPrice(prices, before, after) {
+    if (UNIT.test(after) || /^[\p{L})]/u.test(after) || /\([^)]*$/.test(before)) return false;
+    const marked = /[^0-9०-९ .]/.test(prices);
+    if (letterCount(after) > 2) return letterCount(before) > 2 && (marked || amountOf(prices) >= 10);
+    return marked || letterCount(before) < 3 || amountOf(prices) >= 5;
+}
+
+/**
+ * The parts of a line, left to right: `{ text }` or `{ price }`, each with the share of the line that it lies in
+ * (`from`, `to`). Of several prices in a row, the first counts.
+ */
+export function partsOf(line) {
+    const text = line.replace(/(?<=\d)[Oo]+(?![A-Za-z])/g, (letters) => '0'.repeat(letters.length));
+    const parts = [];
+    const add = (part, from, to) => parts.push({ ...part, from: from / text.length, to: to / text.length });
+    let start = 0;
+    const addName = (end) => {
+        const name = tidyName(text.slice(start, end));
+        if (letterCount(name) >= 2) add({ text: name }, start, end);
+    };
+    for (const match of text.matchAll(PRICES)) {
+        const before = text.slice(start, match.index);
+        const own = NUMBERED_DISH.test(before) ? (match[0].match(/^(?:65|६५|555)(?![0-9०-९/]) ?/)?.[0].length ?? 0) : 0;
+        const [prices, end] = [match[0].slice(own), match.index + match[0].length];
+        if (!/[0-9०-९]/.test(prices) || !isPrice(prices, before, text.slice(end))) continue;
+        addName(match.index + own);
+        add({ price: amountOf(prices), bare: /^[0-9०-९]+$/.test(prices) }, match.index + own, end);
+        start = end;
+    }
+    addName(text.length);
+    return parts;
+}

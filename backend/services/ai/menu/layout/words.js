@@ -1,0 +1,108 @@
+// What the words of a line say about it. The lists hold everyday menu words, and never correct a spelling.
+import { plainWords } from '#domain/values/plainText.js';
+import { wordSound } from '#domain/values/soundKey.js';
+
+/** Words are compared by sound, so that one spelling stands for its variants in both scripts. */
+function wordList(text) {
+    const sounds = new Set(plainWords(text).map(wordSound));
+    return (word) => sounds.has(wordSound(word)) || sounds.has(wordSound(word.replace(/e?s$/, '')));
+}
+
+const SECTIONS = `starter appetizer appetiser soup salad bread dessert sweet beverage drink snack breakfast lunch dinner
+    course mains curries gravies vegetable accompaniment side extra chinese punjabi maharashtrian continental italian
+    mocktail juice shake counter seafood special speciality specialities combo tandoor chaat items dishes
+    स्टार्टर स्टार्टर्स सूप सॅलड पेय पेये नाश्ता न्याहारी जेवण भाज्या पदार्थ प्रकार मिठाई स्वीट डेझर्ट चायनीज पंजाबी
+    महाराष्ट्रीयन कोर्स स्नॅक्स ड्रिंक ड्रिंक्स काउंटर तोंडी लावणे`;
+const SECTION_QUALIFIERS = `veg non nonveg vegetarian main indian south north hot cold soft welcome our and the of live
+    fresh chef s evening morning व्हेज नॉन शाकाहारी मांसाहारी मुख्य मेन गोड थंड गरम इंडियन साऊथ वेलकम स्वागत आणि व`;
+const NON_VEG = `chicken mutton lamb goat beef pork bacon ham meat murgh murg gosht keema kheema egg anda omelette omelet
+    omlet fish prawn shrimp crab lobster squid seafood pomfret surmai bangda bombil rawas kolambi jhinga tisrya
+    tangdi kaleji liver salami pepperoni sausage tuna salmon nonveg wings drumsticks kombdi
+    चिकन मटण मटन खिमा अंडा अंडी अंडे एग ऑम्लेट आम्लेट मासा मासे मच्छी फिश कोळंबी प्रॉन्स खेकडा पापलेट सुरमई बांगडा बोंबील
+    कोंबडी सुकट जवळा कलेजी मांसाहारी नॉनव्हेज`;
+const MEATLESS = `veg vegetable vegetarian veggie eggless paneer soya mushroom aloo gobi व्हेज शाकाहारी पनीर सोया मशरूम`;
+const FOODS = `rice bhat bhaat pulao pulav biryani khichdi dal daal varan amti kadhi sambar rasam roti chapati poli naan
+    paratha kulcha puri bhakri phulka bhature pav bun toast sandwich burger pizza pasta noodles manchurian momos roll
+    dosa idli vada uttapam upma poha pohe misal usal bhaji bhajiya pakoda pakora samosa kachori dhokla cutlet tikka
+    kabab kebab kofta korma masala curry fry fried tadka makhani handi kadai tandoori chilli thali rassa sukka bharit
+    papad pickle chutney raita koshimbir curd dahi lassi buttermilk tea chai coffee milk soda lemonade sharbat
+    halwa kheer jamun jalebi rabdi basundi shrikhand ladoo barfi modak kulfi cream cake brownie pudding falooda
+    potato batata tomato onion corn palak methi matar chana chole rajma bhindi cheese butter garlic mango fruit
+    chocolate fries grilled roast steak pie sauce bhel sev
+    भात राईस पुलाव बिर्याणी खिचडी डाळ वरण आमटी कढी रोटी चपाती पोळी पुरी भाकरी भाजी भजी वडी वडा उसळ मिसळ पोहे उपमा शिरा
+    चटणी लोणचे कोशिंबीर ताक मठ्ठा चहा कॉफी सरबत ज्यूस थाळी रस्सा करी फ्राय जिलेबी लाडू श्रीखंड आईस्क्रीम पिठलं वांगी टोमॅटो`;
+
+const isSectionWord = wordList(SECTIONS);
+const isQualifier = wordList(SECTION_QUALIFIERS);
+const isMeatless = wordList(MEATLESS);
+const isFood = wordList(`${FOODS} ${NON_VEG} ${MEATLESS} soup salad juice shake सूप`);
+// Sounds blur too much to tell meat from vegetables (mutton, matan; kheema, khima), so these go by their letters.
+const MEATS = new Set(plainWords(NON_VEG));
+const isMeat = (word) =>
+    MEATS.has(word) || MEATS.has(word.replace(/e?s$/, '')) || /^(chi?c?ke?n|चिकन|मट[णन])/.test(word);
+
+const NOTES = [
+    /(?:[\d०-९][ -]?){9,}/,
+    /www\.|https?:|\S@\S+\.|\.(?:com|in)\b|gmail|facebook|instagram|whats ?app|zomato|swiggy/i,
+    /\b(?:mob|mobile|ph|phone|tel|contact|call|e-?mail|address|prop|fssai|gst|gstin|tax|taxes|vat|since|estd)\b/i,
+    /\b(?:road|rd|nagar|chowk|marg|opp|near|floor|shop no|dist|colony|lane|sector)\b/i,
+    /\b(?:caterers?|catering|restaurant|hotel|menu|thank|thanks|visit|delivery|orders?|timings?|terms|conditions)\b/i,
+    /\b(?:please|note|available|applicable|charges?|charged|minimum|advance|prices?|guests?|pax|bookings?|we|you)\b/i,
+    /^\W*(?:any|select|choose|choice of) (?:any|one|two|three|four|\d)|\d ?[ap]\.?m\b|^page\b|^welcome\W*$/i,
+    /(?:^|[\s(])(?:मो\.|मोबा|फोन|संपर्क|पत्ता ?:|प्रो\.|प्रोप्रा|ता\.|जि\.|रोड|चौक|टीप|सूचना|धन्यवाद|प्रसन्न|नमः|ऑर्डर|कोणत|हॉटेल)/,
+    /के?ॅ?टर(?:र्स|िंग)|रेस्टॉरंट|भोजनालय|खानावळ|उपहारगृह|मेन[ूु]|दरपत्रक|मिळेल|मिळतील|जातील|जाईल|राहील|लागेल|आहेत?(?:\W|$)|समोर|शेजारी|जवळ(?:[\s,]|$)/,
+];
+const COLUMN_LABEL =
+    /^(?:\P{L}|half|full|qtr|quarter|small|medium|large|regular|pcs?|pieces?|rates?|rs|inr|mrp|qty|per|plate|kg|gms?|ml|sr|no|name|item|particulars|amount|हाफ|फुल|दर|रु|रुपये|किंमत|प्लेट|किलो|नग|तपशील|अ\.|क्र)+$/iu;
+const JOINING = /\b(?:with|in|and|of|a|an|the|on|to|for|from|or|our|is|are|its|by)\b/g;
+const COOKING = /\b(?:served|cooked|made|topped|tossed|marinated|simmered|garnished|flavou?red|prepared|blend)\b/;
+const MARATHI_COOKING = /[ेल]ल[ेीा](?:[\s,.]|$)|सोबत|घालून|युक्त|यांचे|च्या .* /;
+
+export const hasDevanagari = (text) => /[\u0904-\u0939]/.test(text);
+
+export const letterCount = (text) => text.match(/[\p{L}\p{M}]/gu)?.length ?? 0;
+
+export const isCapitals = (text) =>
+    /[A-Z]{3}/.test(text) && (text.match(/[a-z]/g)?.length ?? 0) < letterCount(text) / 5;
+
+export const namesFood = (text) => plainWords(text).some(isFood);
+
+export const mentionsSection = (text) => plainWords(text).some(isSectionWord);
+
+/** 'Main Course' or 'गोड पदार्थ', which name no dish however they are printed. */
+export function namesOnlySection(text) {
+    const words = plainWords(text.replace(/\(.*/, ''));
+    const isPlainDish = /^(?:veg|vegetable|fresh|hot|cold|व्हेज)\W+(?:soup|salad|juice|सूप)$/i.test(text);
+    return !isPlainDish && words.some(isSectionWord) && words.every((word) => isSectionWord(word) || isQualifier(word));
+}
+
+/** An address, a phone number, the business's name or its terms. */
+export const isNote = (text) => NOTES.some((pattern) => pattern.test(text));
+
+/** 'Half', '2 Pcs' or 'दर', above a column of prices. */
+export const isColumnLabel = (text) => COLUMN_LABEL.test(text);
+
+/** How much a line reads like a description and not a name: 0 for not at all, 1 or more for surely. */
+export function proseScore(text) {
+    const words = text.split(' ').filter((word) => letterCount(word) > 0);
+    const lower = words.filter((word) => /^[a-z]/.test(word)).length;
+    const signs = [
+        [/^[([]/.test(text) && !/[)\]] *\p{L}/u.test(text), 1],
+        [COOKING.test(text) || (words.length > 2 && MARATHI_COOKING.test(text)), 0.7],
+        [/^[a-z]/.test(text), 0.4],
+        [lower >= 2 && lower >= words.length / 2, 0.3],
+        [/[a-z]{3}[.,]$/.test(text), 0.3],
+        [(text.match(JOINING)?.length ?? 0) > 0 && words.length > 4, 0.2],
+        [text.includes(','), 0.2],
+        [words.length > 5, 0.25],
+        [words.length > 8, 0.4],
+    ];
+    return signs.reduce((score, [seen, weight]) => score + (seen ? weight : 0), 0);
+}
+
+const saysMeat = (text) => /non\W*veg|नॉन\W*व्हेज/i.test(text) || plainWords(text).some(isMeat);
+const saysMeatless = (text) => plainWords(text.replace(/non\W*veg\w*|नॉन\W*व्हेज/gi, '')).some(isMeatless);
+
+/** The name decides; one that says neither follows its heading. */
+export const guessVeg = (name, heading) =>
+    !saysMeat(name) && (saysMeatless(name) || !saysMeat(heading) || saysMeatless(heading));
