@@ -21,3 +21,10 @@ export const byEventTime = ascending(
     (booking) => booking.start_time ?? '24:00',
     (booking) => booking.id,
 );
+
+/** Payments, bills, expenses and moves, by their day and then by when they were entered. */
+export const newestEntryFirst = descending(
+    (entry) => entry.date,
+    (entry) => entry.created_at,
+    (entry) => entry.id,
+);

@@ -2,7 +2,7 @@ import { money, required } from '../records/fields.js';
 import { TABLES } from '../records/tables.js';
 import { sumMoney } from '../values/money.js';
 import { cached } from './cached.js';
-import { descending } from './order.js';
+import { newestEntryFirst } from './order.js';
 
 const { date, mode, note } = TABLES.customer_payment.fields;
 
@@ -11,12 +11,8 @@ export const PAYMENT_FIELDS = { amount: required(money()), date, mode, note };
 
 const rowsOf = (records, booking) => records.where('customer_payment', 'booking_id', booking.id);
 
-const sumUnvoided = cached((payments) => sumMoney(payments, (payment) => (payment.voided_at ? 0 : payment.amount)));
-
-const newestFirst = descending(
-    (payment) => payment.date,
-    (payment) => payment.created_at,
-    (payment) => payment.id,
+export const sumUnvoided = cached((payments) =>
+    sumMoney(payments, (payment) => (payment.voided_at ? 0 : payment.amount)),
 );
 
 /** Money that came in and still counts: neither a refund nor voided. */
@@ -29,4 +25,4 @@ export const paidOn = (records, bookings) => sumMoney(bookings, (booking) => sum
 
 /** The payments and refunds on these bookings, voided ones too, newest first. */
 export const paymentsOn = (records, bookings) =>
-    bookings.flatMap((booking) => rowsOf(records, booking)).sort(newestFirst);
+    bookings.flatMap((booking) => rowsOf(records, booking)).sort(newestEntryFirst);

@@ -4,6 +4,8 @@ import { statusBeforeCancelling } from '@catering/domain/rules/status.js';
 import { liveBooking, log, logEdits } from './bookingHistory.js';
 import { command } from './command.js';
 import { writeRefund } from './payments.js';
+import { writeWages } from './staff.js';
+import { writeStockUse } from './stock.js';
 
 // Each takes `{ id, ... }`, and is refused with the code that `movesOf` gives when the move is not valid now.
 const move = (name, write) =>
@@ -25,10 +27,12 @@ export const confirmBooking = move('confirm', (context, { id }) => {
     log(context, id, 'confirmed');
 });
 
-/** All that completing an event posts belongs in this one change, so that it is saved whole or not at all. */
-export const completeBooking = move('complete', (context, { id }) => {
+/** `{ id, usesStock?, allowNegative? }`. Wages and stock use are in the same change, so all is saved or nothing. */
+export const completeBooking = move('complete', (context, booking, { id, usesStock, allowNegative }) => {
     context.change.put('booking', id, { status: 'completed' });
     log(context, id, 'completed');
+    writeWages(context, id);
+    if (usesStock) writeStockUse(context, booking, allowNegative);
 });
 
 /** `{ id, reason, refund? }`, the refund as for `recordRefund`. */

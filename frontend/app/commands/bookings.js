@@ -8,6 +8,7 @@ import { logLeftOut, writeDishes } from './bookingDishes.js';
 import { liveBooking, log, logEdits } from './bookingHistory.js';
 import { command } from './command.js';
 import { writePayment } from './payments.js';
+import { writeWages } from './staff.js';
 
 const SAVED_FIELDS = ['customer_id', 'package_price', ...EDITED_FIELDS];
 
@@ -50,6 +51,7 @@ function writeEdit(context, booking, opened, { values, dishes }) {
     const undoesPackage = written.includes('package_id') && booking.package_id !== opened.booking.package_id;
     writeDishes(context, booking, undoesPackage ? editDraft(records, booking).opened.dishes : opened.dishes, dishes);
     if (edited.includes('package_id')) logLeftOut(context, change.records.get('booking', booking.id), dishes);
+    writeWages(context, booking.id);
     // An occasion has one customer.
     for (const { id } of edited.includes('customer_id') ? functionsOf(records, booking) : [booking]) {
         if (edited.includes('customer_id')) change.put('booking', id, { customer_id: values.customer_id });
