@@ -57,7 +57,8 @@ const IMPURE = banned(
 );
 
 const WORDS = '/[A-Za-z\\u0900-\\u097F]/';
-const TEXT_PROP = '/^(label|title|subtitle|placeholder|hint|message|text|alt|aria-label)$|(Label|Title|(?<!enterKey)Hint|Text)$/';
+const TEXT_PROP =
+    '/^(label|title|subtitle|placeholder|hint|message|text|alt|aria-label)$|(Label|Title|(?<!enterKey)Hint|Text)$/';
 const TEXT_SLOTS = [
     `JSXAttribute[name.name=${TEXT_PROP}] > JSXExpressionContainer`,
     ':matches(JSXElement, JSXFragment) > JSXExpressionContainer',

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures.js';
-import { expectFigure, press, type } from './support/moneySteps.js';
+import { expectFigure, press, type } from './support/controls.js';
 import { BOOKINGS, SEASON, TODAY } from './support/smallSeason.js';
 
 test.use({ today: TODAY });

@@ -22,7 +22,7 @@ export function addressedTo({ records, kit: { t, format } }, booking, { referenc
             { label: t('papers.customer'), value: customer?.name },
             { label: t('papers.mobile'), value: format.phone(customer?.phone) },
             { label: t('papers.reference'), value: reference },
-            { label: t('papers.date'), value: format.day(day) },
+            { label: t('common.date'), value: format.day(day) },
         ],
         closing: t('papers.thanks'),
     };
@@ -106,7 +106,7 @@ export function balanceRows({ t, format }, balance) {
     const standing = balance.stage !== 'cancelled';
     return [
         standing && {
-            label: t(balance.functions.length > 1 ? 'papers.totalOfAll' : 'papers.total'),
+            label: t(balance.functions.length > 1 ? 'papers.totalOfAll' : 'common.total'),
             value: format.money(balance.total),
         },
         standing && { label: t('papers.received'), value: format.money(balance.paid) },

@@ -10,7 +10,7 @@ export function quotationPaper({ records, kit, today, booking }) {
     const { functions, total } = quotationOf(records, booking);
     if (functions.length === 0) return null;
 
-    const totalRow = { label: t('papers.total'), value: format.money(total), strong: true };
+    const totalRow = { label: t('common.total'), value: format.money(total), strong: true };
     const isSingle = functions.length === 1;
     const sections = functions.map((one) => functionSection(context, one, isSingle ? [totalRow] : []));
     if (!isSingle) {

@@ -33,7 +33,7 @@ export function receiptPaper({ records, kit, today, payment }) {
                 blocks: [
                     { kind: 'figures', rows: [{ ...amountRow, strong: true }] },
                     inWords(kit, amount),
-                    { kind: 'note', label: t('papers.note'), text: payment.note },
+                    { kind: 'note', label: t('common.note'), text: payment.note },
                 ],
             },
             {

@@ -1,3 +1,4 @@
+import { WAGES_NAME } from '@catering/domain/rules/staffing.js';
 import { createInstance } from 'i18next';
 import { dateFormats } from './dateFormats.js';
 import { LANGUAGE_PACKS } from './languages.js';
@@ -32,6 +33,7 @@ function buildKit(language, digits, currencySymbol) {
     const t = (key, values) => i18n.t(key, optionsFor(values));
 
     function name(record) {
+        if (record.name === WAGES_NAME) return t('expenses.wages');
         const english = record.name_en || record.name;
         return record[`name_${language}`] || english || record.name_mr || '';
     }

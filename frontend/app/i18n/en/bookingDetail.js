@@ -41,4 +41,5 @@ export default {
     'detail.passedTitle': 'Did this event take place?',
     'detail.open': 'Open booking',
     'detail.notNow': 'Not now',
+    'detail.details': 'Details',
 };

@@ -64,8 +64,6 @@ export default {
     'bookingForm.advanceDate': 'Paid on',
     'bookingForm.confirmOthers': 'Confirm the other functions too',
     'bookingForm.stillDue': 'Still due',
-    'bookingForm.overpay': 'Take more than the total?',
-    'bookingForm.overpayConfirm': 'Yes, save it',
     'newDish.name': 'Dish name',
     'newDish.newCategory': 'New category',
     'newDish.categoryName': 'Category name',

@@ -6,8 +6,6 @@ export default {
     'customers.none': 'No customers yet',
     'customers.noneHint': 'Everyone you take a booking for is listed here.',
     'customers.searchHint': 'Name or phone',
-    'customers.name': 'Name',
-    'customers.phone': 'Phone',
     'customers.altPhone': 'Second number',
     'customers.notes': 'Notes',
     'customers.notesHint': 'Tastes, relatives, anything to remember. Only you see this.',

@@ -9,4 +9,8 @@ export default {
     'home.stepHint.menu': 'With their prices, a total takes seconds.',
     'home.step.booking': 'Take your first order',
     'home.stepHint.booking': 'You can add the customer and the dishes as you go.',
+    'home.thisMonth': 'This month',
+    'home.spent': 'Expenses and bills',
+    'home.moreLow_one': '{{count, number}} more is low',
+    'home.moreLow_other': '{{count, number}} more are low',
 };

@@ -8,10 +8,8 @@ export default {
     'papers.customer': 'Customer',
     'papers.mobile': 'Mobile',
     'papers.reference': 'Reference',
-    'papers.date': 'Date',
     'papers.bookingReference': 'Booking reference: {{reference}}',
     'papers.terms': 'Terms',
-    'papers.note': 'Note',
     'papers.thanks': 'Thank you.',
 
     'papers.event': 'Event',
@@ -29,7 +27,6 @@ export default {
     'papers.agreedPrice': 'fixed price',
     'papers.extras': 'Extra charges',
     'papers.discount': 'Discount',
-    'papers.total': 'Total',
     'papers.totalOfAll': 'Total of all functions',
     'papers.inWords': 'In words',
 

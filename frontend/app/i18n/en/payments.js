@@ -30,8 +30,6 @@ export default {
     'sender.share': 'Share as text',
     'sender.pdf': 'PDF',
     'sender.copy': 'Copy the text',
-    'sender.copied': 'Copied. Paste it into a chat.',
-    'sender.failed': 'It could not be sent. Try again, or send it another way.',
     'sender.noName': 'Your business name is missing from this paper.',
     'sender.addName': 'Add business details',
 };

@@ -1,1 +1,18 @@
-export default {};
+export default {
+    'reports.title': 'Reports',
+    'reports.revenue': 'Revenue',
+    'reports.purchases': 'Vendor bills',
+    'reports.profit': 'Profit',
+    'reports.loss': 'Loss',
+    'reports.kept': 'Kept on cancelling',
+    'reports.bookingProfit': 'Costs and profit',
+    'reports.sixMonths': 'Profit over six months',
+    'reports.byCategory': 'Expenses by category',
+    'reports.byVendor': 'Purchases by vendor',
+    'reports.insights': "This month's business",
+    'reports.count': 'Confirmed and completed bookings',
+    'reports.averagePlates': 'Average plates',
+    'reports.bestType': 'Best event type',
+    'reports.topDishes': 'Most ordered dishes',
+    'reports.noPayments': 'No payments in this month',
+};

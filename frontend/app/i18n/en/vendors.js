@@ -1,1 +1,18 @@
-export default {};
+export default {
+    'vendors.title': 'Vendors',
+    'vendors.add': 'Add vendor',
+    'vendors.edit': 'Edit vendor',
+    'vendors.supplies': 'What they supply',
+    'vendors.none': 'No vendors yet',
+    'vendors.noneHint': "Keep each shop's bills and payments in one place.",
+    'vendors.toPay': 'To pay',
+    'vendors.advance': 'Advance given',
+    'vendors.payables': 'To pay vendors',
+    'vendors.entryType': 'Kind of entry',
+    'vendors.entry.bill': 'Bill',
+    'vendors.entry.payment': 'Paid',
+    'vendors.add.bill': 'Add bill',
+    'vendors.add.payment': 'Add payment',
+    'vendors.noEntries': 'Nothing in this ledger yet',
+    'vendors.noEntriesHint': 'Add a bill when you buy, and a payment when you pay.',
+};

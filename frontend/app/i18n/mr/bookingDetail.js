@@ -39,4 +39,5 @@ export default {
     'detail.passedTitle': 'हा कार्यक्रम पार पडला का?',
     'detail.open': 'बुकिंग उघडा',
     'detail.notNow': 'आत्ता नको',
+    'detail.details': 'माहिती',
 };

@@ -63,8 +63,6 @@ export default {
     'bookingForm.advanceDate': 'पैसे कधी मिळाले',
     'bookingForm.confirmOthers': 'बाकीचे कार्यक्रमही पक्के करा',
     'bookingForm.stillDue': 'येणे बाकी',
-    'bookingForm.overpay': 'एकूण रकमेपेक्षा जास्त जमा करायचे?',
-    'bookingForm.overpayConfirm': 'हो, सेव्ह करा',
     'newDish.name': 'पदार्थाचे नाव',
     'newDish.newCategory': 'नवीन प्रकार',
     'newDish.categoryName': 'प्रकाराचे नाव',

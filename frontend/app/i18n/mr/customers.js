@@ -6,8 +6,6 @@ export default {
     'customers.none': 'अजून एकही ग्राहक नाही',
     'customers.noneHint': 'ज्यांचे बुकिंग घ्याल ते सर्व ग्राहक इथे दिसतील.',
     'customers.searchHint': 'नाव किंवा नंबर',
-    'customers.name': 'नाव',
-    'customers.phone': 'मोबाईल नंबर',
     'customers.altPhone': 'दुसरा नंबर',
     'customers.notes': 'टीप',
     'customers.notesHint': 'आवडीनिवडी, ओळख, लक्षात ठेवायच्या गोष्टी. ही टीप फक्त तुम्हाला दिसते.',

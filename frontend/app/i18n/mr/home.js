@@ -9,4 +9,8 @@ export default {
     'home.stepHint.menu': 'दर भरलेले असले की एकूण रक्कम लगेच कळते.',
     'home.step.booking': 'पहिली ऑर्डर घ्या',
     'home.stepHint.booking': 'ग्राहक आणि पदार्थ तिथेच जोडता येतात.',
+    'home.thisMonth': 'हा महिना',
+    'home.spent': 'खर्च आणि बिले',
+    'home.moreLow_one': 'आणखी {{count, number}} वस्तू संपत आली',
+    'home.moreLow_other': 'आणखी {{count, number}} वस्तू संपत आल्या',
 };

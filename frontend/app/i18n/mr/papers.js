@@ -8,10 +8,8 @@ export default {
     'papers.customer': 'ग्राहक',
     'papers.mobile': 'मोबाईल',
     'papers.reference': 'क्रमांक',
-    'papers.date': 'दिनांक',
     'papers.bookingReference': 'बुकिंग क्रमांक: {{reference}}',
     'papers.terms': 'अटी',
-    'papers.note': 'टीप',
     'papers.thanks': 'धन्यवाद.',
 
     'papers.event': 'कार्यक्रम',
@@ -29,7 +27,6 @@ export default {
     'papers.agreedPrice': 'ठरल्याप्रमाणे',
     'papers.extras': 'जादा आकार',
     'papers.discount': 'सूट',
-    'papers.total': 'एकूण रक्कम',
     'papers.totalOfAll': 'सर्व कार्यक्रमांची एकूण रक्कम',
     'papers.inWords': 'अक्षरी',
 

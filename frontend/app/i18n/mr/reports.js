@@ -1,1 +1,18 @@
-export default {};
+export default {
+    'reports.title': 'अहवाल',
+    'reports.revenue': 'उत्पन्न',
+    'reports.purchases': 'व्यापाऱ्यांची बिले',
+    'reports.profit': 'नफा',
+    'reports.loss': 'तोटा',
+    'reports.kept': 'कापलेली रक्कम',
+    'reports.bookingProfit': 'खर्च आणि नफा',
+    'reports.sixMonths': 'सहा महिन्यांचा नफा-तोटा',
+    'reports.byCategory': 'प्रकारानुसार खर्च',
+    'reports.byVendor': 'व्यापाऱ्यानुसार खरेदी',
+    'reports.insights': 'या महिन्याचा धंदा',
+    'reports.count': 'पक्के आणि पूर्ण झालेले कार्यक्रम',
+    'reports.averagePlates': 'सरासरी ताटे',
+    'reports.bestType': 'सर्वात जास्त धंदा',
+    'reports.topDishes': 'सर्वात जास्त मागणीचे पदार्थ',
+    'reports.noPayments': 'या महिन्यात काहीही जमा नाही',
+};

@@ -1,1 +1,18 @@
-export default {};
+export default {
+    'vendors.title': 'व्यापारी',
+    'vendors.add': 'नवीन व्यापारी',
+    'vendors.edit': 'व्यापाऱ्याची माहिती बदला',
+    'vendors.supplies': 'कोणता माल देतात',
+    'vendors.none': 'अजून एकही व्यापारी नाही',
+    'vendors.noneHint': 'प्रत्येक दुकानाची बिले आणि दिलेले पैसे एका जागी ठेवा.',
+    'vendors.toPay': 'देणे बाकी',
+    'vendors.advance': 'आगाऊ दिलेले',
+    'vendors.payables': 'व्यापाऱ्यांचे देणे बाकी',
+    'vendors.entryType': 'नोंद कसली',
+    'vendors.entry.bill': 'बिल',
+    'vendors.entry.payment': 'पैसे दिले',
+    'vendors.add.bill': 'बिल नोंदवा',
+    'vendors.add.payment': 'दिलेले पैसे नोंदवा',
+    'vendors.noEntries': 'या खात्यात अजून एकही नोंद नाही',
+    'vendors.noEntriesHint': 'माल घेतला की बिल नोंदवा, आणि पैसे दिले की तेही नोंदवा.',
+};

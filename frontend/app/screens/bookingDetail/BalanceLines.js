@@ -31,7 +31,7 @@ export default function BalanceLines({ booking }) {
             {count > 0 && (
                 <>
                     <FactRow
-                        label={isOwn ? t('papers.total') : t('detail.totalOf', { names })}
+                        label={isOwn ? t('common.total') : t('detail.totalOf', { names })}
                         value={format.money(balance.total)}
                     />
                     <FactRow label={t('customers.received')} value={format.money(balance.paid)} />

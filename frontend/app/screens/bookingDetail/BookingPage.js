@@ -2,10 +2,13 @@ import RoundButton from '../../components/RoundButton.js';
 import { functionTitle } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
+import BookingProfitPanel from '../reports/BookingProfitPanel.js';
 import MissingPage from '../shared/MissingPage.js';
 import Page from '../shared/Page.js';
+import CrewPanel from '../staff/CrewPanel.js';
 import AgreedPricePanel from './AgreedPricePanel.js';
 import BookingActions from './BookingActions.js';
+import BookingTabs from './BookingTabs.js';
 import CustomerHeading from './CustomerHeading.js';
 import DishesPanel from './DishesPanel.js';
 import EventFacts from './EventFacts.js';
@@ -28,6 +31,7 @@ export default function BookingPage({ route, navigation }) {
             title={functionTitle({ t }, booking)}
             actions={<RoundButton icon="pencil" label={t('detail.edit')} onPress={edit} />}
         >
+            <BookingTabs bookingId={bookingId} current="Booking" />
             <CustomerHeading booking={booking} />
             <MoneyPanel booking={booking} />
             <EventFacts booking={booking} />
@@ -36,6 +40,8 @@ export default function BookingPage({ route, navigation }) {
             <AgreedPricePanel booking={booking} />
             <DishesPanel booking={booking} />
             <PaymentsPanel booking={booking} />
+            <CrewPanel booking={booking} />
+            <BookingProfitPanel booking={booking} />
             <HistoryPanel booking={booking} />
             <BookingActions booking={booking} />
         </Page>

@@ -6,7 +6,7 @@ import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
 import FormField from '../shared/FormField.js';
 import FormPrompt from '../shared/FormPrompt.js';
-import usePromptForm from './usePromptForm.js';
+import usePromptForm from '../shared/usePromptForm.js';
 
 const FIELDS = {
     reason: TABLES.booking.fields.cancel_reason,

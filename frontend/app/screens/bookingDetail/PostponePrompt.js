@@ -3,7 +3,7 @@ import { postponeBooking } from '../../commands/bookingStatus.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import FormField from '../shared/FormField.js';
 import FormPrompt from '../shared/FormPrompt.js';
-import usePromptForm from './usePromptForm.js';
+import usePromptForm from '../shared/usePromptForm.js';
 
 const { event_date, start_time } = TABLES.booking.fields;
 

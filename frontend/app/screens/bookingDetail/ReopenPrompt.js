@@ -3,7 +3,7 @@ import { reopenBooking } from '../../commands/bookingStatus.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import FormField from '../shared/FormField.js';
 import FormPrompt from '../shared/FormPrompt.js';
-import usePromptForm from './usePromptForm.js';
+import usePromptForm from '../shared/usePromptForm.js';
 
 const { event_date } = TABLES.booking.fields;
 
@@ -19,7 +19,7 @@ export default function ReopenPrompt({ booking, onClose }) {
 
     return (
         <FormPrompt form={form} title={title} text={t('detail.reopenText')} saveTitle={title} onClose={onClose}>
-            <FormField form={form} name="event_date" label={t('papers.date')} />
+            <FormField form={form} name="event_date" label={t('common.date')} />
         </FormPrompt>
     );
 }

@@ -1,7 +1,7 @@
-import { checkValue } from '@catering/domain/records/checkWrite.js';
-import { DRAFT_FIELDS, editDraft, functionDraft, newDraft, repeatDraft } from '@catering/domain/rules/bookingDraft.js';
+import { editDraft, functionDraft, newDraft, repeatDraft } from '@catering/domain/rules/bookingDraft.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useSyncStatus } from '../../store/hooks.js';
+import { dayIn } from '../shared/linkParameters.js';
 import MissingPage from '../shared/MissingPage.js';
 import BookingForm from './BookingForm.js';
 
@@ -20,7 +20,7 @@ export default function BookingFormPage({ route: { params = {} } }) {
     const form = (draftKey, title, open) => <BookingForm key={draftKey} {...{ draftKey, title, open }} />;
 
     if (!start) {
-        const day = params.day && !checkValue(DRAFT_FIELDS.event_date, params.day) ? params.day : undefined;
+        const day = dayIn(params.day);
         const customerId = params.customerId && records.get('customer', params.customerId)?.id;
         return form(['booking/new', day, customerId].join('/'), t('bookingForm.title.new'), (id) =>
             newDraft(id, { event_date: day, customer_id: customerId }),

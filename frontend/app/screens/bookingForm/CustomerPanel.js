@@ -84,7 +84,7 @@ function CustomerFields({ form, onChoose }) {
             <FormField
                 form={form}
                 name="customer_phone"
-                label={t('customers.phone')}
+                label={t('common.phone')}
                 onFocus={() => setTypingIn('customer_phone')}
             />
             {suggestionsFor('customer_phone')}

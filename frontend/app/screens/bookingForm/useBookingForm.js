@@ -9,6 +9,7 @@ import { saveBooking } from '../../commands/bookings.js';
 import { useFeedback } from '../../components/feedback.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../store/hooks.js';
+import useAskingIfOver from '../payments/useAskingIfOver.js';
 import useTypedForm from '../shared/useTypedForm.js';
 
 /**
@@ -20,22 +21,12 @@ import useTypedForm from '../shared/useTypedForm.js';
 export default function useBookingForm(draftKey, open) {
     const dispatch = useDispatch();
     const navigation = useNavigation();
-    const { t, errorText } = useLanguage();
-    const { ask, toast } = useFeedback();
+    const { t } = useLanguage();
+    const { toast } = useFeedback();
+    const asking = useAskingIfOver();
     const records = useRecords();
     const today = useToday();
     const [opening] = useState(() => ({ ...open(randomUUID()), confirmOthers: false }));
-
-    async function save(typed) {
-        try {
-            return await dispatch(saveBooking(typed));
-        } catch (error) {
-            if (error.code !== 'more_than_balance') throw error;
-            const question = { title: t('bookingForm.overpay'), confirmTitle: t('bookingForm.overpayConfirm') };
-            if (!(await ask({ ...question, text: errorText(error) }))) throw error;
-            return dispatch(saveBooking({ ...typed, overpay: true }));
-        }
-    }
 
     const form = useTypedForm({
         fields: DRAFT_FIELDS,
@@ -43,7 +34,7 @@ export default function useBookingForm(draftKey, open) {
         draftKey,
         check: () => readDraft(records, form.getValues(), today).errors,
         async onSave() {
-            const bookingId = await save(form.getValues());
+            const bookingId = await dispatch(asking(saveBooking)(form.getValues()));
             toast(t('common.saved'));
             navigation[opening.opened ? 'popTo' : 'replace']('Booking', { bookingId });
         },

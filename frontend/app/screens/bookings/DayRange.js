@@ -6,6 +6,7 @@ import { useToday } from '../../store/hooks.js';
 export default function DayRange({
     from, // a day, or null for no limit
     to,
+    optional = true,
     onChange, // given `{ from }` or `{ to }`
 }) {
     const { t } = useLanguage();
@@ -13,14 +14,14 @@ export default function DayRange({
     return (
         <View className="gap-2">
             <DayField
-                optional
+                optional={optional}
                 label={t('bookings.from')}
                 value={from}
                 today={today}
                 onChange={(day) => onChange({ from: day })}
             />
             <DayField
-                optional
+                optional={optional}
                 label={t('bookings.to')}
                 value={to}
                 today={today}

@@ -18,7 +18,7 @@ export default function ContactPanel({ customer }) {
 
     return (
         <Panel flush icon="person" title={customer.name}>
-            {phoneRow(customer.phone, t('customers.phone'))}
+            {phoneRow(customer.phone, t('common.phone'))}
             {phoneRow(customer.alt_phone, t('customers.altPhone'))}
             {!!customer.notes && (
                 <View className="p-3">

@@ -11,8 +11,8 @@ export default function CustomerFormPage({ navigation, route }) {
             id={id}
             title={id ? t('customers.edit') : t('customers.add')}
             inputs={[
-                { name: 'name', label: t('customers.name'), autoCapitalize: 'words' },
-                { name: 'phone', label: t('customers.phone') },
+                { name: 'name', label: t('common.name'), autoCapitalize: 'words' },
+                { name: 'phone', label: t('common.phone') },
                 { name: 'alt_phone', label: t('customers.altPhone') },
                 { name: 'notes', label: t('customers.notes'), hint: t('customers.notesHint'), multiline: true },
             ]}

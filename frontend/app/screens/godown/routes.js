@@ -1,1 +1,4 @@
-export default [];
+export default [
+    { name: 'Godown', path: 'godown', load: () => require('./GodownPage.js').default },
+    { name: 'Shelf', path: 'godown/:ingredientId', load: () => require('./ShelfPage.js').default },
+];

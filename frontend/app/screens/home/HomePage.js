@@ -7,6 +7,8 @@ import PassedEventPrompt from '../bookingDetail/PassedEventPrompt.js';
 import Page from '../shared/Page.js';
 import usePullToSync from '../shared/usePullToSync.js';
 import FirstSteps from './FirstSteps.js';
+import LowStock from './LowStock.js';
+import MonthPanel from './MonthPanel.js';
 import NextEvents from './NextEvents.js';
 import QuickAdd from './QuickAdd.js';
 import ToCollect from './ToCollect.js';
@@ -31,6 +33,8 @@ export default function HomePage() {
                     <NextEvents />
                 </>
             )}
+            <MonthPanel />
+            <LowStock />
         </Page>
     );
 }

@@ -11,8 +11,8 @@ export default function QuickAdd({
     return (
         <>
             <PillButton icon="plus" title={t('bookings.add')} onPress={() => navigation.navigate('NewBooking')} />
-            {hasBookings && (
-                <ButtonRow>
+            <ButtonRow>
+                {hasBookings && (
                     <PillButton
                         compact
                         variant="outlined"
@@ -21,8 +21,16 @@ export default function QuickAdd({
                         onPress={() => navigation.navigate('ChoosePayer')}
                         className="grow"
                     />
-                </ButtonRow>
-            )}
+                )}
+                <PillButton
+                    compact
+                    variant="outlined"
+                    icon="upload"
+                    title={t('expenses.add')}
+                    onPress={() => navigation.navigate('NewExpense')}
+                    className="grow"
+                />
+            </ButtonRow>
         </>
     );
 }

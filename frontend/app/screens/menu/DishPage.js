@@ -1,4 +1,5 @@
 import { useLanguage } from '../../i18n/useLanguage.js';
+import RecipeSummary from '../ingredients/RecipeSummary.js';
 import RecordFormPage from '../shared/RecordFormPage.js';
 import { dishInputs } from './inputs.js';
 
@@ -11,6 +12,7 @@ export default function DishPage({ route }) {
             id={id}
             title={id ? t('table.menu_item') : t('menu.addDish')}
             inputs={dishInputs(t)}
+            renderMore={() => id && <RecipeSummary dishId={id} />}
         />
     );
 }

@@ -2,20 +2,16 @@ import { LANGUAGES } from '@catering/domain/records/choices.js';
 import { currentSettings } from '@catering/domain/rules/settings.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import ButtonRow from '../../components/ButtonRow.js';
 import ChipRow from '../../components/ChipRow.js';
 import EmptyState from '../../components/EmptyState.js';
-import { useFeedback } from '../../components/feedback.js';
 import Notice from '../../components/Notice.js';
 import PillButton from '../../components/PillButton.js';
-import RoundButton from '../../components/RoundButton.js';
 import { languageKit } from '../../i18n/languageKit.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
-import { sharePdf } from '../../services/printing';
-import { copyText, shareText } from '../../services/sharing';
 import { usePreferences, useRecords } from '../../store/hooks.js';
 import Page from '../shared/Page.js';
 import PaperPreview from './PaperPreview.js';
+import SendButtons from './SendButtons.js';
 
 /** A page that previews any paper in a chosen language, and sends it as text or as a PDF. */
 export default function PaperSender({
@@ -25,7 +21,6 @@ export default function PaperSender({
     children = null, // above the preview
 }) {
     const { t, language: ownLanguage } = useLanguage();
-    const { toast, ask } = useFeedback();
     const navigation = useNavigation();
     const { digits, currency_symbol } = usePreferences();
     const hasName = !!currentSettings(useRecords()).business_name;
@@ -39,36 +34,13 @@ export default function PaperSender({
             </Page>
         );
 
-    async function send(sending) {
-        try {
-            if ((await sending) === 'copied') toast(t('sender.copied'));
-        } catch {
-            await ask({ title: t('common.notDone'), text: t('sender.failed') });
-        }
-    }
-
-    const footer = (
-        <ButtonRow>
-            <PillButton
-                compact
-                className="grow"
-                icon="share-android"
-                title={t('sender.share')}
-                onPress={() => send(shareText(paper.text))}
-            />
-            {!!paper.html && (
-                <PillButton compact variant="outlined" title={t('sender.pdf')} onPress={() => send(sharePdf(paper))} />
-            )}
-            <RoundButton icon="copy" label={t('sender.copy')} onPress={() => send(copyText(paper.text))} />
-        </ButtonRow>
-    );
     const options = LANGUAGES.map((value) => ({
         value,
         title: languageKit({ language: value }).t('common.languageName'),
     }));
 
     return (
-        <Page title={title} footer={footer}>
+        <Page title={title} footer={<SendButtons paper={paper} />}>
             {children}
             <ChipRow label={t('common.language')} options={options} value={language} onChange={setLanguage} />
             {!hasName && (

@@ -1,4 +1,5 @@
 import { PAYMENT_FIELDS } from '@catering/domain/rules/payments.js';
+import { useDispatch } from 'react-redux';
 import { correctPayment } from '../../commands/payments.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import FormPrompt from '../shared/FormPrompt.js';
@@ -8,12 +9,13 @@ import useAskingIfOver from './useAskingIfOver.js';
 
 export default function CorrectPrompt({ payment, onClose }) {
     const { t } = useLanguage();
-    const run = useAskingIfOver();
+    const dispatch = useDispatch();
+    const asking = useAskingIfOver();
     const form = useTypedForm({
         fields: PAYMENT_FIELDS,
         record: { ...payment, amount: Math.abs(payment.amount) },
         async onSave(_, changed) {
-            await run(correctPayment, { ...changed, id: payment.id });
+            await dispatch(asking(correctPayment)({ ...changed, id: payment.id }));
             onClose();
         },
     });

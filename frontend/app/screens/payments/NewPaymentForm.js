@@ -6,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useDispatch } from 'react-redux';
 import { recordPayment } from '../../commands/payments.js';
 import { useFeedback } from '../../components/feedback.js';
 import TickField from '../../components/fields/TickField.js';
@@ -28,7 +29,8 @@ export default function NewPaymentForm({ booking }) {
     const navigation = useNavigation();
     const records = useRecords();
     const today = useToday();
-    const run = useAskingIfOver();
+    const dispatch = useDispatch();
+    const asking = useAskingIfOver();
     const [id] = useState(() => randomUUID());
     const isOld = wasEnteredAsCompleted(records, booking);
     const enquiries = otherEnquiries(records, booking);
@@ -38,7 +40,7 @@ export default function NewPaymentForm({ booking }) {
         extras: { confirmOthers: false },
         draftKey: `payment:${booking.id}`,
         async onSave(values) {
-            await run(recordPayment, { ...values, id, bookingId: booking.id });
+            await dispatch(asking(recordPayment)({ ...values, id, bookingId: booking.id }));
             toast(t('history.payment', { to: values.amount }));
             navigation.popTo('Booking', { bookingId: booking.id });
         },

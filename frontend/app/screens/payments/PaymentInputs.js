@@ -12,8 +12,8 @@ export default function PaymentInputs({
             <FormField form={form} name="amount" label={t('payments.amount')} hint={hint} />
             {children}
             <FormField form={form} name="mode" label={t('payments.mode')} titleOf={(mode) => t(`mode.${mode}`)} />
-            <FormField form={form} name="date" label={t('papers.date')} />
-            <FormField form={form} name="note" label={t('papers.note')} />
+            <FormField form={form} name="date" label={t('common.date')} />
+            <FormField form={form} name="note" label={t('common.note')} />
         </>
     );
 }

@@ -35,7 +35,7 @@ export default function PaymentPage({ route, navigation }) {
                     label={isRefund ? t('papers.amountRefunded') : t('papers.amountReceived')}
                     value={format.money(Math.abs(payment.amount))}
                 />
-                <FactRow label={t('papers.date')} value={format.day(payment.date)} />
+                <FactRow label={t('common.date')} value={format.day(payment.date)} />
                 <FactRow label={t('payments.mode')} value={t(`mode.${payment.mode}`)} />
                 {!!payment.note && <Notice icon="note" text={payment.note} />}
             </Panel>

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { recordRefund } from '../../commands/payments.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../store/hooks.js';
-import usePromptForm from '../bookingDetail/usePromptForm.js';
+import usePromptForm from '../shared/usePromptForm.js';
 import FormPrompt from '../shared/FormPrompt.js';
 import PaymentInputs from './PaymentInputs.js';
 

@@ -1,7 +1,7 @@
 import { TABLES } from '@catering/domain/records/tables.js';
 import { voidPayment } from '../../commands/payments.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
-import usePromptForm from '../bookingDetail/usePromptForm.js';
+import usePromptForm from '../shared/usePromptForm.js';
 import FormField from '../shared/FormField.js';
 import FormPrompt from '../shared/FormPrompt.js';
 

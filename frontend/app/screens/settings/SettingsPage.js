@@ -25,6 +25,11 @@ export default function SettingsPage({ navigation }) {
             <LookPanel />
             <Panel title={t('settings.data')} icon="database" flush>
                 <ListRow title={t('sync.title')} detail={lastSynced} onPress={() => navigation.navigate('Sync')} />
+                <ListRow
+                    title={t('exporting.title')}
+                    detail={t('exporting.hint')}
+                    onPress={() => navigation.navigate('Export')}
+                />
             </Panel>
             <AccountPanel />
         </Page>

@@ -12,7 +12,7 @@ export default function useAction() {
         try {
             await dispatch(command);
         } catch (error) {
-            await ask({ title: t('common.notDone'), text: errorText(error) });
+            if (!error.declined) await ask({ title: t('common.notDone'), text: errorText(error) });
             return false;
         }
         if (doneText) toast(doneText);

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { useFeedback } from '../../components/feedback.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
-import useTypedForm from '../shared/useTypedForm.js';
+import useTypedForm from './useTypedForm.js';
 
 /** A dialog's form that runs one command, made by `commandOf(values)`, and then closes. */
 export default function usePromptForm({ commandOf, onClose, ...options }) {

@@ -1,0 +1,30 @@
+import { useLanguage } from '../../i18n/useLanguage.js';
+import { useRecords, useToday } from '../../store/hooks.js';
+import BookingField from '../shared/BookingField.js';
+import LinkField from '../shared/LinkField.js';
+import { needsAmount } from '../shared/needsAmount.js';
+import RecordFormPage from '../shared/RecordFormPage.js';
+import { newCategoryForm } from './inputs.js';
+
+export default function ExpensePage({ route }) {
+    const { t } = useLanguage();
+    const { expenseId, bookingId } = route.params ?? {};
+    const booking = useRecords().get('booking', bookingId);
+
+    return (
+        <RecordFormPage
+            table="expense"
+            id={expenseId}
+            title={expenseId ? t('table.expense') : t('expenses.add')}
+            initial={{ date: useToday(), booking_id: booking?.id }}
+            check={needsAmount}
+            inputs={[
+                { name: 'amount', label: t('payments.amount') },
+                { name: 'category_id', label: t('table.category'), as: LinkField, create: newCategoryForm(t) },
+                { name: 'date', label: t('common.date') },
+                { name: 'note', label: t('common.note') },
+                { name: 'booking_id', label: t('table.booking'), as: BookingField },
+            ]}
+        />
+    );
+}

@@ -1,0 +1,48 @@
+import { recipeOf } from '@catering/domain/rules/requirements.js';
+import { sortByText } from '@catering/domain/values/search.js';
+import { useDispatch } from 'react-redux';
+import { saveRecipe } from '../../commands/recipes.js';
+import { useFeedback } from '../../components/feedback.js';
+import { useLanguage } from '../../i18n/useLanguage.js';
+import { useRecords } from '../../store/hooks.js';
+import FormField from '../shared/FormField.js';
+import FormPage from '../shared/FormPage.js';
+import MissingPage from '../shared/MissingPage.js';
+import useGoBack from '../shared/useGoBack.js';
+import useTypedForm from '../shared/useTypedForm.js';
+import RecipeLines from './RecipeLines.js';
+import { readLine, typedLine } from './typedLines.js';
+
+export default function RecipePage({ route }) {
+    const dish = useRecords().get('menu_item', route.params.menuItemId);
+    return dish ? <RecipeForm key={dish.id} dish={dish} /> : <MissingPage />;
+}
+
+function RecipeForm({ dish }) {
+    const { t, format } = useLanguage();
+    const { toast } = useFeedback();
+    const dispatch = useDispatch();
+    const goBack = useGoBack();
+    const records = useRecords();
+    const saved = sortByText(recipeOf(records, dish.id), (line) =>
+        format.name(records.stored('ingredient', line.ingredient_id)),
+    );
+    const form = useTypedForm({
+        fields: {},
+        extras: { lines: saved.map(typedLine) },
+        draftKey: `recipe/${dish.id}`,
+        check: ({ lines }) =>
+            lines.some((line) => readLine(line).error) ? { lines: { code: 'check_quantities' } } : {},
+        async onSave({ lines }) {
+            await dispatch(saveRecipe({ dishId: dish.id, lines: lines.map(readLine) }));
+            toast(t('common.saved'));
+            goBack();
+        },
+    });
+
+    return (
+        <FormPage form={form} title={format.name(dish)}>
+            <FormField form={form} name="lines" as={RecipeLines} />
+        </FormPage>
+    );
+}

@@ -1,0 +1,73 @@
+import { kiranaOf } from '@catering/domain/rules/requirements.js';
+import { useMemo, useState } from 'react';
+import EmptyState from '../../components/EmptyState.js';
+import Panel from '../../components/Panel.js';
+import PillButton from '../../components/PillButton.js';
+import { byVendor, kiranaPaper } from '../../documents/kirana.js';
+import { useLanguage } from '../../i18n/useLanguage.js';
+import { useRecords } from '../../store/hooks.js';
+import SendButtons from '../papers/SendButtons.js';
+import Page from '../shared/Page.js';
+import BoughtPrompt from './BoughtPrompt.js';
+import MissingRecipes from './MissingRecipes.js';
+import NeededList from './NeededList.js';
+import VendorGroup from './VendorGroup.js';
+
+/** The page of what to buy for some bookings. */
+export default function KiranaList({
+    bookings, // keep the array's identity between renders
+    days, // which days it is for, in words
+    children, // above the list
+}) {
+    const kit = useLanguage();
+    const { t } = kit;
+    const records = useRecords();
+    const [tickedIds, setTickedIds] = useState([]);
+    const [buying, setBuying] = useState(null);
+    const kirana = useMemo(() => kiranaOf(records, bookings), [records, bookings]);
+    const { toBuy, covered, missing } = kirana;
+    const paper = useMemo(() => kiranaPaper({ records, kit }, { ...kirana, days }), [records, kit, kirana, days]);
+    const ticked = toBuy.filter(({ ingredient }) => tickedIds.includes(ingredient.id));
+    const toggle = (id) =>
+        setTickedIds(tickedIds.includes(id) ? tickedIds.filter((other) => other !== id) : [...tickedIds, id]);
+
+    const footer = toBuy.length > 0 && (
+        <>
+            {ticked.length > 0 && (
+                <PillButton
+                    icon="check"
+                    title={t('kirana.bought', { count: ticked.length })}
+                    onPress={() => setBuying(ticked)}
+                />
+            )}
+            <SendButtons paper={paper} />
+        </>
+    );
+
+    return (
+        <Page title={t('kirana.title')} footer={footer}>
+            {children}
+            {toBuy.length === 0 && covered.length > 0 && (
+                <EmptyState icon="check-circle" title={t('kirana.nothingToBuy')} />
+            )}
+            {byVendor({ records, kit }, toBuy).map((group) => (
+                <VendorGroup
+                    key={group.vendor?.id ?? ''}
+                    {...group}
+                    days={days}
+                    tickedIds={tickedIds}
+                    onToggle={toggle}
+                />
+            ))}
+            <MissingRecipes missing={missing} />
+            {covered.length > 0 && (
+                <Panel folds startsShut title={t('kirana.covered')} icon="package">
+                    <NeededList lines={covered} />
+                </Panel>
+            )}
+            {buying && (
+                <BoughtPrompt lines={buying} onBought={() => setTickedIds([])} onClose={() => setBuying(null)} />
+            )}
+        </Page>
+    );
+}

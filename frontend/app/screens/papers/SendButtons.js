@@ -1,0 +1,34 @@
+import ButtonRow from '../../components/ButtonRow.js';
+import PillButton from '../../components/PillButton.js';
+import RoundButton from '../../components/RoundButton.js';
+import { useLanguage } from '../../i18n/useLanguage.js';
+import { sharePdf } from '../../services/printing';
+import { copyText, shareText } from '../../services/sharing';
+import useHandOver from '../shared/useHandOver.js';
+
+export default function SendButtons({
+    paper, // { text, name?, html? }
+}) {
+    const { t } = useLanguage();
+    const handOver = useHandOver();
+    return (
+        <ButtonRow>
+            <PillButton
+                compact
+                className="grow"
+                icon="share-android"
+                title={t('sender.share')}
+                onPress={() => handOver(() => shareText(paper.text))}
+            />
+            {!!paper.html && (
+                <PillButton
+                    compact
+                    variant="outlined"
+                    title={t('sender.pdf')}
+                    onPress={() => handOver(() => sharePdf(paper))}
+                />
+            )}
+            <RoundButton icon="copy" label={t('sender.copy')} onPress={() => handOver(() => copyText(paper.text))} />
+        </ButtonRow>
+    );
+}
