@@ -186,7 +186,7 @@ test.describe('with a menu and a customer', () => {
         await expect(dialog(page)).toContainText('₹5,000 more than the balance of ₹40,000');
         await button(dialog(page), 'Back').click();
         await expect(field(page, 'Advance')).toBeFocused();
-        const [id] = await Promise.all([saveBooking(page), button(page, 'Yes, save it').click()]);
+        const [id] = await Promise.all([saveBooking(page), button(page, 'Yes, record it').click()]);
         expect((await synced(stored, id)).payments).toMatchObject([{ amount: 45000 }]);
     });
 

@@ -1,4 +1,3 @@
-/* global IDBObjectStore, window */
 import { button, field } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 

@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures.js';
+import { test } from './support/fixtures.js';
 import { expectFigure, press, type } from './support/controls.js';
 import { BOOKINGS, SEASON, TODAY } from './support/smallSeason.js';
 

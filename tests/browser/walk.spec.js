@@ -1,4 +1,3 @@
-/* global document */
 import AxeBuilder from '@axe-core/playwright';
 import { THEMES } from '#domain/records/choices.js';
 import { PUSHED_ROUTES, SIGNED_OUT_ROUTES, TAB_ROUTES } from '../../frontend/app/navigation/routes.js';

@@ -1,9 +1,7 @@
-/* global document, getComputedStyle, innerWidth, NodeFilter */
-
 /** Runs in the page, and lists what is wrong with the top dialog, or else the screen, as a Marathi reader sees it. */
 export function findFlaws() {
     // Names that Marathi writes in Latin letters too, the language picker's own, emails, references and recovery codes.
-    const STAYS_LATIN = /UPI|PDF|CSV|JSON|English|Rs\.|\S+@\S+|\b[A-Z\d]{3,5}(-[A-Z\d]{4,5})+\b/g;
+    const STAYS_LATIN = /UPI|PDF|CSV|English|Rs\.|\S+@\S+|\b[A-Z\d]{3,5}(-[A-Z\d]{4,5})+\b/g;
     const CONTROLS = 'button, input, textarea, select, [role=button], [role=tab], [role=radio], [role=checkbox]';
     const SLACK = 1.5;
 

@@ -2,7 +2,7 @@ export default {
     'exporting.title': 'नोंदींची फाईल काढा',
     'exporting.hint': 'हिशोबनिसाला देण्यासाठी किंवा जपून ठेवण्यासाठी',
     'exporting.sheets': 'एक्सेलसाठी (CSV)',
-    'exporting.copy': 'संपूर्ण प्रत (JSON)',
+    'exporting.copy': 'संपूर्ण प्रत',
     'exporting.everything': 'सगळ्या नोंदी',
     'exporting.sheet.bookings': 'बुकिंग',
     'exporting.sheet.payments': 'जमा',
