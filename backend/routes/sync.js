@@ -5,13 +5,13 @@ import { pullPage } from '../services/sync/pull.js';
 import { pushChanges } from '../services/sync/push.js';
 
 // Only the id is needed to answer for a change. Any other fault refuses that change alone, so it cannot jam a queue.
-const pushBody = z.object({ changes: z.array(z.looseObject({ id: uuidSchema })) });
+const pushBody = z.object({ changes: z.array(z.looseObject({ id: uuidSchema })), epoch: uuidSchema.optional() });
 const pullQuery = z.object({ since: timestampSchema.optional() });
 
 export default async function syncRoutes(app, { database, settings }) {
     app.post('/sync', async (request) => {
-        const { changes } = readInput(pushBody, request.body);
-        return { results: await pushChanges(database.sql, request.ownerId, changes, settings) };
+        const push = readInput(pushBody, request.body);
+        return { results: await pushChanges(database.sql, request.ownerId, push, settings) };
     });
 
     app.get('/sync', async (request, reply) => {

@@ -9,6 +9,7 @@ const STATUS_OF = {
     email_taken: 409,
     still_linked: 409,
     append_only: 409,
+    epoch_changed: 409,
     request_too_large: 413,
     too_many_changes: 413,
     too_many_writes: 413,

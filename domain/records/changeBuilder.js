@@ -4,7 +4,7 @@ import { jsonBytes, PUSH_BYTES } from './changeSize.js';
 import { checkWrite } from './checkWrite.js';
 import { linksTo } from './deletePlan.js';
 import { uuidSchema } from './fields.js';
-import { layOver } from './overlay.js';
+import { layOverUnchecked } from './overlay.js';
 import { TABLES } from './tables.js';
 
 /** The part of `wanted` that has to be written to turn `before` into it. */
@@ -79,7 +79,7 @@ export function startChange(records, { now, ownerId }) {
         remove: (table, id) => want(table, id, { deleted_at: now }),
 
         get records() {
-            return (view ??= layOver(records, [build()], ownerId));
+            return (view ??= layOverUnchecked(records, build(), ownerId));
         },
 
         /** `{ updated_at, writes }`, or a Refusal for anything that the server would refuse. */

@@ -29,7 +29,7 @@ async function seedAccount(storage, vault, rows) {
  * offline and signed in to an account that holds `rows`, `{ booking: [...] }`. It syncs only on `sync()`, unless
  * `loop.start()` is called. Give two phones one `storage` and `vault` to make them two browser tabs.
  */
-export async function startPhone({ url, today, rows = {}, storage, vault = memoryVault(), defaultLanguage } = {}) {
+export async function startPhone({ url, today, rows = {}, storage, vault = memoryVault(), ...world } = {}) {
     const sendToServer = createSender(() => url);
     let life;
 
@@ -47,23 +47,40 @@ export async function startPhone({ url, today, rows = {}, storage, vault = memor
         goOnline: () => void (phone.offline = false),
         setToday: (day) => void (phone.clockError = new Date(`${day}T12:00:00`) - Date.now()),
 
+        /** Runs `job`, and restarts the app just before it would write or remove more than `keys` keys. True if it did. */
+        async killAfter(keys, job) {
+            const death = new Promise((die) => Object.assign(life, { keysLeft: keys, die }));
+            const wasKilled = await Promise.race([job().then(() => false), death.then(() => true)]);
+            life.keysLeft = Infinity;
+            if (wasKilled) await phone.restart();
+            return wasKilled;
+        },
+
         /** Kills the app, so that nothing more of it reaches the disk or the server, and opens it again. */
         async restart() {
             phone.loop?.stop();
-            const thisLife = (life = {});
+            const thisLife = (life = { keysLeft: Infinity });
+            const isAlive = () => life === thisLife && thisLife.keysLeft >= 0;
             const whileAlive =
                 (call) =>
                 (...args) =>
-                    life === thisLife ? call(...args) : new Promise(() => {});
+                    isAlive() ? call(...args) : new Promise(() => {});
+            const mortal = (call) => (value) => {
+                if (--thisLife.keysLeft < 0) thisLife.die();
+                return whileAlive(call)(value);
+            };
+            const keyByKey = (call) => async (items) => {
+                for (const item of items) await mortal(call)([item]);
+            };
             const { store, opened, sync } = createSyncedStore({
                 storage: {
                     ...phone.storage,
-                    write: whileAlive(phone.storage.write),
-                    remove: whileAlive(phone.storage.remove),
+                    write: keyByKey(phone.storage.write),
+                    remove: keyByKey(phone.storage.remove),
                 },
-                vault,
-                defaultLanguage,
+                vault: { read: vault.read, write: mortal(vault.write), clear: mortal(vault.clear) },
                 newId: randomUUID,
+                ...world,
                 clock: { now: () => Date.now() + phone.clockError },
                 send: whileAlive(async (request) => {
                     if (phone.offline) throw new Refusal('needs_internet');

@@ -24,7 +24,10 @@ function applyWrite(records, write, change, ownerId) {
     const record = mergeWrite(before?.record, write, change.at, ownerId);
     if (record === before?.record) return;
     // A record stays with the change that first deleted it: a dish dropped last week must not return with its booking.
-    records.put(key, { table, record, deletedIn: record.deleted_at ? (before?.deletedIn ?? change.id) : null });
+    // One that was sent back already deleted has yet to meet that change.
+    const metItsDelete = before?.record.stamps?.deleted_at || !record.stamps?.deleted_at;
+    const deletedIn = (metItsDelete && before?.deletedIn) || change.deletion;
+    records.put(key, { table, record, deletedIn: record.deleted_at ? deletedIn : null });
 }
 
 function bringBack(records, key, now) {
@@ -44,7 +47,7 @@ async function reviveLinked(records, change, now) {
         const deletions = new Set(targets.map((key) => records.get(key).deletedIn));
         targets = [];
         for (const deletion of deletions) {
-            if (deletion === null || deletion === change.id) continue;
+            if (deletion === null || deletion === change.deletion) continue;
             for (const key of await records.loadDeletedIn(deletion))
                 targets.push(...heldBy(bringBack(records, key, now)));
         }
@@ -61,6 +64,6 @@ export async function applyChange(records, change, { ownerId, now }) {
 
     await reviveLinked(records, change, now);
 
-    const deleted = records.drafted().filter(([, entry]) => entry.deletedIn === change.id);
+    const deleted = records.drafted().filter(([, entry]) => entry.deletedIn === change.deletion);
     if (deleted.some(([key]) => records.isHeld(key))) throw new ApiError('still_linked');
 }

@@ -1,5 +1,6 @@
 import { LIMITS } from '#domain/values/limits.js';
 import { lockAccount, updateAccount } from '../../database/accounts.js';
+import { currentEpoch } from '../../database/installation.js';
 import { recordQueries } from '../../database/records.js';
 import ApiError from '../ApiError.js';
 import { applyChange } from './applyChange.js';
@@ -32,12 +33,14 @@ async function attempt(records, change, context) {
 }
 
 /** Applies a phone's queue in order, in one transaction, and resolves after its commit to one result a change. */
-export async function pushChanges(sql, ownerId, sent, { recordBytesPerAccount }) {
+export async function pushChanges(sql, ownerId, { changes: sent, epoch }, { recordBytesPerAccount }) {
     if (sent.length > LIMITS.changesPerPush) throw new ApiError('too_many_changes');
     return sql.transaction().execute(async (transaction) => {
         // The lock makes stamps commit in the order they were issued, so a reader's cursor never passes an unseen row.
         const account = await lockAccount(transaction, ownerId);
         if (!account) throw new ApiError('unauthorized');
+        // These changes build on records that a restore may have taken away, and that the phone must send back first.
+        if (epoch && epoch !== (await currentEpoch(transaction))) throw new ApiError('epoch_changed');
         const now = new Date().toISOString();
         const changes = sent.map((change) => readChange(change, now));
 

@@ -18,6 +18,7 @@ const isObject = (value) => typeof value === 'object' && value !== null && !Arra
 
 const changeShape = z.object({
     updated_at: timestampSchema,
+    sent_back: z.boolean().optional(),
     writes: z.array(z.object({ table: z.string(), id: uuidSchema, fields: z.custom(isObject) })),
 });
 
@@ -35,15 +36,17 @@ function readWrite({ table, id: sentId, fields: sentFields }) {
 
 /**
  * Checks all of a change that needs no stored record, and puts its ids and times in their stored form.
- * Returns `{ id, at, writes }`, or `{ id, refusal, writes: [] }`.
+ * Returns `{ id, deletion, at, writes }`, or `{ id, refusal, writes: [] }`.
  */
 export function readChange(sent, now) {
     const id = oneCase(sent.id);
     try {
         if (sent.writes?.length > LIMITS.writesPerChange) throw new ApiError('too_many_writes');
-        const { updated_at, writes } = readInput(changeShape, sent);
+        const { updated_at, writes, sent_back } = readInput(changeShape, sent);
         const at = isoTime(updated_at);
-        return { id, at: at > now ? now : at, writes: writes.map(readWrite) };
+        // A delete is sent back a table at a time, and only its time tells which parts belong together.
+        const deletion = sent_back ? at : id;
+        return { id, deletion, at: at > now ? now : at, writes: writes.map(readWrite) };
     } catch (refusal) {
         if (!(refusal instanceof ApiError)) throw refusal;
         return { id, refusal, writes: [] };

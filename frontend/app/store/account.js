@@ -25,7 +25,8 @@ const CLOSED = {
 
 export const isWaiting = (change) => !change.refusal;
 
-const byOrder = (a, b) => a.order - b.order || (a.id < b.id ? -1 : 1);
+// What is sent back after a restore goes first, whatever another tab has queued meanwhile.
+const byOrder = (a, b) => Number(!a.sent_back) - Number(!b.sent_back) || a.order - b.order || (a.id < b.id ? -1 : 1);
 
 function laidOver(account) {
     const outbox = [...account.outbox].sort(byOrder);

@@ -14,10 +14,21 @@ import { takingTurns } from './turns.js';
 export function createStore({ storage, vault, clock, newId, defaultLanguage = 'en' }) {
     const disk = createDisk(storage, {
         onFault: (storageFault) => store.dispatch(phoneChanged({ storageFault })),
-        // Buckets are parsed while a screen renders, which is no time to dispatch.
-        onDamage: () => Promise.resolve().then(() => extra.sync.pullAfresh()),
+        onDamage() {
+            extra.cache.isDamaged = true;
+            // Buckets are parsed while a screen renders, which is no time to dispatch.
+            Promise.resolve().then(() => extra.sync.wake());
+        },
     });
-    const extra = { disk, vault, clock, newId, inTurn: takingTurns(), credentials: { token: null } };
+    const extra = {
+        disk,
+        vault,
+        clock,
+        newId,
+        inTurn: takingTurns(),
+        credentials: { token: null },
+        cache: { isDamaged: false },
+    };
 
     // redux-persist says when to read and write; the disk does it by the bucket, and reports its own faults.
     const adapter = {

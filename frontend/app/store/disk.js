@@ -1,21 +1,17 @@
 import Refusal from '@catering/domain/records/Refusal.js';
-import { lazyBucket, Table } from '@catering/domain/records/Table.js';
 import { recordSet } from '@catering/domain/records/recordSet.js';
-import { KEYS, migrateStorage } from './diskFormat.js';
+import { readBuckets, writeBuckets } from './bucketFiles.js';
+import { isCacheKey, KEYS, keysUnder, migrateStorage, parseStored } from './diskFormat.js';
 import { takingTurns } from './turns.js';
 
-const asEntries = (pairs) => pairs.map(([key, value]) => [key, JSON.stringify(value)]);
-
-function changedBuckets(ownerId, confirmed, saved) {
-    const entries = [];
-    for (const [name, table] of Object.entries(confirmed.tables)) {
-        table.buckets.forEach((bucket, at) => {
-            if (bucket !== saved?.tables[name]?.buckets[at])
-                entries.push([KEYS.bucket(ownerId, name, at), [...bucket().values()]]);
-        });
-    }
-    return entries;
-}
+// What it held cannot be known, but the owner must hear that something was lost.
+const damagedChange = (id) => ({
+    id,
+    updated_at: new Date(0).toISOString(),
+    writes: [],
+    order: 0,
+    refusal: { error: 'change_damaged' },
+});
 
 /**
  * The phone's storage, as the store needs it. Each call runs alone, also among browser tabs; one that fails tells
@@ -37,74 +33,62 @@ export function createDisk(storage, { onFault, onDamage }) {
     const reading = (job) => guarded('storage_unreadable', job);
     const writing = (job) => guarded('storage_full', job);
 
-    const readValues = async (keys) => (await storage.read(keys)).map((text) => (text ? JSON.parse(text) : null));
-    const keysUnder = async (prefix) => (await storage.keys()).filter((key) => key.startsWith(prefix));
-    const readOutbox = async (ownerId) => (await readValues(await keysUnder(KEYS.change(ownerId)))).filter(Boolean);
+    const readValues = async (keys) => (await storage.read(keys)).map(parseStored);
 
-    function parseBucket(text) {
-        try {
-            return JSON.parse(text);
-        } catch {
-            onDamage();
-            return [];
-        }
+    /** `[name, value]` for each key under a prefix. */
+    async function readUnder(prefix) {
+        const keys = await keysUnder(storage, prefix);
+        return (await readValues(keys)).map((value, index) => [keys[index].slice(prefix.length), value]);
     }
 
-    async function readConfirmed(ownerId) {
-        const keys = await keysUnder(KEYS.buckets(ownerId));
-        const tables = {};
-        (await storage.read(keys)).forEach((text, index) => {
-            const [name, at] = keys[index].split('/').slice(-2);
-            (tables[name] ??= new Table()).buckets[at] = lazyBucket(() => parseBucket(text));
-        });
-        return recordSet(tables);
-    }
+    const readOutbox = async (ownerId) =>
+        (await readUnder(KEYS.change(ownerId))).map(([id, change]) => (change?.writes ? change : damagedChange(id)));
 
-    async function readDrafts(ownerId) {
-        const prefix = KEYS.draft(ownerId);
-        const keys = await keysUnder(prefix);
-        const values = await readValues(keys);
-        return Object.fromEntries(keys.map((key, index) => [key.slice(prefix.length), values[index]]));
-    }
-
-    async function writeConfirmed({ ownerId, confirmed, cursor }, onDisk) {
-        const whole = onDisk?.epoch !== cursor.epoch || saved.cursor?.epoch !== cursor.epoch;
+    async function writeConfirmed(account, onDisk) {
+        const { epoch, next } = account.cursor;
+        const followsOn = onDisk?.epoch === epoch && saved.cursor?.epoch === epoch;
         // Another tab has stored a later pull; older buckets under its cursor would leave a gap for good.
-        if (!whole && onDisk.next > cursor.next) return;
-        const buckets = changedBuckets(ownerId, confirmed, whole ? null : saved.confirmed);
-        if (buckets.length > 0) await storage.write(asEntries(buckets));
-        if (whole) {
-            const written = new Set(buckets.map(([key]) => key));
-            await storage.remove((await keysUnder(KEYS.buckets(ownerId))).filter((key) => !written.has(key)));
-        }
-        await storage.write(asEntries([[KEYS.cursor(ownerId), cursor]]));
-        saved = { ownerId, confirmed, cursor };
+        if (followsOn && onDisk.next > next) return;
+        await writeBuckets(storage, account, onDisk, followsOn ? saved.confirmed : null);
+        saved = { ...saved, confirmed: account.confirmed };
+    }
+
+    /** The cursor goes first, so that a kill halfway leaves nothing that looks like a whole cache. */
+    async function erase(isUnwanted) {
+        const keys = (await storage.keys()).filter(isUnwanted);
+        const isCursor = (key) => key.endsWith('/cursor');
+        for (const some of [keys.filter(isCursor), keys.filter((key) => !isCursor(key))])
+            if (some.length > 0) await storage.remove(some);
     }
 
     return {
         readPhone: reading(async () => {
             await migrateStorage(storage);
-            const [session, preferences, clockOffset] = await readValues([
-                KEYS.session,
-                KEYS.preferences,
-                KEYS.clockOffset,
-            ]);
+            const keys = [KEYS.session, KEYS.preferences, KEYS.clockOffset];
+            const texts = await storage.read(keys);
+            const [session, preferences, clockOffset] = texts.map(parseStored);
+            // Finishes a sign-out that was cut short. If it cannot, the next start will.
+            if (!texts[0]) await erase(isCacheKey).catch(() => {});
             return { session, preferences: preferences ?? {}, clockOffset: clockOffset ?? 0 };
         }),
 
         readOutbox: reading(readOutbox),
 
         readAccount: reading(async (ownerId) => {
-            const [cursor] = await readValues([KEYS.cursor(ownerId)]);
-            // Buckets without a cursor are a first sync that was cut short.
-            const confirmed = cursor ? await readConfirmed(ownerId) : recordSet();
-            const [outbox, drafts] = [await readOutbox(ownerId), await readDrafts(ownerId)];
+            const [stored] = await readValues([KEYS.cursor(ownerId)]);
+            const { editions, next, epoch, syncedAt } = stored ?? {};
+            const cursor = editions ? { next, epoch, syncedAt } : null;
+            const confirmed = cursor ? await readBuckets(storage, ownerId, editions, onDamage) : recordSet();
+            const outbox = await readOutbox(ownerId);
+            const drafts = Object.fromEntries(
+                (await readUnder(KEYS.draft(ownerId))).filter(([, value]) => value !== null),
+            );
             saved = { ownerId, confirmed, cursor };
             unremoved.clear();
             return { ...saved, outbox, drafts };
         }),
 
-        write: writing((pairs) => storage.write(asEntries(pairs))),
+        write: writing((pairs) => storage.write(pairs.map(([key, value]) => [key, JSON.stringify(value)]))),
         remove: writing((keys) => storage.remove(keys)),
 
         /** Stores what a pull brought: buckets, then the cursor, and only then the removal of confirmed changes. */
@@ -114,19 +98,16 @@ export function createDisk(storage, { onFault, onDamage }) {
             if (settled !== saved.settled) for (const id of settled) unremoved.add(KEYS.change(ownerId, id));
             const [session, onDisk] = await readValues([KEYS.session, KEYS.cursor(ownerId)]);
             if (session?.ownerId !== ownerId) return;
-            await writeConfirmed(account, onDisk);
+            await writeConfirmed(account, onDisk?.editions ? onDisk : null);
             if (unremoved.size > 0) await storage.remove([...unremoved]);
             unremoved.clear();
             saved = { ...saved, cursor, settled };
             onFault(null);
         }),
 
-        /** The cursor goes first, so that a kill halfway leaves nothing that looks like a whole cache. */
-        eraseAccount: writing(async (ownerId, { keepOutbox }) => {
+        eraseAccount: writing((ownerId, { keepOutbox }) => {
             saved = {};
-            await storage.remove([KEYS.cursor(ownerId)]);
-            const keys = await keysUnder(KEYS.owner(ownerId));
-            await storage.remove(keys.filter((key) => !(keepOutbox && key.startsWith(KEYS.change(ownerId)))));
+            return erase((key) => key.startsWith(KEYS.owner(ownerId)) && (!keepOutbox || isCacheKey(key)));
         }),
     };
 }

@@ -11,8 +11,22 @@ export const KEYS = {
     change: (ownerId, id = '') => `owner/${ownerId}/outbox/${id}`,
     draft: (ownerId, key = '') => `owner/${ownerId}/draft/${key}`,
     buckets: (ownerId) => `owner/${ownerId}/records/`,
-    bucket: (ownerId, table, at) => `owner/${ownerId}/records/${table}/${at}`,
+    bucket: (ownerId, name, edition) => `owner/${ownerId}/records/${name}/${edition}`,
 };
+
+/** Whether a key holds some owner's data, other than a queued change. */
+export const isCacheKey = (key) => /^owner\/[^/]+\/(?!outbox\/)/.test(key);
+
+export const keysUnder = async (storage, prefix) => (await storage.keys()).filter((key) => key.startsWith(prefix));
+
+/** Null for a value that is absent or damaged: one bad value must not keep the app from opening. */
+export function parseStored(text) {
+    try {
+        return text ? JSON.parse(text) : null;
+    } catch {
+        return null;
+    }
+}
 
 /** `MIGRATIONS[n - 1](storage)` turns version n into n + 1. The app can be killed in one, so each must bear a rerun. */
 export const MIGRATIONS = [];

@@ -2,6 +2,14 @@ import Refusal from '@catering/domain/records/Refusal.js';
 import { accountClosed, accountOpened, outboxReplaced } from './account.js';
 import { phoneChanged } from './phone.js';
 
+// A change that has left the disk was discarded or confirmed in another tab, which then stored its records too.
+async function reread(disk, { ownerId, outbox: known, drafts }) {
+    const outbox = await disk.readOutbox(ownerId);
+    const stored = new Set(outbox.map(({ id }) => id));
+    if (known.every(({ id }) => stored.has(id))) return outboxReplaced(outbox);
+    return accountOpened({ ...(await disk.readAccount(ownerId)), drafts });
+}
+
 /**
  * Brings the store in line with the phone's storage: at start, after a failed read, and when another browser tab has
  * written. If the read fails, `storageFault` says so and nothing changes.
@@ -16,8 +24,7 @@ export const readStorage =
                 // A keychain that cannot be read costs a sign-in, not the records.
                 const kept = ownerId && (await vault.read().catch(() => null));
                 let action = accountClosed();
-                if (ownerId === getState().account.ownerId && ownerId)
-                    action = outboxReplaced(await disk.readOutbox(ownerId));
+                if (ownerId === getState().account.ownerId && ownerId) action = await reread(disk, getState().account);
                 else if (ownerId) action = accountOpened(await disk.readAccount(ownerId));
 
                 const token = kept?.ownerId === ownerId ? kept.token : null;

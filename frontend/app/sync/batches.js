@@ -8,8 +8,8 @@ const BATCH_BYTES = 256 * 1024;
 export function inBatches(changes) {
     const batches = [];
     let room = 0;
-    for (const { id, updated_at, writes } of changes) {
-        const change = { id, updated_at, writes };
+    for (const { id, updated_at, writes, sent_back } of changes) {
+        const change = { id, updated_at, writes, sent_back };
         const bytes = jsonBytes(change) + 1;
         if (bytes > room || batches[batches.length - 1].length === LIMITS.changesPerPush) {
             batches.push([]);

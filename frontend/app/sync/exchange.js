@@ -12,12 +12,11 @@ const HOPELESS = [400, 413];
  * One sign-in's talk with the server. `round()` pushes the outbox and pulls; when it fails, the next one carries on
  * from the batch or page where it stopped. It does nothing more once `isCurrent()` is false.
  */
-export function createExchange({ dispatch, getState }, { api, clock, flush, inTurn, newId }, isCurrent) {
+export function createExchange({ dispatch, getState }, { api, cache, clock, flush, inTurn, newId }, isCurrent) {
     // The server's result for each pushed change. It is acted on only after a pull, which brings the change's records
     // and shows that the server has not been restored meanwhile.
     const answers = new Map();
     let pulling = null;
-    let afresh = false;
 
     const unanswered = () => getState().account.outbox.filter((change) => isWaiting(change) && !answers.has(change.id));
 
@@ -28,9 +27,10 @@ export function createExchange({ dispatch, getState }, { api, clock, flush, inTu
 
     async function push(changes) {
         try {
-            const { results } = await call(() => api.post('/sync', { changes }));
-            if (results?.length !== changes.length) throw new Refusal('server_error');
-            for (const result of results) answers.set(result.id, result);
+            const epoch = getState().account.cursor?.epoch;
+            const reply = await call(() => api.post('/sync', { changes, epoch }));
+            if (reply?.results?.length !== changes.length) throw new Refusal('server_error');
+            changes.forEach(({ id }, at) => answers.set(id, reply.results[at]));
         } catch (error) {
             if (!HOPELESS.includes(error.status)) throw error;
             if (changes.length === 1) return answers.set(changes[0].id, { status: error.status, error: error.code });
@@ -40,17 +40,32 @@ export function createExchange({ dispatch, getState }, { api, clock, flush, inTu
         }
     }
 
+    async function pushAll() {
+        try {
+            for (const batch of inBatches(unanswered())) await push(batch);
+        } catch (error) {
+            // The server was restored. The queue waits behind the records that it builds on, which the pull will find.
+            if (error.code !== 'epoch_changed') throw error;
+        }
+    }
+
+    // A pull is worth nothing once another tab has replaced the records that it began from.
+    const isPullOutdated = () => pulling?.from !== getState().account.cursor || (cache.isDamaged && !pulling.isWhole);
+
+    function startPull(epoch, since) {
+        pulling = { from: getState().account.cursor, epoch, since, isWhole: !since, rows: {} };
+    }
+
     async function pull() {
         const { cursor } = getState().account;
-        if (afresh || !pulling) pulling = { since: afresh ? null : cursor?.next, epoch: cursor?.epoch, rows: {} };
-        afresh = false;
+        if (isPullOutdated()) startPull(cursor?.epoch, cache.isDamaged ? null : cursor?.next);
         for (let more = true; more;) {
             const page = await call(() => api.get('/sync', { params: { since: pulling.since } }));
             // A Wi-Fi login page also answers 200.
             if (!page?.records || !page.epoch) throw new Refusal('server_error');
             if (pulling.epoch && page.epoch !== pulling.epoch) {
                 answers.clear();
-                pulling = { since: null, epoch: page.epoch, rows: {} };
+                startPull(page.epoch, null);
                 continue;
             }
             for (const table in page.records)
@@ -63,15 +78,25 @@ export function createExchange({ dispatch, getState }, { api, clock, flush, inTu
     function sendBack({ confirmed: held, outbox }, restored) {
         const changes = changesToSendBack(held, restored);
         const first = (outbox[0]?.order ?? 0) - changes.length;
-        return putChanges(changes.map((change, at) => ({ id: newId(), ...change, order: first + at, refusal: null })));
+        return putChanges(
+            changes.map((change, at) => ({
+                id: newId(),
+                ...change,
+                sent_back: true,
+                order: first + at,
+                refusal: null,
+            })),
+        );
     }
 
     async function settle() {
         if (!isCurrent()) return;
         const { account, phone } = getState();
-        const { since, epoch, rows } = pulling;
+        const { since, epoch, rows, isWhole } = pulling;
         const isRestored = account.cursor && account.cursor.epoch !== epoch;
-        const confirmed = (isRestored ? recordSet() : account.confirmed).withRows(rows);
+        const confirmed = (isWhole ? recordSet() : account.confirmed).withRows(rows);
+        // Asked only now, since merging the rows can be what finds a damaged bucket.
+        if (isPullOutdated()) return;
         if (isRestored) await dispatch(sendBack(account, confirmed));
 
         const settled = [];
@@ -83,6 +108,7 @@ export function createExchange({ dispatch, getState }, { api, clock, flush, inTu
         }
         await dispatch(putChanges(refused));
         const syncedAt = new Date(clock.now() + phone.clockOffset).toISOString();
+        if (isWhole) cache.isDamaged = false;
         dispatch(pulled({ confirmed, cursor: { next: since, epoch, syncedAt }, settled }));
         answers.clear();
         pulling = null;
@@ -91,15 +117,11 @@ export function createExchange({ dispatch, getState }, { api, clock, flush, inTu
     return {
         async round() {
             do {
-                for (const batch of inBatches(unanswered())) await push(batch);
+                await pushAll();
                 await pull();
                 await inTurn(settle);
                 await flush();
-            } while (isCurrent() && unanswered().length > 0);
-        },
-
-        pullAfresh() {
-            afresh = true;
+            } while (isCurrent() && (pulling || unanswered().length > 0));
         },
     };
 }

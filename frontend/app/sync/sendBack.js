@@ -1,50 +1,70 @@
 import { fieldTime } from '@catering/domain/records/merge.js';
 import { TABLE_NAMES } from '@catering/domain/records/tables.js';
 
-const NOT_FIELDS = new Set(['id', 'owner_id', 'created_at', 'updated_at', 'stamps']);
+const NOT_FIELDS = new Set(['id', 'owner_id', 'created_at', 'updated_at', 'stamps', 'deleted_at']);
 
 // Even with the longest notes, this many writes fit one request.
 const WRITES_PER_CHANGE = 250;
 
-function addWrite(byTime, time, table, { id }, fields) {
-    if (!byTime.has(time)) byTime.set(time, []);
-    byTime.get(time).push({ table, id, fields });
-}
-
-function asChanges(byTime) {
+/** Writes, each with its `time`, as changes from the earliest to the latest. */
+function asChanges(timedWrites) {
     const changes = [];
-    for (const time of [...byTime.keys()].sort()) {
-        const writes = byTime.get(time);
-        for (let at = 0; at < writes.length; at += WRITES_PER_CHANGE)
-            changes.push({ updated_at: time, writes: writes.slice(at, at + WRITES_PER_CHANGE) });
+    for (const { time, ...write } of timedWrites.sort((a, b) => Date.parse(a.time) - Date.parse(b.time))) {
+        const last = changes[changes.length - 1];
+        if (last?.updated_at === time && last.writes.length < WRITES_PER_CHANGE) last.writes.push(write);
+        else changes.push({ updated_at: time, writes: [write] });
     }
     return changes;
 }
 
+/** The timed writes that would bring the server's copy of a record, if it has one, up to this phone's `row`. */
+function writesFor(table, row, theirs) {
+    const write = (time, names) => ({
+        time,
+        table,
+        id: row.id,
+        fields: Object.fromEntries(names.map((name) => [name, row[name]])),
+    });
+    // An earlier value can still win, over a field that another phone left blank when it made the same derived record.
+    const isNews = (name) =>
+        !theirs ||
+        fieldTime(row, name) > fieldTime(theirs, name) ||
+        (row[name] !== theirs[name] && !theirs.stamps?.[name]);
+
+    const names = Object.keys(row).filter((name) => !NOT_FIELDS.has(name));
+    // A deleted record is made deleted: made live, it would bring back whatever it links to.
+    const filled = [...names, ...(theirs ? [] : ['deleted_at'])].filter((name) => row[name] !== null);
+    const edited = names.filter((name) => row.stamps?.[name] && isNews(name));
+    const wasDeleted = row.deleted_at || row.stamps?.deleted_at || theirs?.deleted_at;
+    const standingAt = fieldTime(row, 'deleted_at');
+    const isStandingNews = wasDeleted && (!theirs || standingAt > fieldTime(theirs, 'deleted_at'));
+    return {
+        creation: theirs?.created_at === row.created_at ? [] : [write(row.created_at, filled)],
+        edits: [...new Set(edited.map((name) => row.stamps[name]))].map((time) =>
+            write(
+                time,
+                edited.filter((name) => row.stamps[name] === time),
+            ),
+        ),
+        standing: isStandingNews ? [write(standingAt, ['deleted_at'])] : [],
+    };
+}
+
 /**
- * The changes that give a restored server what this phone `held` and the server lacks, each field under its own time:
- * first the missing records, table by table so that links hold, then the later edits and deletes as they happened.
+ * The changes that give a restored server what this phone `held` and the server lacks, each field under its own time.
+ * Their order is such that no link is missing, blocks a delete, or brings back a record that should stay deleted:
+ * the live records, linked tables first; the deletes, linking tables first; then the edits to deleted records.
  */
 export function changesToSendBack(held, restored) {
-    const creations = [];
-    const edits = new Map();
+    const [living, deletes, lastEdits] = [[], [], []];
     for (const table of new Set([...TABLE_NAMES, ...Object.keys(held.tables)])) {
-        const created = new Map();
-        for (const row of held.tables[table]?.everyRow() ?? []) {
-            const theirs = restored.stored(table, row.id);
-            const names = Object.keys(row).filter((name) => !NOT_FIELDS.has(name));
-            const pick = (some) => Object.fromEntries(some.map((name) => [name, row[name]]));
-            if (!theirs)
-                addWrite(created, row.created_at, table, row, pick(names.filter((name) => row[name] !== null)));
-            const newer = names.filter(
-                (name) => fieldTime(row, name) > (theirs ? fieldTime(theirs, name) : row.created_at),
-            );
-            for (const time of new Set(newer.map((name) => fieldTime(row, name))))
-                addWrite(edits, time, table, row, pick(newer.filter((name) => fieldTime(row, name) === time)));
-        }
-        creations.push(asChanges(created));
+        const [live, deleted] = [[], []];
+        for (const row of held.tables[table]?.everyRow() ?? [])
+            (row.deleted_at ? deleted : live).push(writesFor(table, row, restored.stored(table, row.id)));
+        const changes = (records, part) => asChanges(records.flatMap((writes) => writes[part]));
+        living.push(changes([...live, ...deleted], 'creation'), changes(live, 'edits'), changes(live, 'standing'));
+        deletes.unshift(changes(deleted, 'standing'));
+        lastEdits.push(changes(deleted, 'edits'));
     }
-    // Reversed, a delete that spans several changes takes the linking records before the linked.
-    for (const writes of edits.values()) writes.reverse();
-    return [...creations.flat(), ...asChanges(edits)];
+    return [...living, ...deletes, ...lastEdits].flat();
 }

@@ -69,9 +69,5 @@ export function createSyncLoop(store, extra) {
             running = false;
             clearTimeout(timer);
         },
-        pullAfresh() {
-            exchange().pullAfresh();
-            wake();
-        },
     };
 }

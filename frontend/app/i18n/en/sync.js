@@ -30,4 +30,8 @@ export default {
     'errors.storage_newer': 'A newer version of the app saved these records. Update the app to open them.',
     'errors.missing_link': 'What was chosen here no longer exists. Choose again.',
     'errors.change_too_large': 'This is too much to save at once. Save it in smaller parts.',
+    'sync.unreadableChange': 'A change that cannot be read',
+    'errors.change_damaged':
+        'The phone’s storage damaged this change. Check your latest entries and add the missing one again.',
+    'errors.epoch_changed': 'The server was restored from a backup. Sync again to send it what it lacks.',
 };

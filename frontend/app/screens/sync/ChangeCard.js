@@ -32,9 +32,11 @@ export default function ChangeCard({ change }) {
             <View>
                 <Words variant="strong">{title}</Words>
                 {!!detail && <Words>{detail}</Words>}
-                <Words variant="small" tone="muted">
-                    {format.moment(change.updated_at)}
-                </Words>
+                {change.writes.length > 0 && (
+                    <Words variant="small" tone="muted">
+                        {format.moment(change.updated_at)}
+                    </Words>
+                )}
             </View>
             {change.refusal ? (
                 <Notice tone="danger" title={t('sync.refused')} text={errorText({ code: change.refusal.error })} />

@@ -5,6 +5,7 @@ const rank = ({ table }) => (MAIN_TABLES.includes(table) ? MAIN_TABLES.indexOf(t
 
 /** `{ title, detail }` for a queued change, from its main write. A refused one may name records that do not exist. */
 export default function describeChange(records, change, { t, format }) {
+    if (change.writes.length === 0) return { title: t('sync.unreadableChange'), detail: '' };
     const { table, id, fields } = change.writes.reduce((main, write) => (rank(write) < rank(main) ? write : main));
     const record = { ...records.stored(table, id), ...fields };
     const booking = records.stored('booking', record.booking_id) ?? record;
