@@ -15,7 +15,7 @@ function addTo(setsByName, name, key) {
 
 /**
  * The part of an account that one push touches, held in memory so that the push reads and writes in a few statements.
- * An entry is `{ table, record, deletedIn }`, where `deletedIn` is the `deletion` of the change that deleted the record.
+ * An entry is `{ table, record, deletedIn }`, where `deletedIn` is the `deletion` of the write that deleted the record.
  * Entries are put in a draft, which each change either keeps or drops.
  */
 export default class WorkingSet {

@@ -24,10 +24,7 @@ function applyWrite(records, write, change, ownerId) {
     const record = mergeWrite(before?.record, write, change.at, ownerId);
     if (record === before?.record) return;
     // A record stays with the change that first deleted it: a dish dropped last week must not return with its booking.
-    // One that was sent back already deleted has yet to meet that change.
-    const metItsDelete = before?.record.stamps?.deleted_at || !record.stamps?.deleted_at;
-    const deletedIn = (metItsDelete && before?.deletedIn) || change.deletion;
-    records.put(key, { table, record, deletedIn: record.deleted_at ? deletedIn : null });
+    records.put(key, { table, record, deletedIn: record.deleted_at ? (before?.deletedIn ?? write.deletion) : null });
 }
 
 function bringBack(records, key, now) {
@@ -40,14 +37,16 @@ function bringBack(records, key, now) {
 }
 
 /** Brings back what the drafted records link to, what was deleted with that, and so on. */
-async function reviveLinked(records, change, now) {
+async function reviveLinked(records, deletedHere, now) {
     let targets = records.drafted().flatMap(([, entry]) => heldBy(entry));
     while (targets.length > 0) {
         await records.load(targets);
-        const deletions = new Set(targets.map((key) => records.get(key).deletedIn));
+        const deletions = new Set(
+            targets.filter((key) => !deletedHere.has(key)).map((key) => records.get(key).deletedIn),
+        );
         targets = [];
         for (const deletion of deletions) {
-            if (deletion === null || deletion === change.deletion) continue;
+            if (deletion === null) continue;
             for (const key of await records.loadDeletedIn(deletion))
                 targets.push(...heldBy(bringBack(records, key, now)));
         }
@@ -62,8 +61,9 @@ export async function applyChange(records, change, { ownerId, now }) {
     const unknown = change.writes.flatMap(({ links }) => links).find(({ target }) => !records.get(target));
     if (unknown) throw new ApiError('unknown_link', unknown.field);
 
-    await reviveLinked(records, change, now);
+    const deletes = change.writes.filter(({ key, deletion }) => records.get(key)?.deletedIn === deletion);
+    await reviveLinked(records, new Set(deletes.map(({ key }) => key)), now);
 
-    const deleted = records.drafted().filter(([, entry]) => entry.deletedIn === change.deletion);
-    if (deleted.some(([key]) => records.isHeld(key))) throw new ApiError('still_linked');
+    if (deletes.some(({ key }) => records.get(key).deletedIn && records.isHeld(key)))
+        throw new ApiError('still_linked');
 }

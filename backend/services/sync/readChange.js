@@ -36,7 +36,7 @@ function readWrite({ table, id: sentId, fields: sentFields }) {
 
 /**
  * Checks all of a change that needs no stored record, and puts its ids and times in their stored form.
- * Returns `{ id, deletion, at, writes }`, or `{ id, refusal, writes: [] }`.
+ * Returns `{ id, at, writes }`, or `{ id, refusal, writes: [] }`.
  */
 export function readChange(sent, now) {
     const id = oneCase(sent.id);
@@ -44,9 +44,9 @@ export function readChange(sent, now) {
         if (sent.writes?.length > LIMITS.writesPerChange) throw new ApiError('too_many_writes');
         const { updated_at, writes, sent_back } = readInput(changeShape, sent);
         const at = isoTime(updated_at);
-        // A delete is sent back a table at a time, and only its time tells which parts belong together.
-        const deletion = sent_back ? at : id;
-        return { id, deletion, at: at > now ? now : at, writes: writes.map(readWrite) };
+        // A delete is sent back a table at a time, and only `deleted_at` tells which parts belong together.
+        const withDeletion = (write) => ({ ...write, deletion: (sent_back && write.fields.deleted_at) || id });
+        return { id, at: at > now ? now : at, writes: writes.map(readWrite).map(withDeletion) };
     } catch (refusal) {
         if (!(refusal instanceof ApiError)) throw refusal;
         return { id, refusal, writes: [] };

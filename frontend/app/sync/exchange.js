@@ -2,7 +2,7 @@ import Refusal from '@catering/domain/records/Refusal.js';
 import { recordSet } from '@catering/domain/records/recordSet.js';
 import { isWaiting, pulled } from '../store/account.js';
 import { putChanges } from '../store/queue.js';
-import { inBatches } from './batches.js';
+import { firstBatch } from './batches.js';
 import { changesToSendBack } from './sendBack.js';
 
 // A whole push refused with one of these will never go through; any other failure only pauses the queue.
@@ -42,7 +42,8 @@ export function createExchange({ dispatch, getState }, { api, cache, clock, flus
 
     async function pushAll() {
         try {
-            for (const batch of inBatches(unanswered())) await push(batch);
+            // Each batch is chosen only when its turn comes, since the owner may discard a change meanwhile.
+            for (let batch; (batch = firstBatch(unanswered())).length > 0;) await push(batch);
         } catch (error) {
             // The server was restored. The queue waits behind the records that it builds on, which the pull will find.
             if (error.code !== 'epoch_changed') throw error;
