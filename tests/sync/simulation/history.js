@@ -48,7 +48,7 @@ class History {
         const { chance, server } = this;
         mock.timers.tick(1 + chance.below(300));
         if (this.isCalm) return server.send(request);
-        const others = this.phones.filter((other) => other !== phone && !other.status.syncing);
+        const others = this.phones.filter((other) => other !== phone && !other.status.syncing && !other.isDoomed);
         if (others.length > 0 && chance.oneIn(10)) await this.sync(chance.pick(others));
         if (chance.oneIn(12)) return { status: chance.pick([408, 429, 500, 503]), date: NaN };
         if (chance.oneIn(10)) throw this.drop('dropped requests');

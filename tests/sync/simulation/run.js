@@ -13,6 +13,7 @@ for (let seed = first; seed < first + histories; seed++) {
         tally.failed += 1;
         console.error(`Seed ${seed}: ${histories === 1 ? fault.stack : fault.message.split('\n')[0]}`);
     });
+    if ((seed - first + 1) % 100 === 0) console.log(`Played up to seed ${seed}`);
 }
 console.table(tally);
 process.exitCode = tally.failed > 0 ? 1 : 0;
