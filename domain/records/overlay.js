@@ -39,18 +39,20 @@ function drafted(under, change, ownerId) {
     return layer;
 }
 
-/** Whether a write, as drafted, misses its record or a linked one, or deletes one that `records` still link to. */
-function breaksLinks(records, draft, { table, id, fields }) {
+/** Whether a write, as drafted, misses its record or a linked one, or deletes one that others still link to. */
+function breaksLinks({ records, layer, draft }, { table, id, fields }) {
     const row = draft.stored(table, id);
     if (!row) return !fields.deleted_at;
     if (TABLES[table].links.some(({ field, table: to }) => fields[field] && !draft.stored(to, fields[field])))
         return true;
     if (!fields.deleted_at || !row.deleted_at) return false;
     return LINKS_TO[table].some((link) =>
-        records.where(link.table, link.field, id).some((holder) => {
-            const now = draft.stored(link.table, holder.id);
-            return !now.deleted_at && now[link.field] === id;
-        }),
+        [...records.where(link.table, link.field, id), ...(layer.patches.get(link.table)?.values() ?? [])].some(
+            (holder) => {
+                const now = draft.stored(link.table, holder.id);
+                return !now.deleted_at && now[link.field] === id;
+            },
+        ),
     );
 }
 
@@ -59,7 +61,7 @@ export function layOver(records, changes, ownerId) {
     const layer = layerOver(records);
     for (const change of changes) {
         const draft = drafted(layer, change, ownerId);
-        if (knownWrites(change).some((write) => breaksLinks(records, draft, write))) continue;
+        if (knownWrites(change).some((write) => breaksLinks({ records, layer, draft }, write))) continue;
         for (const [table, rows] of draft.patches) rows.forEach((row) => layer.keep(table, row));
     }
     return records.patched(layer.patches);

@@ -3,5 +3,8 @@ import { playHistory } from './history.js';
 
 const HISTORIES = 30;
 
-for (let seed = 1; seed <= HISTORIES; seed++)
+// In these a waiting delete meets a link that only an earlier waiting change holds.
+const RARE = [286, 521];
+
+for (const seed of [...Array.from({ length: HISTORIES }, (_, at) => at + 1), ...RARE])
     test(`three phones agree and keep every payment in history ${seed}`, () => playHistory(seed));
