@@ -14,7 +14,7 @@ export function areAligned(one, other) {
 }
 
 /** The nearest line straight above (`direction` -1) or below (1). */
-export function neighbourOf(line, lines, direction) {
+function neighbourOf(line, lines, direction) {
     const distance = (other) => (other.y - line.y) * direction;
     const beyond = lines.filter((other) => distance(other) > line.size * 0.7 && overlapOf(line, other) > 0);
     return lowest(beyond, (other) => distance(other) + Math.abs(other.left - line.left) * 0.02);
@@ -53,3 +53,23 @@ export const capitalsOver = (line, other) =>
 
 export const lookAlike = (one, other) =>
     colourDifference(one, other) < 0.8 && Math.abs(weightOver(one, other)) < 0.7 && !capitalsOver(one, other);
+
+/** Gives each line its `above` and `below`. */
+export function linkNeighbours(lines) {
+    for (const line of lines) {
+        line.above = neighbourOf(line, lines, -1);
+        line.below = neighbourOf(line, lines, 1);
+    }
+}
+
+export const gapAbove = (line) => (line.above ? line.y - line.above.y : Infinity);
+
+export const gapBelow = (line) => (line.below ? line.below.y - line.y : Infinity);
+
+export const hangsUnder = (line) => gapAbove(line) < line.above?.size * 3 && areAligned(line, line.above);
+
+/** All the lines printed like this one. */
+export const kinOf = (line, lines) => lines.filter((other) => sameScript(line, other) && lookAlike(line, other));
+
+/** Whether a price stands with the line, even one that could not be read. */
+export const isPriced = (line) => Boolean(line.price || line.priceLeft);

@@ -1,12 +1,12 @@
 // Turns pieces into lines of words, and gives each price to the line that it stands beside.
 import { lowest, median } from '../numbers.js';
-import { centreOf, inOneRow, lookAlike, overlapOf, sameScript } from './look.js';
+import { areAligned, centreOf, inOneRow, lookAlike, overlapOf, sameScript } from './look.js';
 import { partsOf } from './readText.js';
 import { hasDevanagari, isColumnLabel, isNote, letterCount } from './words.js';
 
 function isLegible({ text, confidence }) {
-    if (hasDevanagari(text)) return confidence > (letterCount(text) > 4 ? 0.35 : 0.7);
-    return confidence > (letterCount(text) > 3 || /[\d०-९]{2}/.test(text) ? 0.65 : 0.85);
+    if (hasDevanagari(text)) return confidence > (letterCount(text) > 4 ? 0.25 : 0.6);
+    return confidence > (letterCount(text) > 3 || /[\d०-९][\d०-९Oo]/.test(text) ? 0.65 : 0.85);
 }
 
 function takeApart(piece) {
@@ -34,13 +34,12 @@ function isSerial(number, numbers, lines) {
 /** The detector sometimes breaks a name at a space. A break that a neighbouring row shares is a column's edge. */
 function rejoined(lines, numbers) {
     const whole = [];
-    const startsColumn = (line) =>
-        lines.some(
-            (other) =>
-                !inOneRow(other, line) &&
-                Math.abs(other.y - line.y) < line.size * 5 &&
-                Math.abs(other.left - line.left) < line.size * 0.4,
-        );
+    const startsColumn = (line, gap) => {
+        const near = lines.filter((other) => !inOneRow(other, line) && Math.abs(other.y - line.y) < line.size * 5);
+        const starts = near.filter((other) => Math.abs(other.left - line.left) < line.size * 0.4);
+        const crosses = near.filter((other) => other.left < line.left - line.size * 2 && other.right > line.left);
+        return starts.length > Math.max(crosses.length / 2, gap < line.size * 0.7 ? 1 : 0);
+    };
     for (const line of [...lines].sort((one, other) => one.left - other.left)) {
         const isStart = (other) =>
             inOneRow(other, line, 0.4) &&
@@ -48,7 +47,7 @@ function rejoined(lines, numbers) {
             sameScript(other, line) &&
             lookAlike(other, line) &&
             !numbers.some((number) => inOneRow(number, line) && number.left > other.left && number.left < line.left);
-        const start = !startsColumn(line) && whole.find(isStart);
+        const start = whole.find((other) => isStart(other) && !startsColumn(line, line.left - other.right));
         if (start)
             Object.assign(start, {
                 text: `${start.text} ${line.text}`,
@@ -82,7 +81,20 @@ function driftAround(number, numbers) {
     return median(near.map((other) => other.y - other.beside.y));
 }
 
-/** Lines are pieces with a tidy `text`, and with `price` or `note` where that applies. */
+const amongNumbers = (number, numbers) =>
+    numbers.some(
+        (other) => other !== number && overlapOf(other, number) > 0 && Math.abs(other.y - number.y) < number.size * 3.2,
+    );
+
+/** A smudge in a column of prices still shows that its row is a dish. */
+function markUnreadPrices(pieces, numbers, lines) {
+    for (const piece of pieces.filter((one) => !isLegible(one) && amongNumbers(one, numbers))) {
+        const line = lineBeside(piece, lines);
+        if (line) line.priceLeft ??= piece.left;
+    }
+}
+
+/** Lines are pieces with a tidy `text`, and with `price`, `priceLeft` (where it starts) or `note` where those apply. */
 export function pricedLines(pieces) {
     const parts = pieces.filter(isLegible).flatMap(takeApart);
     const allNumbers = parts.filter((part) => part.price > 0);
@@ -95,9 +107,14 @@ export function pricedLines(pieces) {
     for (const number of numbers.sort((one, other) => one.left - other.left)) {
         const beside = lineBeside(number, lines, driftAround(number, numbers));
         const above = lineAbove(number, lines);
-        const standsAlone = !beside || (beside.price && above && overlapOf(above, beside) < 0);
+        const inOwnColumn = above && beside && overlapOf(above, beside) < 0;
+        const closesEntry =
+            inOwnColumn && (beside.price || (areAligned(number, above) && !amongNumbers(number, numbers)));
+        const standsAlone = !beside || closesEntry;
         const owner = standsAlone ? above : beside;
-        if (owner) owner.price ??= number.price;
+        if (owner && !owner.price)
+            Object.assign(owner, { price: number.price, priceLeft: standsAlone ? undefined : number.left });
     }
+    markUnreadPrices(pieces, numbers, lines);
     return lines.sort((one, other) => one.y - other.y);
 }

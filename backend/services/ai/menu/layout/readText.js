@@ -4,7 +4,7 @@ import { letterCount } from './words.js';
 
 const DIGIT = '[0-9०-९]';
 const CURRENCY = String.raw`(?:₹|[$£¥?*@]|(?<![\p{L}\p{M}])(?:rs|inr|रु|रू|रुपये)\.?)`;
-const AMOUNT = String.raw`${DIGIT}{1,2},${DIGIT}{3}|${DIGIT}{1,5}(?:\.${DIGIT}{1,2})?`;
+const AMOUNT = String.raw`(?:${DIGIT}{1,2},${DIGIT}{3}|${DIGIT}{1,5})(?:\.${DIGIT}{1,2})?`;
 const PRICE = String.raw`(?:${CURRENCY} ?)?(?:${AMOUNT})(?!${DIGIT})(?: ?(?:\/ ?[-=]|\/$|-$|${CURRENCY}(?!\p{L}| ?${DIGIT})))?`;
 const PER = String.raw`(?: ?(?:\/|per|प्रति) ?(?:plate|person|head|pc|piece|kg|प्लेट|ताट|किलो|नग)| each)?`;
 const PRICES = new RegExp(String.raw`${PRICE}${PER}(?:[ /|,-]+${PRICE}${PER})*`, 'giu');
@@ -49,7 +49,7 @@ export function partsOf(line) {
     let start = 0;
     const addName = (end) => {
         const name = tidyName(text.slice(start, end));
-        if (letterCount(name) >= 2) add({ text: name }, start, end);
+        if (/\p{L}.*\p{L}/u.test(name)) add({ text: name }, start, end);
     };
     for (const match of text.matchAll(PRICES)) {
         const before = text.slice(start, match.index);
@@ -57,9 +57,19 @@ export function partsOf(line) {
         const [prices, end] = [match[0].slice(own), match.index + match[0].length];
         if (!/[0-9०-९]/.test(prices) || !isPrice(prices, before, text.slice(end))) continue;
         addName(match.index + own);
-        add({ price: amountOf(prices), bare: /^[0-9०-९]+$/.test(prices) }, match.index + own, end);
+        add({ price: amountOf(prices) }, match.index + own, end);
         start = end;
     }
     addName(text.length);
     return parts;
+}
+
+/** 'Puri, Chapati, Bhakri' is three dishes. Any other text comes back as one. */
+export function dishesListedIn(text) {
+    const names = text
+        .split(/,(?![^(]*\))/)
+        .map(tidyName)
+        .filter(Boolean);
+    const isName = (name) => /^[A-Z\u0904-\u0939]/.test(name) && name.split(' ').length <= 4;
+    return names.length > 1 && names.every(isName) ? names : [text];
 }

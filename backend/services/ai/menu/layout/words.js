@@ -2,16 +2,16 @@
 import { plainWords } from '#domain/values/plainText.js';
 import { wordSound } from '#domain/values/soundKey.js';
 
-/** Words are compared by sound, so that one spelling stands for its variants in both scripts. */
-function wordList(text) {
-    const sounds = new Set(plainWords(text).map(wordSound));
-    return (word) => sounds.has(wordSound(word)) || sounds.has(wordSound(word.replace(/e?s$/, '')));
+/** A test for the words of a text, plurals included, compared by `keyOf`. */
+function wordList(text, keyOf = (word) => word) {
+    const keys = new Set(plainWords(text).map(keyOf));
+    return (word) => [word, word.replace(/s$/, ''), word.replace(/es$/, '')].some((form) => keys.has(keyOf(form)));
 }
 
 const SECTIONS = `starter appetizer appetiser soup salad bread dessert sweet beverage drink snack breakfast lunch dinner
     course mains curries gravies vegetable accompaniment side extra chinese punjabi maharashtrian continental italian
     mocktail juice shake counter seafood special speciality specialities combo tandoor chaat items dishes
-    स्टार्टर स्टार्टर्स सूप सॅलड पेय पेये नाश्ता न्याहारी जेवण भाज्या पदार्थ प्रकार मिठाई स्वीट डेझर्ट चायनीज पंजाबी
+    स्टार्टर स्टार्टर्स सूप सुप स्वीट्स सॅलड पेय पेये नाश्ता न्याहारी जेवण भाज्या पदार्थ प्रकार मिठाई स्वीट डेझर्ट चायनीज पंजाबी
     महाराष्ट्रीयन कोर्स स्नॅक्स ड्रिंक ड्रिंक्स काउंटर तोंडी लावणे`;
 const SECTION_QUALIFIERS = `veg non nonveg vegetarian main indian south north hot cold soft welcome our and the of live
     fresh chef s evening morning व्हेज नॉन शाकाहारी मांसाहारी मुख्य मेन गोड थंड गरम इंडियन साऊथ वेलकम स्वागत आणि व`;
@@ -28,18 +28,17 @@ const FOODS = `rice bhat bhaat pulao pulav biryani khichdi dal daal varan amti k
     papad pickle chutney raita koshimbir curd dahi lassi buttermilk tea chai coffee milk soda lemonade sharbat
     halwa kheer jamun jalebi rabdi basundi shrikhand ladoo barfi modak kulfi cream cake brownie pudding falooda
     potato batata tomato onion corn palak methi matar chana chole rajma bhindi cheese butter garlic mango fruit
-    chocolate fries grilled roast steak pie sauce bhel sev
+    chocolate fries grilled roast steak pie sauce bhel sev water wine beer cocktail mojito chips wrap
     भात राईस पुलाव बिर्याणी खिचडी डाळ वरण आमटी कढी रोटी चपाती पोळी पुरी भाकरी भाजी भजी वडी वडा उसळ मिसळ पोहे उपमा शिरा
     चटणी लोणचे कोशिंबीर ताक मठ्ठा चहा कॉफी सरबत ज्यूस थाळी रस्सा करी फ्राय जिलेबी लाडू श्रीखंड आईस्क्रीम पिठलं वांगी टोमॅटो`;
 
 const isSectionWord = wordList(SECTIONS);
 const isQualifier = wordList(SECTION_QUALIFIERS);
 const isMeatless = wordList(MEATLESS);
-const isFood = wordList(`${FOODS} ${NON_VEG} ${MEATLESS} soup salad juice shake सूप`);
-// Sounds blur too much to tell meat from vegetables (mutton, matan; kheema, khima), so these go by their letters.
-const MEATS = new Set(plainWords(NON_VEG));
-const isMeat = (word) =>
-    MEATS.has(word) || MEATS.has(word.replace(/e?s$/, '')) || /^(chi?c?ke?n|चिकन|मट[णन])/.test(word);
+// By sound, so that one spelling stands for its variants in both scripts.
+const isFood = wordList(`${FOODS} ${NON_VEG} ${MEATLESS} soup salad juice shake सूप`, wordSound);
+const isListedMeat = wordList(NON_VEG);
+const isMeat = (word) => isListedMeat(word) || /^(?:ch[aei]c?k[ae]?n|चिकन|मट[णन])/.test(word);
 
 const NOTES = [
     /(?:[\d०-९][ -]?){9,}/,
@@ -47,7 +46,7 @@ const NOTES = [
     /\b(?:mob|mobile|ph|phone|tel|contact|call|e-?mail|address|prop|fssai|gst|gstin|tax|taxes|vat|since|estd)\b/i,
     /\b(?:road|rd|nagar|chowk|marg|opp|near|floor|shop no|dist|colony|lane|sector)\b/i,
     /\b(?:caterers?|catering|restaurant|hotel|menu|thank|thanks|visit|delivery|orders?|timings?|terms|conditions)\b/i,
-    /\b(?:please|note|available|applicable|charges?|charged|minimum|advance|prices?|guests?|pax|bookings?|we|you)\b/i,
+    /\b(?:please|note|available|applicable|charges?|charged|minimum|advance|prices?|guests?|pax|bookings?|we|you|allowed)\b/i,
     /^\W*(?:any|select|choose|choice of) (?:any|one|two|three|four|\d)|\d ?[ap]\.?m\b|^page\b|^welcome\W*$/i,
     /(?:^|[\s(])(?:मो\.|मोबा|फोन|संपर्क|पत्ता ?:|प्रो\.|प्रोप्रा|ता\.|जि\.|रोड|चौक|टीप|सूचना|धन्यवाद|प्रसन्न|नमः|ऑर्डर|कोणत|हॉटेल)/,
     /के?ॅ?टर(?:र्स|िंग)|रेस्टॉरंट|भोजनालय|खानावळ|उपहारगृह|मेन[ूु]|दरपत्रक|मिळेल|मिळतील|जातील|जाईल|राहील|लागेल|आहेत?(?:\W|$)|समोर|शेजारी|जवळ(?:[\s,]|$)/,
@@ -56,7 +55,7 @@ const COLUMN_LABEL =
     /^(?:\P{L}|half|full|qtr|quarter|small|medium|large|regular|pcs?|pieces?|rates?|rs|inr|mrp|qty|per|plate|kg|gms?|ml|sr|no|name|item|particulars|amount|हाफ|फुल|दर|रु|रुपये|किंमत|प्लेट|किलो|नग|तपशील|अ\.|क्र)+$/iu;
 const JOINING = /\b(?:with|in|and|of|a|an|the|on|to|for|from|or|our|is|are|its|by)\b/g;
 const COOKING = /\b(?:served|cooked|made|topped|tossed|marinated|simmered|garnished|flavou?red|prepared|blend)\b/;
-const MARATHI_COOKING = /[ेल]ल[ेीा](?:[\s,.]|$)|सोबत|घालून|युक्त|यांचे|च्या .* /;
+const MARATHI_COOKING = /[ेल]ल[ेीा](?:[\s,.]|$)|सोबत|घालून|युक्त|यांचे|ातील |च्या .* /;
 
 export const hasDevanagari = (text) => /[\u0904-\u0939]/.test(text);
 
@@ -103,6 +102,8 @@ export function proseScore(text) {
 const saysMeat = (text) => /non\W*veg|नॉन\W*व्हेज/i.test(text) || plainWords(text).some(isMeat);
 const saysMeatless = (text) => plainWords(text.replace(/non\W*veg\w*|नॉन\W*व्हेज/gi, '')).some(isMeatless);
 
-/** The name decides; one that says neither follows its heading. */
-export const guessVeg = (name, heading) =>
-    !saysMeat(name) && (saysMeatless(name) || !saysMeat(heading) || saysMeatless(heading));
+/** The name decides, and 'Veg Keema' is veg; a name that says neither follows its heading. */
+export function guessVeg(name, heading) {
+    if (saysMeat(name)) return /^(?:veg|soya|व्हेज|सोया) (?:kh?eema|खिमा|omelet)/i.test(name);
+    return saysMeatless(name) || !saysMeat(heading) || saysMeatless(heading);
+}

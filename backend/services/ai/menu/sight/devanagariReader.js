@@ -1,17 +1,28 @@
 import marathi from '@tesseract.js-data/mar';
 import { createWorker, OEM, PSM } from 'tesseract.js';
+import { clamp, lowest, mean } from '../numbers.js';
 
 const MARGIN = 10;
+const COPIES = 4;
 
 /** Black letters on white with a margin, as a PGM file. */
 function plainPicture({ cover, width, height }) {
     const [fullWidth, fullHeight] = [width + 2 * MARGIN, height + 2 * MARGIN];
     const pixels = Buffer.alloc(fullWidth * fullHeight, 255);
     cover.forEach((ink, cell) => {
-        const firm = Math.min(1, Math.max(0, ink - 0.15) / 0.8);
+        const firm = clamp((ink - 0.15) / 0.8, 0, 1);
         pixels[(Math.floor(cell / width) + MARGIN) * fullWidth + (cell % width) + MARGIN] = 255 * (1 - firm);
     });
     return Buffer.concat([Buffer.from(`P5\n${fullWidth} ${fullHeight}\n255\n`), pixels]);
+}
+
+function repeated({ cover, width, height }) {
+    const row = new Float32Array(cover.length * COPIES);
+    for (let at = 0; at < height * COPIES; at += 1) {
+        const start = Math.floor(at / COPIES) * width;
+        row.set(cover.subarray(start, start + width), at * width);
+    }
+    return { cover: row, width: width * COPIES, height };
 }
 
 async function startWorker() {
@@ -25,23 +36,41 @@ async function startWorker() {
     return worker;
 }
 
-/** Tesseract's Marathi model, started on first use. `read(ink)` gives words, placed from 0 to 1 along the line. */
+/** Tesseract's Marathi model, started on first use. It gives words, placed from 0 to 1 along the line. */
 export function devanagariReader() {
     let starting;
+
+    async function wordsIn(ink, settings) {
+        const worker = await (starting ??= startWorker());
+        const { data } = await worker.recognize(plainPicture(ink), settings, { text: false, blocks: true });
+        return (data.blocks ?? [])
+            .flatMap((block) => block.paragraphs)
+            .flatMap((paragraph) => paragraph.lines)
+            .flatMap((line) => line.words)
+            .map(({ text, confidence, bbox }) => ({
+                text: text.replace(/[\u200c\u200d]/g, '').replace(/(\p{M})\1+/gu, '$1'),
+                confidence: confidence / 100,
+                from: (bbox.x0 - MARGIN) / ink.width,
+                to: (bbox.x1 - MARGIN) / ink.width,
+            }));
+    }
+
     return {
         async read(ink) {
-            const worker = await (starting ??= startWorker());
-            const { data } = await worker.recognize(plainPicture(ink), {}, { text: false, blocks: true });
-            return (data.blocks ?? [])
-                .flatMap((block) => block.paragraphs)
-                .flatMap((paragraph) => paragraph.lines)
-                .flatMap((line) => line.words)
-                .map(({ text, confidence, bbox }) => ({
-                    text: text.replace(/[\u200c\u200d]/g, ''),
-                    confidence: confidence / 100,
-                    from: (bbox.x0 - MARGIN) / ink.width,
-                    to: (bbox.x1 - MARGIN) / ink.width,
-                }));
+            const sureness = (words) => mean(words, ({ confidence }) => confidence);
+            const first = await wordsIn(ink, {});
+            if (sureness(first) > 0.8) return first;
+            // Tesseract's own search for the line can drop vowel signs, or the whole line.
+            const second = await wordsIn(ink, { tessedit_pageseg_mode: PSM.RAW_LINE });
+            return sureness(second) > sureness(first) ? second : first;
+        },
+        /** The model misreads a number that stands alone, so it is shown a row of copies, which then vote. */
+        async readNumber(ink) {
+            const words = await wordsIn(repeated(ink), {});
+            const numbers = words.map(({ text }) => text.match(/[०-९]+/)?.[0]).filter(Boolean);
+            const votes = (number) => numbers.filter((other) => other === number).length;
+            const text = lowest(numbers, (number) => -votes(number)) ?? '';
+            return { text, confidence: Math.min(1, votes(text) / COPIES) };
         },
         close: async () => (await starting)?.terminate(),
     };

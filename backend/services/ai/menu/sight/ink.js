@@ -1,35 +1,51 @@
 // Separates a box's letters from their ground and measures them.
-import { clamp, median, quantile, runsOf, sum } from '../numbers.js';
+import { clamp, lowest, mean, median, quantile, runsOf, sum } from '../numbers.js';
 import { blobsOf, cutOut } from './picture.js';
 
 const HEIGHT = 56;
 
-const colourAt = (data, cell) => [data[cell * 3], data[cell * 3 + 1], data[cell * 3 + 2]];
+// Colour is blurred more than brightness in a JPEG, so the planes count as they do towards brightness.
+const BRIGHTNESS = [0.3, 0.55, 0.15];
 
 const middleColour = (data, cells) => [0, 1, 2].map((plane) => median(cells.map((cell) => data[cell * 3 + plane])));
 
-/** Colour is blurred more than brightness in a JPEG, so brightness counts most. */
 function toneOf(data, cell, weights) {
     return data[cell * 3] * weights[0] + data[cell * 3 + 1] * weights[1] + data[cell * 3 + 2] * weights[2];
 }
 
-/** The ground is the commonest colour; the ink is what lies furthest from it along the middle of the line. */
-function coloursOf({ data, width, height }) {
-    const cells = Array.from({ length: Math.floor((width * height) / 3) }, (_, at) => at * 3);
-    const band = (from, to) => cells.slice(cells.length * from, cells.length * to);
-    // The rims count double, since heavy letters cover most of the middle.
-    const ground = middleColour(data, [...cells, ...band(0.04, 0.2), ...band(0.8, 0.96)]);
-    const middle = band(0.25, 0.75);
-    const distances = middle.map((cell) => sum(colourAt(data, cell).map((value, at) => Math.abs(value - ground[at]))));
-    const far = quantile(distances, 0.9);
-    const inked = middle.filter((_, at) => distances[at] >= far);
-    const colour = middleColour(data, inked);
-    return { ground, colour };
+/** The direction in which the colours of some cells vary most. */
+function contrastWeights(data, cells) {
+    const planes = [0, 1, 2].map((plane) => {
+        const values = cells.map((cell) => data[cell * 3 + plane]);
+        const centre = mean(values);
+        return values.map((value) => value - centre);
+    });
+    const lead = lowest(planes, (values) => -sum(values, Math.abs));
+    return planes.map((values, plane) => BRIGHTNESS[plane] * sum(values.map((value, at) => value * lead[at])));
+}
+
+/** Of a box's two tones, the ground is the one that runs unbroken along the rows nearest to the letters. */
+function coloursOf({ data, width }) {
+    const everyOther = (row) => Array.from({ length: width / 2 }, (_, at) => row * width + at * 2);
+    const rows = Array.from({ length: HEIGHT }, (_, row) => everyOther(row));
+    const middle = rows.slice(HEIGHT * 0.25, HEIGHT * 0.75).flat();
+    const weights = contrastWeights(data, middle);
+    const tone = (cell) => toneOf(data, cell, weights);
+    const [dark, light] = [0.06, 0.94].map((share) => quantile(middle.map(tone), share));
+    const isLight = (cell) => tone(cell) > (dark + light) / 2;
+    const votes = rows.map((cells, row) => {
+        const lean = mean(cells, (cell) => (isLight(cell) ? 1 : -1));
+        return lean ** 5 * (1.25 - Math.abs((2 * row + 1) / HEIGHT - 1));
+    });
+    const onLight = sum(votes) > 0;
+    const ground = middle.filter((cell) => isLight(cell) === onLight);
+    const inked = middle.filter((cell) => (onLight ? tone(cell) <= dark : tone(cell) >= light));
+    return { ground: middleColour(data, ground), colour: middleColour(data, inked) };
 }
 
 /** How much ink each pixel holds, from 0 to 1. */
 function coverOf({ data, width, height }, { ground, colour }) {
-    const weights = [0.3, 0.55, 0.15].map((share, plane) => share * (colour[plane] - ground[plane]));
+    const weights = BRIGHTNESS.map((share, plane) => share * (colour[plane] - ground[plane]));
     const [none, full] = [toneOf(ground, 0, weights), toneOf(colour, 0, weights)];
     const cover = new Float32Array(width * height);
     for (let cell = 0; cell < cover.length; cell += 1) {
@@ -72,6 +88,18 @@ function bandOf(rows, least) {
     return bands.sort((one, other) => weight(other) - weight(one))[0] ?? { from: 0, to: HEIGHT };
 }
 
+/** The columns that hold letters, without the dots of a leader at either end, which make both models drop letters. */
+function letterSpan(columns, { faint, tall }) {
+    const marks = runsOf(columns.length, (column) => columns[column] > 0);
+    const isLetter = ({ from, to }) => columns.slice(from, to).some((count) => count > faint);
+    const [first, last] = [marks.find(isLetter), marks.findLast(isLetter)];
+    if (!first) return { from: 0, to: columns.length };
+    return {
+        from: first.from - marks[0].from > tall * 0.2 ? first.from - 1 : 0,
+        to: marks.at(-1).to - last.to > tall * 0.45 ? last.to + 1 : columns.length,
+    };
+}
+
 /** The length of the bars that Devanagari words hang from, in pixels. */
 function headlineOf(cover, width, core) {
     const size = core.to - core.from;
@@ -86,7 +114,8 @@ function headlineOf(cover, width, core) {
 
 /**
  * `cover` is the level, cleaned line and `columns` the ink in each of its columns. `core` is the band of small letters
- * and `tall` the height of capitals, all in its own pixels, each of which is `scale` pixels of the page.
+ * and `tall` the height of capitals, all in its own pixels, each of which is `scale` pixels of the page. A column with
+ * at most `faint` ink holds no more than a dot or a dash.
  */
 export function inkOf(picture, box) {
     const strip = cutOut(picture, box, HEIGHT);
@@ -99,9 +128,14 @@ export function inkOf(picture, box) {
     const core = bandOf(rows, usual * 0.5);
     const tall = Math.max(8, core.to - Math.min(core.from, bandOf(rows, usual * 0.06).from));
     const hangs = headlineOf(cover, width, core) > width * 0.1;
-    return { ...colours, cover, width, height: HEIGHT, columns, stroke, core, tall, hangs, scale: box.height / HEIGHT };
+    const faint = Math.max(stroke * 1.8, tall * 0.25);
+    const span = letterSpan(columns, { faint, tall });
+    for (let row = 0; row < cover.length; row += width)
+        cover.fill(0, row, row + span.from).fill(0, row + span.to, row + width);
+    const measures = { stroke, faint, core, tall, span, hangs, scale: box.height / HEIGHT };
+    return { ...colours, ...measures, cover, width, height: HEIGHT, columns };
 }
 
-/** The empty stretches between a line's first and last ink. With `faint`, dots and dashes count as empty. */
-export const gapsOf = ({ columns, width }, faint = 0) =>
-    runsOf(width, (column) => columns[column] <= faint).filter(({ from, to }) => from > 0 && to < width);
+/** The empty stretches between a line's first and last ink. */
+export const gapsOf = ({ columns, width }) =>
+    runsOf(width, (column) => !columns[column]).filter(({ from, to }) => from > 0 && to < width);

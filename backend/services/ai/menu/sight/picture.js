@@ -13,7 +13,7 @@ async function pixelsOf(pipeline) {
 const pipelineOf = ({ data, width, height }) => sharp(data, { raw: { width, height, channels: 3 } });
 
 /** Small photos are enlarged too, since both recognisers read smooth letters better than blocky ones. */
-export const openPicture = (file) =>
+export const openPicture = async (file) =>
     pixelsOf(
         sharp(file, { limitInputPixels: MOST_PIXELS })
             .autoOrient()

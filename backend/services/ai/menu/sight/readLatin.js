@@ -57,9 +57,18 @@ function spaced(letters, ink) {
     return letters.map((letter, at) => (at && startsWord(letter, at) ? ' ' : '') + letter.text).join('');
 }
 
+/** Paints over whatever lies outside the line's letters. */
+function withoutLeaders(strip, { span, width, ground }) {
+    for (let cell = 0; cell < strip.width * strip.height; cell += 1) {
+        const column = (((cell % strip.width) + 0.5) * width) / strip.width;
+        if (column < span.from || column > span.to) strip.data.set(ground, cell * 3);
+    }
+    return strip;
+}
+
 async function readStretched(picture, { box, ink }, stretch) {
     const width = clamp(Math.round((box.width * HEIGHT * stretch) / box.height / 8) * 8, 32, WIDEST);
-    const letters = lettersOf(await recognise(cutOut(picture, box, HEIGHT, width)));
+    const letters = lettersOf(await recognise(withoutLeaders(cutOut(picture, box, HEIGHT, width), ink)));
     const counted = letters.filter(({ text }) => /\w/.test(text));
     return { text: spaced(letters, ink), confidence: mean(counted, ({ chance }) => chance) };
 }

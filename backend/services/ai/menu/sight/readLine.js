@@ -5,11 +5,16 @@ import { partOf } from './picture.js';
 import { readLatin } from './readLatin.js';
 
 const SURE_LATIN = 0.9;
+const CERTAIN_LATIN = 0.97;
 const SURE_DEVANAGARI = 0.8;
+// The longest that a price can be, in heights of its letters.
+const PRICE_LENGTH = 7;
 
-const hasDevanagariLetter = ({ text }) => /[\u0904-\u0939]/.test(text);
-const isSureWord = (word) =>
-    hasDevanagariLetter(word) && !/[\d०-९]/.test(word.text) && word.confidence > SURE_DEVANAGARI;
+export const hasDevanagariLetter = ({ text }) => /[\u0904-\u0939]/.test(text);
+const isWord = (word) => hasDevanagariLetter(word) && !/[\d०-९]/.test(word.text);
+const isSureWord = (word) => isWord(word) && word.confidence > SURE_DEVANAGARI;
+const isLikelyWord = (word) => isWord(word) && word.confidence > 0.6;
+const isEnglish = ({ text, confidence }) => /[a-z]{4}/i.test(text) && confidence > SURE_LATIN;
 
 function joined(words) {
     const length = sum(words, ({ text }) => text.length) || 1;
@@ -19,44 +24,57 @@ function joined(words) {
     };
 }
 
-/** The Latin model takes १२० for 920 with some confidence, so Tesseract wins wherever it is sure of such digits. */
-function better(devanagari, latin) {
-    if (/[०-९]{2}/.test(devanagari.text) && !/[a-z]{3}/i.test(latin.text)) {
-        if (devanagari.confidence > 0.85 || latin.confidence < 0.97) return { ...devanagari, rival: latin.text };
-        return { ...latin, rival: devanagari.text };
-    }
-    const readsMost = latin.text.length >= devanagari.text.length * 0.4;
-    if (latin.confidence > SURE_LATIN && readsMost) return latin;
-    return hasDevanagariLetter(devanagari) && devanagari.confidence > latin.confidence - 0.35 ? devanagari : latin;
+/** The Latin model takes १२० for 920 with some confidence, so the loser stays as `rival` for the page to settle. */
+async function asNumber(ink, latin, devanagari) {
+    if (ink.width > ink.tall * PRICE_LENGTH || isEnglish(latin)) return undefined;
+    const number = await devanagari.readNumber(ink);
+    if (number.text.length < 2 || number.confidence < 0.5) return undefined;
+    if (!/\d\d/.test(latin.text) || latin.confidence < 0.8) return { ...number, confidence: SURE_LATIN };
+    if (latin.confidence > CERTAIN_LATIN) return { ...latin, rival: number.text };
+    return { ...number, confidence: SURE_LATIN, rival: latin.text };
 }
 
-/** Gives each stretch of doubtful words to the Latin model for a second opinion. */
-async function mended(picture, line, words) {
+function better(marathi, latin) {
+    if (/[०-९]{2}/.test(marathi.text) && marathi.confidence > 0.85 && latin.confidence < CERTAIN_LATIN) return marathi;
+    if (latin.confidence > SURE_LATIN && latin.text.length >= marathi.text.length * 0.4) return latin;
+    return hasDevanagariLetter(marathi) && marathi.confidence > latin.confidence - 0.35 ? marathi : latin;
+}
+
+/** Reads each stretch of doubtful words again on its own, as English or as a number. */
+async function mended(picture, line, words, devanagari) {
     const result = [...words];
-    const margin = (line.ink.tall * 0.25) / line.ink.width;
-    for (const { from, to } of runsOf(words.length, (at) => !isSureWord(words[at])).reverse()) {
+    const margin = (line.ink.tall * 0.3) / line.ink.width;
+    const isKept = (word) => isLikelyWord(word) || /^र[ुू]\.?$/.test(word.text);
+    for (const { from, to } of runsOf(words.length, (at) => !isKept(words[at])).reverse()) {
         const doubtful = joined(words.slice(from, to));
         if (!/[\p{L}\p{N}]/u.test(doubtful.text)) continue;
         const start = from ? Math.max(words[from - 1].to, words[from].from - margin) : 0;
         const end = to < words.length ? Math.min(words[to].from, words[to - 1].to + margin) : 1;
         if (end <= start) continue;
         const box = partOf(line.box, start, end);
-        const latin = await readLatin(picture, { box, ink: inkOf(picture, box) });
-        const choice = better(doubtful, latin);
-        if (choice.confidence > SURE_LATIN) result.splice(from, to - from, choice);
+        const ink = inkOf(picture, box);
+        const latin = await readLatin(picture, { box, ink });
+        const endsInNumber = to === words.length && doubtful.text.match(/\p{N}+/gu)?.length === 1;
+        const choice = (endsInNumber && (await asNumber(ink, latin, devanagari))) || better(doubtful, latin);
+        if (choice.confidence >= (/\d.*\d/.test(doubtful.text) ? 0.7 : SURE_LATIN))
+            result.splice(from, to - from, choice);
     }
-    return joined(result);
+    const { rival } = result.at(-1);
+    return { ...joined(result), rival: rival && joined([...result.slice(0, -1), { text: rival }]).text };
 }
 
-/** A line's `{ text, confidence }`. On a `marathiPage`, numbers are tried in both kinds of digit. */
+/** A line's `{ text, confidence, rival? }`. On a `marathiPage`, numbers are tried in both kinds of digit. */
 export async function readLine(picture, line, devanagari, marathiPage) {
     let latin;
     if (!line.ink.hangs) {
         latin = await readLatin(picture, line);
-        const mayBeMarathi = marathiPage && !/[a-z]{4}/i.test(latin.text);
-        if (latin.confidence > SURE_LATIN && !mayBeMarathi) return latin;
+        const hasWords = /[a-z]{4}/i.test(latin.text);
+        const enough = marathiPage ? (hasWords ? CERTAIN_LATIN : 1) : hasWords ? 0.75 : SURE_LATIN;
+        if (latin.confidence > enough) return latin;
     }
     const words = await devanagari.read(line.ink);
-    if (words.some(isSureWord)) return mended(picture, line, words);
-    return better(joined(words), latin ?? (await readLatin(picture, line)));
+    const mayMix = (line.ink.hangs || marathiPage) && words.length > 1 && words.some(isLikelyWord);
+    if (mayMix || words.some(isSureWord)) return mended(picture, line, words, devanagari);
+    latin ??= await readLatin(picture, line);
+    return (marathiPage && (await asNumber(line.ink, latin, devanagari))) || better(joined(words), latin);
 }

@@ -4,7 +4,7 @@ import { devanagariReader } from './devanagariReader.js';
 import { commonAngle, findBoxes, isLong } from './findBoxes.js';
 import { inkOf } from './ink.js';
 import { turned } from './picture.js';
-import { readLine } from './readLine.js';
+import { hasDevanagariLetter, readLine } from './readLine.js';
 import { splitBoxes } from './splitBoxes.js';
 
 const GLANCE_PIXELS = 0.4e6;
@@ -14,8 +14,6 @@ const BEST_LINE_HEIGHT = 30;
 const MOST_LINES = 600;
 const SAMPLE_LINES = 5;
 const SLIGHT_TILT = 0.02;
-
-const isMarathi = ({ text }) => /[\u0904-\u0939]/.test(text);
 
 /** Reads a few lines, and if they make little sense, reads them the other way up too. */
 async function isUpsideDown(picture, boxes, angle, devanagari) {
@@ -47,7 +45,7 @@ function slopeField(boxes) {
 }
 
 function pieceOf({ box, ink, left, right }, reading, drop) {
-    const size = isMarathi(reading) ? ink.core.to - ink.core.from : ink.tall;
+    const size = hasDevanagariLetter(reading) ? ink.core.to - ink.core.from : ink.tall;
     const y = box.y + (ink.core.to - size / 2 - ink.height / 2) * ink.scale - drop;
     const { colour, ground } = ink;
     return { ...reading, left, right, y, size: size * ink.scale, stroke: ink.stroke * ink.scale, colour, ground };
@@ -56,11 +54,14 @@ function pieceOf({ box, ink, left, right }, reading, drop) {
 /** A page keeps to one kind of digit, so numbers that could be either follow the rest. */
 function withAgreedDigits(pieces) {
     const isDevanagari = (text) => /[०-९]/.test(text);
-    const numbers = pieces.filter(({ text }) => /^\P{L}*[\d०-९]{2}\P{L}*$/u.test(text));
+    const numbers = pieces.filter(({ text }) => /[\d०-९]{2}\P{L}*$/u.test(text));
     const devanagariPage = sum(numbers, ({ text }) => (isDevanagari(text) ? 1 : -1)) > 0;
-    return pieces.map(({ rival, ...piece }) =>
-        rival && isDevanagari(rival) === devanagariPage ? { ...piece, text: rival } : piece,
-    );
+    return pieces.map(({ rival, ...piece }) => {
+        if (rival && isDevanagari(rival) === devanagariPage) return { ...piece, text: rival };
+        // No price is better than a wrong one.
+        const isMisread = devanagariPage && /^\d+$/.test(piece.text) && piece.confidence < 0.95;
+        return isMisread ? { ...piece, confidence: 0 } : piece;
+    });
 }
 
 async function readPage(photo, devanagari, onProgress) {
@@ -82,7 +83,7 @@ async function readPage(photo, devanagari, onProgress) {
     const pieces = [];
     // Lines that look like Devanagari go first, to learn whether the page is Marathi before its numbers are read.
     for (const line of lines.sort((one, other) => other.ink.hangs - one.ink.hangs)) {
-        const marathiPage = pieces.filter((piece) => isMarathi(piece) && piece.confidence > 0.8).length >= 2;
+        const marathiPage = pieces.filter((piece) => hasDevanagariLetter(piece) && piece.confidence > 0.8).length >= 2;
         const reading = await readLine(picture, line, devanagari, marathiPage);
         pieces.push(pieceOf(line, reading, slopeAt(line.box.y) * (line.box.x - picture.width / 2)));
         onProgress(0.35 + (0.6 * pieces.length) / lines.length);

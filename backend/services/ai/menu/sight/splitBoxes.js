@@ -1,4 +1,5 @@
 // The detector runs close columns together, and joins names to prices along dotted leaders. This parts them again.
+import { runsOf } from '../numbers.js';
 import { gapsOf, inkOf } from './ink.js';
 import { partOf } from './picture.js';
 
@@ -9,8 +10,9 @@ function measured(picture, box) {
     return { box, ink, pageX, left: pageX(start), right: pageX(ink.columns.findLastIndex(Boolean) + 1) };
 }
 
-/** Whether the lines above and below start a column at `x`, and leave the space before it clear. */
-function startsColumn(line, x, lines) {
+/** Whether the lines above and below start a column where a gap ends, and leave the gap clear. */
+function startsColumn(line, { from, to }, lines) {
+    const x = line.pageX(to);
     const { height, y } = line.box;
     const near = lines.filter((other) => other !== line && Math.abs(other.box.y - y) < height * 3.6);
     const startsHere = (other) => Math.abs(other.left - x) < height * 0.2;
@@ -18,17 +20,16 @@ function startsColumn(line, x, lines) {
     const adjacent = near.filter((other) => Math.abs(other.box.y - y) < height * 1.5);
     const crossed = adjacent.some((other) => other.left < x - height && other.right > x && !breaksHere(other));
     const starts = near.filter(startsHere).length;
-    return starts >= (crossed ? 3 : 1) && starts + near.filter(breaksHere).length >= 2;
+    const witnesses = to - from > line.ink.tall * 0.65 ? 1 : 2;
+    return starts >= (crossed ? 3 : 1) && starts + near.filter(breaksHere).length >= witnesses;
 }
 
 function cutsOf(line, lines) {
-    const { ink } = line;
-    const leaders = gapsOf(ink, Math.max(ink.stroke * 1.8, ink.tall * 0.22)).filter(
-        ({ from, to }) => to - from > ink.tall * 2.2,
-    );
-    const gutters = line.breaks.filter(
-        ({ from, to }) => to - from > ink.tall * 1.3 || startsColumn(line, line.pageX(to), lines),
-    );
+    const { columns, width, faint, tall } = line.ink;
+    // A headline is as thin as a leader, but never runs alone for long.
+    const isLeader = ({ from, to }) => to - from > tall * (from === 0 || to === width ? 1.5 : 2.2);
+    const leaders = runsOf(width, (column) => columns[column] <= faint).filter(isLeader);
+    const gutters = line.breaks.filter((gap) => gap.to - gap.from > tall * 1.3 || startsColumn(line, gap, lines));
     const inLeader = (gap) => leaders.some(({ from, to }) => gap.from >= from && gap.to <= to);
     return [...leaders, ...gutters.filter((gap) => !inLeader(gap))].sort((one, other) => one.from - other.from);
 }
