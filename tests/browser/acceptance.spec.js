@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { silentEngine } from '../support/engines.js';
+import { ENGLISH_MENU, menuPicture } from '../support/menuPictures.js';
 import { fillBooking, saveBooking } from './support/bookingSteps.js';
 import { button, dialog, expectFigure, press, row, shown, type } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
+import { pickPhoto } from './support/photoSteps.js';
 import { riceKitchen } from './support/riceKitchen.js';
 
 // The product's twelve acceptance checks, in Chromium at 390×844 against the real server.
@@ -198,4 +201,32 @@ test('10. offline write: a payment, with a reload while it is queued', async ({
     await expect(button(page, 'Pending sync')).toBeHidden({ timeout: 30_000 });
     await signIn(secondPhone, BOOKING);
     await expectFigure(secondPhone, 'Balance due', '₹77,500');
+});
+
+const isEmpty = (records) => Object.values(records).every((rows) => rows.length === 0);
+
+test('11. AI menu upload', async ({ page, signIn, stored }) => {
+    await signIn(page, '/menu');
+    await press(page, 'AI menu upload');
+    await pickPhoto(page, await menuPicture(ENGLISH_MENU));
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await expect(page.getByRole('checkbox', { name: /Paneer Tikka/ })).toBeChecked({ timeout: 65_000 });
+    await press(page, 'Reject all');
+    await press(dialog(page), 'Reject all');
+    await expect(page.getByText('No dishes yet')).toBeVisible();
+    expect(isEmpty(await stored())).toBe(true);
+});
+
+test.describe(() => {
+    test.use({ standInOptions: { aiEngines: { menu_upload: silentEngine }, aiTimeoutMs: 2000 } });
+
+    test('12. AI failure', async ({ page, signIn, stored }) => {
+        await signIn(page, '/menu/upload');
+        await pickPhoto(page, await menuPicture(ENGLISH_MENU));
+        await expect(page.getByRole('alert')).toContainText(/Failed.*took too long/);
+        await press(page, 'Try again');
+        await expect(page.getByRole('progressbar')).toBeVisible();
+        await expect(page.getByRole('alert')).toContainText('Failed');
+        expect(isEmpty(await stored())).toBe(true);
+    });
 });

@@ -13,6 +13,7 @@ export default function ListRow({
     action = null, // a button at the end, outside the row's own press
     onPress = null,
     checked = undefined, // true or false makes the row a checkbox
+    tinted = false, // for a row that heads others
     children = null, // badges and the like, below the detail
 }) {
     const isCheckbox = checked !== undefined;
@@ -20,7 +21,7 @@ export default function ListRow({
     const pressProps = onPress && { onPress, ...(isCheckbox && { role: 'checkbox', 'aria-checked': checked }) };
 
     return (
-        <View className="flex-row items-center border-b border-tint bg-surface">
+        <View className={`flex-row items-center border-b border-tint ${tinted ? 'bg-tint' : 'bg-surface'}`}>
             <Body {...pressProps} className="min-h-14 flex-1 flex-row items-center gap-3 px-4 py-2">
                 {isCheckbox && <Glyph name={checked ? 'check-circle-fill' : 'circle'} size={22} />}
                 {lead}

@@ -17,7 +17,7 @@ export function byVendor({ records, kit: { t, format } }, lines) {
 }
 
 /** What to buy. `days` says in words which days it is for; `missing` are the dishes that it leaves out. */
-export function kiranaPaper({ records, kit }, { days, toBuy, missing = [] }) {
+export function kiranaPaper({ records, kit }, { title = kit.t('kirana.title'), days, toBuy, missing = [] }) {
     const { t, format } = kit;
     const row = ({ ingredient, shortfall }) => ({
         label: format.name(ingredient),
@@ -28,13 +28,13 @@ export function kiranaPaper({ records, kit }, { days, toBuy, missing = [] }) {
     return makePaper(
         { records, kit },
         {
-            title: t('kirana.title'),
+            title,
             about: [days],
             facts: [{ label: t('common.date'), value: days }],
             sections: [
-                ...byVendor({ records, kit }, toBuy).map(({ title, lines }) => ({
-                    heading: title,
-                    blocks: [{ kind: 'figures', rows: lines.map(row) }],
+                ...byVendor({ records, kit }, toBuy).map((group) => ({
+                    heading: group.title,
+                    blocks: [{ kind: 'figures', rows: group.lines.map(row) }],
                 })),
                 missing.length > 0 && {
                     blocks: [{ kind: 'note', label: t('kirana.recipeMissing'), text: missingNames }],

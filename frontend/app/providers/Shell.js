@@ -1,10 +1,12 @@
 import Octicons from '@expo/vector-icons/Octicons';
 import { useFonts } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import LanguageProvider from '../i18n/LanguageProvider.js';
 import AppNavigator from '../navigation/AppNavigator.js';
 import UnreadablePage from '../screens/sync/UnreadablePage.js';
+import { forgetPhotos } from '../services/photoFiles';
 import { usePreferences, useSignIn } from '../store/hooks.js';
 import { FONT_FILES } from '../theme/fonts.js';
 import FeedbackProvider from './FeedbackProvider.js';
@@ -14,8 +16,14 @@ import PaletteProvider from './PaletteProvider.js';
 export default function Shell() {
     const [hasFonts, fontFault] = useFonts({ ...FONT_FILES, ...Octicons.font });
     const { theme, ...wording } = usePreferences();
-    const isLoading = useSignIn().status === 'loading';
+    const { status } = useSignIn();
+    const isLoading = status === 'loading';
     const startFault = useSelector((state) => isLoading && state.phone.storageFault);
+
+    // Photos belong to the account, so none stays on a phone that is signed out.
+    useEffect(() => {
+        if (status === 'signedOut') forgetPhotos();
+    }, [status]);
 
     if ((isLoading && !startFault) || !(hasFonts || fontFault)) return null;
     return (

@@ -1,22 +1,13 @@
 import { multiplyQuantity, neededQuantity, subtractQuantity, sumQuantity } from '#domain/values/quantity.js';
+import { convert, converts } from '#domain/values/units.js';
 import { ingredientNamed } from '../recipes/ingredients.js';
 import { proposeRecipe } from '../recipes/proposeRecipe.js';
 
-const MEASURES = {
-    kg: { of: 'weight', size: 1000, pack: 0.25 },
-    g: { of: 'weight', size: 1, pack: 50 },
-    L: { of: 'volume', size: 1000, pack: 0.5 },
-    ml: { of: 'volume', size: 1, pack: 100 },
-    pcs: { of: 'count', size: 1, pack: 1 },
-};
-
-const converts = (from, to) => MEASURES[from].of === MEASURES[to].of;
-const convert = (qty, from, to) => multiplyQuantity(qty, MEASURES[from].size / MEASURES[to].size);
+// For what the recipe base does not list.
+const USUAL_PACKS = { kg: 0.25, g: 50, L: 0.5, ml: 100, pcs: 1 };
 
 const packOf = (ingredient, unit) =>
-    ingredient && converts(ingredient.unit, unit)
-        ? convert(ingredient.pack, ingredient.unit, unit)
-        : MEASURES[unit].pack;
+    ingredient && converts(ingredient.unit, unit) ? convert(ingredient.pack, ingredient.unit, unit) : USUAL_PACKS[unit];
 
 function purchase(line, ingredient, estimated) {
     const pack = packOf(ingredient, line.unit);

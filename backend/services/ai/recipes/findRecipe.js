@@ -1,7 +1,8 @@
 import { plainWords } from '#domain/values/plainText.js';
 import { joinSounds, wordSound } from '#domain/values/soundKey.js';
 import { asJain, withMains } from './adapt.js';
-import { isMeat, namesOf } from './ingredients.js';
+import { namesOf } from '#domain/values/sameName.js';
+import { isMeat } from './ingredients.js';
 import { DISHES } from './recipeBase.js';
 import { FRUITS, isKnownWord, MAINS, meaningsOf, STYLES, tellingWords } from './vocabulary.js';
 

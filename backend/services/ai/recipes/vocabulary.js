@@ -2,7 +2,7 @@ import { closest, distance } from 'fastest-levenshtein';
 import { plainWords, remembering } from '#domain/values/plainText.js';
 import { wordOutline, wordSound } from '#domain/values/soundKey.js';
 import { FILLERS, GRAVY_STYLES, MAIN_INGREDIENTS, SAME_WORDS } from './data/words.js';
-import { namesOf } from './ingredients.js';
+import { namesOf } from '#domain/values/sameName.js';
 import { groupsIn } from './readData.js';
 import { DISHES } from './recipeBase.js';
 

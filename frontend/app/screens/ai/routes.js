@@ -1,1 +1,1 @@
-export default [];
+export default [{ name: 'MenuUpload', path: 'menu/upload', load: () => require('./MenuUploadPage.js').default }];

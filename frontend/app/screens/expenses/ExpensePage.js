@@ -1,5 +1,6 @@
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../store/hooks.js';
+import PhotoField from '../photos/PhotoField.js';
 import BookingField from '../shared/BookingField.js';
 import LinkField from '../shared/LinkField.js';
 import { needsAmount } from '../shared/needsAmount.js';
@@ -24,6 +25,7 @@ export default function ExpensePage({ route }) {
                 { name: 'date', label: t('common.date') },
                 { name: 'note', label: t('common.note') },
                 { name: 'booking_id', label: t('table.booking'), as: BookingField },
+                { name: 'receipt_key', label: t('photos.receipt'), as: PhotoField },
             ]}
         />
     );

@@ -5,6 +5,7 @@ import { saveRecipe } from '../../commands/recipes.js';
 import { useFeedback } from '../../components/feedback.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
+import RecipeSuggestion from '../ai/RecipeSuggestion.js';
 import FormField from '../shared/FormField.js';
 import FormPage from '../shared/FormPage.js';
 import MissingPage from '../shared/MissingPage.js';
@@ -29,7 +30,7 @@ function RecipeForm({ dish }) {
     );
     const form = useTypedForm({
         fields: {},
-        extras: { lines: saved.map(typedLine) },
+        extras: { lines: saved.map(typedLine), source: null },
         draftKey: `recipe/${dish.id}`,
         check: ({ lines }) =>
             lines.some((line) => readLine(line).error) ? { lines: { code: 'check_quantities' } } : {},
@@ -42,6 +43,7 @@ function RecipeForm({ dish }) {
 
     return (
         <FormPage form={form} title={format.name(dish)}>
+            <RecipeSuggestion form={form} dish={dish} />
             <FormField form={form} name="lines" as={RecipeLines} />
         </FormPage>
     );

@@ -6,6 +6,7 @@ import PillButton from '../../components/PillButton.js';
 import { byVendor, kiranaPaper } from '../../documents/kirana.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
+import KiranaSuggestions from '../ai/KiranaSuggestions.js';
 import SendButtons from '../papers/SendButtons.js';
 import Page from '../shared/Page.js';
 import BoughtPrompt from './BoughtPrompt.js';
@@ -60,6 +61,7 @@ export default function KiranaList({
                 />
             ))}
             <MissingRecipes missing={missing} />
+            {toBuy.length + missing.length > 0 && <KiranaSuggestions kirana={kirana} days={days} />}
             {covered.length > 0 && (
                 <Panel folds startsShut title={t('kirana.covered')} icon="package">
                     <NeededList lines={covered} />

@@ -1,5 +1,6 @@
 import { useLanguage } from '../../i18n/useLanguage.js';
 import RecipeSummary from '../ingredients/RecipeSummary.js';
+import PhotoField from '../photos/PhotoField.js';
 import RecordFormPage from '../shared/RecordFormPage.js';
 import { dishInputs } from './inputs.js';
 
@@ -11,7 +12,7 @@ export default function DishPage({ route }) {
             table="menu_item"
             id={id}
             title={id ? t('table.menu_item') : t('menu.addDish')}
-            inputs={dishInputs(t)}
+            inputs={[...dishInputs(t), { name: 'photo_key', label: t('photos.dish'), as: PhotoField }]}
             renderMore={() => id && <RecipeSummary dishId={id} />}
         />
     );

@@ -1,4 +1,5 @@
 import ChipRow from '../../components/ChipRow.js';
+import PillButton from '../../components/PillButton.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import CategoryList from './CategoryList.js';
 import DishList from './DishList.js';
@@ -20,5 +21,14 @@ export default function MenuPage({ navigation, route }) {
             onChange={(chosen) => navigation.setParams({ tab: chosen })}
         />
     );
-    return <List title={t('menu.title')} tabs={tabs} />;
+    const upload = (
+        <PillButton
+            compact
+            variant="outlined"
+            icon="device-camera"
+            title={t('ai.menuUpload')}
+            onPress={() => navigation.navigate('MenuUpload')}
+        />
+    );
+    return <List title={t('menu.title')} tabs={tabs} actions={upload} />;
 }

@@ -3,7 +3,7 @@ import { TABLES } from '@catering/domain/records/tables.js';
 import { categoriesInOrder } from '@catering/domain/rules/menu.js';
 import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
-import { addDish } from '../../commands/addDish.js';
+import { addDish } from '../../commands/addDishes.js';
 import ChoiceField from '../../components/fields/ChoiceField.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';

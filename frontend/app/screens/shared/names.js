@@ -11,3 +11,9 @@ export function nameInputs(table, t) {
         { name: marathi, label: t('common.marathiName'), hint: t('common.eitherName') },
     ];
 }
+
+/** A form's `check` that a record with two names has one of them. */
+export function missingName(table, values) {
+    const { names } = TABLES[table];
+    return names?.every((name) => values[name] === null) ? { [names[0]]: { code: 'needs_a_name' } } : {};
+}

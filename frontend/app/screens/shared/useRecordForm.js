@@ -1,6 +1,7 @@
 import { TABLES } from '@catering/domain/records/tables.js';
 import { useDispatch } from 'react-redux';
 import { saveRecord } from '../../commands/records.js';
+import { missingName } from './names.js';
 import useTypedForm from './useTypedForm.js';
 
 /**
@@ -21,7 +22,7 @@ export default function useRecordForm({
     onSaved,
 }) {
     const dispatch = useDispatch();
-    const { fields: definitions, names } = TABLES[table];
+    const definitions = TABLES[table].fields;
     const fields = Object.fromEntries(
         inputs.filter(({ name }) => name in definitions).map(({ name }) => [name, definitions[name]]),
     );
@@ -33,7 +34,7 @@ export default function useRecordForm({
         extras,
         draftKey,
         check: (values) => ({
-            ...(names?.every((name) => values[name] === null) && { [names[0]]: { code: 'needs_a_name' } }),
+            ...missingName(table, values),
             ...check?.(values),
         }),
         async onSave(values, changed) {

@@ -1,0 +1,56 @@
+import { menuCandidates } from '@catering/domain/rules/suggestions.js';
+import { useDispatch, useSelector } from 'react-redux';
+import { keepDraft, selectDraft } from '../../commands/drafts.js';
+import { uploadPhoto } from '../../commands/photos.js';
+import EmptyState from '../../components/EmptyState.js';
+import PillButton from '../../components/PillButton.js';
+import { useLanguage } from '../../i18n/useLanguage.js';
+import { useRecords } from '../../store/hooks.js';
+import PhotoButtons from '../photos/PhotoButtons.js';
+import Page from '../shared/Page.js';
+import JobStatus from './JobStatus.js';
+import MenuReview from './MenuReview.js';
+import useAiJob from './useAiJob.js';
+
+// Reviewing 200 dishes takes a while, so the list is kept like any half-filled form.
+const DRAFT = 'menuReview';
+
+export default function MenuUploadPage({ navigation }) {
+    const { t } = useLanguage();
+    const dispatch = useDispatch();
+    const records = useRecords();
+    const candidates = useSelector((state) => selectDraft(state, DRAFT));
+    const keep = (list) => dispatch(keepDraft(DRAFT, list));
+    const job = useAiJob(({ categories }) =>
+        keep(
+            menuCandidates(
+                records,
+                categories.map((group) => ({ ...group, name: group.name || t('ai.otherDishes') })),
+            ),
+        ),
+    );
+
+    function read(bytes) {
+        let input_key;
+        job.start(async () => ({ kind: 'menu_upload', input_key: (input_key ??= await dispatch(uploadPhoto(bytes))) }));
+    }
+
+    if (candidates) return <MenuReview candidates={candidates} onChange={keep} />;
+    return (
+        <Page title={t('ai.menuUpload')}>
+            <EmptyState icon="device-camera" title={t('ai.menuTitle')} hint={t('ai.menuHint')} />
+            <JobStatus job={job} text={t('ai.reading')} />
+            {!job.isRunning && (
+                <>
+                    <PhotoButtons onPhoto={read} />
+                    <PillButton
+                        compact
+                        variant="link"
+                        title={t('ai.byHand')}
+                        onPress={() => navigation.replace('NewDish')}
+                    />
+                </>
+            )}
+        </Page>
+    );
+}
