@@ -41,7 +41,7 @@ function occasionOf(events) {
     const rupees = (amount) => (amount === null ? null : amount / 100);
     return recordsFrom({
         booking: events.map((event, id) => ({
-            id,
+            id: String(id),
             customer_id: 'customer',
             occasion_id: events.length > 1 ? 'occasion' : null,
             event_date: event.day,
@@ -55,10 +55,14 @@ function occasionOf(events) {
             discount: rupees(event.discount),
         })),
         booking_item: events.flatMap(({ dishes }, id) =>
-            dishes.map((n) => ({ booking_id: id, price_per_plate: n / 100 })),
+            dishes.map((n) => ({ booking_id: String(id), price_per_plate: n / 100 })),
         ),
         customer_payment: events.flatMap(({ payments }, id) =>
-            payments.map(({ amount, voided }) => ({ booking_id: id, amount: amount / 100, voided_at: voided || null })),
+            payments.map(({ amount, voided }) => ({
+                booking_id: String(id),
+                amount: amount / 100,
+                voided_at: voided || null,
+            })),
         ),
     });
 }

@@ -1,9 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAccount, followLink, signIn } from './support/phone.js';
 
-// The harness spies on setTimeout, which the testing library would take for fake timers.
-process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
-
 const type = async (label, text) => fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
 const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 const sees = async (text) => expect(await screen.findAllByText(text)).not.toHaveLength(0);

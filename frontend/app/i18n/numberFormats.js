@@ -2,11 +2,6 @@ import { devanagariDigits } from '@catering/domain/values/digits.js';
 
 const MINUS = '−';
 const LEAST_PLACES = { kg: 1, L: 1 };
-const SHORT_STEPS = [
-    { name: 'crore', size: 1e7 },
-    { name: 'lakh', size: 1e5 },
-    { name: 'thousand', size: 1e3 },
-];
 
 const DIGIT_WRITERS = {
     latin: (text) => String(text),
@@ -32,14 +27,6 @@ export function numberFormats({ t, spellNumber, digits: digitKind, currencySymbo
         return decimal(amount, { most: 2, least: hasPaise ? 2 : 0, prefix: symbol() });
     }
 
-    function moneyShort(amount) {
-        // A step starts where the one below would round up to it: 99,960 is 1L, never 100K.
-        const step = SHORT_STEPS.find(({ size }) => Math.abs(amount) >= size * 0.9995);
-        if (!step) return decimal(amount, { most: 0 });
-        const tenths = Math.sign(amount) * Math.round((Math.abs(amount) * 10) / step.size);
-        return t(`format.short.${step.name}`, { figure: decimal(tenths / 10, { most: 1 }) });
-    }
-
     function moneyInWords(amount) {
         const [rupees, paise] = Math.abs(amount).toFixed(2).split('.').map(Number);
         const spell = (key, count) => t(key, { count, words: spellNumber(count) });
@@ -61,7 +48,6 @@ export function numberFormats({ t, spellNumber, digits: digitKind, currencySymbo
     return {
         digits,
         money,
-        moneyShort,
         moneyInWords,
         list,
         unit,

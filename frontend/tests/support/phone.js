@@ -8,6 +8,8 @@ const { api } = globalThis.outside;
 /** This test file's server: `{ url, fail(mode), delay(ms), heal() }`. */
 export const { server } = globalThis.outside;
 
+// The spies below would otherwise be taken for fake timers.
+process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
 configure({ asyncUtilTimeout: 15_000 });
 
 // The sync loop lives as long as the app's process, which here outlives the app.

@@ -143,9 +143,6 @@ export default {
     'format.clock.evening': '{{clock}} PM',
     'format.clock.night': '{{clock}} PM',
 
-    'format.short.thousand': '{{figure}}K',
-    'format.short.lakh': '{{figure}}L',
-    'format.short.crore': '{{figure}}Cr',
     'format.rupeeLetters': 'Rs.',
     'format.rupeesInWords_one': '{{words}} Rupee',
     'format.rupeesInWords_other': '{{words}} Rupees',

@@ -15,4 +15,8 @@ export default {
     'reports.bestType': 'Best event type',
     'reports.topDishes': 'Most ordered dishes',
     'reports.noPayments': 'No payments in this month',
+    'reports.chartUnit.crore': 'In crores of rupees',
+    'reports.chartUnit.lakh': 'In lakhs of rupees',
+    'reports.chartUnit.thousand': 'In thousands of rupees',
+    'reports.chartUnit.rupee': 'In rupees',
 };

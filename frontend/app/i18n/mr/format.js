@@ -143,9 +143,6 @@ export default {
     'format.clock.evening': 'संध्याकाळी {{clock}}',
     'format.clock.night': 'रात्री {{clock}}',
 
-    'format.short.thousand': '{{figure}} हजार',
-    'format.short.lakh': '{{figure}} लाख',
-    'format.short.crore': '{{figure}} कोटी',
     'format.rupeeLetters': 'रु.',
     'format.rupeesInWords_one': '{{words}} रुपया',
     'format.rupeesInWords_other': '{{words}} रुपये',

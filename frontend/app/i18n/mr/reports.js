@@ -15,4 +15,8 @@ export default {
     'reports.bestType': 'सर्वात जास्त धंदा',
     'reports.topDishes': 'सर्वात जास्त मागणीचे पदार्थ',
     'reports.noPayments': 'या महिन्यात काहीही जमा नाही',
+    'reports.chartUnit.crore': 'आकडे कोटी रुपयांत',
+    'reports.chartUnit.lakh': 'आकडे लाख रुपयांत',
+    'reports.chartUnit.thousand': 'आकडे हजार रुपयांत',
+    'reports.chartUnit.rupee': 'आकडे रुपयांत',
 };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import BarChart from 'react-native-chart-kit/dist/BarChart.js';
+import Words from '../../components/Words.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { usePalette } from '../../theme/palette.js';
 
@@ -9,14 +10,20 @@ const BAR_PERCENTAGE = 0.7;
 const BAR_WIDTH = 32 * BAR_PERCENTAGE;
 const LABEL = { fontFamily: 'Mukta-Bold', fontSize: 12 };
 
+// Six figures fit a small phone only without their unit, so they share one, named below the chart.
+const UNITS = { crore: 10_000_000, lakh: 100_000, thousand: 1000, rupee: 1 };
+
 /** Profit by month. Each bar carries its own figure, in place of an axis; a loss hangs below the others. */
 export default function ProfitChart({
     months, // from lastSixMonths
 }) {
-    const { format } = useLanguage();
+    const { t, format } = useLanguage();
     const { colors } = usePalette();
     const [width, setWidth] = useState(0);
     const profits = months.map(({ profit }) => profit);
+    const largest = Math.max(1, ...profits.map(Math.abs));
+    const unit = Object.keys(UNITS).find((name) => largest >= UNITS[name]);
+    const places = largest < 10 * UNITS[unit] ? 2 : 1;
     const barColors = profits.map((profit) => () => (profit < 0 ? colors.danger : colors.success));
 
     return (
@@ -24,7 +31,7 @@ export default function ProfitChart({
             role="img"
             aria-label={months.map(({ month, profit }) => `${format.month(month)}: ${format.money(profit)}`).join(', ')}
             onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-            style={{ height: HEIGHT }}
+            style={{ minHeight: HEIGHT }}
         >
             {width > 0 && (
                 <BarChart
@@ -41,7 +48,7 @@ export default function ProfitChart({
                         backgroundGradientFrom: colors.surface,
                         backgroundGradientTo: colors.surface,
                         barPercentage: BAR_PERCENTAGE,
-                        formatTopBarValue: format.moneyShort,
+                        formatTopBarValue: (profit) => format.number(Number((profit / UNITS[unit]).toFixed(places))),
                         propsForLabels: LABEL,
                         propsForTopLabels: { ...LABEL, dy: -2 },
                     }}
@@ -53,6 +60,9 @@ export default function ProfitChart({
                     withInnerLines={false}
                 />
             )}
+            <Words variant="small" tone="muted" className="text-center">
+                {t(`reports.chartUnit.${unit}`)}
+            </Words>
         </View>
     );
 }
