@@ -3,7 +3,14 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+const config = getDefaultConfig(__dirname);
+
+// A module then runs when it is first used, so the app opens without running its sheets, charts and papers.
+config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = withNativeWind(config, {
     input: './global.css',
     configPath: './tailwind.config.cjs',
     inlineRem: 16,

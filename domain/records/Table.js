@@ -102,7 +102,9 @@ class PatchedTable {
         return this.patch.get(id) ?? this.base.stored(id);
     }
 
+    // An untouched list keeps its identity, so what the rules have worked out from it stays cached.
     over(baseRows, patchRows) {
+        if (patchRows.length === 0 && !baseRows.some((row) => this.patch.has(row.id))) return baseRows;
         return baseRows.filter((row) => !this.patch.has(row.id)).concat(patchRows);
     }
 

@@ -1,11 +1,18 @@
 import Octicons from '@expo/vector-icons/Octicons';
+import { Text } from 'react-native';
 import { usePalette } from '../theme/palette.js';
 
+// One plain Text: a screen has dozens of icons, and the library's component checks its font each time. Shell loads it once.
 export default function Glyph({
     name, // an Octicons name
     tone = 'brand', // a palette role
     size = 20,
 }) {
     const { colors } = usePalette();
-    return <Octicons name={name} size={size} color={colors[tone]} aria-hidden />;
+    const look = { fontFamily: Octicons.getFontFamily(), fontSize: size, color: colors[tone] };
+    return (
+        <Text aria-hidden selectable={false} allowFontScaling={false} style={look}>
+            {String.fromCodePoint(Octicons.glyphMap[name])}
+        </Text>
+    );
 }

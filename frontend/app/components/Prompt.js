@@ -3,10 +3,12 @@ import { useEffect } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import { useLanguage } from '../i18n/useLanguage.js';
+import { BACKDROP } from '../theme/palette.js';
 import ButtonRow from './ButtonRow.js';
 import PillButton from './PillButton.js';
 import Words from './Words.js';
 
+const PAPER_THEME = { colors: { backdrop: BACKDROP } };
 const FRAME = { marginHorizontal: 16, maxHeight: '92%', boxShadow: 'none' };
 
 /** A dialog, open for as long as it is rendered. Its children cannot use the navigation hooks. */
@@ -26,6 +28,7 @@ export default function Prompt({
         <Portal>
             <Modal
                 visible
+                theme={PAPER_THEME}
                 onDismiss={onClose}
                 overlayAccessibilityLabel={t('common.closeDialog')}
                 style={{ paddingBottom: keyboardHeight }}

@@ -2,9 +2,10 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Portal, useTheme as usePaperTheme } from 'react-native-paper';
+import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '../i18n/useLanguage.js';
+import { BACKDROP } from '../theme/palette.js';
 import RoundButton from './RoundButton.js';
 import Words from './Words.js';
 
@@ -23,7 +24,6 @@ export default function Sheet({
 }) {
     const { t } = useLanguage();
     const insets = useSafeAreaInsets();
-    const { backdrop } = usePaperTheme().colors;
     const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
 
     useEffect(() => {
@@ -46,7 +46,7 @@ export default function Sheet({
                     aria-hidden
                     tabIndex={-1}
                     onPress={onClose}
-                    style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
+                    style={[StyleSheet.absoluteFill, { backgroundColor: BACKDROP }]}
                 />
                 <BottomSheet
                     snapPoints={HEIGHT}

@@ -7,7 +7,7 @@ import { useSignIn } from '../store/hooks.js';
 import { usePalette } from '../theme/palette.js';
 import linking from './linking.js';
 import { PUSHED_ROUTES, SIGNED_OUT_ROUTES } from './routes.js';
-import screenGuard from './screenGuard.js';
+import { screenLayout } from './ScreenFrame.js';
 import Tabs from './Tabs.js';
 
 // On the web too, so that a tab which is not shown is out of reach of the keyboard and of screen readers.
@@ -35,7 +35,7 @@ export default function AppNavigator({ onReady }) {
         >
             <Stack.Navigator
                 screenOptions={{ headerShown: false }}
-                screenLayout={screenGuard}
+                screenLayout={screenLayout}
                 UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
             >
                 {isSignedIn && <Stack.Screen name="Tabs" component={Tabs} />}

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TAB_ROUTES } from './routes.js';
-import screenGuard from './screenGuard.js';
+import { screenLayout } from './ScreenFrame.js';
 import TabBar from './TabBar.js';
 
 const Tab = createBottomTabNavigator();
@@ -9,7 +9,7 @@ export default function Tabs() {
     return (
         <Tab.Navigator
             screenOptions={{ headerShown: false }}
-            screenLayout={screenGuard}
+            screenLayout={screenLayout}
             tabBar={(props) => <TabBar {...props} />}
         >
             {TAB_ROUTES.map(({ name, load }) => (

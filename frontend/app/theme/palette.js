@@ -12,3 +12,6 @@ export const PaletteContext = createContext(PALETTES.saffron);
 
 /** `{ colors, isDark, shadow }`, for what a class name cannot reach. */
 export const usePalette = () => useContext(PaletteContext);
+
+/** What dims the page under a dialog or sheet, in every theme. */
+export const BACKDROP = 'rgba(0, 0, 0, 0.55)';

@@ -1,3 +1,4 @@
+import BelowTheFold from '../../components/BelowTheFold.js';
 import RoundButton from '../../components/RoundButton.js';
 import { functionTitle } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
@@ -36,14 +37,16 @@ export default function BookingPage({ route, navigation }) {
             <MoneyPanel booking={booking} />
             <EventFacts booking={booking} />
             <StatusPanel booking={booking} />
-            <FunctionsPanel booking={booking} />
-            <AgreedPricePanel booking={booking} />
-            <DishesPanel booking={booking} />
-            <PaymentsPanel booking={booking} />
-            <CrewPanel booking={booking} />
-            <BookingProfitPanel booking={booking} />
-            <HistoryPanel booking={booking} />
-            <BookingActions booking={booking} />
+            <BelowTheFold>
+                <FunctionsPanel booking={booking} />
+                <AgreedPricePanel booking={booking} />
+                <DishesPanel booking={booking} />
+                <PaymentsPanel booking={booking} />
+                <CrewPanel booking={booking} />
+                <BookingProfitPanel booking={booking} />
+                <HistoryPanel booking={booking} />
+                <BookingActions booking={booking} />
+            </BelowTheFold>
         </Page>
     );
 }

@@ -1,7 +1,6 @@
-import { byEventTime } from '@catering/domain/rules/order.js';
-import { hasPassed, statusOf } from '@catering/domain/rules/status.js';
+import { eventsToComplete } from '@catering/domain/rules/schedule.js';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { keepDraft, selectDraft } from '../../commands/drafts.js';
 import ButtonRow from '../../components/ButtonRow.js';
@@ -23,16 +22,8 @@ export default function PassedEventPrompt() {
     const today = useToday();
     const kept = useSelector((state) => selectDraft(state, DISMISSED));
     const [completing, setCompleting] = useState(null);
-    const passed = useMemo(
-        () =>
-            records
-                .all('booking')
-                .filter((one) => hasPassed(one, today) && statusOf(records, one) === 'confirmed')
-                .sort(byEventTime),
-        [records, today],
-    );
     const dismissed = kept?.day === today ? kept.ids : [];
-    const booking = passed.find(({ id }) => !dismissed.includes(id));
+    const booking = eventsToComplete(records, today).find(({ id }) => !dismissed.includes(id));
     if (!booking) return null;
     const about = [customerOf(records, booking)?.name, functionTitle({ t }, booking), format.day(booking.event_date)];
 
@@ -41,18 +32,21 @@ export default function PassedEventPrompt() {
             <ButtonRow>
                 <PillButton
                     compact
+                    className="grow"
                     variant="outlined"
                     title={t('detail.move.complete')}
                     onPress={() => setCompleting(booking)}
                 />
                 <PillButton
                     compact
+                    className="grow"
                     variant="outlined"
                     title={t('detail.open')}
                     onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
                 />
                 <PillButton
                     compact
+                    className="grow"
                     variant="outlined"
                     title={t('detail.notNow')}
                     onPress={() => dispatch(keepDraft(DISMISSED, { day: today, ids: [...dismissed, booking.id] }))}

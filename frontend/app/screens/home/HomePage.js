@@ -1,4 +1,5 @@
 import { currentSettings } from '@catering/domain/rules/settings.js';
+import BelowTheFold from '../../components/BelowTheFold.js';
 import Notice from '../../components/Notice.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useSyncStatus } from '../../store/hooks.js';
@@ -33,8 +34,10 @@ export default function HomePage() {
                     <NextEvents />
                 </>
             )}
-            <MonthPanel />
-            <LowStock />
+            <BelowTheFold>
+                <MonthPanel />
+                <LowStock />
+            </BelowTheFold>
         </Page>
     );
 }

@@ -1,6 +1,7 @@
 import { lastSixMonths, spendingOf } from '@catering/domain/rules/reports.js';
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import BelowTheFold from '../../components/BelowTheFold.js';
 import ListRow from '../../components/ListRow.js';
 import MonthBar from '../../components/MonthBar.js';
 import Panel from '../../components/Panel.js';
@@ -61,13 +62,15 @@ export default function ReportsPage({ navigation }) {
             <Panel title={t('reports.sixMonths')} icon="graph">
                 <ProfitChart months={months} />
             </Panel>
-            {shares(t('reports.byCategory'), 'expense_category', byCategory, (category) =>
-                navigation.navigate('Expenses', { month, category }),
-            )}
-            {shares(t('reports.byVendor'), 'vendor', byVendor, (vendorId) =>
-                navigation.navigate('Vendor', { vendorId }),
-            )}
-            <InsightsPanel month={month} />
+            <BelowTheFold>
+                {shares(t('reports.byCategory'), 'expense_category', byCategory, (category) =>
+                    navigation.navigate('Expenses', { month, category }),
+                )}
+                {shares(t('reports.byVendor'), 'vendor', byVendor, (vendorId) =>
+                    navigation.navigate('Vendor', { vendorId }),
+                )}
+                <InsightsPanel month={month} />
+            </BelowTheFold>
         </Page>
     );
 }

@@ -63,8 +63,8 @@ export default function ListPage({
                 data={found}
                 keyExtractor={keyOf}
                 renderItem={({ item, index }) => <View className={rowFrame(index)}>{renderRow(item, index)}</View>}
-                initialNumToRender={8}
-                maxToRenderPerBatch={4}
+                initialNumToRender={spaced ? 5 : 10}
+                maxToRenderPerBatch={spaced ? 2 : 5}
                 windowSize={5}
                 refreshControl={refreshControl}
                 keyboardShouldPersistTaps="handled"
