@@ -46,8 +46,6 @@ export function kiranaRequest(records, { toBuy, covered, missing }) {
 /** A read menu as one list of `{ id, category, ...item, isKnown, isTicked }`. Dishes already on the menu start unticked. */
 export function menuCandidates(records, categories) {
     const knownAs = nameFinder(records.all('menu_item'));
-    const items = categories.flatMap(({ name, items: inside }) =>
-        inside.map((item) => ({ ...item, category: name ?? '' })),
-    );
+    const items = categories.flatMap(({ name, items: inside }) => inside.map((item) => ({ ...item, category: name })));
     return items.map((item, at) => ({ id: String(at), ...item, isKnown: !!knownAs(item), isTicked: !knownAs(item) }));
 }

@@ -13,7 +13,6 @@ export default {
     'ai.reading': 'Reading the menu. This can take up to a minute.',
     'ai.thinking': 'Working it out…',
     'ai.failed': 'Failed',
-    'ai.otherDishes': 'Other dishes',
     'ai.reviewTitle': 'Check the dishes',
     'ai.reviewHint': 'Untick what you do not want, and correct any mistakes. Nothing is saved yet.',
     'ai.alreadyOnMenu': 'Already on your menu',

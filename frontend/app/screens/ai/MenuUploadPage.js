@@ -21,14 +21,7 @@ export default function MenuUploadPage({ navigation }) {
     const records = useRecords();
     const candidates = useSelector((state) => selectDraft(state, DRAFT));
     const keep = (list) => dispatch(keepDraft(DRAFT, list));
-    const job = useAiJob(({ categories }) =>
-        keep(
-            menuCandidates(
-                records,
-                categories.map((group) => ({ ...group, name: group.name || t('ai.otherDishes') })),
-            ),
-        ),
-    );
+    const job = useAiJob(({ categories }) => keep(menuCandidates(records, categories)));
 
     function read(bytes) {
         let input_key;
