@@ -18,9 +18,9 @@ export function runNode(args, { cwd = ROOT, env = {} } = {}) {
 }
 
 /** npm's own entry point. Windows cannot start `npm` by name without a shell. */
-export function runNpm(args) {
+export function runNpm(args, options) {
     if (!process.env.npm_execpath) throw new Error('Run this through npm, as in "npm start".');
-    runNode([process.env.npm_execpath, ...args]);
+    runNode([process.env.npm_execpath, ...args], options);
 }
 
 export const installedFile = (request) => createRequire(path.join(FRONTEND, 'package.json')).resolve(request);

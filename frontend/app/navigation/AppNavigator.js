@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useLanguage } from '../i18n/useLanguage.js';
 import { useSignIn } from '../store/hooks.js';
@@ -10,8 +11,8 @@ import { PUSHED_ROUTES, SIGNED_OUT_ROUTES } from './routes.js';
 import { screenLayout } from './ScreenFrame.js';
 import Tabs from './Tabs.js';
 
-// On the web too, so that a tab which is not shown is out of reach of the keyboard and of screen readers.
-enableScreens();
+// As on a phone, a tab that is not shown must be out of reach of the keyboard and of screen readers.
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
 const screenFor = ({ name, load }) => <Stack.Screen key={name} name={name} getComponent={load} />;
