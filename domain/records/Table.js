@@ -1,5 +1,5 @@
 /** Part of the phone's stored format. */
-export const BUCKET_COUNT = 64;
+const BUCKET_COUNT = 64;
 
 // Past this many changed rows, building an index afresh is cheaper than mending it.
 const SMALL_CHANGE = 200;

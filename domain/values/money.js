@@ -10,6 +10,3 @@ export const sumMoney = (list, pick = (amount) => amount) =>
 export const subtractMoney = (amount, less) => toRupees(toPaise(amount) - toPaise(less));
 
 export const multiplyMoney = (amount, times) => toRupees(toPaise(amount) * times);
-
-/** To the nearest paisa. */
-export const divideMoney = (amount, parts) => toRupees(toPaise(amount) / parts);

@@ -11,9 +11,6 @@ export const subtractQuantity = (quantity, less) => toUnits(toThousandths(quanti
 
 export const multiplyQuantity = (quantity, times) => toUnits(toThousandths(quantity) * times);
 
-/** Up to the next 0.1. */
-export const roundUpQuantity = (quantity) => Math.ceil(toThousandths(quantity) / 100) / 10 + 0;
-
 /** What `[{ qtyPer100, plates }]` need together: added exactly, then rounded up to 0.1 once. */
 export function neededQuantity(servings) {
     const hundredfold = servings.reduce((sum, { qtyPer100, plates }) => sum + toThousandths(qtyPer100) * plates, 0);

@@ -14,10 +14,10 @@ const NOT_BACKED_UP = ['session', 'attempt', 'installation'];
 
 const backedUpTables = async (backup) => (await tableNames(backup.sql)).filter((name) => !NOT_BACKED_UP.includes(name));
 
-async function inScratchFolder(parent, use) {
+async function inScratchFolder(parent, work) {
     const dataDir = await mkdtemp(path.join(parent, '.catering-'));
     try {
-        return await use(dataDir);
+        return await work(dataDir);
     } finally {
         await rm(dataDir, { recursive: true });
     }

@@ -1,9 +1,9 @@
 import { openDatabase } from '../../database/openDatabase.js';
 
-export async function withDatabase(settings, use) {
+export async function withDatabase(settings, work) {
     const database = await openDatabase(settings);
     try {
-        return await use(database);
+        return await work(database);
     } finally {
         await database.close();
     }

@@ -1,4 +1,6 @@
+import { notificationAsync } from 'expo-haptics';
 import { useCallback, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 import { FeedbackContext } from '../components/feedback.js';
 import Prompt from '../components/Prompt.js';
 import Toast from '../components/Toast';
@@ -11,7 +13,11 @@ export default function FeedbackProvider({ children }) {
     const clearToast = useCallback(() => setToastText(null), []);
     const feedback = useMemo(
         () => ({
-            toast: setToastText,
+            toast(text) {
+                // A wedding hall is loud and the owner is often looking away.
+                if (Platform.OS !== 'web') notificationAsync();
+                setToastText(text);
+            },
             ask: (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })),
         }),
         [],
