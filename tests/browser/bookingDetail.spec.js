@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures.js';
-import { expectFigure, press, type } from './support/controls.js';
+import { riceKitchen } from './support/riceKitchen.js';
+import { dialog, expectFigure, press, type } from './support/controls.js';
 import { BOOKINGS, SEASON, TODAY } from './support/smallSeason.js';
 
 test.use({ today: TODAY });
@@ -56,4 +57,25 @@ test('Home asks about passed events oldest first, and remembers "Not now"', asyn
     await page.reload();
     await expect(page.getByText('Annapurna Caterers')).toBeVisible();
     await expect(page.getByText('Did this event take place?')).toBeHidden();
+});
+
+test("a booking is updated to today's prices after showing both totals, and can then be deleted", async ({
+    page,
+    seed,
+    signIn,
+    stored,
+}) => {
+    const { ids, rows } = riceKitchen();
+    await seed({ ...rows, menu_item: [{ ...rows.menu_item[0], price_per_plate: 300 }] });
+    await signIn(page, `/bookings/${ids.booking}`);
+    await press(page, "Update to today's prices");
+    await expect(dialog(page)).toContainText('from ₹87,500 to ₹1,05,000');
+    await press(page, 'Update');
+    await expectFigure(page, 'Total', '₹1,05,000');
+    await press(page, 'Delete booking');
+    await dialog(page)
+        .getByRole('button', { name: /^Delete/ })
+        .click();
+    await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+    await expect.poll(async () => (await stored()).booking.map(({ id }) => id)).not.toContain(ids.booking);
 });

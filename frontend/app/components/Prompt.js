@@ -1,10 +1,11 @@
 import { Keyboard, ScrollView, View } from 'react-native';
 import { useEffect } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { useLanguage } from '../i18n/useLanguage.js';
 import { BACKDROP } from '../theme/palette.js';
 import ButtonRow from './ButtonRow.js';
+import Overlay from './Overlay.js';
 import PillButton from './PillButton.js';
 import Words from './Words.js';
 
@@ -25,7 +26,7 @@ export default function Prompt({
     useEffect(() => Keyboard.dismiss, []);
 
     return (
-        <Portal>
+        <Overlay>
             <Modal
                 visible
                 theme={PAPER_THEME}
@@ -60,6 +61,6 @@ export default function Prompt({
                     </ScrollView>
                 </View>
             </Modal>
-        </Portal>
+        </Overlay>
     );
 }

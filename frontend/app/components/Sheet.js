@@ -2,10 +2,10 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '../i18n/useLanguage.js';
 import { BACKDROP } from '../theme/palette.js';
+import Overlay from './Overlay.js';
 import RoundButton from './RoundButton.js';
 import Words from './Words.js';
 
@@ -40,7 +40,7 @@ export default function Sheet({
     }, [onClose]);
 
     return (
-        <Portal>
+        <Overlay>
             <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
                 <Pressable
                     aria-hidden
@@ -77,7 +77,7 @@ export default function Sheet({
                     </View>
                 </BottomSheet>
             </View>
-        </Portal>
+        </Overlay>
     );
 }
 

@@ -18,5 +18,12 @@ export default function Words({
     className = '', // layout only
     ...textProps
 }) {
-    return <Text className={`shrink ${VARIANTS[variant]} ${TEXT_TONES[tone]} ${className}`} {...textProps} />;
+    const level = textProps.role === 'heading' ? 2 : undefined;
+    return (
+        <Text
+            aria-level={level}
+            className={`shrink ${VARIANTS[variant]} ${TEXT_TONES[tone]} ${className}`}
+            {...textProps}
+        />
+    );
 }

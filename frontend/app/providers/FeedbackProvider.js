@@ -1,6 +1,7 @@
 import { notificationAsync } from 'expo-haptics';
 import { useCallback, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
+import { Portal } from 'react-native-paper';
 import { FeedbackContext } from '../components/feedback.js';
 import Prompt from '../components/Prompt.js';
 import Toast from '../components/Toast';
@@ -28,23 +29,30 @@ export default function FeedbackProvider({ children }) {
         question.resolve(agreed);
     }
 
+    // Dialogs and sheets are drawn at the host, and see only the providers that stand outside it.
     return (
         <FeedbackContext value={feedback}>
-            {children}
-            {question && (
-                <Prompt
-                    title={question.title}
-                    text={question.text}
-                    onClose={() => answer(false)}
-                    closeTitle={question.confirmTitle ? null : t('common.ok')}
-                    actions={
-                        question.confirmTitle && [
-                            { title: question.confirmTitle, variant: question.variant, onPress: () => answer(true) },
-                        ]
-                    }
-                />
-            )}
-            {toastText && <Toast key={toastText} text={toastText} onDone={clearToast} />}
+            <Portal.Host>
+                {children}
+                {question && (
+                    <Prompt
+                        title={question.title}
+                        text={question.text}
+                        onClose={() => answer(false)}
+                        closeTitle={question.confirmTitle ? null : t('common.ok')}
+                        actions={
+                            question.confirmTitle && [
+                                {
+                                    title: question.confirmTitle,
+                                    variant: question.variant,
+                                    onPress: () => answer(true),
+                                },
+                            ]
+                        }
+                    />
+                )}
+                {toastText && <Toast key={toastText} text={toastText} onDone={clearToast} />}
+            </Portal.Host>
         </FeedbackContext>
     );
 }
