@@ -33,6 +33,8 @@ const COMPRESSION = {
     encodings: ['br', 'gzip'],
     brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 2, [zlib.BROTLI_PARAM_LGWIN]: 20 } },
     zlibOptions: { level: 3 },
+    // A whole page of records is compressed in one call. As streams, a crowd's pages would all be in memory at once.
+    syncThreshold: LIMITS.requestBytes,
 };
 
 // Long enough for a full push over a weak network; a stalled upload is then let go.

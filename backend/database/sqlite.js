@@ -25,6 +25,8 @@ export function sqliteEngine({ dataDir, inMemory = false, mustExist = false }) {
     database.pragma('journal_mode = WAL');
     // The driver's default lets a power cut undo a commit that a phone was told is safe.
     database.pragma('synchronous = FULL');
+    // Random ids make one long push touch more pages than the default of 1,000, which would checkpoint at every commit.
+    database.pragma('wal_autocheckpoint = 10000');
     database.pragma('foreign_keys = ON');
     return {
         dialect: new AtomicMigrationDialect({ database }),
