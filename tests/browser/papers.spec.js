@@ -25,3 +25,23 @@ test('there is no reminder when nothing is due', async ({ page, signIn }) => {
     await signIn(page, `/bookings/${BOOKINGS.paidUp.id}/paper?kind=reminder`);
     await expect(page.getByText('Nothing is due on this booking')).toBeVisible();
 });
+
+test('the PDF is set in the bundled font, offline, with typed text as typed', async ({
+    page,
+    server,
+    signIn,
+    seed,
+}) => {
+    const id = crypto.randomUUID();
+    await seed({ booking: [{ ...BOOKINGS.farOff, id, venue: '<b>श्री&B</b>' }] });
+    await signIn(page, `/bookings/${id}/paper`);
+    server.fail('dropRequest');
+    await press(page, 'PDF');
+    const paper = page.locator('iframe').contentFrame().locator('body');
+    await expect(paper).toContainText('<b>श्री&B</b>');
+    const fonts = () =>
+        page
+            .locator('iframe')
+            .evaluate((frame) => [...frame.contentDocument.fonts].map(({ family, status }) => `${family} ${status}`));
+    await expect.poll(fonts).toEqual(['Mukta loaded', 'Mukta loaded']);
+});

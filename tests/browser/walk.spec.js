@@ -66,8 +66,8 @@ async function walk(page, link, place) {
 
 test.describe('in Marathi at 320 px with text at 130%', () => {
     test.use({ viewport: { width: 320, height: Number(process.env.WALK_HEIGHT ?? 640) } });
-    // Chromium refuses a scripted tap its dialler, and this test's scripts the frame that prints.
-    test.use({ expectedFault: /Not allowed to launch 'tel:|Blocked script execution in 'about:srcdoc'/ });
+    // Chromium refuses a scripted tap its dialler.
+    test.use({ expectedFault: /Not allowed to launch 'tel:/ });
     test.describe.configure({ timeout: 300_000 });
     test.beforeEach(({ page }) =>
         page.addInitScript(() => {

@@ -44,9 +44,11 @@ export default function Prompt({
                     <Words role="heading" variant="heading" tone="brand" className="!shrink-0 bg-tint px-4 py-3">
                         {title}
                     </Words>
-                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
+                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 py-3">
                         {text && <Words>{text}</Words>}
                         {children}
+                    </ScrollView>
+                    <View className="px-4 pb-4 pt-1">
                         <ButtonRow>
                             <PillButton
                                 variant="outlined"
@@ -58,7 +60,7 @@ export default function Prompt({
                                 <PillButton key={action.title} className="grow" {...action} />
                             ))}
                         </ButtonRow>
-                    </ScrollView>
+                    </View>
                 </View>
             </Modal>
         </Overlay>

@@ -22,7 +22,7 @@ export function addressedTo({ records, kit: { t, format } }, booking, { referenc
             { label: t('papers.customer'), value: customer?.name },
             { label: t('papers.mobile'), value: format.phone(customer?.phone) },
             { label: t('papers.reference'), value: reference },
-            { label: t('common.date'), value: format.day(day) },
+            { label: t('papers.date'), value: format.day(day) },
         ],
         closing: t('papers.thanks'),
     };

@@ -30,7 +30,7 @@ export function kiranaPaper({ records, kit }, { title = kit.t('kirana.title'), d
         {
             title,
             about: [days],
-            facts: [{ label: t('common.date'), value: days }],
+            facts: [{ label: t('papers.date'), value: days }],
             sections: [
                 ...byVendor({ records, kit }, toBuy).map((group) => ({
                     heading: group.title,

@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { printAsync, printToFileAsync } from 'expo-print';
+import { printToFileAsync } from 'expo-print';
 import { withFonts } from './paperFonts.js';
 import { shareFile } from './sharing';
 
@@ -15,22 +15,10 @@ async function dataUrlOf(asset) {
 // textZoom keeps the phone's large-text setting off the paper.
 const makePdf = async (html) => printToFileAsync({ html: await withFonts(html, dataUrlOf), textZoom: 100, ...A4 });
 
-/** `name` has no extension. Resolves to 'shared'; on the web, 'printed', as the print dialog is what saves a PDF. */
+/** `name` has no extension. The share sheet also prints. Resolves to 'shared'; on the web, 'printed', as the print dialog is what saves a PDF. */
 export async function sharePdf({ name, html }) {
     const pdf = new File((await makePdf(html)).uri);
     const content = await pdf.bytes();
     pdf.delete();
     return shareFile({ name: `${name}.pdf`, mimeType: 'application/pdf', content });
-}
-
-/** Opens the print dialog. Resolves to 'printed', or to 'dismissed' where the phone tells. */
-export async function printPdf({ html }) {
-    const { uri } = await makePdf(html);
-    try {
-        await printAsync({ uri });
-        return 'printed';
-    } catch (error) {
-        if (error.code === 'ERR_PRINT_INCOMPLETE') return 'dismissed';
-        throw error;
-    }
 }

@@ -3,7 +3,7 @@ import { safeFileName } from './safeFileName.js';
 
 const FRAME_ID = 'paper-to-print';
 
-export async function printPdf({ name, html }) {
+export async function sharePdf({ name, html }) {
     // The last frame stays until now, since some browsers return from print() before they have read it.
     document.getElementById(FRAME_ID)?.remove();
     const frame = document.createElement('iframe');
@@ -25,5 +25,3 @@ export async function printPdf({ name, html }) {
     document.title = title;
     return 'printed';
 }
-
-export const sharePdf = printPdf;

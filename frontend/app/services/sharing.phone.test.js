@@ -1,12 +1,12 @@
-import { printAsync, printToFileAsync } from 'expo-print';
+import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Share } from 'react-native';
-import { printPdf, sharePdf } from './printing';
+import { sharePdf } from './printing';
 import { callPhone, shareText } from './sharing';
 
 const mockDisk = new Map();
 
-jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-asset', () => ({
     Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'font' }) }) },
@@ -43,12 +43,6 @@ test('a PDF is A4, carries its fonts and is shared under its own name', async ()
     expect(html.match(/data:font\/ttf;base64,TXVrdGE=/g)).toHaveLength(2);
     expect(shareAsync).toHaveBeenCalledWith('cache/कोटेशन A B.pdf', { mimeType: 'application/pdf' });
     expect([...mockDisk]).toEqual([['cache/कोटेशन A B.pdf', 'the PDF']]);
-});
-
-test('closing the print dialog is no failure, but a fault is', async () => {
-    printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' }).mockRejectedValueOnce(new Error('no printer'));
-    expect(await printPdf(PAPER)).toBe('dismissed');
-    await expect(printPdf(PAPER)).rejects.toThrow('no printer');
 });
 
 test('text goes to the share sheet, and a number to the dialler', async () => {

@@ -46,7 +46,6 @@ jest.mock('expo-linking', () => ({
 }));
 
 jest.mock('expo-print', () => ({
-    printAsync: jest.fn(async () => {}),
     printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/print.pdf', numberOfPages: 1 })),
 }));
 jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(async () => true), shareAsync: jest.fn(async () => {}) }));

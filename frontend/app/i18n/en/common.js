@@ -65,4 +65,5 @@ export default {
     'common.handedOver.copied': 'Copied. Paste it where you need it.',
     'common.handedOver.downloaded': 'Saved to your downloads',
     'common.notHandedOver': 'The phone could not open that. Try again.',
+    'common.balanceDue': 'Balance due',
 };

@@ -47,4 +47,5 @@ export default {
     'papers.reminder.request':
         'A gentle reminder that {{amount, money}} remains to be paid for your booking. Please send it when you can.',
     'papers.reminder.alreadyPaid': 'If you have already paid, please let us know.',
+    'papers.date': 'Date',
 };

@@ -4,7 +4,7 @@ export default {
     'common.language': 'भाषा',
     'common.name': 'नाव',
     'common.phone': 'मोबाईल नंबर',
-    'common.date': 'दिनांक',
+    'common.date': 'तारीख',
     'common.note': 'टीप',
     'common.total': 'एकूण रक्कम',
     'common.save': 'सेव्ह करा',
@@ -65,4 +65,5 @@ export default {
     'common.handedOver.copied': 'कॉपी झाले. हवे तिथे पेस्ट करा.',
     'common.handedOver.downloaded': 'डाउनलोडमध्ये सेव्ह झाले',
     'common.notHandedOver': 'फोनला हे उघडता आले नाही. पुन्हा प्रयत्न करा.',
+    'common.balanceDue': 'येणे बाकी',
 };

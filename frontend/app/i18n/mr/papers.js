@@ -46,4 +46,5 @@ export default {
     'papers.reminder.greeting': 'नमस्कार {{name}},',
     'papers.reminder.request': 'आपल्या बुकिंगचे {{amount, money}} बाकी आहेत. कृपया सवडीने जमा करावेत, ही विनंती.',
     'papers.reminder.alreadyPaid': 'पैसे आधीच दिले असल्यास कृपया आम्हाला कळवा.',
+    'papers.date': 'दिनांक',
 };

@@ -14,7 +14,7 @@ function lastLine({ stage, functions, due, refundDue, kept }, today) {
     if (due === 0) return { key: 'papers.nothingDue', amount: 0, tone: 'success' };
     return hasPassed(functions.at(-1), today)
         ? { key: 'detail.overdue', amount: due, tone: 'danger' }
-        : { key: 'papers.balanceDue', amount: due, tone: 'brand' };
+        : { key: 'common.balanceDue', amount: due, tone: 'brand' };
 }
 
 /** Total, received and what is left, for the booking's whole occasion. */

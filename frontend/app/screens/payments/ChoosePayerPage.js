@@ -38,7 +38,7 @@ export default function ChoosePayerPage({ navigation }) {
                     detail={`${functionTitle({ t }, booking)} · ${format.day(booking.event_date)}`}
                     value={format.money(due ?? totalOf(records, booking))}
                     valueTone={due ? 'brand' : 'muted'}
-                    valueDetail={due ? t('papers.balanceDue') : t('status.enquiry')}
+                    valueDetail={due ? t('common.balanceDue') : t('status.enquiry')}
                     onPress={() => navigation.replace('NewPayment', { bookingId: booking.id })}
                 />
             )}
