@@ -3,6 +3,7 @@ import { readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { it } from 'node:test';
 import { change, remove, vendor, wedding } from './testing/changes.js';
+import { download, newPhoto } from './testing/mediaAndJobs.js';
 import { operate, spawnServer } from './testing/serverProcess.js';
 import { call, emptyDatabase, logIn, newOwner, ownerOn, PASSWORD, scratchFolder } from './testing/testServer.js';
 
@@ -12,9 +13,11 @@ async function backedUpServer(test) {
     const owners = [await newOwner(server), await newOwner(server)];
     const { all, customer } = wedding();
     await owners[0].push(change(0, ...all));
+    const key = await newPhoto(server, owners[0]);
+    const photo = { key, ...(await download(server, owners[0], key)) };
     const file = path.join(scratchFolder(test), 'monday.sqlite');
     await operate(env, 'backup', file);
-    return { env, server, owners, customer, file, saved: await owners[0].pull() };
+    return { env, server, owners, customer, photo, file, saved: await owners[0].pull() };
 }
 
 const signedIn = async (server, owner, password) => ownerOn(server, (await logIn(server, owner, password)).body);
@@ -35,11 +38,13 @@ it('restores a running server under a new epoch, keeping later passwords, deleti
     assert.deepEqual([(await logIn(server, leaver)).status, (await logIn(server, newcomer)).status], [401, 200]);
 });
 
-it('restores onto a new machine, links included', async (test) => {
-    const { owners, customer, file, saved } = await backedUpServer(test);
+it('restores onto a new machine, links and photos included', async (test) => {
+    const { owners, customer, photo, file, saved } = await backedUpServer(test);
     const env = await emptyDatabase(test);
     await operate(env, 'restore', file);
-    const owner = await signedIn(await spawnServer(test, env), owners[0]);
+    const server = await spawnServer(test, env);
+    const owner = await signedIn(server, owners[0]);
+    assert.deepEqual({ key: photo.key, ...(await download(server, owner, photo.key)) }, { ...photo, status: 200 });
     assert.deepEqual((await owner.pull()).records, saved.records);
     assert.deepEqual(await owner.outcomes(change(2, remove(customer))), ['still_linked']);
 });

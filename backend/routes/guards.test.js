@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import diagnostics from 'node:diagnostics_channel';
 import { after, before, it } from 'node:test';
 import fc from 'fast-check';
-import sharp from 'sharp';
 import { TABLE_NAMES, TABLES } from '#domain/records/tables.js';
 import { cannedEngine } from '../../tests/support/engines.js';
 import { change, edit, minute, wedding } from '../testing/changes.js';
+import { picture, upload } from '../testing/mediaAndJobs.js';
 import { call, logIn, newOwner, PASSWORD, startTestServer } from '../testing/testServer.js';
 import { isApiUrl } from './api.js';
 
@@ -16,12 +16,6 @@ const routes = [];
 let server;
 let victim;
 let owned;
-
-async function upload({ token }, body) {
-    const headers = { authorization: `Bearer ${token}`, 'content-type': 'image/jpeg' };
-    const reply = await fetch(`${server.url}/media`, { method: 'POST', headers, body });
-    return { status: reply.status, body: await reply.json() };
-}
 
 before(async () => {
     // Fastify's own table, so that a new route cannot be forgotten here.
@@ -36,10 +30,8 @@ before(async () => {
     victim = await newOwner(server);
     const { all, booking } = wedding();
     await victim.push(change(0, ...all));
-    const photo = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
-        .jpeg()
-        .toBuffer();
-    const { key } = (await upload(victim, photo)).body;
+    const photo = await picture(8, 8).jpeg().toBuffer();
+    const { key } = await upload(server, victim, photo);
     const job = (await victim.send('POST', '/ai/jobs', { kind: 'menu_upload', input_key: key })).body;
     owned = { booking, photo, key, job, records: (await victim.pull()).records };
 });
@@ -84,7 +76,8 @@ it("gives one account nothing of another's, on every private route", async () =>
                 ),
                 ['unknown_link'],
             ),
-        'POST /media': async (stranger) => assert.notEqual((await upload(stranger, owned.photo)).body.key, owned.key),
+        'POST /media': async (stranger) =>
+            assert.notEqual((await upload(server, stranger, owned.photo)).key, owned.key),
         'GET /media/:key': notFound(),
         'POST /ai/jobs': notFound({ kind: 'menu_upload', input_key: owned.key }),
         'GET /ai/jobs/:id': notFound(),
@@ -174,6 +167,6 @@ it('answers no malformed body, parameter or photo with a 500', async () => {
     const broken = fc
         .tuple(fc.nat(owned.photo.length), fc.uint8Array())
         .map(([at, bytes]) => Buffer.concat([owned.photo.subarray(0, at), bytes]));
-    await holds(broken, (bytes) => upload(owner, bytes));
+    await holds(broken, (bytes) => upload(server, owner, bytes));
     assert.equal((await owner.send('GET', '/sync')).status, 200);
 });

@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import LanguageProvider from '../i18n/LanguageProvider.js';
 import AppNavigator from '../navigation/AppNavigator.js';
 import UnreadablePage from '../screens/sync/UnreadablePage.js';
-import { forgetPhotos } from '../services/photoFiles';
+import { forgetFiles } from '../services/photoFiles';
 import { usePreferences, useSignIn } from '../store/hooks.js';
 import { FONT_FILES } from '../theme/fonts.js';
 import FeedbackProvider from './FeedbackProvider.js';
@@ -20,9 +20,9 @@ export default function Shell() {
     const isLoading = status === 'loading';
     const startFault = useSelector((state) => isLoading && state.phone.storageFault);
 
-    // Photos belong to the account, so none stays on a phone that is signed out.
+    // Photos and papers belong to the account, so none stays on a phone that is signed out.
     useEffect(() => {
-        if (status === 'signedOut') forgetPhotos();
+        if (status === 'signedOut') forgetFiles();
     }, [status]);
 
     if ((isLoading && !startFault) || !(hasFonts || fontFault)) return null;

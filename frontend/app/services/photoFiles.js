@@ -15,6 +15,11 @@ export async function keepPhoto(key, bytes) {
     file.write(bytes);
 }
 
-export async function forgetPhotos() {
-    if (folder().exists) folder().delete();
+// Where the picker and the compressor leave their copies, and sharing.js its papers and exports.
+const LEFTOVERS = ['ImagePicker', 'ImageManipulator', 'shared'];
+
+export async function forgetFiles() {
+    for (const kept of [folder(), ...LEFTOVERS.map((name) => new Directory(Paths.cache, name))]) {
+        if (kept.exists) kept.delete();
+    }
 }

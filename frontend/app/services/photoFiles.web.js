@@ -13,7 +13,7 @@ export async function keptPhoto(key) {
 
 export const keepPhoto = (key, bytes) => set(key, bytes, photos);
 
-export function forgetPhotos() {
+export function forgetFiles() {
     for (const address of addresses.values()) URL.revokeObjectURL(address);
     addresses.clear();
     return clear(photos);

@@ -13,8 +13,8 @@ export async function shareText(text) {
 
 /** `name` has its extension; `content` is text or bytes. Resolves to 'shared'; on the web, 'downloaded'. */
 export async function shareFile({ name, mimeType, content }) {
-    const file = new File(Paths.cache, safeFileName(name));
-    file.create({ overwrite: true });
+    const file = new File(Paths.cache, 'shared', safeFileName(name));
+    file.create({ intermediates: true, overwrite: true });
     file.write(content);
     await shareAsync(file.uri, { mimeType });
     return 'shared';

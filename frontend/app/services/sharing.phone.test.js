@@ -41,8 +41,8 @@ test('a PDF is A4, carries its fonts and is shared under its own name', async ()
     const [{ html, width, height }] = printToFileAsync.mock.calls[0];
     expect([width, height]).toEqual([595, 842]);
     expect(html.match(/data:font\/ttf;base64,TXVrdGE=/g)).toHaveLength(2);
-    expect(shareAsync).toHaveBeenCalledWith('cache/कोटेशन A B.pdf', { mimeType: 'application/pdf' });
-    expect([...mockDisk]).toEqual([['cache/कोटेशन A B.pdf', 'the PDF']]);
+    expect(shareAsync).toHaveBeenCalledWith('cache/shared/कोटेशन A B.pdf', { mimeType: 'application/pdf' });
+    expect([...mockDisk]).toEqual([['cache/shared/कोटेशन A B.pdf', 'the PDF']]);
 });
 
 test('text goes to the share sheet, and a number to the dialler', async () => {
