@@ -7,6 +7,7 @@ import { KEYS } from '../../frontend/app/store/diskFormat.js';
 import * as selectors from '../../frontend/app/store/selectors.js';
 import { createSyncedStore } from '../../frontend/app/sync/createSyncedStore.js';
 import { memoryStorage, memoryVault } from './memoryStorage.js';
+import { newId } from './newId.js';
 
 const LONG_AGO = '2020-01-01T00:00:00.000Z';
 
@@ -79,7 +80,7 @@ export async function startPhone({ url, today, rows = {}, storage, vault = memor
                     remove: keyByKey(phone.storage.remove),
                 },
                 vault: { read: vault.read, write: mortal(vault.write), clear: mortal(vault.clear) },
-                newId: randomUUID,
+                newId,
                 ...world,
                 clock: { now: () => Date.now() + phone.clockError },
                 send: whileAlive(async (request) => {

@@ -1,11 +1,11 @@
 import { LANGUAGES } from '@catering/domain/records/choices.js';
 import { dayOf } from '@catering/domain/values/day.js';
-import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import { createSender } from '../services/api.js';
 import { deviceStorage } from '../services/deviceStorage';
 import { watchConnection } from '../services/network';
+import { newId } from '../services/newId.js';
 import { serverAddress } from '../services/serverAddress';
 import { tokenVault } from '../services/tokenVault';
 import { phoneChanged } from '../store/phone.js';
@@ -20,7 +20,7 @@ export function startStore() {
         vault: tokenVault,
         send: createSender(serverAddress),
         clock: { now: () => Date.now() },
-        newId: randomUUID,
+        newId,
         defaultLanguage: getLocales()
             .map((locale) => locale.languageCode)
             .find((code) => LANGUAGES.includes(code)),

@@ -1,13 +1,13 @@
 import { DRAFT_FIELDS } from '@catering/domain/rules/bookingDraft.js';
 import { readDraft } from '@catering/domain/rules/readDraft.js';
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { saveBooking } from '../../commands/bookings.js';
 import { useFeedback } from '../../components/feedback.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
+import { newId } from '../../services/newId.js';
 import { useRecords, useToday } from '../../store/hooks.js';
 import useAskingIfOver from '../payments/useAskingIfOver.js';
 import useTypedForm from '../shared/useTypedForm.js';
@@ -26,7 +26,7 @@ export default function useBookingForm(draftKey, open) {
     const asking = useAskingIfOver();
     const records = useRecords();
     const today = useToday();
-    const [opening] = useState(() => ({ ...open(randomUUID()), confirmOthers: false }));
+    const [opening] = useState(() => ({ ...open(newId()), confirmOthers: false }));
 
     const form = useTypedForm({
         fields: DRAFT_FIELDS,

@@ -3,7 +3,6 @@ import { otherEnquiries, payableOn } from '@catering/domain/rules/occasion.js';
 import { PAYMENT_FIELDS } from '@catering/domain/rules/payments.js';
 import { statusOf } from '@catering/domain/rules/status.js';
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
@@ -15,6 +14,7 @@ import Panel from '../../components/Panel.js';
 import PillButton from '../../components/PillButton.js';
 import { customerOf, functionTitle } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
+import { newId } from '../../services/newId.js';
 import { useRecords, useToday } from '../../store/hooks.js';
 import BalanceLines from '../bookingDetail/BalanceLines.js';
 import FormField from '../shared/FormField.js';
@@ -31,7 +31,7 @@ export default function NewPaymentForm({ booking }) {
     const today = useToday();
     const dispatch = useDispatch();
     const asking = useAskingIfOver();
-    const [id] = useState(() => randomUUID());
+    const [id] = useState(newId);
     const isOld = wasEnteredAsCompleted(records, booking);
     const enquiries = otherEnquiries(records, booking);
     const form = useTypedForm({
