@@ -6,11 +6,12 @@ import { useRecords } from '../../store/hooks.js';
 import ListPage from '../shared/ListPage.js';
 import DueCard from './DueCard.js';
 import DuesSum from './DuesSum.js';
+import nothingDue from './nothingDue.js';
 import useDues from './useDues.js';
 
 const keyOf = (entry) => entry.booking.id;
 
-export default function DuesPage() {
+export default function DuesPage({ navigation }) {
     const { t } = useLanguage();
     const records = useRecords();
     const dues = useDues();
@@ -34,7 +35,7 @@ export default function DuesPage() {
                 )
             }
             search={isOwed ? { textsOf, placeholder: t('bookings.searchHint') } : null}
-            empty={{ icon: 'check-circle', title: t('dues.none'), hint: t('dues.noneHint') }}
+            empty={nothingDue(t, navigation)}
             renderRow={(entry) => <DueCard entry={entry} />}
         />
     );

@@ -7,6 +7,7 @@ import ListRow from '../../components/ListRow.js';
 import { customerOf, functionTitle } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../store/hooks.js';
+import nothingDue from '../dues/nothingDue.js';
 import ListPage from '../shared/ListPage.js';
 
 /** Those who owe, oldest first, then the enquiries that an advance would confirm. */
@@ -31,7 +32,7 @@ export default function ChoosePayerPage({ navigation }) {
             title={t('payments.whoPays')}
             rows={rows}
             search={{ textsOf, placeholder: t('bookings.searchHint') }}
-            empty={{ icon: 'check-circle', title: t('dues.none'), hint: t('dues.noneHint') }}
+            empty={nothingDue(t, navigation)}
             renderRow={({ booking, due }) => (
                 <ListRow
                     title={customerOf(records, booking)?.name}
