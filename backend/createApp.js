@@ -31,7 +31,7 @@ const SECURITY_HEADERS = {
 // Records are mostly random ids, so higher levels cost time and save few bytes.
 const COMPRESSION = {
     encodings: ['br', 'gzip'],
-    brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 2, [zlib.BROTLI_PARAM_LGWIN]: 20 } },
+    brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1, [zlib.BROTLI_PARAM_LGWIN]: 20 } },
     zlibOptions: { level: 3 },
     // A whole page of records is compressed in one call. As streams, a crowd's pages would all be in memory at once.
     syncThreshold: LIMITS.requestBytes,

@@ -3,6 +3,7 @@ import * as accounts from './migrations/001-accounts.js';
 import * as records from './migrations/002-records.js';
 import * as safeguards from './migrations/003-safeguards.js';
 import * as mediaAndJobs from './migrations/004-media-and-jobs.js';
+import * as holdCounts from './migrations/005-hold-counts.js';
 
 // The names are stored in the database: add to this list, and change nothing in it.
 const MIGRATIONS = {
@@ -10,6 +11,7 @@ const MIGRATIONS = {
     '002-records': records,
     '003-safeguards': safeguards,
     '004-media-and-jobs': mediaAndJobs,
+    '005-hold-counts': holdCounts,
 };
 
 export async function migrate(sql) {

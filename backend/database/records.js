@@ -1,62 +1,72 @@
-// Keeps a statement well under both databases' limits on parameters.
-const BATCH_SIZE = 1000;
-
-async function inBatches(items, statementFor) {
-    const results = [];
-    for (let start = 0; start < items.length; start += BATCH_SIZE) {
-        results.push(await statementFor(items.slice(start, start + BATCH_SIZE)).execute());
-    }
-    return results.flat();
-}
+import { sql as raw } from 'kysely';
+import { listsIn } from './dialects.js';
 
 /** The queries on one account's records. Nothing here can reach another account's rows. */
 export function recordQueries(sql, ownerId) {
+    const { isAmong, valuesOf } = listsIn(sql);
     const select = (table, columns) => sql.selectFrom(table).select(columns).where('owner_id', '=', ownerId);
-    const insert = (table, rows) => sql.insertInto(table).values(rows.map((row) => ({ owner_id: ownerId, ...row })));
+    const lookUp = (table, columns, values) =>
+        values.length === 0 ? [] : select(table, columns).where(isAmong(columns[0], values)).execute();
+
+    /** `types` names the columns, in the order of each row's values. A row that is there already is given `update`. */
+    async function insert(table, types, rows, update) {
+        if (rows.length === 0) return;
+        const columns = Object.keys(types);
+        const values = columns.map((column, at) => raw.raw(`cast(value ->> ${at} as ${types[column]})`));
+        const onConflict = update ? `on conflict (owner_id, ${columns[0]}) do update set ${update}` : '';
+        // Without a `where`, SQLite would read `on conflict` as part of a join.
+        await raw`insert into ${raw.table(table)} (owner_id, ${raw.raw(columns.join())})
+            select ${ownerId}, ${raw.join(values)} from ${valuesOf(rows)} where true ${raw.raw(onConflict)}`.execute(
+            sql,
+        );
+    }
 
     return {
+        /** The first `limit` records after a stamp, as one `{ table_name, bodies, count, last_stamp }` a table. */
         changedAfter: (stamp, limit) =>
-            select('record', ['table_name', 'stamp', 'body'])
-                .where('stamp', '>', stamp)
-                .orderBy('stamp')
-                .limit(limit)
+            sql
+                .selectFrom(
+                    select('record', ['table_name', 'stamp', 'body'])
+                        .where('stamp', '>', stamp)
+                        .orderBy('stamp')
+                        .limit(limit)
+                        .as('page'),
+                )
+                .select(({ fn }) => [
+                    'table_name',
+                    raw`string_agg(body, ',')`.as('bodies'),
+                    fn.countAll().as('count'),
+                    fn.max('stamp').as('last_stamp'),
+                ])
+                .groupBy('table_name')
                 .execute(),
 
-        byKeys: (keys) =>
-            inBatches(keys, (batch) =>
-                select('record', ['key', 'table_name', 'deleted_in', 'body']).where('key', 'in', batch),
-            ),
+        byKeys: (keys) => lookUp('record', ['key', 'table_name', 'deleted_in', 'body'], keys),
 
         deletedIn: (changeId) => select('record', ['key']).where('deleted_in', '=', changeId).execute(),
 
+        /** Rows are `[key, table, stamp, deletedIn, body]`. */
         save: (rows) =>
-            inBatches(rows, (batch) =>
-                insert('record', batch).onConflict((conflict) =>
-                    conflict.columns(['owner_id', 'key']).doUpdateSet(({ ref }) => ({
-                        stamp: ref('excluded.stamp'),
-                        deleted_in: ref('excluded.deleted_in'),
-                        body: ref('excluded.body'),
-                    })),
-                ),
+            insert(
+                'record',
+                { key: 'text', table_name: 'text', stamp: 'bigint', deleted_in: 'text', body: 'text' },
+                rows,
+                'stamp = excluded.stamp, deleted_in = excluded.deleted_in, body = excluded.body',
             ),
 
-        linksTo: (targets) =>
-            inBatches(targets, (batch) => select('link', ['source', 'target']).where('target', 'in', batch)),
+        holdsOn: (keys) => lookUp('hold', ['key', 'holders'], keys),
 
-        addLinks: (links) => inBatches(links, (batch) => insert('link', batch)),
+        /** Rows are `[key, change]`. */
+        addHolders: (rows) =>
+            insert('hold', { key: 'text', holders: 'integer' }, rows, 'holders = hold.holders + excluded.holders'),
 
-        removeLinksFrom: (sources) =>
-            inBatches(sources, (batch) =>
-                sql.deleteFrom('link').where('owner_id', '=', ownerId).where('source', 'in', batch),
-            ),
-
-        appliedAmong: (changeIds) =>
-            inBatches(changeIds, (batch) => select('applied_change', ['id']).where('id', 'in', batch)),
+        appliedAmong: (changeIds) => lookUp('applied_change', ['id'], changeIds),
 
         markApplied: (changeIds) =>
-            inBatches(
-                changeIds.map((id) => ({ id })),
-                (batch) => insert('applied_change', batch),
+            insert(
+                'applied_change',
+                { id: 'text' },
+                changeIds.map((id) => [id]),
             ),
     };
 }

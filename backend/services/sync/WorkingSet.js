@@ -13,6 +13,25 @@ function addTo(setsByName, name, key) {
     setsByName.get(name).add(key);
 }
 
+const addCount = (counts, key, change) => counts.set(key, (counts.get(key) ?? 0) + change);
+
+// Most records that a push loads are only linked to, and are never parsed.
+class StoredEntry {
+    #body;
+    #record;
+
+    constructor({ table_name, deleted_in, body }) {
+        this.table = table_name;
+        this.deletedIn = deleted_in;
+        this.bytes = body.length;
+        this.#body = body;
+    }
+
+    get record() {
+        return (this.#record ??= JSON.parse(this.#body));
+    }
+}
+
 /**
  * The part of an account that one push touches, held in memory so that the push reads and writes in a few statements.
  * An entry is `{ table, record, deletedIn }`, where `deletedIn` is the `deletion` of the write that deleted the record.
@@ -23,8 +42,11 @@ export default class WorkingSet {
     #stored = new Map();
     #kept = new Map();
     #draft = new Map();
-    // These two only grow, so they list candidates, which are checked against the entries when asked for.
-    #holders = new Map();
+    // How many live records link to a key, and what the kept and the drafted entries add to that.
+    #storedHolds = new Map();
+    #keptHolds = new Map();
+    #draftHolds = new Map();
+    // This only grows, so it lists candidates, which are checked against the entries when asked for.
     #deletedTogether = new Map();
 
     constructor(queries) {
@@ -34,19 +56,11 @@ export default class WorkingSet {
     async load(keys) {
         const unread = [...new Set(keys)].filter((key) => !this.#stored.has(key));
         for (const key of unread) this.#stored.set(key, undefined);
-        for (const { key, table_name, deleted_in, body } of await this.#queries.byKeys(unread)) {
-            this.#stored.set(key, {
-                table: table_name,
-                record: JSON.parse(body),
-                deletedIn: deleted_in,
-                bytes: body.length,
-            });
-        }
+        for (const row of await this.#queries.byKeys(unread)) this.#stored.set(row.key, new StoredEntry(row));
     }
 
-    async loadHoldersOf(keys) {
-        const links = await this.#queries.linksTo([...new Set(keys)]);
-        for (const { source, target } of links) addTo(this.#holders, target, source);
+    async loadHoldsOn(keys) {
+        for (const { key, holders } of await this.#queries.holdsOn(keys)) this.#storedHolds.set(key, holders);
     }
 
     /** A loaded record's entry, or undefined if the account never had it. */
@@ -55,8 +69,10 @@ export default class WorkingSet {
     }
 
     put(key, entry) {
+        const before = this.get(key);
+        if (before) for (const target of heldBy(before)) addCount(this.#draftHolds, target, -1);
+        for (const target of heldBy(entry)) addCount(this.#draftHolds, target, 1);
         this.#draft.set(key, entry);
-        for (const target of heldBy(entry)) addTo(this.#holders, target, key);
         if (entry.deletedIn) addTo(this.#deletedTogether, entry.deletedIn, key);
     }
 
@@ -64,22 +80,27 @@ export default class WorkingSet {
         return [...this.#draft];
     }
 
+    /** Whether a drafted record may link to a deleted one: it does, or the one that it links to is not loaded. */
+    mayHoldDeleted() {
+        for (const key of this.#draftHolds.keys()) if (this.get(key)?.deletedIn !== null) return true;
+        return false;
+    }
+
     keepDraft() {
         for (const [key, entry] of this.#draft) this.#kept.set(key, entry);
+        for (const [key, change] of this.#draftHolds) addCount(this.#keptHolds, key, change);
         this.dropDraft();
     }
 
     dropDraft() {
         this.#draft.clear();
+        this.#draftHolds.clear();
     }
 
-    /** Whether a live record links to this one, whose holders must have been loaded. */
+    /** Whether a live record links to this one, whose holds must have been loaded. */
     isHeld(key) {
-        for (const source of this.#holders.get(key) ?? []) {
-            const holds = this.get(source) ? heldBy(this.get(source)).includes(key) : !this.#stored.has(source);
-            if (holds) return true;
-        }
-        return false;
+        const counts = [this.#storedHolds, this.#keptHolds, this.#draftHolds];
+        return counts.reduce((holders, holds) => holders + (holds.get(key) ?? 0), 0) > 0;
     }
 
     /** Loads the records that a change deleted and that are deleted still, and resolves to their keys. */
@@ -93,24 +114,16 @@ export default class WorkingSet {
     /** Writes what was kept, each record under a new stamp, and resolves to the last stamp and the bytes added. */
     async save(lastStamp, now) {
         const rows = [];
-        const unlinked = [];
-        const links = [];
         let stamp = lastStamp;
         let addedBytes = 0;
         for (const [key, entry] of this.#kept) {
             stamp = stampAfter(stamp, now);
             const body = asciiJson(entry.record);
-            rows.push({ key, table_name: entry.table, stamp, deleted_in: entry.deletedIn, body });
+            rows.push([key, entry.table, stamp, entry.deletedIn, body]);
             addedBytes += body.length - (this.#stored.get(key)?.bytes ?? 0);
-            const before = this.#stored.get(key) ? heldBy(this.#stored.get(key)) : [];
-            const after = heldBy(entry);
-            if (before.join() === after.join()) continue;
-            if (before.length > 0) unlinked.push(key);
-            links.push(...after.map((target) => ({ source: key, target })));
         }
         await this.#queries.save(rows);
-        await this.#queries.removeLinksFrom(unlinked);
-        await this.#queries.addLinks(links);
+        await this.#queries.addHolders([...this.#keptHolds].filter(([, change]) => change !== 0));
         return { stamp, addedBytes };
     }
 }

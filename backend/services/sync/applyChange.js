@@ -58,11 +58,13 @@ export async function applyChange(records, change, { ownerId, now }) {
     for (const write of change.writes) applyWrite(records, write, change, ownerId);
 
     // Links are checked after all the writes, so their order within a change does not matter.
-    const unknown = change.writes.flatMap(({ links }) => links).find(({ target }) => !records.get(target));
-    if (unknown) throw new ApiError('unknown_link', unknown.field);
+    for (const { links } of change.writes) {
+        const unknown = links.find(({ target }) => !records.get(target));
+        if (unknown) throw new ApiError('unknown_link', unknown.field);
+    }
 
     const deletes = change.writes.filter(({ key, deletion }) => records.get(key)?.deletedIn === deletion);
-    await reviveLinked(records, new Set(deletes.map(({ key }) => key)), now);
+    if (records.mayHoldDeleted()) await reviveLinked(records, new Set(deletes.map(({ key }) => key)), now);
 
     if (deletes.some(({ key }) => records.get(key).deletedIn && records.isHeld(key)))
         throw new ApiError('still_linked');

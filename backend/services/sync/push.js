@@ -11,10 +11,18 @@ const ACCEPTED = { status: 200 };
 const BYTES_PER_APPLIED_ID = 80;
 
 async function workingSetFor(queries, changes) {
-    const writes = changes.flatMap((change) => change.writes);
+    const touched = [];
+    const deleted = [];
+    for (const { writes } of changes) {
+        for (const { key, links, fields } of writes) {
+            touched.push(key);
+            for (const { target } of links) touched.push(target);
+            if (fields.deleted_at) deleted.push(key);
+        }
+    }
     const records = new WorkingSet(queries);
-    await records.load(writes.flatMap(({ key, links }) => [key, ...links.map(({ target }) => target)]));
-    await records.loadHoldersOf(writes.filter(({ fields }) => fields.deleted_at).map(({ key }) => key));
+    await records.load(touched);
+    await records.loadHoldsOn(deleted);
     return records;
 }
 

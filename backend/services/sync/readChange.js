@@ -11,7 +11,7 @@ import { keyOf, linksIn } from './links.js';
 const READ_ONLY = new Set(['id', 'owner_id', 'created_at', 'updated_at', 'stamps']);
 
 const oneCase = (id) => id.toLowerCase();
-const isoTime = (timestamp) => new Date(timestamp).toISOString();
+const isoTime = (timestamp) => (/\.\d{3}Z$/.test(timestamp) ? timestamp : new Date(timestamp).toISOString());
 const STORED_FORM = { link: oneCase, uuid: oneCase, timestamp: isoTime };
 
 const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -22,8 +22,9 @@ const changeShape = z.object({
     writes: z.array(z.object({ table: z.string(), id: uuidSchema, fields: z.custom(isObject) })),
 });
 
-function readWrite({ table, id: sentId, fields: sentFields }) {
-    const fields = Object.fromEntries(Object.entries(sentFields).filter(([name]) => !READ_ONLY.has(name)));
+function readWrite({ table, id: sentId, fields: sentFields }, deletionOf) {
+    const fields = {};
+    for (const name in sentFields) if (!READ_ONLY.has(name)) fields[name] = sentFields[name];
     const fault = checkWrite(table, fields, { isNew: false });
     if (fault) throw new ApiError(fault.error, fault.field);
     for (const name in fields) {
@@ -31,7 +32,7 @@ function readWrite({ table, id: sentId, fields: sentFields }) {
         if (storedForm && fields[name] !== null) fields[name] = storedForm(fields[name]);
     }
     const id = oneCase(sentId);
-    return { table, id, fields, key: keyOf(table, id), links: linksIn(table, fields) };
+    return { table, id, fields, key: keyOf(table, id), links: linksIn(table, fields), deletion: deletionOf(fields) };
 }
 
 /**
@@ -45,8 +46,8 @@ export function readChange(sent, now) {
         const { updated_at, writes, sent_back } = readInput(changeShape, sent);
         const at = isoTime(updated_at);
         // A delete is sent back a table at a time, and only `deleted_at` tells which parts belong together.
-        const withDeletion = (write) => ({ ...write, deletion: (sent_back && write.fields.deleted_at) || id });
-        return { id, at: at > now ? now : at, writes: writes.map(readWrite).map(withDeletion) };
+        const deletionOf = (fields) => (sent_back && fields.deleted_at) || id;
+        return { id, at: at > now ? now : at, writes: writes.map((write) => readWrite(write, deletionOf)) };
     } catch (refusal) {
         if (!(refusal instanceof ApiError)) throw refusal;
         return { id, refusal, writes: [] };

@@ -6,13 +6,10 @@ const BATCH_BYTES = 256 * 1024;
 
 /** The first changes, as the server takes them, that fit one push. A larger change goes alone. */
 export function firstBatch(changes) {
-    const batch = [];
-    let room = BATCH_BYTES;
-    for (const { id, updated_at, writes, sent_back } of changes.slice(0, LIMITS.changesPerPush)) {
-        const change = { id, updated_at, writes, sent_back };
-        room -= jsonBytes(change) + 1;
-        if (room < 0 && batch.length > 0) break;
-        batch.push(change);
-    }
+    let batch = changes
+        .slice(0, LIMITS.changesPerPush)
+        .map(({ id, updated_at, writes, sent_back }) => ({ id, updated_at, writes, sent_back }));
+    for (let bytes; batch.length > 1 && (bytes = jsonBytes(batch)) > BATCH_BYTES;)
+        batch = batch.slice(0, Math.max(1, Math.floor((batch.length * BATCH_BYTES) / bytes)));
     return batch;
 }
