@@ -1,3 +1,5 @@
+import { groupBy } from '../values/collections.js';
+
 /** Part of the phone's stored format. */
 const BUCKET_COUNT = 64;
 
@@ -7,17 +9,6 @@ const NONE = Object.freeze([]);
 
 const bucketOf = (id) => parseInt(id.slice(-2), 16) & (BUCKET_COUNT - 1);
 const isLive = (row) => !row.deleted_at;
-
-function groupBy(rows, keyOf) {
-    const groups = new Map();
-    for (const row of rows) {
-        const key = keyOf(row);
-        const group = groups.get(key);
-        if (group) group.push(row);
-        else groups.set(key, [row]);
-    }
-    return groups;
-}
 
 /** Some of a table's rows, by id. `load` runs at first use, so a table that no screen reads is never parsed. */
 export function lazyBucket(load) {

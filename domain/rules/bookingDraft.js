@@ -1,6 +1,7 @@
 import { day, defaulted, money } from '../records/fields.js';
 import { typedFrom } from '../records/readForm.js';
 import { TABLES } from '../records/tables.js';
+import { pick } from '../values/collections.js';
 import { atTodaysPrices, offeredDishIds, todaysPrice } from './bookingMenu.js';
 import { agreedPackagePrice, dishesOf } from './pricing.js';
 
@@ -18,8 +19,6 @@ const {
 } = TABLES;
 
 const optional = (field) => ({ ...field, required: false });
-
-const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
 
 /** The booking's own fields that the form edits. */
 export const EDITED_FIELDS = [

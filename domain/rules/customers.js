@@ -3,6 +3,8 @@ import { balanceOf, onePerOccasion } from './occasion.js';
 import { byEventTime } from './order.js';
 import { paymentsOn } from './payments.js';
 
+export const customerOf = (records, booking) => records.stored('customer', booking.customer_id);
+
 /** The customer who has these 10 digits as either number, other than `exceptId`. A main number comes first. */
 export function customerWithPhone(records, phone, exceptId) {
     if (!phone) return undefined;

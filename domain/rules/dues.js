@@ -1,5 +1,6 @@
 import { sumMoney } from '../values/money.js';
 import { cached } from './cached.js';
+import { customerOf } from './customers.js';
 import { balanceOf, onePerOccasion } from './occasion.js';
 import { ascending } from './order.js';
 
@@ -26,7 +27,7 @@ const unpaidOccasions = cached((records) => {
 export function duesOf(records, today) {
     const entries = unpaidOccasions(records).map((entry) => ({
         ...entry,
-        customer: records.stored('customer', entry.booking.customer_id),
+        customer: customerOf(records, entry.booking),
         overdue: entry.lastDay < today,
     }));
     return {

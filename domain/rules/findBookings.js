@@ -1,26 +1,24 @@
-import { plainWords } from '../values/plainText.js';
+import { plainLetters } from '../values/plainText.js';
 import { searchIn } from '../values/search.js';
 import { cached } from './cached.js';
-import { occasionIdOf } from './occasion.js';
+import { customerOf } from './customers.js';
+import { bookingReference } from './occasion.js';
 import { byEventTime } from './order.js';
-import { referenceOf } from './reference.js';
 import { hasPassed, statusOf } from './status.js';
 
 // A reference's letters with the start of its number, or its four digits alone.
 const PART_OF_REFERENCE = /^([a-z]{3}\d{1,4}|\d{4})$/;
 
-const bare = (text) => plainWords(text).join('');
-
 const inTimeOrder = cached((bookings) => [...bookings].sort(byEventTime));
 
-const bareReferenceOf = cached((booking) => referenceOf(occasionIdOf(booking)).replace('-', '').toLowerCase());
+const bareReferenceOf = cached((booking) => bookingReference(booking).replace('-', '').toLowerCase());
 
 /** What a customer can be searched by. */
 export const customerTexts = (customer) => [customer?.name, customer?.phone, customer?.alt_phone];
 
 /** What a booking can be searched by, its reference aside. */
 export const bookingTexts = (records, booking) => [
-    ...customerTexts(records.stored('customer', booking.customer_id)),
+    ...customerTexts(customerOf(records, booking)),
     booking.venue,
     booking.function_name,
 ];
@@ -28,7 +26,7 @@ export const bookingTexts = (records, booking) => [
 // References are matched letter for letter: they are not words, and would only sound like names by accident.
 function matching(records, bookings, query) {
     const byWords = searchIn(bookings, query, (booking) => bookingTexts(records, booking));
-    const typed = bare(query);
+    const typed = plainLetters(query);
     if (!PART_OF_REFERENCE.test(typed)) return byWords;
     const byReference = bookings.filter((booking) => bareReferenceOf(booking).includes(typed));
     return [...new Set([...byReference, ...byWords])];

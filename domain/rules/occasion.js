@@ -2,10 +2,14 @@ import { subtractMoney, sumMoney } from '../values/money.js';
 import { byEventTime } from './order.js';
 import { paidOn } from './payments.js';
 import { totalOf } from './pricing.js';
-import { isFirm, statusOf } from './status.js';
+import { referenceOf } from './reference.js';
+import { hasPassed, isFirm, statusOf } from './status.js';
 
 /** An occasion takes the id of its first booking, so two phones that each add a function agree on it. */
 export const occasionIdOf = (booking) => booking.occasion_id ?? booking.id;
+
+/** All the functions of an occasion share one reference. */
+export const bookingReference = (booking) => referenceOf(occasionIdOf(booking));
 
 /** Every function of a booking's occasion, cancelled ones too, by day and time. A lone booking is its own. */
 export const functionsOf = (records, booking) =>
@@ -45,6 +49,15 @@ export function balanceOf(records, booking, confirming = []) {
     const left = subtractMoney(total, paid);
     const stage = firm.length > 0 ? 'firm' : 'quoted';
     return { stage, functions, total, paid, due: Math.max(0, left), refundDue: Math.max(0, -left), kept: 0 };
+}
+
+/** What a balance comes to, as `{ kind, amount }`. Without `today`, nothing is overdue. */
+export function outcomeOf({ stage, functions, total, due, refundDue, kept }, today) {
+    if (stage === 'cancelled') return { kind: 'kept', amount: kept };
+    if (refundDue > 0) return { kind: 'refundDue', amount: refundDue };
+    if (stage === 'quoted') return { kind: 'quoted', amount: due };
+    if (due === 0) return { kind: total > 0 ? 'paid' : 'due', amount: 0 };
+    return { kind: today && hasPassed(functions.at(-1), today) ? 'overdue' : 'due', amount: due };
 }
 
 /** What "pay the balance" takes on this booking, counting the enquiries that the payment would itself confirm. */

@@ -1,3 +1,4 @@
+import { groupBy } from '../values/collections.js';
 import { addMonths } from '../values/day.js';
 import { subtractMoney, sumMoney } from '../values/money.js';
 import { balanceOf } from './occasion.js';
@@ -12,19 +13,14 @@ const CHART_MONTHS = 6;
 const sumAmounts = (rows) => sumMoney(rows, (row) => row.amount);
 const billsAmong = (entries) => entries.filter(({ type }) => type === 'bill');
 
-/** `[{ key, rows, ...measure(rows) }]`, the highest `size` first. */
+/** `[{ key, ...measure(rows) }]`, the highest `size` first. */
 function ranked(rows, keyOf, measure) {
-    const groups = new Map();
-    for (const row of rows) {
-        if (!groups.has(keyOf(row))) groups.set(keyOf(row), []);
-        groups.get(keyOf(row)).push(row);
-    }
     const order = descending(
         (group) => group.size,
         (group) => group.plates,
         (group) => group.key,
     );
-    return [...groups].map(([key, members]) => ({ key, ...measure(members) })).sort(order);
+    return [...groupBy(rows, keyOf)].map(([key, members]) => ({ key, ...measure(members) })).sort(order);
 }
 
 /** A month's cash figures. `spent` is its expenses and vendor bills together; paying a bill is not a second expense. */

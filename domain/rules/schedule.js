@@ -1,4 +1,5 @@
 import { STATUSES } from '../records/choices.js';
+import { groupBy } from '../values/collections.js';
 import { monthOf } from '../values/day.js';
 import { cached } from './cached.js';
 import { byEventTime, descending } from './order.js';
@@ -25,11 +26,9 @@ export function eventsOn(records, day, { statuses = STANDING_STATUSES, exceptId 
 
 /** A month's busy days as `{ [day]: { bookings, statuses, plates } }`. */
 export function busyDays(records, month, { statuses = STANDING_STATUSES } = {}) {
-    const days = {};
-    for (const booking of records.inMonth('booking', month)) {
-        if (statuses.includes(statusOf(records, booking))) (days[booking.event_date] ??= []).push(booking);
-    }
-    return Object.fromEntries(Object.entries(days).map(([day, bookings]) => [day, summarise(records, bookings)]));
+    const listed = records.inMonth('booking', month).filter((one) => statuses.includes(statusOf(records, one)));
+    const days = groupBy(listed, (booking) => booking.event_date);
+    return Object.fromEntries([...days].map(([day, bookings]) => [day, summarise(records, bookings)]));
 }
 
 // Nearly all of an old account is completed or cancelled, so this list stays short.

@@ -14,6 +14,9 @@ export const plainWords = (text) =>
         .split(BETWEEN_WORDS)
         .filter(Boolean);
 
+/** The same, written as one word. */
+export const plainLetters = (text) => plainWords(text).join('');
+
 const MOST_REMEMBERED = 50_000;
 
 /** Caches a function of one text. Names repeat across a list and from one key press to the next. */

@@ -1,9 +1,7 @@
-import { plainWords } from './plainText.js';
+import { plainLetters } from './plainText.js';
 import { soundKey } from './soundKey.js';
 
 export const namesOf = ({ name_en, name_mr, other_names = [] }) => [name_en, name_mr, ...other_names].filter(Boolean);
-
-const letters = (text) => plainWords(text).join('');
 
 // Short sounds fit too many words: tel is oil, and til is sesame.
 const longSound = (text) => (soundKey(text).length >= 4 ? soundKey(text) : '');
@@ -13,7 +11,7 @@ const longSound = (text) => (soundKey(text).length >= 4 ? soundKey(text) : '');
  * its sound in either script. Things are `{ name_en?, name_mr?, other_names? }`. A sound that two share finds neither.
  */
 export function nameFinder(list) {
-    const indexes = [letters, longSound].map((keyOf) => {
+    const indexes = [plainLetters, longSound].map((keyOf) => {
         const index = new Map();
         for (const thing of list) {
             for (const key of new Set(namesOf(thing).map(keyOf))) {

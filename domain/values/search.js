@@ -4,9 +4,6 @@ import { readPhone } from './phone.js';
 import { plainWords, remembering } from './plainText.js';
 import { joinSounds, wordOutline, wordSound } from './soundKey.js';
 
-export { sortByText } from './sortByText.js';
-export { soundKey } from './soundKey.js';
-
 // Best first.
 const [EXACT, STARTS, WORD_STARTS, SAME_SOUND, SOUND_STARTS, CONTAINS, SOUND_INSIDE, SAME_OUTLINE, NONE] = [
     0, 1, 2, 3, 4, 5, 6, 7, 8,

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { searchIn, sortByText, soundKey } from './search.js';
+import { searchIn } from './search.js';
+import { sortByText } from './sortByText.js';
+import { soundKey } from './soundKey.js';
 import { HELD_OUT, TUNED } from './spellings.testData.js';
 
 const find = (list, query) => searchIn(list, query, (text) => text);

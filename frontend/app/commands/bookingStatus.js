@@ -1,3 +1,4 @@
+import { planDelete } from '@catering/domain/records/deletePlan.js';
 import Refusal from '@catering/domain/records/Refusal.js';
 import { whyNot, whyNotOn } from '@catering/domain/rules/moves.js';
 import { statusBeforeCancelling } from '@catering/domain/rules/status.js';
@@ -62,8 +63,5 @@ export const postponeBooking = move('postpone', (context, booking, { event_date,
 
 /** Its dishes and staff assignments go with it. */
 export const deleteBooking = move('delete', ({ records, change }, { id }) => {
-    for (const table of ['booking_item', 'staff_assignment']) {
-        for (const row of records.where(table, 'booking_id', id)) change.remove(table, row.id);
-    }
-    change.remove('booking', id);
+    for (const part of planDelete(records, 'booking', id).removes) change.remove(part.table, part.id);
 });

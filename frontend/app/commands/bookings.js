@@ -4,6 +4,7 @@ import { TABLES } from '@catering/domain/records/tables.js';
 import { EDITED_FIELDS, editDraft } from '@catering/domain/rules/bookingDraft.js';
 import { functionsOf, occasionIdOf } from '@catering/domain/rules/occasion.js';
 import { advanceDayOf, readDraft } from '@catering/domain/rules/readDraft.js';
+import { pick } from '@catering/domain/values/collections.js';
 import { logLeftOut, writeDishes } from './bookingDishes.js';
 import { liveBooking, log, logEdits } from './bookingHistory.js';
 import { command } from './command.js';
@@ -11,8 +12,6 @@ import { writePayment } from './payments.js';
 import { writeWages } from './staff.js';
 
 const SAVED_FIELDS = ['customer_id', 'package_price', ...EDITED_FIELDS];
-
-const pick = (values, names) => Object.fromEntries(names.map((name) => [name, values[name]]));
 
 // Two phones that each meet the same new number make one customer, unless that id has been used already.
 function writeCustomer({ records, change, newId }, { customer_name: name, customer_phone: phone }) {

@@ -1,17 +1,10 @@
 import { menuByCategory } from '@catering/domain/rules/bookingMenu.js';
-import { occasionIdOf } from '@catering/domain/rules/occasion.js';
+import { customerOf } from '@catering/domain/rules/customers.js';
+import { outcomeOf } from '@catering/domain/rules/occasion.js';
 import { dishesOf, priceOf } from '@catering/domain/rules/pricing.js';
-import { referenceOf } from '@catering/domain/rules/reference.js';
 import { currentSettings } from '@catering/domain/rules/settings.js';
 
 // What the papers about a booking share. The notes on a booking or a customer are the owner's own and never appear.
-
-export const customerOf = (records, booking) => records.stored('customer', booking.customer_id);
-
-export const bookingReference = (booking) => referenceOf(occasionIdOf(booking));
-
-export const functionTitle = ({ t }, booking) =>
-    booking.function_name || t(booking.event_type === 'other' ? 'papers.event' : `eventType.${booking.event_type}`);
 
 /** The `about` and `facts` of a paper for this booking's customer. */
 export function addressedTo({ records, kit: { t, format } }, booking, { reference, day }) {
@@ -61,7 +54,7 @@ export function functionSection(context, booking, lastRows = []) {
         ),
     }));
     return {
-        heading: functionTitle(kit, booking),
+        heading: format.eventName(booking),
         lines: [
             `${when} · ${t('papers.guests', { count: booking.headcount })}`,
             booking.venue && t('papers.venue', { venue: booking.venue }),
@@ -76,7 +69,7 @@ export function functionSection(context, booking, lastRows = []) {
 
 /** A function's name and day with a figure, for a summary of several. */
 export const functionRow = (kit, booking, value) => ({
-    label: functionTitle(kit, booking),
+    label: kit.format.eventName(booking),
     detail: kit.format.day(booking.event_date),
     value,
 });
@@ -92,17 +85,17 @@ export const termsSection = ({ records, kit }) => ({
     blocks: [{ kind: 'note', text: currentSettings(records).terms }],
 });
 
-/** The last line of a `balanceOf`, as `{ key, amount }`. */
-export function outcomeOf({ stage, total, due, refundDue, kept }) {
-    if (stage === 'cancelled') return { key: 'papers.kept', amount: kept };
-    if (refundDue > 0) return { key: 'papers.refundDue', amount: refundDue };
-    if (stage === 'quoted') return { key: 'papers.dueOnConfirming', amount: due };
-    return { key: due === 0 && total > 0 ? 'papers.nothingDue' : 'papers.balanceDue', amount: due };
-}
+const OUTCOME_KEYS = {
+    kept: 'papers.kept',
+    refundDue: 'papers.refundDue',
+    quoted: 'papers.dueOnConfirming',
+    paid: 'papers.nothingDue',
+    due: 'papers.balanceDue',
+};
 
 /** Total, received and what is left. A cancelled occasion has no total, and shows only what was kept. */
 export function balanceRows({ t, format }, balance) {
-    const { key, amount } = outcomeOf(balance);
+    const { kind, amount } = outcomeOf(balance);
     const standing = balance.stage !== 'cancelled';
     return [
         standing && {
@@ -110,6 +103,6 @@ export function balanceRows({ t, format }, balance) {
             value: format.money(balance.total),
         },
         standing && { label: t('papers.received'), value: format.money(balance.paid) },
-        { label: t(key), value: format.money(amount), strong: true },
+        { label: t(OUTCOME_KEYS[kind]), value: format.money(amount), strong: true },
     ];
 }

@@ -1,13 +1,13 @@
 import { TABLE_NAMES } from '@catering/domain/records/tables.js';
-import { balanceOf, functionsOf } from '@catering/domain/rules/occasion.js';
+import { customerOf } from '@catering/domain/rules/customers.js';
+import { balanceOf, bookingReference, functionsOf } from '@catering/domain/rules/occasion.js';
 import { byEventTime, newestEntryFirst } from '@catering/domain/rules/order.js';
 import { paidOn } from '@catering/domain/rules/payments.js';
 import { dishesOf, priceOf } from '@catering/domain/rules/pricing.js';
 import { statusOf } from '@catering/domain/rules/status.js';
 import { ledgerOf } from '@catering/domain/rules/vendors.js';
-import { sortByText } from '@catering/domain/values/search.js';
+import { sortByText } from '@catering/domain/values/sortByText.js';
 import Papa from 'papaparse';
-import { bookingReference, customerOf, functionTitle } from './bookingParts.js';
 
 // Without this mark Excel reads the file in the computer's own code page, and garbles Marathi.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -39,7 +39,7 @@ const SHEETS = {
                 return [
                     ...linkedBooking(records, booking.id),
                     format.phone(customerOf(records, booking).phone),
-                    functionTitle({ t }, booking),
+                    format.eventName(booking),
                     ...[booking.event_date, booking.start_time, booking.venue, booking.headcount, menu.join(', ')],
                     ...[subtotal, extraCharges, discount, total, paidOn(records, [booking]), carriesDue ? due : 0],
                     t(`status.${statusOf(records, booking)}`),

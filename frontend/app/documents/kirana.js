@@ -1,4 +1,4 @@
-import { sortByText } from '@catering/domain/values/search.js';
+import { sortByText } from '@catering/domain/values/sortByText.js';
 import { makePaper } from './makePaper.js';
 
 /** Kirana lines as `[{ vendor, title, lines }]` by their ingredient's usual vendor, those with none last. */

@@ -33,5 +33,12 @@ export function makePaper({ records, kit }, { title, about = [], facts = [], sec
             .filter(({ blocks, lines }) => blocks.length > 0 || lines),
         closing,
     };
-    return { title, name: present([title, ...about]).join(' '), text: paperText(paper), html: paperHtml(paper, kit) };
+    return {
+        title,
+        name: present([title, ...about]).join(' '),
+        text: paperText(paper),
+        get html() {
+            return paperHtml(paper, kit);
+        },
+    };
 }

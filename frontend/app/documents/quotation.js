@@ -1,6 +1,6 @@
-import { quotationOf } from '@catering/domain/rules/occasion.js';
+import { bookingReference, quotationOf } from '@catering/domain/rules/occasion.js';
 import { totalOf } from '@catering/domain/rules/pricing.js';
-import { addressedTo, bookingReference, functionRow, functionSection, inWords, termsSection } from './bookingParts.js';
+import { addressedTo, functionRow, functionSection, inWords, termsSection } from './bookingParts.js';
 import { makePaper } from './makePaper.js';
 
 /** The one quotation of a booking's whole occasion, or null when every function is cancelled. */

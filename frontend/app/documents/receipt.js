@@ -1,6 +1,6 @@
-import { balanceOf } from '@catering/domain/rules/occasion.js';
+import { balanceOf, bookingReference } from '@catering/domain/rules/occasion.js';
 import { referenceOf } from '@catering/domain/rules/reference.js';
-import { addressedTo, balanceRows, bookingReference, functionTitle, inWords, termsSection } from './bookingParts.js';
+import { addressedTo, balanceRows, inWords, termsSection } from './bookingParts.js';
 import { makePaper } from './makePaper.js';
 
 const WORDING = {
@@ -24,7 +24,7 @@ export function receiptPaper({ records, kit, today, payment }) {
         ...addressedTo(context, booking, { reference: referenceOf(payment.id), day: payment.date }),
         sections: [
             {
-                heading: functionTitle(kit, booking),
+                heading: format.eventName(booking),
                 lines: [
                     format.fullDay(booking.event_date),
                     booking.venue && t('papers.venue', { venue: booking.venue }),

@@ -1,6 +1,7 @@
-import { balanceOf } from '@catering/domain/rules/occasion.js';
+import { customerOf } from '@catering/domain/rules/customers.js';
+import { balanceOf, bookingReference } from '@catering/domain/rules/occasion.js';
 import { currentSettings } from '@catering/domain/rules/settings.js';
-import { balanceRows, bookingReference, customerOf, functionTitle } from './bookingParts.js';
+import { balanceRows } from './bookingParts.js';
 import { figureLine, lines, paragraphs } from './paperText.js';
 
 /** A polite chat message asking for the balance of a booking's occasion, or null when nothing is owed. */
@@ -14,7 +15,7 @@ export function reminderText({ records, kit, booking }) {
         t('papers.reminder.greeting', { name: customerOf(records, booking)?.name }),
         t('papers.reminder.request', { amount: balance.due }),
         lines([
-            ...balance.functions.map((one) => `${functionTitle(kit, one)}, ${format.day(one.event_date)}`),
+            ...balance.functions.map((one) => `${format.eventName(one)}, ${format.day(one.event_date)}`),
             t('papers.bookingReference', { reference: bookingReference(booking) }),
         ]),
         lines(balanceRows(kit, balance).map(figureLine)),

@@ -1,16 +1,7 @@
-import { balanceOf, functionsOf } from '@catering/domain/rules/occasion.js';
+import { balanceOf, bookingReference, functionsOf, outcomeOf } from '@catering/domain/rules/occasion.js';
 import { paymentsOn } from '@catering/domain/rules/payments.js';
 import { totalOf } from '@catering/domain/rules/pricing.js';
-import {
-    addressedTo,
-    balanceRows,
-    bookingReference,
-    functionRow,
-    functionSection,
-    inWords,
-    outcomeOf,
-    termsSection,
-} from './bookingParts.js';
+import { addressedTo, balanceRows, functionRow, functionSection, inWords, termsSection } from './bookingParts.js';
 import { makePaper } from './makePaper.js';
 
 const paymentRow = ({ t, format }, { date, amount, mode }) => ({

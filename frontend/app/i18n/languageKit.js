@@ -38,8 +38,11 @@ function buildKit(language, digits, currencySymbol) {
         return record[`name_${language}`] || english || record.name_mr || '';
     }
 
+    const eventName = ({ function_name, event_type }) =>
+        function_name || t(event_type === 'other' ? 'papers.event' : `eventType.${event_type}`);
+
     const numbers = numberFormats({ t, spellNumber, digits, currencySymbol });
-    const writers = { ...numbers, ...dateFormats({ t, digits: numbers.digits }), name };
+    const writers = { ...numbers, ...dateFormats({ t, digits: numbers.digits }), name, eventName };
     const format = Object.fromEntries(Object.entries(writers).map(([key, write]) => [key, blankWhenAbsent(write)]));
 
     function errorText(error) {

@@ -1,5 +1,5 @@
 import { kiranaRequest } from '@catering/domain/rules/suggestions.js';
-import { sortByText } from '@catering/domain/values/search.js';
+import { sortByText } from '@catering/domain/values/sortByText.js';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import ListRow from '../../components/ListRow.js';

@@ -1,3 +1,4 @@
+import { groupBy } from '@catering/domain/values/collections.js';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
@@ -16,12 +17,11 @@ import useAction from '../shared/useAction.js';
 import CandidatePrompt from './CandidatePrompt.js';
 
 /** Each category's row, which stands for all its `members`, and then a row for each of them. */
-function rowsOf(candidates) {
-    return [...new Set(candidates.map(({ category }) => category))].flatMap((category) => {
-        const members = candidates.filter((candidate) => candidate.category === category);
-        return [{ id: `category ${category}`, category, members }, ...members];
-    });
-}
+const rowsOf = (candidates) =>
+    [...groupBy(candidates, ({ category }) => category)].flatMap(([category, members]) => [
+        { id: `category ${category}`, category, members },
+        ...members,
+    ]);
 
 export default function MenuReview({
     candidates, // from menuCandidates

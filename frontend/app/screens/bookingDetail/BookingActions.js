@@ -6,27 +6,18 @@ import { useFeedback } from '../../components/feedback.js';
 import PillButton from '../../components/PillButton.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../store/hooks.js';
-import useAction from '../shared/useAction.js';
 import useGoBack from '../shared/useGoBack.js';
+import useRemoval from '../shared/useRemoval.js';
 
 export default function BookingActions({ booking }) {
     const { t, errorText } = useLanguage();
     const navigation = useNavigation();
     const { ask } = useFeedback();
-    const act = useAction();
-    const goBack = useGoBack();
+    const { askToDelete } = useRemoval({ table: 'booking', remove: deleteBooking, onDone: useGoBack() });
     const code = whyNot(useRecords(), booking, 'delete', useToday());
 
-    async function remove() {
-        if (code) return ask({ title: t('common.cannotDelete'), text: errorText({ code }) });
-        const agreed = await ask({
-            title: t('common.deleteTitle'),
-            text: t('common.deleteText'),
-            confirmTitle: t('common.delete'),
-            variant: 'danger',
-        });
-        if (agreed && (await act(deleteBooking({ id: booking.id }), t('common.deleted')))) goBack();
-    }
+    const remove = () =>
+        code ? ask({ title: t('common.cannotDelete'), text: errorText({ code }) }) : askToDelete(booking);
 
     return (
         <>

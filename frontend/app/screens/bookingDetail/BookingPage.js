@@ -1,6 +1,5 @@
 import BelowTheFold from '../../components/BelowTheFold.js';
 import RoundButton from '../../components/RoundButton.js';
-import { functionTitle } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
 import BookingProfitPanel from '../reports/BookingProfitPanel.js';
@@ -20,7 +19,7 @@ import PaymentsPanel from './PaymentsPanel.js';
 import StatusPanel from './StatusPanel.js';
 
 export default function BookingPage({ route, navigation }) {
-    const { t } = useLanguage();
+    const { t, format } = useLanguage();
     const { bookingId } = route.params;
     const booking = useRecords().get('booking', bookingId);
     if (!booking) return <MissingPage />;
@@ -29,7 +28,7 @@ export default function BookingPage({ route, navigation }) {
     return (
         <Page
             key={bookingId}
-            title={functionTitle({ t }, booking)}
+            title={format.eventName(booking)}
             actions={<RoundButton icon="pencil" label={t('detail.edit')} onPress={edit} />}
         >
             <BookingTabs bookingId={bookingId} current="Booking" />

@@ -1,3 +1,5 @@
+import { customerOf } from '@catering/domain/rules/customers.js';
+import { bookingReference } from '@catering/domain/rules/occasion.js';
 import { statusOf } from '@catering/domain/rules/status.js';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
@@ -5,7 +7,6 @@ import ListRow from '../../components/ListRow.js';
 import Panel from '../../components/Panel.js';
 import StatusTag from '../../components/StatusTag.js';
 import Words from '../../components/Words.js';
-import { bookingReference, customerOf } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
 import CallButton from '../customers/CallButton.js';

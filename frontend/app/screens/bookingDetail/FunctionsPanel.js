@@ -5,7 +5,6 @@ import { useNavigation } from '@react-navigation/native';
 import ListRow from '../../components/ListRow.js';
 import Panel from '../../components/Panel.js';
 import StatusTag from '../../components/StatusTag.js';
-import { functionTitle } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
 
@@ -21,7 +20,7 @@ export default function FunctionsPanel({ booking }) {
             {others.map((other) => (
                 <ListRow
                     key={other.id}
-                    title={functionTitle({ t }, other)}
+                    title={format.eventName(other)}
                     detail={format.shortDay(other.event_date)}
                     value={format.money(totalOf(records, other))}
                     onPress={() => navigation.push('Booking', { bookingId: other.id })}

@@ -1,3 +1,4 @@
+import { customerOf } from '@catering/domain/rules/customers.js';
 import { eventsToComplete } from '@catering/domain/rules/schedule.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -6,7 +7,6 @@ import { keepDraft, selectDraft } from '../../commands/drafts.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Notice from '../../components/Notice.js';
 import PillButton from '../../components/PillButton.js';
-import { customerOf, functionTitle } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../store/hooks.js';
 import CompletePrompt from './CompletePrompt.js';
@@ -25,7 +25,7 @@ export default function PassedEventPrompt() {
     const dismissed = kept?.day === today ? kept.ids : [];
     const booking = eventsToComplete(records, today).find(({ id }) => !dismissed.includes(id));
     if (!booking) return null;
-    const about = [customerOf(records, booking)?.name, functionTitle({ t }, booking), format.day(booking.event_date)];
+    const about = [customerOf(records, booking)?.name, format.eventName(booking), format.day(booking.event_date)];
 
     return (
         <Notice tone="info" icon="checklist" title={t('detail.passedTitle')} text={about.filter(Boolean).join(' · ')}>

@@ -1,4 +1,5 @@
 import { withDay } from '@catering/domain/rules/bookingDraft.js';
+import { customerOf } from '@catering/domain/rules/customers.js';
 import { busyDays, eventsOn } from '@catering/domain/rules/schedule.js';
 import { statusOf } from '@catering/domain/rules/status.js';
 import { monthOf } from '@catering/domain/values/day.js';
@@ -56,7 +57,7 @@ function OtherEvents({ day, exceptId }) {
 
     const lineOf = (booking) =>
         [
-            records.stored('customer', booking.customer_id)?.name,
+            customerOf(records, booking)?.name,
             booking.start_time && format.time(booking.start_time),
             t('bookings.plates', { count: booking.headcount }),
             t(`status.${statusOf(records, booking)}`),

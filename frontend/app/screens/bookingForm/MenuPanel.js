@@ -1,17 +1,14 @@
 import { withDish, withPackage } from '@catering/domain/rules/bookingDraft.js';
-import { menuByCategory } from '@catering/domain/rules/bookingMenu.js';
-import { sortByText } from '@catering/domain/values/search.js';
+import { sortByText } from '@catering/domain/values/sortByText.js';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
 import ChoiceField from '../../components/fields/ChoiceField.js';
 import FieldFrame from '../../components/fields/FieldFrame.js';
 import PickField from '../../components/fields/PickField.js';
 import Panel from '../../components/Panel.js';
 import PillButton from '../../components/PillButton.js';
-import VegMark from '../../components/VegMark.js';
-import Words from '../../components/Words.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
+import BookedDishes from '../menu/BookedDishes.js';
 import DishSheet from '../menu/DishSheet.js';
 import NewDishPrompt from '../menu/NewDishPrompt.js';
 import FormField from '../shared/FormField.js';
@@ -35,7 +32,7 @@ export default function MenuPanel({ form }) {
     return (
         <Panel title={t('menu.title')} icon="book">
             <Packages form={form} />
-            <ChosenDishes dishes={reading.dishes} />
+            <BookedDishes dishes={reading.dishes} />
             <FormField
                 form={form}
                 name="dishes"
@@ -87,23 +84,4 @@ function Packages({ form: { draft, update } }) {
     if (options.length === 0) return null;
     if (options.length > MOST_PACKAGE_CHIPS) return <PickField optional options={options} {...props} />;
     return <ChoiceField options={[...options, { value: '', title: t('bookingForm.noPackage') }]} {...props} />;
-}
-
-function ChosenDishes({ dishes }) {
-    const { format } = useLanguage();
-    return menuByCategory(useRecords(), dishes).map((group) => (
-        <View key={group.category.id} className="px-1">
-            <Words variant="label" tone="muted">
-                {format.name(group.category)}
-            </Words>
-            <View className="flex-row flex-wrap gap-x-4">
-                {group.dishes.map(({ item }) => (
-                    <View key={item.id} className="max-w-full flex-row items-center gap-1.5">
-                        <VegMark veg={item.veg} />
-                        <Words>{format.name(item)}</Words>
-                    </View>
-                ))}
-            </View>
-        </View>
-    ));
 }

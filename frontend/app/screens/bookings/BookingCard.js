@@ -1,3 +1,4 @@
+import { customerOf } from '@catering/domain/rules/customers.js';
 import { totalOf } from '@catering/domain/rules/pricing.js';
 import { statusOf } from '@catering/domain/rules/status.js';
 import { useRecords, useToday } from '../../store/hooks.js';
@@ -13,7 +14,7 @@ export default function BookingCard({ booking }) {
         <BookingCardFace
             booking={booking}
             today={today}
-            customerName={records.stored('customer', booking.customer_id)?.name}
+            customerName={customerOf(records, booking)?.name}
             status={statusOf(records, booking)}
             total={totalOf(records, booking)}
             noteKey={note?.key}

@@ -6,7 +6,6 @@ import Panel from '../../components/Panel.js';
 import StatusTag from '../../components/StatusTag.js';
 import Tappable from '../../components/Tappable.js';
 import Words from '../../components/Words.js';
-import { functionTitle } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 
 function BookingCardFace({
@@ -22,7 +21,7 @@ function BookingCardFace({
     const { t, format } = useLanguage();
     const navigation = useNavigation();
     const when = [format.relativeDay(booking.event_date, today), format.time(booking.start_time)];
-    const what = [functionTitle({ t }, booking), t('bookings.plates', { count: booking.headcount })];
+    const what = [format.eventName(booking), t('bookings.plates', { count: booking.headcount })];
 
     return (
         <Panel flush>

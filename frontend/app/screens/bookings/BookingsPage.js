@@ -1,12 +1,12 @@
 import { findBookings } from '@catering/domain/rules/findBookings.js';
 import { useCallback, useMemo, useState } from 'react';
+import ListHeading from '../../components/ListHeading.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../store/hooks.js';
+import DayRange from '../shared/DayRange.js';
+import HeaderPill from '../shared/HeaderPill.js';
 import ListPage from '../shared/ListPage.js';
 import BookingCard from './BookingCard.js';
-import DayRange from './DayRange.js';
-import HeaderPill from './HeaderPill.js';
-import ListHeading from './ListHeading.js';
 import StatusChips from './StatusChips.js';
 
 const ANY_DAY = { from: null, to: null };

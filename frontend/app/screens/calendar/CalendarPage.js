@@ -2,14 +2,14 @@ import { busyDays, STANDING_STATUSES } from '@catering/domain/rules/schedule.js'
 import { monthOf } from '@catering/domain/values/day.js';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import ListHeading from '../../components/ListHeading.js';
 import MonthBar from '../../components/MonthBar.js';
 import MonthGrid from '../../components/MonthGrid.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../store/hooks.js';
 import BookingCard from '../bookings/BookingCard.js';
-import HeaderPill from '../bookings/HeaderPill.js';
-import ListHeading from '../bookings/ListHeading.js';
 import StatusChips from '../bookings/StatusChips.js';
+import HeaderPill from '../shared/HeaderPill.js';
 import ListPage from '../shared/ListPage.js';
 
 const NARROWEST_WITH_MARGINS = 350;

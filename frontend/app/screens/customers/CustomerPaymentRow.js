@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import ListRow from '../../components/ListRow.js';
-import { functionTitle } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
 
@@ -15,9 +14,7 @@ export default function CustomerPaymentRow({ payment }) {
     return (
         <ListRow
             title={format.day(payment.date)}
-            detail={[t(`mode.${payment.mode}`), functionTitle({ t }, booking), payment.note]
-                .filter(Boolean)
-                .join(' · ')}
+            detail={[t(`mode.${payment.mode}`), format.eventName(booking), payment.note].filter(Boolean).join(' · ')}
             value={format.money(payment.amount)}
             valueTone={TONES[kind]}
             valueDetail={t(`customers.payment.${kind}`)}

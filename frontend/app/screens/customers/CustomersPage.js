@@ -1,5 +1,5 @@
 import { customerTexts } from '@catering/domain/rules/findBookings.js';
-import { sortByText } from '@catering/domain/values/search.js';
+import { sortByText } from '@catering/domain/values/sortByText.js';
 import { useMemo } from 'react';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';

@@ -6,7 +6,6 @@ import ListRow from '../../components/ListRow.js';
 import Panel from '../../components/Panel.js';
 import PillButton from '../../components/PillButton.js';
 import Tag from '../../components/Tag.js';
-import { functionTitle } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useToday } from '../../store/hooks.js';
 import CallButton from '../customers/CallButton.js';
@@ -19,7 +18,7 @@ function DueCard({
     const today = useToday();
     const { booking, customer, functions, lastDay, overdue, due, total } = entry;
     const name = customer?.name;
-    const events = format.list(functions.map((one) => functionTitle({ t }, one)));
+    const events = format.list(functions.map(format.eventName));
     const open = (screen, params) => () => navigation.navigate(screen, { bookingId: booking.id, ...params });
 
     return (

@@ -6,9 +6,9 @@ import ChipRow from '../../components/ChipRow.js';
 import FactRow from '../../components/FactRow.js';
 import ListRow from '../../components/ListRow.js';
 import MonthBar from '../../components/MonthBar.js';
-import PillButton from '../../components/PillButton.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
+import HeaderPill from '../shared/HeaderPill.js';
 import { useMonthInLink } from '../shared/linkParameters.js';
 import ListPage from '../shared/ListPage.js';
 import useByName from '../shared/useByName.js';
@@ -58,12 +58,7 @@ export default function ExpensesPage({ route, navigation }) {
         <ListPage
             title={t('expenses.title')}
             actions={
-                <PillButton
-                    compact
-                    variant="outlined"
-                    title={t('menu.tab.categories')}
-                    onPress={() => navigation.navigate('ExpenseCategories')}
-                />
+                <HeaderPill title={t('menu.tab.categories')} onPress={() => navigation.navigate('ExpenseCategories')} />
             }
             header={header}
             rows={expenses}

@@ -1,3 +1,4 @@
+import { customerOf } from '@catering/domain/rules/customers.js';
 import { shelfOf, stockHistory } from '@catering/domain/rules/stock.js';
 import { useMemo, useState } from 'react';
 import { deleteMove } from '../../commands/stock.js';
@@ -7,7 +8,6 @@ import Panel from '../../components/Panel.js';
 import PillButton from '../../components/PillButton.js';
 import RoundButton from '../../components/RoundButton.js';
 import Tag from '../../components/Tag.js';
-import { customerOf } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
 import ListPage from '../shared/ListPage.js';

@@ -1,5 +1,5 @@
 import { godownOf } from '@catering/domain/rules/stock.js';
-import { sortByText } from '@catering/domain/values/search.js';
+import { sortByText } from '@catering/domain/values/sortByText.js';
 import { useNavigation } from '@react-navigation/native';
 import ListRow from '../../components/ListRow.js';
 import Panel from '../../components/Panel.js';

@@ -1,10 +1,10 @@
 import { nextEvents } from '@catering/domain/rules/schedule.js';
 import { View } from 'react-native';
+import ListHeading from '../../components/ListHeading.js';
 import Notice from '../../components/Notice.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../store/hooks.js';
 import BookingCard from '../bookings/BookingCard.js';
-import ListHeading from '../bookings/ListHeading.js';
 
 export default function NextEvents() {
     const { t } = useLanguage();

@@ -1,5 +1,5 @@
 import { recipeOf } from '@catering/domain/rules/requirements.js';
-import { sortByText } from '@catering/domain/values/search.js';
+import { sortByText } from '@catering/domain/values/sortByText.js';
 import { useDispatch } from 'react-redux';
 import { saveRecipe } from '../../commands/recipes.js';
 import { useFeedback } from '../../components/feedback.js';

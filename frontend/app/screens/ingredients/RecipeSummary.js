@@ -1,5 +1,5 @@
 import { recipeOf } from '@catering/domain/rules/requirements.js';
-import { sortByText } from '@catering/domain/values/search.js';
+import { sortByText } from '@catering/domain/values/sortByText.js';
 import { useNavigation } from '@react-navigation/native';
 import FactRow from '../../components/FactRow.js';
 import Panel from '../../components/Panel.js';

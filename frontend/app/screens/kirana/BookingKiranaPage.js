@@ -1,7 +1,7 @@
+import { customerOf } from '@catering/domain/rules/customers.js';
 import { hasUsedStock } from '@catering/domain/rules/requirements.js';
 import { useMemo } from 'react';
 import Notice from '../../components/Notice.js';
-import { customerOf } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
 import MissingPage from '../shared/MissingPage.js';

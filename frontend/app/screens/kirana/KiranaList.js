@@ -27,7 +27,6 @@ export default function KiranaList({
     const [buying, setBuying] = useState(null);
     const kirana = useMemo(() => kiranaOf(records, bookings), [records, bookings]);
     const { toBuy, covered, missing } = kirana;
-    const paper = useMemo(() => kiranaPaper({ records, kit }, { ...kirana, days }), [records, kit, kirana, days]);
     const ticked = toBuy.filter(({ ingredient }) => tickedIds.includes(ingredient.id));
     const toggle = (id) =>
         setTickedIds(tickedIds.includes(id) ? tickedIds.filter((other) => other !== id) : [...tickedIds, id]);
@@ -41,7 +40,7 @@ export default function KiranaList({
                     onPress={() => setBuying(ticked)}
                 />
             )}
-            <SendButtons paper={paper} />
+            <SendButtons paperOf={() => kiranaPaper({ records, kit }, { ...kirana, days })} />
         </>
     );
 

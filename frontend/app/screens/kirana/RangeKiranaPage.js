@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import Notice from '../../components/Notice.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../store/hooks.js';
-import DayRange from '../bookings/DayRange.js';
+import DayRange from '../shared/DayRange.js';
 import { dayIn } from '../shared/linkParameters.js';
 import KiranaList from './KiranaList.js';
 

@@ -3,7 +3,6 @@ import { postStockUse } from '../../commands/stock.js';
 import Notice from '../../components/Notice.js';
 import Panel from '../../components/Panel.js';
 import PillButton from '../../components/PillButton.js';
-import { functionTitle } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
 import BookingTabs from '../bookingDetail/BookingTabs.js';
@@ -15,7 +14,7 @@ import MissingRecipes from './MissingRecipes.js';
 import NeededList from './NeededList.js';
 
 export default function RequirementPage({ route, navigation }) {
-    const { t } = useLanguage();
+    const { t, format } = useLanguage();
     const act = useAction();
     const asking = useAskingIfNegative();
     const { bookingId } = route.params;
@@ -29,7 +28,7 @@ export default function RequirementPage({ route, navigation }) {
 
     return (
         <Page
-            title={functionTitle({ t }, booking)}
+            title={format.eventName(booking)}
             footer={
                 !isCancelled && !isUsed && <PillButton icon="checklist" title={t('kirana.compare')} onPress={compare} />
             }

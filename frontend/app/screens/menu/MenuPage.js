@@ -1,6 +1,6 @@
 import ChipRow from '../../components/ChipRow.js';
-import PillButton from '../../components/PillButton.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
+import HeaderPill from '../shared/HeaderPill.js';
 import CategoryList from './CategoryList.js';
 import DishList from './DishList.js';
 import PackageList from './PackageList.js';
@@ -22,13 +22,7 @@ export default function MenuPage({ navigation, route }) {
         />
     );
     const upload = (
-        <PillButton
-            compact
-            variant="outlined"
-            icon="device-camera"
-            title={t('ai.menuUpload')}
-            onPress={() => navigation.navigate('MenuUpload')}
-        />
+        <HeaderPill icon="device-camera" title={t('ai.menuUpload')} onPress={() => navigation.navigate('MenuUpload')} />
     );
     return <List title={t('menu.title')} tabs={tabs} actions={upload} />;
 }

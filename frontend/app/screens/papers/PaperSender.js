@@ -1,14 +1,13 @@
-import { LANGUAGES } from '@catering/domain/records/choices.js';
 import { currentSettings } from '@catering/domain/rules/settings.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import ChipRow from '../../components/ChipRow.js';
 import EmptyState from '../../components/EmptyState.js';
 import Notice from '../../components/Notice.js';
 import PillButton from '../../components/PillButton.js';
 import { languageKit } from '../../i18n/languageKit.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { usePreferences, useRecords } from '../../store/hooks.js';
+import LanguageChips from '../shared/LanguageChips.js';
 import Page from '../shared/Page.js';
 import PaperPreview from './PaperPreview.js';
 import SendButtons from './SendButtons.js';
@@ -18,7 +17,6 @@ export default function PaperSender({
     title,
     paperIn, // language kit => { text, name?, html? }, or null when there is nothing to send
     emptyText, // why there is nothing to send
-    children = null, // above the preview
 }) {
     const { t, language: ownLanguage } = useLanguage();
     const navigation = useNavigation();
@@ -29,20 +27,13 @@ export default function PaperSender({
     if (!paper)
         return (
             <Page title={title}>
-                {children}
                 <EmptyState icon="file" title={emptyText} />
             </Page>
         );
 
-    const options = LANGUAGES.map((value) => ({
-        value,
-        title: languageKit({ language: value }).t('common.languageName'),
-    }));
-
     return (
-        <Page title={title} footer={<SendButtons paper={paper} />}>
-            {children}
-            <ChipRow label={t('common.language')} options={options} value={language} onChange={setLanguage} />
+        <Page title={title} footer={<SendButtons paperOf={() => paper} hasPdf={'html' in paper} />}>
+            <LanguageChips value={language} onChange={setLanguage} />
             {!hasName && (
                 <Notice tone="warning" text={t('sender.noName')}>
                     <PillButton

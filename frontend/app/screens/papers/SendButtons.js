@@ -7,7 +7,8 @@ import { copyText, shareText } from '../../services/sharing';
 import useHandOver from '../shared/useHandOver.js';
 
 export default function SendButtons({
-    paper, // { text, name?, html? }
+    paperOf, // () => { text, name, html }, called only when a button is pressed
+    hasPdf = true,
 }) {
     const { t } = useLanguage();
     const handOver = useHandOver();
@@ -18,17 +19,21 @@ export default function SendButtons({
                 className="grow"
                 icon="share-android"
                 title={t('sender.share')}
-                onPress={() => handOver(() => shareText(paper.text))}
+                onPress={() => handOver(() => shareText(paperOf().text))}
             />
-            {!!paper.html && (
+            {hasPdf && (
                 <PillButton
                     compact
                     variant="outlined"
                     title={t('sender.pdf')}
-                    onPress={() => handOver(() => sharePdf(paper))}
+                    onPress={() => handOver(() => sharePdf(paperOf()))}
                 />
             )}
-            <RoundButton icon="copy" label={t('sender.copy')} onPress={() => handOver(() => copyText(paper.text))} />
+            <RoundButton
+                icon="copy"
+                label={t('sender.copy')}
+                onPress={() => handOver(() => copyText(paperOf().text))}
+            />
         </ButtonRow>
     );
 }

@@ -1,10 +1,10 @@
+import { customerOf } from '@catering/domain/rules/customers.js';
 import { duesOf } from '@catering/domain/rules/dues.js';
 import { bookingTexts, findBookings } from '@catering/domain/rules/findBookings.js';
 import { functionsOf } from '@catering/domain/rules/occasion.js';
 import { totalOf } from '@catering/domain/rules/pricing.js';
 import { useCallback, useMemo } from 'react';
 import ListRow from '../../components/ListRow.js';
-import { customerOf, functionTitle } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../store/hooks.js';
 import nothingDue from '../dues/nothingDue.js';
@@ -36,7 +36,7 @@ export default function ChoosePayerPage({ navigation }) {
             renderRow={({ booking, due }) => (
                 <ListRow
                     title={customerOf(records, booking)?.name}
-                    detail={`${functionTitle({ t }, booking)} · ${format.day(booking.event_date)}`}
+                    detail={`${format.eventName(booking)} · ${format.day(booking.event_date)}`}
                     value={format.money(due ?? totalOf(records, booking))}
                     valueTone={due ? 'brand' : 'muted'}
                     valueDetail={due ? t('common.balanceDue') : t('status.enquiry')}

@@ -1,4 +1,5 @@
 import { wasEnteredAsCompleted } from '@catering/domain/rules/bookingLog.js';
+import { customerOf } from '@catering/domain/rules/customers.js';
 import { otherEnquiries, payableOn } from '@catering/domain/rules/occasion.js';
 import { PAYMENT_FIELDS } from '@catering/domain/rules/payments.js';
 import { statusOf } from '@catering/domain/rules/status.js';
@@ -12,7 +13,6 @@ import TickField from '../../components/fields/TickField.js';
 import Notice from '../../components/Notice.js';
 import Panel from '../../components/Panel.js';
 import PillButton from '../../components/PillButton.js';
-import { customerOf, functionTitle } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { newId } from '../../services/newId.js';
 import { useRecords, useToday } from '../../store/hooks.js';
@@ -47,7 +47,7 @@ export default function NewPaymentForm({ booking }) {
     });
     const confirmOthers = useWatch({ control: form.control, name: 'confirmOthers' });
     const payable = payableOn(records, booking, { confirmOthers });
-    const names = format.list(enquiries.map((one) => functionTitle({ t }, one)));
+    const names = format.list(enquiries.map(format.eventName));
 
     return (
         <FormPage form={form} title={t('payments.record')}>

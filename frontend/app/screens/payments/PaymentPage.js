@@ -1,3 +1,4 @@
+import { customerOf } from '@catering/domain/rules/customers.js';
 import { useState } from 'react';
 import ButtonRow from '../../components/ButtonRow.js';
 import FactRow from '../../components/FactRow.js';
@@ -5,7 +6,6 @@ import ListRow from '../../components/ListRow.js';
 import Notice from '../../components/Notice.js';
 import Panel from '../../components/Panel.js';
 import PillButton from '../../components/PillButton.js';
-import { customerOf, functionTitle } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
 import MissingPage from '../shared/MissingPage.js';
@@ -42,7 +42,7 @@ export default function PaymentPage({ route, navigation }) {
             <Panel flush>
                 <ListRow
                     title={customerOf(records, booking)?.name}
-                    detail={`${functionTitle({ t }, booking)} · ${format.day(booking.event_date)}`}
+                    detail={`${format.eventName(booking)} · ${format.day(booking.event_date)}`}
                     onPress={() => navigation.popTo('Booking', { bookingId: booking.id })}
                 />
             </Panel>

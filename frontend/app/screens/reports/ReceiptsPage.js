@@ -1,10 +1,10 @@
+import { customerOf } from '@catering/domain/rules/customers.js';
 import { newestEntryFirst } from '@catering/domain/rules/order.js';
 import { sumUnvoided } from '@catering/domain/rules/payments.js';
 import { useMemo } from 'react';
 import FactRow from '../../components/FactRow.js';
 import ListRow from '../../components/ListRow.js';
 import MonthBar from '../../components/MonthBar.js';
-import { customerOf } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
 import { useMonthInLink } from '../shared/linkParameters.js';

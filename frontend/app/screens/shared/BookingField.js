@@ -1,10 +1,10 @@
+import { customerOf } from '@catering/domain/rules/customers.js';
 import { byEventTime } from '@catering/domain/rules/order.js';
 import { addDays } from '@catering/domain/values/day.js';
 import { useMemo } from 'react';
 import OpenerField from '../../components/fields/OpenerField.js';
 import OptionList from '../../components/fields/OptionList.js';
 import Sheet from '../../components/Sheet.js';
-import { customerOf, functionTitle } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../store/hooks.js';
 
@@ -41,7 +41,7 @@ export default function BookingField({ label, value, onChange, error = null }) {
 
 // Costs mostly belong to the coming week or the recent past, so far-off events come last.
 function BookingOptions({ chosenId, onPress }) {
-    const { t, format } = useLanguage();
+    const { format } = useLanguage();
     const records = useRecords();
     const horizon = addDays(useToday(), SHOPPING_DAYS);
     const options = useMemo(() => {
@@ -50,9 +50,9 @@ function BookingOptions({ chosenId, onPress }) {
         return [...[...near].reverse(), ...inOrder.slice(near.length)].map((booking) => ({
             value: booking.id,
             title: customerOf(records, booking).name,
-            detail: `${format.day(booking.event_date)} · ${functionTitle({ t }, booking)}`,
+            detail: `${format.day(booking.event_date)} · ${format.eventName(booking)}`,
         }));
-    }, [records, horizon, t, format]);
+    }, [records, horizon, format]);
 
     return <OptionList options={options} isChosen={(id) => id === chosenId} onPress={onPress} />;
 }

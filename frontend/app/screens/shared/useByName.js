@@ -1,4 +1,4 @@
-import { sortByText } from '@catering/domain/values/search.js';
+import { sortByText } from '@catering/domain/values/sortByText.js';
 import { useMemo } from 'react';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';

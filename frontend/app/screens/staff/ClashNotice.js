@@ -1,6 +1,6 @@
+import { customerOf } from '@catering/domain/rules/customers.js';
 import { clashesOf } from '@catering/domain/rules/staffing.js';
 import Notice from '../../components/Notice.js';
-import { customerOf } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
 

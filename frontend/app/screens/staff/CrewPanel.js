@@ -1,5 +1,5 @@
 import { assignmentsOf, clashesOf, unpostedWages } from '@catering/domain/rules/staffing.js';
-import { sortByText } from '@catering/domain/values/search.js';
+import { sortByText } from '@catering/domain/values/sortByText.js';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { postWages, unassignStaff } from '../../commands/staff.js';

@@ -1,3 +1,4 @@
+import { customerOf } from '@catering/domain/rules/customers.js';
 import { dutiesOf } from '@catering/domain/rules/staffing.js';
 import { statusOf } from '@catering/domain/rules/status.js';
 import { useMemo } from 'react';
@@ -6,7 +7,6 @@ import ListRow from '../../components/ListRow.js';
 import Panel from '../../components/Panel.js';
 import RoundButton from '../../components/RoundButton.js';
 import StatusTag from '../../components/StatusTag.js';
-import { customerOf } from '../../documents/bookingParts.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
 import PhoneLine from '../customers/PhoneLine.js';

@@ -1,3 +1,5 @@
+import { customerOf } from '@catering/domain/rules/customers.js';
+
 // What an owner would call the action, most telling first; a booking's dishes and history only come along with it.
 const MAIN_TABLES = ['customer_payment', 'booking', 'package', 'menu_item', 'expense'];
 
@@ -10,7 +12,7 @@ export default function describeChange(records, change, { t, format }) {
     const record = { ...records.stored(table, id), ...fields };
     const booking = records.stored('booking', record.booking_id) ?? record;
     const subject =
-        records.stored('customer', booking.customer_id) ??
+        customerOf(records, booking) ??
         records.stored('vendor', record.vendor_id) ??
         records.stored('ingredient', record.ingredient_id) ??
         record;

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Words from '../../components/Words.js';
+import Words from './Words.js';
 
 /** Stands above a run of cards. */
 export default function ListHeading({
