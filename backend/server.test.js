@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { it } from 'node:test';
+import { brotliCompressSync } from 'node:zlib';
 import { change, vendor } from './testing/changes.js';
 import { call, newOwner, scratchFolder, startTestServer } from './testing/testServer.js';
 
@@ -10,6 +11,7 @@ it('serves the web app on every app link, and JSON errors on the API', async (te
     const bundle = `index-${'a1'.repeat(16)}.js`;
     writeFileSync(path.join(webDir, 'index.html'), '<p>app</p>');
     writeFileSync(path.join(webDir, bundle), '// code\n'.repeat(500));
+    writeFileSync(path.join(webDir, `${bundle}.br`), brotliCompressSync('// packed'));
     const server = await startTestServer({ webDir });
     test.after(server.close);
 
@@ -19,9 +21,12 @@ it('serves the web app on every app link, and JSON errors on the API', async (te
         assert.match(page.headers.get('content-security-policy'), /default-src 'self'/);
         assert.equal(page.headers.get('access-control-allow-origin'), null);
     }
-    const { headers } = await fetch(`${server.url}/${bundle}`);
-    assert.match(headers.get('cache-control'), /immutable/);
-    assert.match(headers.get('content-encoding'), /gzip|br/);
+    for (const [encoding, text] of Object.entries({ br: '// packed', gzip: '// code\n'.repeat(500) })) {
+        const script = await fetch(`${server.url}/${bundle}`, { headers: { 'accept-encoding': encoding } });
+        assert.deepEqual([script.headers.get('content-encoding'), await script.text()], [encoding, text]);
+        assert.match(script.headers.get('cache-control'), /immutable/);
+        assert.match(script.headers.get('content-type'), /javascript/);
+    }
     for (const missing of ['/auth/nothing', '/sync/x', '/old.js']) {
         assert.deepEqual(await call(server, 'GET', missing), { status: 404, body: { error: 'not_found' } });
     }

@@ -1,12 +1,14 @@
 // Builds the web app into frontend/dist, unless what is there came from the same sources.
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { brotliCompressSync, constants } from 'node:zlib';
 import { expoCommand } from './lib/expo.js';
 import { sourceFiles } from './lib/files.js';
 import { FRONTEND, ROOT, runNode } from './lib/run.js';
 
-const STAMP = path.join(FRONTEND, 'dist', '.sources');
+const DIST = path.join(FRONTEND, 'dist');
+const STAMP = path.join(DIST, '.sources');
 const TEST_CODE = /\.test\.js$|^frontend\/(tests\/|jest\.config)/;
 
 function hashOfSources() {
@@ -18,11 +20,23 @@ function hashOfSources() {
     return hash.digest('hex');
 }
 
+// The server compresses in a hurry, and a weak network feels the difference.
+function compressForServing() {
+    for (const name of readdirSync(DIST, { recursive: true }).filter((one) => /\.(js|css|ttf)$/.test(one))) {
+        const file = path.join(DIST, name);
+        writeFileSync(
+            `${file}.br`,
+            brotliCompressSync(readFileSync(file), { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+        );
+    }
+}
+
 // The web app talks to the server that serves it, so an address meant for a phone build must not reach it.
 delete process.env.EXPO_PUBLIC_API_URL;
 
 const sources = hashOfSources();
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
     runNode(...expoCommand(['export', '--platform', 'web'], { EXPO_NO_DOTENV: '1' }));
+    compressForServing();
     writeFileSync(STAMP, sources);
 }

@@ -19,6 +19,7 @@ export default async function webApp(app, { webDir }) {
     await app.register(staticFiles, {
         root: path.resolve(webDir),
         cacheControl: false,
+        preCompressed: true,
         dotfiles: 'ignore',
         setHeaders: setCaching,
     });
