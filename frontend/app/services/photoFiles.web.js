@@ -7,7 +7,9 @@ export const readBytes = async (uri) => new Uint8Array(await (await fetch(uri)).
 
 export async function keptPhoto(key) {
     const bytes = !addresses.has(key) && (await get(key, photos));
-    if (bytes) addresses.set(key, URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' })));
+    // Another call may have made the address meanwhile.
+    if (bytes && !addresses.has(key))
+        addresses.set(key, URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' })));
     return addresses.get(key) ?? null;
 }
 
