@@ -94,9 +94,8 @@ export default defineConfig([
             'import/named': 'error',
             'import/default': 'error',
             'prefer-const': 'error',
-            // These advise the React Compiler, which this app does not use.
-            'react-hooks/incompatible-library': 'off',
-            'react-hooks/preserve-manual-memoization': 'off',
+            // The React Compiler silently skips a component that it cannot follow, which then redraws more than it needs to.
+            'react-hooks/todo': 'error',
         },
     },
     { ignores: [`${APP}/**`, 'domain/**'], languageOptions: { globals: globals.node } },

@@ -14,6 +14,7 @@ export default {
     icon: './app/assets/icon.png',
     backgroundColor: canvas,
     locales: { en: './locales/en.json', mr: './locales/mr.json' },
+    experiments: { reactCompiler: true },
     updates: { enabled: false },
     ios: {
         bundleIdentifier: APP_ID,

@@ -29,6 +29,8 @@ const project = (platform) => ({
         // The phone's XMLHttpRequest is native, so requests go through Node's.
         '^axios$': path.join(path.dirname(require.resolve('axios/package.json')), 'dist/node/axios.cjs'),
     },
+    // Compiled as Metro compiles it, the React Compiler included.
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } }] },
     transformIgnorePatterns: [
         `/node_modules/(?!${UNCOMPILED.join('|')})`,
         '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',

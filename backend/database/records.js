@@ -32,11 +32,11 @@ export function recordQueries(sql, ownerId) {
                         .limit(limit)
                         .as('page'),
                 )
-                .select(({ fn }) => [
+                .select([
                     'table_name',
                     raw`string_agg(body, ',')`.as('bodies'),
-                    fn.countAll().as('count'),
-                    fn.max('stamp').as('last_stamp'),
+                    raw`count(*)`.as('count'),
+                    raw`max(stamp)`.as('last_stamp'),
                 ])
                 .groupBy('table_name')
                 .execute(),

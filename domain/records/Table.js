@@ -10,18 +10,31 @@ const NONE = Object.freeze([]);
 const bucketOf = (id) => parseInt(id.slice(-2), 16) & (BUCKET_COUNT - 1);
 const isLive = (row) => !row.deleted_at;
 
-/** Some of a table's rows, by id. `load` runs at first use, so a table that no screen reads is never parsed. */
+/**
+ * Some of a table's rows. `load` runs at first use, so a table that no screen reads is never parsed, and one that is
+ * only listed is never indexed by id.
+ */
 export function lazyBucket(load) {
     let rows;
-    return () => {
-        if (!rows) {
-            rows = new Map();
-            for (const row of load()) rows.set(row.id, row);
+    let byId;
+    const bucket = {
+        rows() {
+            rows ??= load();
             load = null;
-        }
-        return rows;
+            return rows;
+        },
+        byId() {
+            if (!byId) {
+                byId = new Map();
+                for (const row of bucket.rows()) byId.set(row.id, row);
+            }
+            return byId;
+        },
     };
+    return bucket;
 }
+
+const bucketFrom = (byId) => ({ rows: () => [...byId.values()], byId: () => byId });
 
 /** An immutable table in hashed buckets. A change copies only the buckets that it touches. */
 export class Table {
@@ -31,13 +44,11 @@ export class Table {
     }
 
     stored(id) {
-        return typeof id === 'string' ? this.buckets[bucketOf(id)]?.().get(id) : undefined;
+        return typeof id === 'string' ? this.buckets[bucketOf(id)]?.byId().get(id) : undefined;
     }
 
     everyRow() {
-        const rows = [];
-        for (const bucket of this.buckets) bucket?.().forEach((row) => rows.push(row));
-        return rows;
+        return [].concat(...this.buckets.filter(Boolean).map((bucket) => bucket.rows()));
     }
 
     all() {
@@ -53,10 +64,10 @@ export class Table {
         const copies = [];
         for (const row of rows) {
             const at = bucketOf(row.id);
-            (copies[at] ??= new Map(this.buckets[at]?.())).set(row.id, row);
+            (copies[at] ??= new Map(this.buckets[at]?.byId())).set(row.id, row);
         }
         const next = new Table(this.buckets.slice());
-        copies.forEach((copy, at) => (next.buckets[at] = () => copy));
+        copies.forEach((copy, at) => (next.buckets[at] = bucketFrom(copy)));
         if (rows.length <= SMALL_CHANGE) this.handIndexesTo(next, new Set(rows.map((row) => row.id)));
         return next;
     }

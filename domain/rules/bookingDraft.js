@@ -143,3 +143,6 @@ export function withDish(records, draft, dishId, isWanted) {
     const list = isWanted ? 'added_ids' : 'dropped_ids';
     return { ...plain, [list]: [...plain[list], dishId] };
 }
+
+export const withDishToggled = (records, draft, dishId) =>
+    withDish(records, draft, dishId, !idsOf(menuOfDraft(records, draft).dishes).includes(dishId));

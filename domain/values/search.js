@@ -96,6 +96,9 @@ function itemRanker(words, phone) {
     };
 }
 
+/** How an item's texts are spelt and sound. It is remembered, so it can be asked for ahead of a search. */
+export const keysOfTexts = (texts) => (Array.isArray(texts) ? texts : [texts]).filter(Boolean).map(keysOf);
+
 /**
  * The items that match, in either script: exact matches, then beginnings, then likeness, each in the list's own order.
  * `textsOf(item)` gives a text or a list of texts, with blanks allowed. A query with no letter or digit keeps all.
@@ -107,10 +110,6 @@ export function searchIn(list, query, textsOf) {
 
     const rank = itemRanker(words, phoneAfterPrefix(typed));
     const byRank = Array.from({ length: NONE }, () => []);
-    for (const item of list) {
-        const texts = textsOf(item);
-        const allKeys = (Array.isArray(texts) ? texts : [texts]).filter(Boolean).map(keysOf);
-        byRank[rank(allKeys)]?.push(item);
-    }
-    return byRank.flat();
+    for (const item of list) byRank[rank(keysOfTexts(textsOf(item)))]?.push(item);
+    return [].concat(...byRank);
 }

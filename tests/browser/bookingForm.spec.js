@@ -217,6 +217,10 @@ test.describe('with a menu and a customer', () => {
         await signIn(page, `/bookings/${booking_id}/edit`);
         await fillBooking(page, { headcount: 250 });
         await expect(page.getByText('The total was ₹40,000 and is now ₹50,000.')).toBeVisible();
+        await button(page, 'Add or drop dishes').click();
+        await expect(page.getByRole('checkbox', { name: 'Rice', checked: true })).toContainText('₹200');
+        await expect(page.getByRole('checkbox', { name: 'Jalebi' })).toContainText('₹40');
+        await button(dialog(page), 'Done').click();
         await fillBooking(page, { manualTotal: 48000 });
         await saveBooking(page);
         await expect

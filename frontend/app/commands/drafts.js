@@ -1,8 +1,6 @@
 import { draftSet } from '../store/account.js';
 import { KEYS } from '../store/diskFormat.js';
 
-export { selectDraft } from '../store/selectors.js';
-
 /** Keeps a half-filled form, any JSON value, through a kill. It never rejects: `storageFault` tells of a failure. */
 export const keepDraft =
     (key, value) =>

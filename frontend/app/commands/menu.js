@@ -2,11 +2,10 @@ import { categoriesInOrder, packageItemId } from '@catering/domain/rules/menu.js
 import { command } from './command.js';
 
 /** A new category goes to the end of the menu. */
-export const saveCategory = command(({ records, change, newId }, { id, fields }) => {
-    const categoryId = id ?? newId();
+export const saveCategory = command(({ records, change, newId }, { id = newId(), fields }) => {
     const lastSort = categoriesInOrder(records).at(-1)?.sort ?? 0;
-    change.put('category', categoryId, id ? fields : { sort: lastSort + 1, ...fields });
-    return categoryId;
+    change.put('category', id, records.stored('category', id) ? fields : { sort: lastSort + 1, ...fields });
+    return id;
 });
 
 export const moveCategoryUp = command(({ records, change }, id) => {

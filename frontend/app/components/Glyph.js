@@ -11,7 +11,7 @@ export default function Glyph({
     const { colors } = usePalette();
     const look = { fontFamily: Octicons.getFontFamily(), fontSize: size, color: colors[tone] };
     return (
-        <Text aria-hidden selectable={false} allowFontScaling={false} style={look}>
+        <Text cssInterop={false} aria-hidden selectable={false} allowFontScaling={false} style={look}>
             {String.fromCodePoint(Octicons.glyphMap[name])}
         </Text>
     );

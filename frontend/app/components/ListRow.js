@@ -20,37 +20,62 @@ export default function ListRow({
     const Body = onPress ? Tappable : View;
     const pressProps = onPress && { onPress, ...(isCheckbox && { role: 'checkbox', 'aria-checked': checked }) };
 
-    return (
-        <View className={`flex-row items-center border-b border-tint ${tinted ? 'bg-tint' : 'bg-surface'}`}>
-            <Body {...pressProps} className="min-h-14 flex-1 flex-row items-center gap-3 px-4 py-2">
-                {isCheckbox && <Glyph name={checked ? 'check-circle-fill' : 'circle'} size={22} />}
-                {lead}
+    const ground = `border-b border-tint ${tinted ? 'bg-tint' : 'bg-surface'}`;
+
+    // Rows come by the dozen, so a part has a box of its own only when it holds more than one thing.
+    const name = (layout) =>
+        detail || children ? (
+            <View className={layout}>
+                <Words variant="strong">{title}</Words>
+                {!!detail && (
+                    <Words variant="small" tone="muted">
+                        {detail}
+                    </Words>
+                )}
+                {children}
+            </View>
+        ) : (
+            <Words variant="strong" className={layout}>
+                {title}
+            </Words>
+        );
+    const figure = (
+        <Words variant="strong" tone={valueTone} className="max-w-full">
+            {value}
+        </Words>
+    );
+    const body = (
+        <Body
+            {...pressProps}
+            className={`min-h-14 flex-row items-center gap-3 px-4 py-2 ${action ? 'flex-1' : ground}`}
+        >
+            {isCheckbox && <Glyph name={checked ? 'check-circle-fill' : 'circle'} size={22} />}
+            {lead}
+            {value === null ? (
+                name('min-w-0 flex-1')
+            ) : (
                 <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
-                    <View className="shrink grow basis-28">
-                        <Words variant="strong">{title}</Words>
-                        {!!detail && (
-                            <Words variant="small" tone="muted">
-                                {detail}
-                            </Words>
-                        )}
-                        {children}
-                    </View>
-                    {value !== null && (
+                    {name('min-w-0 shrink grow basis-28')}
+                    {valueDetail ? (
                         <View className="max-w-full items-end">
-                            <Words variant="strong" tone={valueTone}>
-                                {value}
+                            {figure}
+                            <Words variant="small" tone="muted">
+                                {valueDetail}
                             </Words>
-                            {!!valueDetail && (
-                                <Words variant="small" tone="muted">
-                                    {valueDetail}
-                                </Words>
-                            )}
                         </View>
+                    ) : (
+                        figure
                     )}
                 </View>
-                {onPress && !isCheckbox && !action && value === null && <Glyph name="chevron-right" tone="muted" />}
-            </Body>
-            {action && <View className="flex-row items-center gap-1 pr-2">{action}</View>}
+            )}
+            {onPress && !isCheckbox && !action && value === null && <Glyph name="chevron-right" tone="muted" />}
+        </Body>
+    );
+    if (!action) return body;
+    return (
+        <View className={`flex-row items-center pr-2 ${ground}`}>
+            {body}
+            {action}
         </View>
     );
 }

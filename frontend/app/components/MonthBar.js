@@ -9,7 +9,7 @@ export default function MonthBar({
     month, // YYYY-MM
     today,
     onChange,
-    onToday = () => onChange(monthOf(today)),
+    onToday = null, // in place of going to today's month
     todayTitle = null, // "Today" unless given
 }) {
     const { t, format } = useLanguage();
@@ -24,7 +24,12 @@ export default function MonthBar({
                     label={t('common.previousMonth')}
                     onPress={() => onChange(addMonths(month, -1))}
                 />
-                <PillButton compact variant="outlined" title={todayTitle ?? t('common.today')} onPress={onToday} />
+                <PillButton
+                    compact
+                    variant="outlined"
+                    title={todayTitle ?? t('common.today')}
+                    onPress={onToday ?? (() => onChange(monthOf(today)))}
+                />
                 <RoundButton
                     icon="chevron-right"
                     label={t('common.nextMonth')}

@@ -41,7 +41,7 @@ export default function Panel({
                     {action && <View className="flex-row items-center pr-2">{action}</View>}
                 </View>
             )}
-            {isOpen && <View className={flush ? '' : 'gap-3 p-4'}>{children}</View>}
+            {isOpen && (flush ? children : <View className="gap-3 p-4">{children}</View>)}
         </View>
     );
 }

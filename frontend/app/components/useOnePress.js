@@ -11,12 +11,10 @@ export default function useOnePress(onPress) {
         if (!work?.then) return;
         running.current = true;
         setBusy(true);
-        try {
-            await work;
-        } finally {
+        await Promise.resolve(work).finally(() => {
             running.current = false;
             setBusy(false);
-        }
+        });
     }
 
     return { press, busy };

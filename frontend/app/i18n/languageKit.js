@@ -1,4 +1,5 @@
 import { WAGES_NAME } from '@catering/domain/rules/staffing.js';
+import { remembering } from '@catering/domain/values/plainText.js';
 import { createInstance } from 'i18next';
 import { dateFormats } from './dateFormats.js';
 import { LANGUAGE_PACKS } from './languages.js';
@@ -30,7 +31,9 @@ function buildKit(language, digits, currencySymbol) {
 
     // The plural form goes in as i18next's context, since its `count` would ask Intl.
     const optionsFor = (values) => ({ values, context: values?.count === undefined ? '' : pluralForm(values.count) });
-    const t = (key, values) => i18n.t(key, optionsFor(values));
+    const translate = (key, values) => i18n.t(key, optionsFor(values));
+    const fixedText = remembering(translate);
+    const t = (key, values) => (values ? translate(key, values) : fixedText(key));
 
     function name(record) {
         if (record.name === WAGES_NAME) return t('expenses.wages');
@@ -47,7 +50,7 @@ function buildKit(language, digits, currencySymbol) {
 
     function errorText(error) {
         if (!error) return '';
-        return t([`errors.${error.code}`, 'format.unknownError'], error.values);
+        return translate([`errors.${error.code}`, 'format.unknownError'], error.values);
     }
 
     const kit = { t, format, errorText, language, i18n };

@@ -7,35 +7,34 @@ import { useLanguage } from '../i18n/useLanguage.js';
 import { TAB_ROUTES } from './routes.js';
 
 /** Grows with the text size, which the stock bar's fixed height does not. */
-export default function TabBar({ state, navigation, insets }) {
-    const { t } = useLanguage();
+export default function TabBar({ state, navigation: { navigate }, insets }) {
     const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
-
     if (isTyping) return null;
     return (
         <View role="tablist" className="flex-row bg-bar" style={{ paddingBottom: insets.bottom }}>
-            {TAB_ROUTES.map(({ name, tab }, index) => {
-                const isCurrent = index === state.index;
-                return (
-                    <Tappable
-                        key={name}
-                        role="tab"
-                        aria-label={t(tab.titleKey)}
-                        aria-selected={isCurrent}
-                        onPress={() => navigation.navigate(name)}
-                        className="shrink grow basis-14 items-center gap-0.5 pb-1.5 pt-2"
-                    >
-                        <View
-                            className={`h-8 w-14 items-center justify-center rounded-2xl ${isCurrent ? 'bg-onBar' : 'bg-bar'}`}
-                        >
-                            <Glyph name={tab.icon} size={24} tone={isCurrent ? 'bar' : 'onBar'} />
-                        </View>
-                        <Words variant="tiny" tone="onBar" className="text-center">
-                            {t(tab.titleKey)}
-                        </Words>
-                    </Tappable>
-                );
-            })}
+            {TAB_ROUTES.map((route, index) => (
+                <TabButton key={route.name} route={route} isCurrent={index === state.index} onOpen={navigate} />
+            ))}
         </View>
+    );
+}
+
+function TabButton({ route: { name, tab }, isCurrent, onOpen }) {
+    const { t } = useLanguage();
+    return (
+        <Tappable
+            role="tab"
+            aria-label={t(tab.titleKey)}
+            aria-selected={isCurrent}
+            onPress={() => onOpen(name)}
+            className="shrink grow basis-14 items-center gap-0.5 pb-1.5 pt-2"
+        >
+            <View className={`h-8 w-14 items-center justify-center rounded-2xl ${isCurrent ? 'bg-onBar' : 'bg-bar'}`}>
+                <Glyph name={tab.icon} size={24} tone={isCurrent ? 'bar' : 'onBar'} />
+            </View>
+            <Words variant="tiny" tone="onBar" className="text-center">
+                {t(tab.titleKey)}
+            </Words>
+        </Tappable>
     );
 }

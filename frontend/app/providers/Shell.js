@@ -7,7 +7,7 @@ import LanguageProvider from '../i18n/LanguageProvider.js';
 import AppNavigator from '../navigation/AppNavigator.js';
 import UnreadablePage from '../screens/sync/UnreadablePage.js';
 import { forgetFiles } from '../services/photoFiles';
-import { usePreferences, useSignIn } from '../store/hooks.js';
+import { RecordsContext, useLatestRecords, usePreferences, useSignIn } from '../store/hooks.js';
 import { FONT_FILES } from '../theme/fonts.js';
 import FeedbackProvider from './FeedbackProvider.js';
 import PaletteProvider from './PaletteProvider.js';
@@ -16,6 +16,7 @@ import PaletteProvider from './PaletteProvider.js';
 export default function Shell() {
     const [hasFonts, fontFault] = useFonts({ ...FONT_FILES, ...Octicons.font });
     const { theme, ...wording } = usePreferences();
+    const records = useLatestRecords();
     const { status } = useSignIn();
     const isLoading = status === 'loading';
     const startFault = useSelector((state) => isLoading && state.phone.storageFault);
@@ -29,13 +30,15 @@ export default function Shell() {
     return (
         <LanguageProvider {...wording}>
             <PaletteProvider theme={theme}>
-                <FeedbackProvider>
-                    {startFault ? (
-                        <UnreadablePage code={startFault} onShown={hideAsync} />
-                    ) : (
-                        <AppNavigator onReady={hideAsync} />
-                    )}
-                </FeedbackProvider>
+                <RecordsContext value={records}>
+                    <FeedbackProvider>
+                        {startFault ? (
+                            <UnreadablePage code={startFault} onShown={hideAsync} />
+                        ) : (
+                            <AppNavigator onReady={hideAsync} />
+                        )}
+                    </FeedbackProvider>
+                </RecordsContext>
             </PaletteProvider>
         </LanguageProvider>
     );

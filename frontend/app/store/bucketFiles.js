@@ -38,7 +38,7 @@ export async function writeBuckets(storage, { ownerId, confirmed, cursor }, onDi
             if (bucket === before?.tables[table]?.buckets[at]) return;
             const name = `${table}/${at}`;
             editions[name] = edition;
-            entries.push([KEYS.bucket(ownerId, name, edition), JSON.stringify([...bucket().values()])]);
+            entries.push([KEYS.bucket(ownerId, name, edition), JSON.stringify(bucket.rows())]);
         });
     }
     if (entries.length > 0) await storage.write(entries);

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import {
     selectOutbox,
@@ -8,9 +9,14 @@ import {
     selectToday,
 } from './selectors.js';
 
-export const useRecords = () => useSelector(selectRecords);
+export const RecordsContext = createContext(null);
+
+/** The records that this part of the screen is drawn from. They lag while it is out of sight. */
+export const useRecords = () => useContext(RecordsContext);
+export const useLatestRecords = () => useSelector(selectRecords);
 export const useToday = () => useSelector(selectToday);
 export const useOutbox = () => useSelector(selectOutbox);
 export const useSignIn = () => useSelector(selectSignIn, shallowEqual);
 export const usePreferences = () => useSelector(selectPreferences, shallowEqual);
-export const useSyncStatus = () => useSelector(selectSyncStatus, shallowEqual);
+/** One field of the sync's status, so that each round does not redraw a screen that shows nothing of it. */
+export const useSyncStatus = (name) => useSelector((state) => selectSyncStatus(state)[name]);

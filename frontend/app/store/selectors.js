@@ -30,6 +30,7 @@ export function selectSyncStatus({ phone: { online, syncing, storageFault }, acc
         syncing,
         lastSyncedAt: cursor?.syncedAt ?? null,
         firstSyncDone: cursor !== null,
+        inFirstSync: syncing && cursor === null,
         storageFault,
     };
 }

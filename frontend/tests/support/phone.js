@@ -25,6 +25,11 @@ export function killApp() {
     network.listeners.clear();
 }
 
+// The real sync loop and forms update the screen in their own time, which React would warn of by the hundred.
+beforeEach(() => {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(() => {
     killApp();
     server.heal();

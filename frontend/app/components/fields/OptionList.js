@@ -1,9 +1,10 @@
 import { searchIn } from '@catering/domain/values/search.js';
 import { useMemo, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import EmptyState from '../EmptyState.js';
 import ListRow from '../ListRow.js';
+import LongList from '../LongList.js';
 import SearchField from './SearchField.js';
 
 const FITS_WITHOUT_SEARCH = 7;
@@ -26,11 +27,11 @@ export default function OptionList({
                     <SearchField value={query} onChange={setQuery} />
                 </View>
             )}
-            <FlatList
-                data={found}
+            <LongList
+                rows={found}
+                filter={query}
                 keyExtractor={(option) => String(option.value)}
-                keyboardShouldPersistTaps="handled"
-                extraData={isChosen}
+
                 ListEmptyComponent={
                     <EmptyState icon="search" title={query ? t('common.nothingFound') : t('common.nothingYet')} />
                 }

@@ -14,7 +14,8 @@ export default function AccountPanel() {
     const navigation = useNavigation();
     const act = useAction();
     const { email } = useSignIn();
-    const { waiting, refused } = useSyncStatus();
+    const waiting = useSyncStatus('waiting');
+    const refused = useSyncStatus('refused');
 
     async function askToSignOut() {
         const count = waiting + refused;

@@ -1,11 +1,11 @@
 import { groupBy } from '@catering/domain/values/collections.js';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { FlatList } from 'react-native';
 import { addDishes } from '../../commands/addDishes.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import { useFeedback } from '../../components/feedback.js';
 import ListRow from '../../components/ListRow.js';
+import LongList from '../../components/LongList.js';
 import PillButton from '../../components/PillButton.js';
 import RoundButton from '../../components/RoundButton.js';
 import Tag from '../../components/Tag.js';
@@ -106,10 +106,10 @@ export default function MenuReview({
 
     return (
         <Page title={t('ai.reviewTitle')} scrolls={false} footer={footer}>
-            <FlatList
-                data={rows}
+            <LongList
+                rows={rows}
                 renderItem={renderRow}
-                windowSize={5}
+
                 ListHeaderComponent={<Words className="px-5 pb-3">{t('ai.reviewHint')}</Words>}
             />
             {editing && (

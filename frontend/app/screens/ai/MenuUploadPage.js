@@ -1,11 +1,12 @@
 import { menuCandidates } from '@catering/domain/rules/suggestions.js';
 import { useDispatch, useSelector } from 'react-redux';
-import { keepDraft, selectDraft } from '../../commands/drafts.js';
+import { keepDraft } from '../../commands/drafts.js';
 import { uploadPhoto } from '../../commands/photos.js';
 import EmptyState from '../../components/EmptyState.js';
 import PillButton from '../../components/PillButton.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
+import { selectDraft } from '../../store/selectors.js';
 import PhotoButtons from '../photos/PhotoButtons.js';
 import Page from '../shared/Page.js';
 import JobStatus from './JobStatus.js';
@@ -25,7 +26,10 @@ export default function MenuUploadPage({ navigation }) {
 
     function read(bytes) {
         let input_key;
-        job.start(async () => ({ kind: 'menu_upload', input_key: (input_key ??= await dispatch(uploadPhoto(bytes))) }));
+        job.start(async () => {
+            if (!input_key) input_key = await dispatch(uploadPhoto(bytes));
+            return { kind: 'menu_upload', input_key };
+        });
     }
 
     if (candidates) return <MenuReview candidates={candidates} onChange={keep} />;

@@ -23,9 +23,9 @@ export default function useAiJob(onResult) {
             show({});
             if (!signal.aborted) onResult(result);
         } catch (fault) {
-            show({ fault, retry: () => start(requestOf) });
+            show({ fault, requestOf });
         }
     }
 
-    return { ...state, start };
+    return { ...state, start, retry: () => start(state.requestOf) };
 }

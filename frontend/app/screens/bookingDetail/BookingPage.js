@@ -1,8 +1,8 @@
-import BelowTheFold from '../../components/BelowTheFold.js';
 import RoundButton from '../../components/RoundButton.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
 import BookingProfitPanel from '../reports/BookingProfitPanel.js';
+import BelowTheFold from '../shared/BelowTheFold.js';
 import MissingPage from '../shared/MissingPage.js';
 import Page from '../shared/Page.js';
 import CrewPanel from '../staff/CrewPanel.js';

@@ -3,12 +3,13 @@ import { eventsToComplete } from '@catering/domain/rules/schedule.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { keepDraft, selectDraft } from '../../commands/drafts.js';
+import { keepDraft } from '../../commands/drafts.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Notice from '../../components/Notice.js';
 import PillButton from '../../components/PillButton.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../store/hooks.js';
+import { selectDraft } from '../../store/selectors.js';
 import CompletePrompt from './CompletePrompt.js';
 
 const DISMISSED = 'passedEvents';

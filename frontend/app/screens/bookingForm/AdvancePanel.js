@@ -9,12 +9,11 @@ import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../store/hooks.js';
 import FormField from '../shared/FormField.js';
 
-export default function AdvancePanel({ form }) {
+export default function AdvancePanel({ form, draft, reading: { values, price } }) {
     const { t, format } = useLanguage();
     const records = useRecords();
     const today = useToday();
-    const { draft, reading, update } = form;
-    const { values, price } = reading;
+
     const isOld = !!values.event_date && values.event_date < today;
     const isPaid = values.advance > 0;
     const joined = draft.joins && records.get('booking', draft.joins);
@@ -35,7 +34,7 @@ export default function AdvancePanel({ form }) {
                 <TickField
                     label={t('bookingForm.confirmedAnyway')}
                     value={draft.status === 'confirmed'}
-                    onChange={(isTicked) => update({ status: isTicked ? 'confirmed' : 'enquiry' })}
+                    onChange={(isTicked) => form.setValue('status', isTicked ? 'confirmed' : 'enquiry')}
                 />
             )}
             {isPaid && (

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import useHasPainted from '../../components/useHasPainted.js';
 import FormPage from '../shared/FormPage.js';
 import AdvancePanel from './AdvancePanel.js';
 import CustomerPanel from './CustomerPanel.js';
@@ -13,21 +13,20 @@ export default function BookingForm({
     draftKey,
     open, // id => the draft to start from
 }) {
-    const form = useBookingForm(draftKey, open);
-    const renderFooter = (saveButton) => (
-        <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
-            <LiveTotal reading={form.reading} />
-            {saveButton}
-        </View>
-    );
+    const { form, draft, reading } = useBookingForm(draftKey, open);
+    const hasPainted = useHasPainted();
 
     return (
-        <FormPage form={form} title={title} renderFooter={renderFooter}>
-            <CustomerPanel form={form} />
-            <EventPanel form={form} />
-            <MenuPanel form={form} />
-            <PricePanel form={form} />
-            {!form.draft.opened && <AdvancePanel form={form} />}
+        <FormPage form={form} title={title} summary={<LiveTotal reading={reading} />}>
+            <CustomerPanel form={form} draft={draft} customer={reading.customer} />
+            <EventPanel form={form} draft={draft} reading={reading} />
+            {hasPainted && (
+                <>
+                    <MenuPanel form={form} draft={draft} reading={reading} />
+                    <PricePanel form={form} draft={draft} reading={reading} />
+                    {!draft.opened && <AdvancePanel form={form} draft={draft} reading={reading} />}
+                </>
+            )}
         </FormPage>
     );
 }

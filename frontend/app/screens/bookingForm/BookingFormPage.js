@@ -15,7 +15,7 @@ const STARTS = {
 export default function BookingFormPage({ route: { params = {} } }) {
     const { t } = useLanguage();
     const records = useRecords();
-    const { firstSyncDone, syncing } = useSyncStatus();
+    const isInFirstSync = useSyncStatus('inFirstSync');
     const start = Object.keys(STARTS).find((name) => params[name]);
     const form = (draftKey, title, open) => <BookingForm key={draftKey} {...{ draftKey, title, open }} />;
 
@@ -28,7 +28,7 @@ export default function BookingFormPage({ route: { params = {} } }) {
     }
     const booking = records.get('booking', params[start]);
     // During a first sync a booking can be here before its dishes.
-    if (!booking || (syncing && !firstSyncDone)) return <MissingPage />;
+    if (!booking || isInFirstSync) return <MissingPage />;
     const { titleKey, open } = STARTS[start];
     return form(`booking/${start}/${booking.id}`, t(titleKey), (id) => open(records, booking, id));
 }

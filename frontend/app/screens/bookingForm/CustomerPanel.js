@@ -8,6 +8,7 @@ import ListRow from '../../components/ListRow.js';
 import Notice from '../../components/Notice.js';
 import Panel from '../../components/Panel.js';
 import PillButton from '../../components/PillButton.js';
+import useSearchWarmUp from '../../components/useSearchWarmUp.js';
 import Words from '../../components/Words.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
@@ -16,12 +17,17 @@ import FormField from '../shared/FormField.js';
 const MOST_SUGGESTIONS = 3;
 const FEWEST_TYPED = { customer_name: 2, customer_phone: 4 };
 
-export default function CustomerPanel({ form }) {
+export default function CustomerPanel({
+    form,
+    draft,
+    customer, // the chosen one, or the one who has the typed number
+}) {
     const { t } = useLanguage();
-    const { draft, reading, update } = form;
-    const choose = (id) => update({ customer_id: id, customer_name: '', customer_phone: '' });
 
-    if (!draft.customer_id || !reading.customer) return <CustomerFields form={form} onChoose={choose} />;
+    const choose = (id) => form.edit(() => ({ customer_id: id, customer_name: '', customer_phone: '' }));
+
+    if (!draft.customer_id || !customer)
+        return <CustomerFields form={form} draft={draft} holder={customer} onChoose={choose} />;
     const change = (
         <PillButton
             compact
@@ -33,17 +39,17 @@ export default function CustomerPanel({ form }) {
     );
     return (
         <Panel title={t('table.customer')} icon="person" flush action={!draft.joins && change}>
-            <KnownCustomer customer={reading.customer} />
+            <KnownCustomer customer={customer} />
         </Panel>
     );
 }
 
-function CustomerFields({ form, onChoose }) {
+function CustomerFields({ form, draft, holder, onChoose }) {
     const { t } = useLanguage();
     const customers = useRecords().all('customer');
     const [typingIn, setTypingIn] = useState('customer_name');
-    const query = useDeferredValue(form.draft[typingIn].trim());
-    const holder = form.reading.customer;
+    const query = useDeferredValue(draft[typingIn].trim());
+    useSearchWarmUp(customers, customerTexts);
     const matches = useMemo(
         () =>
             query.length < FEWEST_TYPED[typingIn]
@@ -52,22 +58,7 @@ function CustomerFields({ form, onChoose }) {
         [customers, query, typingIn],
     );
 
-    const offer = (offered) => (
-        <View className="overflow-hidden rounded-lg border border-highlight">
-            {offered.map((customer) => (
-                <KnownCustomer
-                    key={customer.id}
-                    customer={customer}
-                    lead={<Glyph name="person" />}
-                    onPress={() => {
-                        Keyboard.dismiss();
-                        onChoose(customer.id);
-                    }}
-                />
-            ))}
-        </View>
-    );
-    const suggestionsFor = (name) => typingIn === name && !holder && matches.length > 0 && offer(matches);
+    const offers = !holder && matches.length > 0 && <Offers customers={matches} onChoose={onChoose} />;
 
     return (
         <Panel title={t('table.customer')} icon="person">
@@ -80,20 +71,39 @@ function CustomerFields({ form, onChoose }) {
                 autoCorrect={false}
                 onFocus={() => setTypingIn('customer_name')}
             />
-            {suggestionsFor('customer_name')}
+            {typingIn === 'customer_name' && offers}
             <FormField
                 form={form}
                 name="customer_phone"
                 label={t('common.phone')}
                 onFocus={() => setTypingIn('customer_phone')}
             />
-            {suggestionsFor('customer_phone')}
+            {typingIn === 'customer_phone' && offers}
             {holder && (
                 <Notice tone="info" text={t('bookingForm.knownNumber')}>
-                    {offer([holder])}
+                    <Offers customers={[holder]} onChoose={onChoose} />
                 </Notice>
             )}
         </Panel>
+    );
+}
+
+function Offers({ customers, onChoose }) {
+    function choose(id) {
+        Keyboard.dismiss();
+        onChoose(id);
+    }
+    return (
+        <View className="overflow-hidden rounded-lg border border-highlight">
+            {customers.map((customer) => (
+                <KnownCustomer
+                    key={customer.id}
+                    customer={customer}
+                    lead={<Glyph name="person" />}
+                    onPress={() => choose(customer.id)}
+                />
+            ))}
+        </View>
     );
 }
 

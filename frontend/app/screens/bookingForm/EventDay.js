@@ -1,8 +1,7 @@
 import { withDay } from '@catering/domain/rules/bookingDraft.js';
 import { customerOf } from '@catering/domain/rules/customers.js';
-import { busyDays, eventsOn } from '@catering/domain/rules/schedule.js';
+import { eventsOn } from '@catering/domain/rules/schedule.js';
 import { statusOf } from '@catering/domain/rules/status.js';
-import { monthOf } from '@catering/domain/values/day.js';
 import { useMemo } from 'react';
 import Notice from '../../components/Notice.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
@@ -13,15 +12,15 @@ const MOST_LISTED = 4;
 const OLD_STATUSES = ['completed', 'cancelled'];
 
 /** The date, what else is on that day and, for a day that has passed, how the event ended. */
-export default function EventDay({ form }) {
+export default function EventDay({ form, draft }) {
     const { t } = useLanguage();
     const records = useRecords();
     const today = useToday();
-    const { draft, update } = form;
+
     const day = draft.event_date;
     const isOld = !draft.opened && !!day && day < today;
-    const months = {};
-    const statusesOn = (date) => (months[monthOf(date)] ??= busyDays(records, monthOf(date)))[date]?.statuses ?? [];
+    const statusesOn = (date) => eventsOn(records, date).statuses;
+    const opensAt = draft.joins && records.get('booking', draft.joins)?.event_date;
 
     return (
         <>
@@ -30,8 +29,8 @@ export default function EventDay({ form }) {
                 name="event_date"
                 label={t('bookingForm.date')}
                 statusesOn={statusesOn}
-                opensAt={draft.joins && records.get('booking', draft.joins)?.event_date}
-                onChange={(chosen) => update(withDay(draft, chosen, today))}
+                opensAt={opensAt}
+                onChange={(chosen) => form.edit((typed) => withDay(typed, chosen, today))}
             />
             {!!day && day >= today && <OtherEvents day={day} exceptId={draft.id} />}
             {isOld && (

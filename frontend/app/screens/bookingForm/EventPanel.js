@@ -14,9 +14,9 @@ import Suggestions from './Suggestions.js';
 const MOST_VENUES = 3;
 const USUAL_FUNCTIONS = ['haldi', 'lunch', 'reception'];
 
-export default function EventPanel({ form }) {
+export default function EventPanel({ form, draft, reading }) {
     const { t } = useLanguage();
-    const { draft, update } = form;
+
     const booking = useRecords().get('booking', draft.id);
     const isFunction = !!(draft.joins || booking?.occasion_id);
     const functionName = { name: 'function_name', label: t('bookingForm.functionName') };
@@ -28,17 +28,17 @@ export default function EventPanel({ form }) {
             {isFunction && !draft.function_name && (
                 <Suggestions
                     texts={USUAL_FUNCTIONS.map((name) => t(`bookingForm.function.${name}`))}
-                    onChoose={(name) => update({ function_name: name })}
+                    onChoose={(name) => form.setValue('function_name', name)}
                 />
             )}
-            <EventDay form={form} />
+            <EventDay form={form} draft={draft} />
             <FormField
                 form={form}
                 name="headcount"
                 label={t('bookingForm.headcount')}
                 onBlur={form.checkOnLeaving('headcount')}
             />
-            <TotalChange reading={form.reading} />
+            <TotalChange reading={reading} />
             <FormField
                 form={form}
                 name="event_type"
@@ -46,8 +46,8 @@ export default function EventPanel({ form }) {
                 titleOf={(type) => t(`eventType.${type}`)}
             />
             <FormField form={form} name="start_time" label={t('bookingForm.time')} />
-            <Venue form={form} />
-            <OptionalFields form={form} inputs={isFunction ? [notes] : [notes, functionName]} />
+            <Venue form={form} typed={draft.venue} />
+            <OptionalFields form={form} draft={draft} inputs={isFunction ? [notes] : [notes, functionName]} />
         </Panel>
     );
 }
@@ -70,20 +70,19 @@ function TotalChange({ reading: { previous, price } }) {
     );
 }
 
-function Venue({ form }) {
+function Venue({ form, typed }) {
     const { t } = useLanguage();
     const [isOffering, setOffering] = useState(false);
-    const venues = earlierVenues(useRecords());
-    const typed = form.draft.venue;
+    const records = useRecords();
     const matches = useMemo(
-        () => (isOffering ? searchIn(venues, typed, (venue) => venue).slice(0, MOST_VENUES) : []),
-        [isOffering, venues, typed],
+        () => (isOffering ? searchIn(earlierVenues(records), typed, (venue) => venue).slice(0, MOST_VENUES) : []),
+        [isOffering, records, typed],
     );
 
     function choose(venue) {
         Keyboard.dismiss();
         setOffering(false);
-        form.update({ venue });
+        form.setValue('venue', venue);
     }
 
     return (

@@ -1,4 +1,4 @@
-import { withDish, withPackage } from '@catering/domain/rules/bookingDraft.js';
+import { menuOfDraft, withDishToggled, withPackage } from '@catering/domain/rules/bookingDraft.js';
 import { sortByText } from '@catering/domain/values/sortByText.js';
 import { useMemo, useState } from 'react';
 import ChoiceField from '../../components/fields/ChoiceField.js';
@@ -17,22 +17,23 @@ import LiveTotal from './LiveTotal.js';
 
 const MOST_PACKAGE_CHIPS = 5;
 
-export default function MenuPanel({ form }) {
+export default function MenuPanel({ form, draft: { package_id, added_ids, dropped_ids, opened }, reading }) {
     const { t } = useLanguage();
     const records = useRecords();
-    const { draft, reading, update } = form;
+    // Not the reading's own list, which is new at every key.
+    const { dishes } = menuOfDraft(records, { package_id, added_ids, dropped_ids, opened });
     // With no dishes yet, an empty sheet would only be one more tap.
     const isBlank = records.all('menu_item').length === 0;
     const [chooser, setChooser] = useState(null);
-    const chosenIds = reading.dishes.map((dish) => dish.menu_item_id);
-    const toggle = (id) => update(withDish(records, draft, id, !chosenIds.includes(id)));
+    const chosenIds = dishes.map((dish) => dish.menu_item_id);
+    const toggle = (id) => form.edit((typed) => withDishToggled(records, typed, id));
     const close = () => setChooser(null);
     const titleKey = chosenIds.length > 0 ? 'bookingForm.changeDishes' : 'menu.chooseDishes';
 
     return (
         <Panel title={t('menu.title')} icon="book">
-            <Packages form={form} />
-            <BookedDishes dishes={reading.dishes} />
+            <Packages form={form} chosenId={package_id} agreed={opened?.booking} />
+            <BookedDishes dishes={dishes} />
             <FormField
                 form={form}
                 name="dishes"
@@ -44,6 +45,7 @@ export default function MenuPanel({ form }) {
             {chooser === 'sheet' && (
                 <DishSheet
                     chosenIds={chosenIds}
+                    agreedPrices={new Map(opened?.dishes.map((dish) => [dish.menu_item_id, dish.price_per_plate]))}
                     summary={<LiveTotal reading={reading} />}
                     onToggle={toggle}
                     onClose={close}
@@ -61,24 +63,22 @@ function DishesButton({ title, error, onPress }) {
     );
 }
 
-function Packages({ form: { draft, update } }) {
+function Packages({ form, chosenId, agreed }) {
     const { t, format } = useLanguage();
     const all = useRecords().all('package');
-    const agreed = draft.opened?.booking;
+
     const options = useMemo(() => {
-        const offered = all.filter(
-            ({ id, archived }) => !archived || [draft.package_id, agreed?.package_id].includes(id),
-        );
+        const offered = all.filter(({ id, archived }) => !archived || [chosenId, agreed?.package_id].includes(id));
         return sortByText(offered, format.name).map((row) => {
             const price = row.id === agreed?.package_id ? agreed.package_price : row.price_per_plate;
             const title = [format.name(row), price > 0 && format.money(price)].filter(Boolean).join(' · ');
             return { value: row.id, title, texts: nameTexts(row) };
         });
-    }, [all, draft.package_id, agreed, format]);
+    }, [all, chosenId, agreed, format]);
     const props = {
         label: t('table.package'),
-        value: draft.package_id,
-        onChange: (id) => update(withPackage(draft, id)),
+        value: chosenId,
+        onChange: (id) => form.edit((typed) => withPackage(typed, id)),
     };
 
     if (options.length === 0) return null;

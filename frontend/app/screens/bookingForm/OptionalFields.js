@@ -6,11 +6,12 @@ import FormField from '../shared/FormField.js';
 /** Fields that most bookings leave blank. Each is a small button until it is asked for or holds something. */
 export default function OptionalFields({
     form,
+    draft,
     inputs, // FormField props; `after` is an element that shows below the field
 }) {
     const [asked, setAsked] = useState([]);
     const keepOpen = (name) => setAsked((names) => (names.includes(name) ? names : [...names, name]));
-    const isOpen = ({ name }) => asked.includes(name) || form.draft[name] !== '';
+    const isOpen = ({ name }) => asked.includes(name) || draft[name] !== '';
     const shut = inputs.filter((input) => !isOpen(input));
 
     return (

@@ -9,10 +9,10 @@ import FormField from '../shared/FormField.js';
 import OptionalFields from './OptionalFields.js';
 import PriceLines from './PriceLines.js';
 
-export default function PricePanel({ form }) {
+export default function PricePanel({ form, draft, reading: { price, values, errors } }) {
     const { t, format } = useLanguage();
     const records = useRecords();
-    const { price, values, errors } = form.reading;
+
     const { basis, perPlate, uncharged, unpriced } = price;
     const namesOf = (dishes) =>
         format.list(
@@ -22,7 +22,7 @@ export default function PricePanel({ form }) {
                 .map((item) => format.name(item)),
         );
     const setRate = (rate) =>
-        form.update({ rate_per_plate: typedFrom(DRAFT_FIELDS, { rate_per_plate: rate }).rate_per_plate });
+        form.setValue('rate_per_plate', typedFrom(DRAFT_FIELDS, { rate_per_plate: rate }).rate_per_plate);
     const rateHints = {
         manual: t('bookingForm.rateUnused'),
         package: t('bookingForm.rateFromPackage', { rate: perPlate }),
@@ -65,7 +65,7 @@ export default function PricePanel({ form }) {
             {unpriced.length > 0 && (
                 <Notice tone="warning" text={t('bookingForm.unpriced', { names: namesOf(unpriced) })} />
             )}
-            <OptionalFields form={form} inputs={optional} />
+            <OptionalFields form={form} draft={draft} inputs={optional} />
             {price.total !== null && !errors.discount && <PriceLines price={price} extraNote={values.extra_note} />}
         </Panel>
     );

@@ -13,9 +13,9 @@ import useAskingIfOver from '../payments/useAskingIfOver.js';
 import useTypedForm from '../shared/useTypedForm.js';
 
 /**
- * A useTypedForm over a booking's draft, with:
- *   draft, reading   what is typed now, and `readDraft` of it
- *   update           sets several of the draft's values
+ * `{ form, draft, reading }`: a useTypedForm over a booking's draft, what is typed now, and `readDraft` of it.
+ * The form stays the same object from key to key, so that only what a key changes is redrawn. It also has:
+ *   edit             takes `draft => values`, and sets those that differ
  *   checkOnLeaving   name => an `onBlur` that shows what is wrong with the text typed there
  */
 export default function useBookingForm(draftKey, open) {
@@ -31,10 +31,11 @@ export default function useBookingForm(draftKey, open) {
     const form = useTypedForm({
         fields: DRAFT_FIELDS,
         extras: opening,
+        creates: opening.opened ? null : 'booking',
         draftKey,
-        check: () => readDraft(records, form.getValues(), today).errors,
-        async onSave() {
-            const bookingId = await dispatch(asking(saveBooking)(form.getValues()));
+        check: (values, typed) => readDraft(records, typed, today).errors,
+        async onSave(values, changed, typed) {
+            const bookingId = await dispatch(asking(saveBooking)(typed));
             toast(t('common.saved'));
             navigation[opening.opened ? 'popTo' : 'replace']('Booking', { bookingId });
         },
@@ -49,9 +50,12 @@ export default function useBookingForm(draftKey, open) {
         if (shown.length > 0) trigger(shown);
     }, [draft, getFieldState, trigger]);
 
-    function update(values) {
-        for (const [name, value] of Object.entries(values)) if (value !== draft[name]) setValue(name, value);
+    function edit(valuesFor) {
+        const before = getValues();
+        for (const [name, value] of Object.entries(valuesFor(before)))
+            if (value !== before[name]) setValue(name, value);
     }
+    const checkOnLeaving = (name) => () => getValues(name) && trigger(name);
 
-    return { ...form, draft, reading, update, checkOnLeaving: (name) => () => getValues(name) && trigger(name) };
+    return { form: { ...form, edit, checkOnLeaving }, draft, reading };
 }

@@ -1,4 +1,4 @@
-import { findBookings } from '@catering/domain/rules/findBookings.js';
+import { bookingTexts, findBookings } from '@catering/domain/rules/findBookings.js';
 import { useCallback, useMemo, useState } from 'react';
 import ListHeading from '../../components/ListHeading.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
@@ -29,7 +29,9 @@ export default function BookingsPage({ navigation }) {
         [records, today, status, range],
     );
     const rows = useMemo(() => find(''), [find]);
-    const hasBookings = records.all('booking').length > 0;
+    const among = records.all('booking');
+    const textsOf = (booking) => bookingTexts(records, booking);
+    const hasBookings = among.length > 0;
     const isFiltered = !!(status || range?.from || range?.to);
 
     function clearFilters() {
@@ -64,10 +66,17 @@ export default function BookingsPage({ navigation }) {
             rows={rows}
             search={
                 hasBookings
-                    ? { find, placeholder: t('bookings.searchHint'), empty: isFiltered ? filteredOut : null }
+                    ? {
+                          find,
+                          among,
+                          textsOf,
+                          placeholder: t('bookings.searchHint'),
+                          empty: isFiltered ? filteredOut : null,
+                      }
                     : null
             }
             header={hasBookings && filters}
+            filter={`${status} ${range?.from} ${range?.to}`}
             empty={
                 hasBookings
                     ? filteredOut

@@ -70,7 +70,7 @@ export default function CalendarPage({ navigation }) {
                     today={today}
                     chosen={day}
                     onChoose={choose}
-                    statusesOn={(date) => busy[date]?.statuses ?? []}
+                    statusesOn={(date) => busy[date]?.statuses}
                 />
             </View>
             <ListHeading
@@ -86,6 +86,8 @@ export default function CalendarPage({ navigation }) {
             title={t('calendar.title')}
             actions={day && <HeaderPill title={t('calendar.wholeMonth')} onPress={() => choose(month)} />}
             header={header}
+            filter={`${period} ${status}`}
+            firstRows={2}
             addStays
             add={{ title: addTitle(), onPress: () => navigation.navigate('NewBooking', day ? { day } : {}) }}
             rows={bookings}

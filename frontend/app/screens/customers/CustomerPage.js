@@ -71,6 +71,8 @@ export default function CustomerPage({ navigation, route }) {
             title={t('table.customer')}
             actions={actions}
             header={header}
+            filter={shown}
+            firstRows={4}
             rows={account[shown]}
             empty={{ icon, title: t(`customers.empty.${shown}`) }}
             add={{ title: t('bookings.add'), onPress: () => navigation.navigate('NewBooking', { customerId }) }}

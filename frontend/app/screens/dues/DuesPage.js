@@ -27,6 +27,7 @@ export default function DuesPage({ navigation }) {
             title={t('dues.title')}
             rows={dues.entries}
             keyOf={keyOf}
+            firstRows={4}
             tabs={
                 isOwed && (
                     <Panel flush>

@@ -61,6 +61,8 @@ export default function ExpensesPage({ route, navigation }) {
                 <HeaderPill title={t('menu.tab.categories')} onPress={() => navigation.navigate('ExpenseCategories')} />
             }
             header={header}
+            filter={`${monthBar.month} ${categoryId}`}
+            firstRows={8}
             rows={expenses}
             empty={{ icon: 'credit-card', title: t('expenses.none'), hint: t('expenses.noneHint') }}
             add={{ title: t('expenses.add'), onPress: () => navigation.navigate('NewExpense') }}

@@ -1,10 +1,10 @@
 import { currentSettings } from '@catering/domain/rules/settings.js';
-import BelowTheFold from '../../components/BelowTheFold.js';
 import Notice from '../../components/Notice.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useSyncStatus } from '../../store/hooks.js';
 import RecoveryCodeCard from '../account/RecoveryCodeCard.js';
 import PassedEventPrompt from '../bookingDetail/PassedEventPrompt.js';
+import BelowTheFold from '../shared/BelowTheFold.js';
 import Page from '../shared/Page.js';
 import usePullToSync from '../shared/usePullToSync.js';
 import FirstSteps from './FirstSteps.js';
@@ -17,7 +17,7 @@ import ToCollect from './ToCollect.js';
 export default function HomePage() {
     const { t } = useLanguage();
     const records = useRecords();
-    const { firstSyncDone } = useSyncStatus();
+    const firstSyncDone = useSyncStatus('firstSyncDone');
     const refreshControl = usePullToSync();
     const hasBookings = records.all('booking').length > 0;
 

@@ -3,16 +3,20 @@ import { useMemo, useState } from 'react';
 import EmptyState from '../../components/EmptyState.js';
 import Panel from '../../components/Panel.js';
 import PillButton from '../../components/PillButton.js';
+import useHasPainted from '../../components/useHasPainted.js';
 import { byVendor, kiranaPaper } from '../../documents/kirana.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
 import KiranaSuggestions from '../ai/KiranaSuggestions.js';
 import SendButtons from '../papers/SendButtons.js';
+import BelowTheFold from '../shared/BelowTheFold.js';
 import Page from '../shared/Page.js';
 import BoughtPrompt from './BoughtPrompt.js';
 import MissingRecipes from './MissingRecipes.js';
 import NeededList from './NeededList.js';
 import VendorGroup from './VendorGroup.js';
+
+const FIRST_LINES = 8;
 
 /** The page of what to buy for some bookings. */
 export default function KiranaList({
@@ -24,12 +28,15 @@ export default function KiranaList({
     const { t } = kit;
     const records = useRecords();
     const [tickedIds, setTickedIds] = useState([]);
+    const hasPainted = useHasPainted();
     const [buying, setBuying] = useState(null);
     const kirana = useMemo(() => kiranaOf(records, bookings), [records, bookings]);
     const { toBuy, covered, missing } = kirana;
     const ticked = toBuy.filter(({ ingredient }) => tickedIds.includes(ingredient.id));
     const toggle = (id) =>
-        setTickedIds(tickedIds.includes(id) ? tickedIds.filter((other) => other !== id) : [...tickedIds, id]);
+        setTickedIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+    const groups = byVendor({ records, kit }, toBuy);
+    const firstGroups = byVendor({ records, kit }, groups.flatMap(({ lines }) => lines).slice(0, FIRST_LINES));
 
     const footer = toBuy.length > 0 && (
         <>
@@ -50,7 +57,7 @@ export default function KiranaList({
             {toBuy.length === 0 && covered.length > 0 && (
                 <EmptyState icon="check-circle" title={t('kirana.nothingToBuy')} />
             )}
-            {byVendor({ records, kit }, toBuy).map((group) => (
+            {(hasPainted ? groups : firstGroups).map((group) => (
                 <VendorGroup
                     key={group.vendor?.id ?? ''}
                     {...group}
@@ -59,13 +66,15 @@ export default function KiranaList({
                     onToggle={toggle}
                 />
             ))}
-            <MissingRecipes missing={missing} />
-            {toBuy.length + missing.length > 0 && <KiranaSuggestions kirana={kirana} days={days} />}
-            {covered.length > 0 && (
-                <Panel folds startsShut title={t('kirana.covered')} icon="package">
-                    <NeededList lines={covered} />
-                </Panel>
-            )}
+            <BelowTheFold>
+                <MissingRecipes missing={missing} />
+                {toBuy.length + missing.length > 0 && <KiranaSuggestions kirana={kirana} days={days} />}
+                {covered.length > 0 && (
+                    <Panel folds startsShut title={t('kirana.covered')} icon="package">
+                        <NeededList lines={covered} />
+                    </Panel>
+                )}
+            </BelowTheFold>
             {buying && (
                 <BoughtPrompt lines={buying} onBought={() => setTickedIds([])} onClose={() => setBuying(null)} />
             )}

@@ -11,7 +11,7 @@ import useHandOver from '../shared/useHandOver.js';
 /** One shop's part of the kirana list, which can be sent to that shop alone. */
 export default function VendorGroup({ title, lines, days, tickedIds, onToggle }) {
     const kit = useLanguage();
-    const { t, format } = kit;
+    const { t } = kit;
     const records = useRecords();
     const handOver = useHandOver();
     const share = () => handOver(() => shareText(kiranaPaper({ records, kit }, { days, toBuy: lines }).text));
@@ -29,21 +29,30 @@ export default function VendorGroup({ title, lines, days, tickedIds, onToggle })
                 />
             }
         >
-            {lines.map(({ ingredient, needed, inStock, shortfall }) => {
-                const inUnit = (amount) => format.quantity(amount, ingredient.unit);
-                return (
-                    <ListRow
-                        key={ingredient.id}
-                        title={format.name(ingredient)}
-                        detail={t('kirana.lineDetail', { needed: inUnit(needed), inStock: inUnit(inStock) })}
-                        value={inUnit(shortfall)}
-                        checked={tickedIds.includes(ingredient.id)}
-                        onPress={() => onToggle(ingredient.id)}
-                    >
-                        {inStock < 0 && <Tag tone="danger" icon="alert" title={t('kirana.belowZero')} />}
-                    </ListRow>
-                );
-            })}
+            {lines.map((line) => (
+                <KiranaLine
+                    key={line.ingredient.id}
+                    line={line}
+                    isTicked={tickedIds.includes(line.ingredient.id)}
+                    onToggle={onToggle}
+                />
+            ))}
         </Panel>
+    );
+}
+
+function KiranaLine({ line: { ingredient, needed, inStock, shortfall }, isTicked, onToggle }) {
+    const { t, format } = useLanguage();
+    const inUnit = (amount) => format.quantity(amount, ingredient.unit);
+    return (
+        <ListRow
+            title={format.name(ingredient)}
+            detail={t('kirana.lineDetail', { needed: inUnit(needed), inStock: inUnit(inStock) })}
+            value={inUnit(shortfall)}
+            checked={isTicked}
+            onPress={() => onToggle(ingredient.id)}
+        >
+            {inStock < 0 && <Tag tone="danger" icon="alert" title={t('kirana.belowZero')} />}
+        </ListRow>
     );
 }

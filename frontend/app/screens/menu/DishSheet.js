@@ -1,10 +1,11 @@
 import { searchIn } from '@catering/domain/values/search.js';
 import { useMemo, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import ButtonRow from '../../components/ButtonRow.js';
 import ChipRow from '../../components/ChipRow.js';
 import EmptyState from '../../components/EmptyState.js';
 import SearchField from '../../components/fields/SearchField.js';
+import LongList from '../../components/LongList.js';
 import PillButton from '../../components/PillButton.js';
 import Sheet from '../../components/Sheet.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
@@ -16,6 +17,7 @@ import useDishRows from './useDishRows.js';
 
 export default function DishSheet({
     chosenIds,
+    agreedPrices = null, // a Map by dish id, shown in place of today's prices
     summary = null, // an element above the buttons, such as the running total
     onToggle,
     onClose,
@@ -41,7 +43,12 @@ export default function DishSheet({
     return (
         <>
             <Sheet title={t('menu.chooseDishes')} onClose={onClose} footer={footer}>
-                <DishChoices chosenIds={chosenIds} onToggle={onToggle} onCreate={setNewName} />
+                <DishChoices
+                    chosenIds={chosenIds}
+                    agreedPrices={agreedPrices}
+                    onToggle={onToggle}
+                    onCreate={setNewName}
+                />
             </Sheet>
             {newName !== null && (
                 <NewDishPrompt typedName={newName} onSaved={onToggle} onClose={() => setNewName(null)} />
@@ -50,7 +57,7 @@ export default function DishSheet({
     );
 }
 
-function DishChoices({ chosenIds, onToggle, onCreate }) {
+function DishChoices({ chosenIds, agreedPrices, onToggle, onCreate }) {
     const { t } = useLanguage();
     const [query, setQuery] = useState('');
     // These are the ids as they were, so that a dish unticked by mistake stays in sight to be ticked again.
@@ -91,18 +98,27 @@ function DishChoices({ chosenIds, onToggle, onCreate }) {
                     />
                 )}
             </View>
-            <FlatList
-                data={found || rows}
-                extraData={chosenIds}
-                keyboardShouldPersistTaps="handled"
-                windowSize={5}
+            <LongList
+                rows={found || rows}
+                firstRows={8}
+                filter={`${!!onlyIds} ${typed}`}
                 ListEmptyComponent={<EmptyState icon="book" {...empty} />}
                 renderItem={({ item }) =>
                     item.heading ?? (
-                        <DishRow dish={item} checked={chosenIds.includes(item.id)} onPress={() => onToggle(item.id)} />
+                        <DishChoice
+                            dish={item}
+                            isChosen={chosenIds.includes(item.id)}
+                            price={agreedPrices?.get(item.id)}
+                            onToggle={onToggle}
+                        />
                     )
                 }
             />
         </>
     );
+}
+
+function DishChoice({ dish, isChosen, price, onToggle }) {
+    const priced = { ...dish, price_per_plate: price ?? dish.price_per_plate };
+    return <DishRow dish={priced} checked={isChosen} onPress={() => onToggle(dish.id)} />;
 }

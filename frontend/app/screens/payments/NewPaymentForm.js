@@ -4,7 +4,6 @@ import { otherEnquiries, payableOn } from '@catering/domain/rules/occasion.js';
 import { PAYMENT_FIELDS } from '@catering/domain/rules/payments.js';
 import { statusOf } from '@catering/domain/rules/status.js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { recordPayment } from '../../commands/payments.js';
@@ -14,7 +13,6 @@ import Notice from '../../components/Notice.js';
 import Panel from '../../components/Panel.js';
 import PillButton from '../../components/PillButton.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
-import { newId } from '../../services/newId.js';
 import { useRecords, useToday } from '../../store/hooks.js';
 import BalanceLines from '../bookingDetail/BalanceLines.js';
 import FormField from '../shared/FormField.js';
@@ -31,16 +29,17 @@ export default function NewPaymentForm({ booking }) {
     const today = useToday();
     const dispatch = useDispatch();
     const asking = useAskingIfOver();
-    const [id] = useState(newId);
+
     const isOld = wasEnteredAsCompleted(records, booking);
     const enquiries = otherEnquiries(records, booking);
     const form = useTypedForm({
         fields: PAYMENT_FIELDS,
         record: { date: isOld ? booking.event_date : today, mode: 'cash' },
         extras: { confirmOthers: false },
+        creates: 'customer_payment',
         draftKey: `payment:${booking.id}`,
         async onSave(values) {
-            await dispatch(asking(recordPayment)({ ...values, id, bookingId: booking.id }));
+            await dispatch(asking(recordPayment)({ ...values, bookingId: booking.id }));
             toast(t('history.payment', { to: values.amount }));
             navigation.popTo('Booking', { bookingId: booking.id });
         },

@@ -1,9 +1,7 @@
 import { balanceOf } from '@catering/domain/rules/occasion.js';
 import { PAYMENT_FIELDS } from '@catering/domain/rules/payments.js';
-import { useState } from 'react';
 import { recordRefund } from '../../commands/payments.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
-import { newId } from '../../services/newId.js';
 import { useRecords, useToday } from '../../store/hooks.js';
 import usePromptForm from '../shared/usePromptForm.js';
 import FormPrompt from '../shared/FormPrompt.js';
@@ -12,11 +10,12 @@ import PaymentInputs from './PaymentInputs.js';
 export default function RefundPrompt({ booking, onClose }) {
     const { t } = useLanguage();
     const { paid, refundDue } = balanceOf(useRecords(), booking);
-    const [id] = useState(newId);
+
     const form = usePromptForm({
         fields: PAYMENT_FIELDS,
         record: { amount: refundDue || null, date: useToday(), mode: 'cash' },
-        commandOf: (values) => recordRefund({ ...values, id, bookingId: booking.id }),
+        creates: 'customer_payment',
+        commandOf: (values) => recordRefund({ ...values, bookingId: booking.id }),
         onClose,
     });
 

@@ -13,7 +13,7 @@ export default function Photo({ photoKey, label }) {
     const { t, errorText } = useLanguage();
     const { colors } = usePalette();
     const dispatch = useDispatch();
-    const { online } = useSyncStatus();
+    const online = useSyncStatus('online');
     const [{ uri, fault }, setOutcome] = useState({});
     const [aspectRatio, setAspectRatio] = useState(1);
 

@@ -27,6 +27,7 @@ export default function ReceiptsPage({ navigation }) {
                     <FactRow weight="total" label={t('common.total')} value={format.money(sumUnvoided(inMonth))} />
                 </>
             }
+            filter={monthBar.month}
             rows={payments}
             empty={{ icon: 'download', title: t('reports.noPayments') }}
             add={{ title: t('payments.record'), onPress: () => navigation.navigate('ChoosePayer') }}

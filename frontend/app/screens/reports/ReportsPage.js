@@ -1,12 +1,12 @@
 import { lastSixMonths, spendingOf } from '@catering/domain/rules/reports.js';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import BelowTheFold from '../../components/BelowTheFold.js';
 import ListRow from '../../components/ListRow.js';
 import MonthBar from '../../components/MonthBar.js';
 import Panel from '../../components/Panel.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords } from '../../store/hooks.js';
+import BelowTheFold from '../shared/BelowTheFold.js';
 import { useMonthInLink } from '../shared/linkParameters.js';
 import Page from '../shared/Page.js';
 import InsightsPanel from './InsightsPanel.js';

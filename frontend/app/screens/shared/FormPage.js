@@ -9,16 +9,24 @@ export default function FormPage({
     form, // from useTypedForm
     title,
     saveTitle = null, // "Save" unless given
-    renderFooter = (saveButton) => saveButton, // to set a live total beside the button
+    summary = null, // an element beside the button, such as a live total
     actions = null, // as Page takes them
     children,
 }) {
     const { t } = useLanguage();
     const { keepScroller, keepContent } = form.finder;
+    const saveButton = <PillButton title={saveTitle ?? t('common.save')} onPress={form.submit} />;
     const footer = (
         <>
             <FormFault form={form} />
-            {renderFooter(<PillButton title={saveTitle ?? t('common.save')} onPress={form.submit} />)}
+            {summary ? (
+                <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
+                    {summary}
+                    {saveButton}
+                </View>
+            ) : (
+                saveButton
+            )}
         </>
     );
 

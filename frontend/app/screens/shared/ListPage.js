@@ -1,9 +1,11 @@
 import { searchIn } from '@catering/domain/values/search.js';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import EmptyState from '../../components/EmptyState.js';
 import SearchField from '../../components/fields/SearchField.js';
+import LongList from '../../components/LongList.js';
 import PillButton from '../../components/PillButton.js';
+import useSearchWarmUp from '../../components/useSearchWarmUp.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useSyncStatus } from '../../store/hooks.js';
 import Page from './Page.js';
@@ -18,10 +20,12 @@ export default function ListPage({
     renderRow,
     keyOf = idOf,
     // { textsOf, placeholder?, among?, empty? }: a stable `textsOf`, rows to search in place of those shown, and what
-    // to say when nothing is found. A list with a search of its own gives a stable `find(query)` for `textsOf`.
+    // to say when nothing is found. A list with a search of its own also gives a stable `find(query)`.
     search = null,
     tabs = null, // chips that swap this list for another, above the search
     header = null, // filters and sums, above the rows
+    filter = '', // a text that changes with the header's filters
+    firstRows = null, // how many rows show below a tall header
     empty, // { icon, title, hint?, action? }
     add = null, // { title, onPress }
     addStays = false, // the add button floats over an empty list too, where a tall header would push it out of view
@@ -29,12 +33,13 @@ export default function ListPage({
     spaced = false, // the rows are cards of their own, not ListRows
 }) {
     const { t } = useLanguage();
-    const { firstSyncDone } = useSyncStatus();
+    const firstSyncDone = useSyncStatus('firstSyncDone');
     const refreshControl = usePullToSync();
     const [typed, setTyped] = useState('');
     const query = useDeferredValue(search ? typed.trim() : '');
     const { textsOf, find } = search ?? {};
     const among = search?.among ?? rows;
+    useSearchWarmUp(among, textsOf);
     const found = useMemo(() => {
         if (!query) return rows;
         return find ? find(query) : searchIn(among, query, textsOf);
@@ -52,22 +57,25 @@ export default function ListPage({
         return empty;
     }
 
-    function rowFrame(index) {
-        if (spaced) return 'pb-3';
-        return `overflow-hidden ${index === 0 ? 'rounded-t-xl' : ''} ${index === found.length - 1 ? 'rounded-b-xl' : ''}`;
-    }
-
     return (
         <Page title={title} actions={actions} scrolls={false}>
-            <FlatList
-                data={found}
+            <LongList
+                rows={found}
+                firstRows={firstRows ?? (spaced ? 5 : 10)}
+                filter={`${filter} ${query}`}
                 keyExtractor={keyOf}
-                renderItem={({ item, index }) => <View className={rowFrame(index)}>{renderRow(item, index)}</View>}
-                initialNumToRender={spaced ? 5 : 10}
-                maxToRenderPerBatch={spaced ? 2 : 5}
-                windowSize={5}
+                renderItem={({ item, index }) => (
+                    <RowFrame
+                        row={item}
+                        index={index}
+                        isLast={!spaced && index === found.length - 1}
+                        spaced={spaced}
+                        renderRow={renderRow}
+                    />
+                )}
+
                 refreshControl={refreshControl}
-                keyboardShouldPersistTaps="handled"
+
                 keyboardDismissMode="on-drag"
                 contentContainerClassName="px-5 pb-24"
                 ListHeaderComponent={
@@ -86,4 +94,9 @@ export default function ListPage({
             )}
         </Page>
     );
+}
+
+function RowFrame({ row, index, isLast, spaced, renderRow }) {
+    const corners = `overflow-hidden ${index === 0 ? 'rounded-t-xl' : ''} ${isLast ? 'rounded-b-xl' : ''}`;
+    return <View className={spaced ? 'pb-3' : corners}>{renderRow(row, index)}</View>;
 }

@@ -7,7 +7,7 @@ import useGoBack from './useGoBack.js';
 /** Stands in for a screen whose record was deleted, or has not reached this phone yet. */
 export default function MissingPage() {
     const { t } = useLanguage();
-    const { firstSyncDone } = useSyncStatus();
+    const firstSyncDone = useSyncStatus('firstSyncDone');
     const goBack = useGoBack();
     const state = firstSyncDone
         ? { icon: 'search', title: t('common.missing'), hint: t('common.missingHint') }

@@ -4,7 +4,7 @@ import Tappable from '../../components/Tappable.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useSignIn, useSyncStatus } from '../../store/hooks.js';
 
-function badgeFor({ waiting, refused, storageFault }, expired, t) {
+function badgeFor({ waiting, refused, storageFault, expired }, t) {
     if (storageFault) return { tone: 'danger', icon: 'alert', title: t('sync.badge.storage') };
     if (expired) return { tone: 'danger', icon: 'sign-in', title: t('sync.badge.expired') };
     if (refused) return { tone: 'danger', icon: 'alert', title: t('sync.badge.refused', { count: refused }) };
@@ -16,7 +16,10 @@ export default function SyncBadge() {
     const { t } = useLanguage();
     const navigation = useNavigation();
     const { status, expired } = useSignIn();
-    const badge = badgeFor(useSyncStatus(), expired, t);
+    const waiting = useSyncStatus('waiting');
+    const refused = useSyncStatus('refused');
+    const storageFault = useSyncStatus('storageFault');
+    const badge = badgeFor({ waiting, refused, storageFault, expired }, t);
 
     if (!badge || status !== 'signedIn') return null;
     return (

@@ -5,8 +5,8 @@ import { dropDraft, keepDraft } from '../../commands/drafts.js';
 
 const PAUSE_MS = 300;
 
-/** Keeps a form's edits on disk as they are typed. Returns a function that forgets them. */
-export default function useDraft(draftKey, subscribe, editsOf) {
+/** Keeps a form's edits, and its record's id, on disk as they are typed. Returns a function that forgets them. */
+export default function useDraft(draftKey, { subscribe, getValues }, editsOf) {
     const dispatch = useDispatch();
     const unsaved = useRef(null);
 
@@ -15,9 +15,15 @@ export default function useDraft(draftKey, subscribe, editsOf) {
         let timer;
         function flush() {
             if (!unsaved.current) return;
+            const { id } = unsaved.current;
             const edits = editsOf(unsaved.current);
             unsaved.current = null;
-            dispatch(Object.keys(edits).length ? keepDraft(draftKey, edits) : dropDraft(draftKey));
+            dispatch(Object.keys(edits).length ? keepDraft(draftKey, { ...edits, id }) : dropDraft(draftKey));
+        }
+        // A restored draft takes this form's id at once.
+        if (Object.keys(editsOf(getValues())).length > 0) {
+            unsaved.current = getValues();
+            flush();
         }
         const unsubscribe = subscribe({
             formState: { values: true },
@@ -34,7 +40,7 @@ export default function useDraft(draftKey, subscribe, editsOf) {
             clearTimeout(timer);
             flush();
         };
-    }, [draftKey, subscribe, editsOf, dispatch]);
+    }, [draftKey, subscribe, getValues, editsOf, dispatch]);
 
     return () => {
         unsaved.current = null;

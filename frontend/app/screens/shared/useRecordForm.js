@@ -32,6 +32,7 @@ export default function useRecordForm({
         fields,
         record: record ?? initial,
         extras,
+        creates: record ? null : table,
         draftKey,
         check: (values) => ({
             ...missingName(table, values),
@@ -39,7 +40,9 @@ export default function useRecordForm({
         }),
         async onSave(values, changed) {
             const written = record ? only(changed, fields) : { ...initial, ...only(values, fields) };
-            await onSaved(await dispatch(save({ table, id: record?.id, fields: written, ...only(values, extras) })));
+            await onSaved(
+                await dispatch(save({ table, id: record?.id ?? values.id, fields: written, ...only(values, extras) })),
+            );
         },
     });
 }

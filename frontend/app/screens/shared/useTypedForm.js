@@ -2,7 +2,8 @@ import { readForm, typedFrom } from '@catering/domain/records/readForm.js';
 import { useCallback, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'react-redux';
-import { selectDraft } from '../../commands/drafts.js';
+import { newId } from '../../services/newId.js';
+import { selectDraft, selectRecords } from '../../store/selectors.js';
 import createFieldFinder from './fieldFinder.js';
 import useDraft from './useDraft.js';
 
@@ -11,74 +12,88 @@ const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 const mapEntries = (object, convert) =>
     Object.fromEntries(Object.entries(object).map(([key, value]) => [key, convert(value, key)]));
 
+// A kill just after a save leaves its draft behind, and saving that again would double the entry.
+function unsavedDraft(state, draftKey, creates) {
+    const draft = draftKey && selectDraft(state, draftKey);
+    return creates && selectRecords(state).stored(creates, draft?.id) ? null : draft;
+}
+
 /**
  * The one form pattern: react-hook-form, read and checked by the domain's field definitions.
  *   fields    name => definition
  *   record    the stored values to start from
  *   extras    further starting values, such as lists, which are passed on unread
+ *   creates   the table of the record that it makes, whose `id` is then among the values from the start
  *   draftKey  keeps the half-filled form under this name until it is saved
- *   check     values => { name: { code, values? } }, for rules that span fields; an unreadable value is undefined
- *   onSave    (values, changed) => promise; `changed` holds only what the owner edited, so that saving does not undo
+ *   check     (values, typed) => { name: { code, values? } }, for rules that span fields; an unreadable value is undefined
+ *   onSave    (values, changed, typed) => promise; `changed` holds only what the owner edited, so that saving does not undo
  *             another phone's edit. A Refusal shows beside its field, or else above the Save button.
  */
-export default function useTypedForm({ fields, record, extras, draftKey, check = NO_ERRORS, onSave }) {
+export default function useTypedForm({ fields, record, extras, creates, draftKey, check = NO_ERRORS, onSave }) {
     const store = useStore();
-    const [opening] = useState(() => ({ ...typedFrom(fields, record), ...extras }));
-    const [draft, setDraft] = useState(() => draftKey && selectDraft(store.getState(), draftKey));
+    const [opening] = useState(() => ({ ...(creates && { id: newId() }), ...typedFrom(fields, record), ...extras }));
+    const [draft, setDraft] = useState(() => unsavedDraft(store.getState(), draftKey, creates));
     const [finder] = useState(createFieldFinder);
     const editsOf = useCallback(
-        (typed) => Object.fromEntries(Object.entries(typed).filter(([name, value]) => !isSame(value, opening[name]))),
+        (typed) =>
+            Object.fromEntries(
+                Object.entries(typed).filter(([name, value]) => name !== 'id' && !isSame(value, opening[name])),
+            ),
         [opening],
     );
 
-    /** What is typed now, as stored values, with the errors of the fields that cannot be read. */
-    function read(typed) {
-        const { values, errors } = readForm(fields, typed);
-        return { values: { ...typed, ...mapEntries(errors, () => undefined), ...values }, errors };
-    }
-
-    const form = useForm({
-        defaultValues: { ...opening, ...draft },
+    const { control, getValues, setValue, getFieldState, trigger, reset, setError, handleSubmit, subscribe } = useForm({
+        // Never the draft's id: another browser tab may be about to save its own entry under that.
+        defaultValues: { ...opening, ...draft, id: opening.id },
         shouldFocusError: false,
         resolver(typed) {
-            const { values, errors } = read(typed);
-            return { values, errors: mapEntries({ ...check(values), ...errors }, asFormError) };
+            const { values: readable, errors } = readForm(fields, typed);
+            const values = { ...typed, ...mapEntries(errors, () => undefined), ...readable };
+            return { values, errors: mapEntries({ ...check(values, typed), ...errors }, asFormError) };
         },
     });
-    const forgetDraft = useDraft(draftKey, form.subscribe, editsOf);
+    const forgetDraft = useDraft(draftKey, { subscribe, getValues }, editsOf);
 
-    async function save(values) {
-        try {
-            await onSave(
-                values,
-                mapEntries(editsOf(form.getValues()), (_, name) => values[name]),
-            );
-            await forgetDraft();
-        } catch (error) {
-            const name = finder.has(error.field) ? error.field : 'root';
-            form.setError(name, asFormError(error));
-            finder.reveal([name]);
-        }
+    function showRefusal(error) {
+        const name = finder.has(error.field) ? error.field : 'root';
+        setError(name, asFormError(error));
+        finder.reveal([name]);
     }
 
     function showErrors(errors) {
         const names = Object.keys(errors);
-        if (!names.some(finder.has)) form.setError('root', errors[names[0]]);
+        if (!names.some(finder.has)) setError('root', errors[names[0]]);
         finder.reveal(names);
     }
 
+    async function save(values) {
+        const typed = getValues();
+        const changed = mapEntries(editsOf(typed), (_, name) => values[name]);
+        try {
+            await onSave(values, changed, typed);
+            await forgetDraft();
+        } catch (error) {
+            showRefusal(error);
+        }
+    }
+
     function startOver() {
-        form.reset(opening);
+        reset(opening);
         setDraft(null);
         forgetDraft();
     }
 
+    const submit = () => handleSubmit(save, showErrors)();
     return {
-        ...form,
+        control,
+        getValues,
+        setValue,
+        getFieldState,
+        trigger,
+        reset,
         fields,
         finder,
-        read,
-        submit: form.handleSubmit(save, showErrors),
+        submit,
         isRestored: !!draft,
         startOver,
     };

@@ -15,7 +15,8 @@ export default function SyncPage() {
     const dispatch = useDispatch();
     const outbox = useOutbox();
     const { expired } = useSignIn();
-    const { online, storageFault } = useSyncStatus();
+    const online = useSyncStatus('online');
+    const storageFault = useSyncStatus('storageFault');
     const lastSynced = useLastSynced();
     const refusedFirst = useMemo(
         () => [...outbox.filter((change) => change.refusal), ...outbox.filter((change) => !change.refusal)],

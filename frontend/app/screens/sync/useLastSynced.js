@@ -4,6 +4,6 @@ import { useSyncStatus } from '../../store/hooks.js';
 /** The sentence that says when this phone last heard from the server. */
 export default function useLastSynced() {
     const { t, format } = useLanguage();
-    const { lastSyncedAt } = useSyncStatus();
+    const lastSyncedAt = useSyncStatus('lastSyncedAt');
     return lastSyncedAt ? t('sync.lastSynced', { moment: format.moment(lastSyncedAt) }) : t('sync.neverSynced');
 }

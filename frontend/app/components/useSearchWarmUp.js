@@ -1,0 +1,23 @@
+import { keysOfTexts } from '@catering/domain/values/search.js';
+import { useEffect } from 'react';
+
+const AFTER_OPENING_MS = 200;
+const SLICE_MS = 10;
+
+/** Reads a long list's names in short slices once the screen is up, so that the first key of a search need not. */
+export default function useSearchWarmUp(items, textsOf) {
+    useEffect(() => {
+        if (!textsOf) return undefined;
+        let done = 0;
+        let timer = setTimeout(work, AFTER_OPENING_MS);
+        function work() {
+            const deadline = performance.now() + SLICE_MS;
+            while (done < items.length && performance.now() < deadline) {
+                keysOfTexts(textsOf(items[done]));
+                done += 1;
+            }
+            if (done < items.length) timer = setTimeout(work);
+        }
+        return () => clearTimeout(timer);
+    }, [items, textsOf]);
+}
