@@ -12,10 +12,13 @@ const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 const mapEntries = (object, convert) =>
     Object.fromEntries(Object.entries(object).map(([key, value]) => [key, convert(value, key)]));
 
-// A kill just after a save leaves its draft behind, and saving that again would double the entry.
-function unsavedDraft(state, draftKey, creates) {
+// A kill just after a save leaves its draft behind, and saving that again would double the entry. The draft's id only
+// tells of that: a form keeps its own, since another browser tab may be about to save under the draft's.
+function unsavedEdits(state, draftKey, creates) {
     const draft = draftKey && selectDraft(state, draftKey);
-    return creates && selectRecords(state).stored(creates, draft?.id) ? null : draft;
+    if (!draft) return null;
+    const { id, ...edits } = draft;
+    return creates && selectRecords(state).stored(creates, id) ? null : edits;
 }
 
 /**
@@ -32,19 +35,15 @@ function unsavedDraft(state, draftKey, creates) {
 export default function useTypedForm({ fields, record, extras, creates, draftKey, check = NO_ERRORS, onSave }) {
     const store = useStore();
     const [opening] = useState(() => ({ ...(creates && { id: newId() }), ...typedFrom(fields, record), ...extras }));
-    const [draft, setDraft] = useState(() => unsavedDraft(store.getState(), draftKey, creates));
+    const [draft, setDraft] = useState(() => unsavedEdits(store.getState(), draftKey, creates));
     const [finder] = useState(createFieldFinder);
     const editsOf = useCallback(
-        (typed) =>
-            Object.fromEntries(
-                Object.entries(typed).filter(([name, value]) => name !== 'id' && !isSame(value, opening[name])),
-            ),
+        (typed) => Object.fromEntries(Object.entries(typed).filter(([name, value]) => !isSame(value, opening[name]))),
         [opening],
     );
 
     const { control, getValues, setValue, getFieldState, trigger, reset, setError, handleSubmit, subscribe } = useForm({
-        // Never the draft's id: another browser tab may be about to save its own entry under that.
-        defaultValues: { ...opening, ...draft, id: opening.id },
+        defaultValues: { ...opening, ...draft },
         shouldFocusError: false,
         resolver(typed) {
             const { values: readable, errors } = readForm(fields, typed);
