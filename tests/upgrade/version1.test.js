@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { LINKS_TO, TABLE_NAMES } from '#domain/records/tables.js';
 import { balanceOf } from '#domain/rules/occasion.js';
 import { sqliteFileIn } from '../../backend/database/sqlite.js';
+import { restore } from '../../backend/services/upkeep/backup.js';
 import { change, remove } from '../../backend/testing/changes.js';
 import { download } from '../../backend/testing/mediaAndJobs.js';
 import { logIn, ownerOn, scratchFolder } from '../../backend/testing/testServer.js';
@@ -51,6 +52,16 @@ test('a version 1 database opens with its account, records, photo and job', asyn
     assert.equal((await sharp(bytes).metadata()).width, 8);
     const { body: job } = await owner.send('GET', `/ai/jobs/${JOB_ID}`);
     assert.deepEqual([job.status, job.result.based_on], ['done', 'Shrikhand']);
+});
+
+test('a version 1 backup restores whole', async (t) => {
+    const [file, dataDir] = [sqliteFileIn(scratchFolder(t)), scratchFolder(t)];
+    new Sqlite(file).exec(sample('server.sql')).close();
+    assert.equal(await restore({ dataDir }, file), 1);
+    const server = await startStandIn({ inMemory: false, dataDir });
+    t.after(() => server.close());
+    const { records } = await ownerOn(server, (await logIn(server, OWNER, OWNER.password)).body).pull();
+    assert.equal(Object.values(records).flat().length, 25);
 });
 
 test('a version 1 cache opens offline with its records, queue, refused change and draft', async () => {

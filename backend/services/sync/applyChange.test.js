@@ -30,6 +30,23 @@ for (const batches of [inOnePush, inSeparatePushes]) {
             assert.deepEqual(await areLive(booking, item, payment), [false, false, false]);
         });
 
+        it('counts no link from a refused change, and one from a repeated change once', async () => {
+            const { booking, item, customer } = suite;
+            const payment = paymentOn(booking);
+            const paying = change(2, payment);
+            const results = await outcomes(
+                change(1, paymentOn(booking), remove(customer)),
+                paying,
+                paying,
+                change(3, edit(payment, { amount: 1 })),
+                change(4, remove(payment)),
+                change(5, remove(payment)),
+                change(6, remove(booking)),
+                change(7, remove(booking), remove(item)),
+            );
+            assert.deepEqual(results, ['still_linked', 200, 200, 200, 200, 200, 'still_linked', 200]);
+        });
+
         it('follows a link that moves', async () => {
             const { category, dish } = suite;
             const other = create('category', { name_en: 'Sweets' });
