@@ -64,7 +64,7 @@ test('other phones can be signed out', async ({ page, secondPhone, signIn }) => 
 test('deleting the account clears the server and the phone', async ({ page, request, account, seed, signIn }) => {
     const onPhone = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
     await seed({ customer: [{ name: 'Gaikwad', phone: '9100000001' }] });
-    await signIn(page, '/settings/account');
+    await signIn(page, '/settings');
     await expect.poll(onPhone).toContain('Gaikwad');
     await button(page, 'Delete my data').click();
     await field(page, 'Password').fill(account.password);

@@ -66,10 +66,9 @@ for (const language of LANGUAGES) {
             await expect(page.getByRole('dialog')).toHaveCount(0);
             await type(page, t('bookingForm.advance'), number(10000));
             await tap('common.save');
-            await row(page, /₹10,000/).click();
-            await tap('payments.sendReceipt');
+
+            await tap('detail.send.receipt');
             await expect(shown(page, format.moneyInWords(10000))).toBeVisible();
-            await tap('common.goBack');
             await tap('common.goBack');
         });
 
@@ -93,10 +92,13 @@ for (const language of LANGUAGES) {
             await expect(shown(page, t('recipe.newIngredient'))).toBeVisible();
             await tap('common.save');
             await tap('kirana.compare');
-            await page.getByRole('checkbox').first().waitFor();
+            await button(page, t('ai.suggestKirana')).waitFor();
             const lines = await page.getByRole('checkbox').all();
             for (const line of lines) await line.click();
+            const listed = await Promise.all(lines.map(async (line) => (await line.innerText()).split('\n')[1]));
             await tap('kirana.bought', { count: lines.length });
+            for (const [at, name] of listed.entries())
+                await expect(dialog(page).getByRole('textbox').nth(at)).toHaveAccessibleName(name);
             await agree('kirana.addToGodown');
             await expect(shown(page, t('kirana.nothingToBuy'))).toBeVisible();
             for (let depth = 0; depth < 3; depth++) await tap('common.goBack');

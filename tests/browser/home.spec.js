@@ -7,7 +7,7 @@ test('a blank account is told what to do first, and a step goes once it is done'
     await signIn(page);
     await expect(page.getByRole('heading', { name: 'Start here' })).toBeVisible();
     await expect(page.getByRole('button', { name: 'Name your business' })).toBeVisible();
-    await expect(page.getByRole('button', { name: 'Record payment' })).toBeHidden();
+    await expect(page.getByRole('button', { name: 'Record payment' })).toBeVisible();
 
     await seed({ settings: SEASON.settings });
     await page.reload();

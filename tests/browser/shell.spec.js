@@ -107,6 +107,7 @@ test('a refused change is kept with its reason, to retry or discard', async ({ p
     await page.unroute('**/sync');
     await button(page, 'Discard').last().click();
     await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+    await expect(button(page, 'Try again')).toHaveCount(1);
     await button(page, 'Try again').click();
     await expect(page.getByText('Nothing is waiting')).toBeVisible();
     expect((await stored()).category.map((row) => row.name_en)).toEqual(['Sweets']);

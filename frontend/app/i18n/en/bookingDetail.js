@@ -4,6 +4,7 @@ export default {
     'detail.overdue': 'Balance overdue',
     'detail.totalOf': 'Total of {{names}}',
     'detail.nothingOwed': 'Nothing is due on a cancelled booking.',
+    'detail.send.receipt': 'Send receipt',
     'detail.send.quotation': 'Send quotation',
     'detail.send.statement': 'Send statement',
     'detail.send.reminder': 'Send reminder',

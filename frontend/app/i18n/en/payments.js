@@ -17,7 +17,6 @@ export default {
     'payments.void': 'Void entry',
     'payments.voidText': 'It stays in the list, but no longer counts in any total.',
     'payments.reason': 'Reason',
-    'payments.sendReceipt': 'Send receipt',
     'payments.whoPays': 'Who is paying?',
     'sender.title.quotation': 'Send quotation',
     'sender.title.statement': 'Send statement',

@@ -4,6 +4,7 @@ export default {
     'detail.overdue': 'थकबाकी',
     'detail.totalOf': 'एकूण ({{names}})',
     'detail.nothingOwed': 'रद्द बुकिंगचे काहीही येणे बाकी नाही.',
+    'detail.send.receipt': 'पावती पाठवा',
     'detail.send.quotation': 'कोटेशन पाठवा',
     'detail.send.statement': 'हिशोब पाठवा',
     'detail.send.reminder': 'आठवण पाठवा',

@@ -16,7 +16,6 @@ export default {
     'payments.void': 'नोंद बाद करा',
     'payments.voidText': 'ही नोंद यादीत राहील, पण हिशोबात धरली जाणार नाही.',
     'payments.reason': 'कारण',
-    'payments.sendReceipt': 'पावती पाठवा',
     'payments.whoPays': 'पैसे कोण देत आहे?',
     'sender.title.quotation': 'कोटेशन पाठवा',
     'sender.title.statement': 'हिशोब पाठवा',

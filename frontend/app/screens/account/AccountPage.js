@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { changePassword, renewRecoveryCode, signOutOtherPhones } from '../../commands/account.js';
-import { deleteAccount } from '../../commands/session.js';
 import { useFeedback } from '../../components/feedback.js';
 import ListRow from '../../components/ListRow.js';
 import Panel from '../../components/Panel.js';
-import PillButton from '../../components/PillButton.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import Page from '../shared/Page.js';
 import useAction from '../shared/useAction.js';
@@ -24,14 +22,6 @@ const promptsIn = (t) => ({
         text: t('account.newCodeText'),
         command: renewRecoveryCode,
         saveTitle: t('account.showCode'),
-    },
-    deletion: {
-        title: t('account.delete'),
-        text: t('account.deleteText'),
-        command: deleteAccount,
-        saveTitle: t('account.deleteForGood'),
-        variant: 'danger',
-        doneText: t('account.deleted'),
     },
 });
 
@@ -66,7 +56,6 @@ export default function AccountPage() {
                     onPress={askToSignOutOthers}
                 />
             </Panel>
-            <PillButton variant="danger" icon="trash" title={t('account.delete')} onPress={() => setOpen('deletion')} />
             {open && <PasswordPrompt {...promptsIn(t)[open]} onClose={() => setOpen(null)} />}
         </Page>
     );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { signOut } from '../../commands/session.js';
+import { useState } from 'react';
+import { deleteAccount, signOut } from '../../commands/session.js';
 import { useFeedback } from '../../components/feedback.js';
 import Panel from '../../components/Panel.js';
 import PillButton from '../../components/PillButton.js';
@@ -7,6 +8,7 @@ import Words from '../../components/Words.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useSignIn, useSyncStatus } from '../../store/hooks.js';
 import useAction from '../shared/useAction.js';
+import PasswordPrompt from './PasswordPrompt.js';
 
 export default function AccountPanel() {
     const { t } = useLanguage();
@@ -16,6 +18,8 @@ export default function AccountPanel() {
     const { email } = useSignIn();
     const waiting = useSyncStatus('waiting');
     const refused = useSyncStatus('refused');
+
+    const [isDeleting, setDeleting] = useState(false);
 
     async function askToSignOut() {
         const count = waiting + refused;
@@ -34,6 +38,18 @@ export default function AccountPanel() {
                 onPress={() => navigation.navigate('Account')}
             />
             <PillButton variant="outlined" icon="sign-out" title={t('account.signOut')} onPress={askToSignOut} />
+            <PillButton variant="danger" icon="trash" title={t('account.delete')} onPress={() => setDeleting(true)} />
+            {isDeleting && (
+                <PasswordPrompt
+                    variant="danger"
+                    title={t('account.delete')}
+                    text={t('account.deleteText')}
+                    command={deleteAccount}
+                    saveTitle={t('account.deleteForGood')}
+                    doneText={t('account.deleted')}
+                    onClose={() => setDeleting(false)}
+                />
+            )}
         </Panel>
     );
 }

@@ -64,17 +64,13 @@ export default function BookingsPage({ navigation }) {
             title={t('bookings.title')}
             actions={hasBookings && datesButton}
             rows={rows}
-            search={
-                hasBookings
-                    ? {
-                          find,
-                          among,
-                          textsOf,
-                          placeholder: t('bookings.searchHint'),
-                          empty: isFiltered ? filteredOut : null,
-                      }
-                    : null
-            }
+            search={{
+                find,
+                among,
+                textsOf,
+                placeholder: t('bookings.searchHint'),
+                empty: isFiltered ? filteredOut : null,
+            }}
             header={hasBookings && filters}
             filter={`${status} ${range?.from} ${range?.to}`}
             empty={

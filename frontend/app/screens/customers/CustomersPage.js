@@ -15,7 +15,7 @@ export default function CustomersPage({ navigation }) {
         <ListPage
             title={t('customers.title')}
             rows={rows}
-            search={rows.length ? { textsOf: customerTexts, placeholder: t('customers.searchHint') } : null}
+            search={{ textsOf: customerTexts, placeholder: t('customers.searchHint') }}
             empty={{ icon: 'people', title: t('customers.none'), hint: t('customers.noneHint') }}
             add={{ title: t('customers.add'), onPress: () => navigation.navigate('NewCustomer') }}
             renderRow={(customer) => <CustomerRow customer={customer} />}

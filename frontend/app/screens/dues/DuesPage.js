@@ -35,7 +35,7 @@ export default function DuesPage({ navigation }) {
                     </Panel>
                 )
             }
-            search={isOwed ? { textsOf, placeholder: t('bookings.searchHint') } : null}
+            search={{ textsOf, placeholder: t('bookings.searchHint') }}
             empty={nothingDue(t, navigation)}
             renderRow={(entry) => <DueCard entry={entry} />}
         />

@@ -24,7 +24,7 @@ export default function HomePage() {
     return (
         <Page title={currentSettings(records).business_name || t('home.title')} scrollProps={{ refreshControl }}>
             <RecoveryCodeCard />
-            <QuickAdd hasBookings={hasBookings} />
+            <QuickAdd />
             {!firstSyncDone && <Notice icon="sync" title={t('sync.firstSync')} text={t('sync.firstSyncHint')} />}
             {firstSyncDone && !hasBookings && <FirstSteps />}
             {hasBookings && (

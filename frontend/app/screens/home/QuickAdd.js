@@ -3,25 +3,21 @@ import ButtonRow from '../../components/ButtonRow.js';
 import PillButton from '../../components/PillButton.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 
-export default function QuickAdd({
-    hasBookings, // a payment needs a booking to go on
-}) {
+export default function QuickAdd() {
     const { t } = useLanguage();
     const navigation = useNavigation();
     return (
         <>
             <PillButton icon="plus" title={t('bookings.add')} onPress={() => navigation.navigate('NewBooking')} />
             <ButtonRow>
-                {hasBookings && (
-                    <PillButton
-                        compact
-                        variant="outlined"
-                        icon="download"
-                        title={t('dues.recordPayment')}
-                        onPress={() => navigation.navigate('ChoosePayer')}
-                        className="grow"
-                    />
-                )}
+                <PillButton
+                    compact
+                    variant="outlined"
+                    icon="download"
+                    title={t('dues.recordPayment')}
+                    onPress={() => navigation.navigate('ChoosePayer')}
+                    className="grow"
+                />
                 <PillButton
                     compact
                     variant="outlined"

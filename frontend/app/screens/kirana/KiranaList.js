@@ -32,11 +32,13 @@ export default function KiranaList({
     const [buying, setBuying] = useState(null);
     const kirana = useMemo(() => kiranaOf(records, bookings), [records, bookings]);
     const { toBuy, covered, missing } = kirana;
-    const ticked = toBuy.filter(({ ingredient }) => tickedIds.includes(ingredient.id));
+
     const toggle = (id) =>
         setTickedIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
     const groups = byVendor({ records, kit }, toBuy);
-    const firstGroups = byVendor({ records, kit }, groups.flatMap(({ lines }) => lines).slice(0, FIRST_LINES));
+    const listed = groups.flatMap(({ lines }) => lines);
+    const firstGroups = byVendor({ records, kit }, listed.slice(0, FIRST_LINES));
+    const ticked = listed.filter(({ ingredient }) => tickedIds.includes(ingredient.id));
 
     const footer = toBuy.length > 0 && (
         <>

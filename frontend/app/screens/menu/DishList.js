@@ -15,7 +15,7 @@ export default function DishList(pageProps) {
         <ListPage
             {...pageProps}
             rows={useDishRows(dishes)}
-            search={dishes.length ? { textsOf: nameTexts, among: dishes } : null}
+            search={{ textsOf: nameTexts, among: dishes }}
             empty={{ icon: 'book', title: t('menu.noDishes'), hint: t('menu.noDishesHint') }}
             add={{ title: t('menu.addDish'), onPress: () => navigation.navigate('NewDish') }}
             renderRow={(row) =>

@@ -1,5 +1,5 @@
 import { functionsOf } from '@catering/domain/rules/occasion.js';
-import { isReceipt, paymentsOn } from '@catering/domain/rules/payments.js';
+import { latestReceipt, paymentsOn } from '@catering/domain/rules/payments.js';
 import { quotationPaper } from '../../documents/quotation.js';
 import { receiptPaper } from '../../documents/receipt.js';
 import { reminderText } from '../../documents/reminder.js';
@@ -27,10 +27,10 @@ export default function PaperPage({ route }) {
     const booking = records.get('booking', bookingId);
     if (!booking) return <MissingPage />;
     const kind = Object.keys(PAPERS).includes(asked) ? asked : 'quotation';
-    const payment = paymentsOn(records, functionsOf(records, booking)).find((one) =>
-        customerPaymentId ? one.id === customerPaymentId : isReceipt(one),
-    );
-
+    const functions = functionsOf(records, booking);
+    const payment = customerPaymentId
+        ? paymentsOn(records, functions).find(({ id }) => id === customerPaymentId)
+        : latestReceipt(records, functions);
     return (
         <PaperSender
             title={t(`sender.title.${kind}`)}

@@ -50,7 +50,7 @@ export default function PaymentPage({ route, navigation }) {
                 <>
                     <PillButton
                         icon="share-android"
-                        title={t('payments.sendReceipt')}
+                        title={t('detail.send.receipt')}
                         onPress={() =>
                             navigation.navigate('Paper', {
                                 bookingId: booking.id,

@@ -36,9 +36,11 @@ export default function ListPage({
     const firstSyncDone = useSyncStatus('firstSyncDone');
     const refreshControl = usePullToSync();
     const [typed, setTyped] = useState('');
-    const query = useDeferredValue(search ? typed.trim() : '');
+
     const { textsOf, find } = search ?? {};
     const among = search?.among ?? rows;
+    const isSearchable = !!search && among.length > 0;
+    const query = useDeferredValue(isSearchable ? typed.trim() : '');
     useSearchWarmUp(among, textsOf);
     const found = useMemo(() => {
         if (!query) return rows;
@@ -46,7 +48,7 @@ export default function ListPage({
     }, [rows, among, query, textsOf, find]);
 
     function emptyState() {
-        if (query && among.length)
+        if (query)
             return {
                 icon: 'search',
                 title: t('common.nothingFound'),
@@ -81,7 +83,9 @@ export default function ListPage({
                 ListHeaderComponent={
                     <View className="gap-3 pb-3 pt-1">
                         {tabs}
-                        {search && <SearchField value={typed} onChange={setTyped} placeholder={search.placeholder} />}
+                        {isSearchable && (
+                            <SearchField value={typed} onChange={setTyped} placeholder={search.placeholder} />
+                        )}
                         {header}
                     </View>
                 }
