@@ -26,3 +26,5 @@ export const paidOn = (records, bookings) => sumMoney(bookings, (booking) => sum
 /** The payments and refunds on these bookings, voided ones too, newest first. */
 export const paymentsOn = (records, bookings) =>
     bookings.flatMap((booking) => rowsOf(records, booking)).sort(newestEntryFirst);
+
+export const latestReceipt = (records, bookings) => paymentsOn(records, bookings).find(isReceipt);
