@@ -22,11 +22,11 @@ function addCrews({ chance, add, today }, { staff }, bookings) {
     for (const { id: booking_id, event_date: date, headcount, status } of bookings) {
         if (daysBetween(today, date) > STAFF_PLANNED_DAYS_AHEAD) continue;
         const day = [today, date].sort()[0];
-        for (const { id: staff_id, daily_rate: pay } of chance.some(staff, headcount > 250 ? 3 : 1)) {
+        for (const { id: staff_id, name: note, daily_rate: pay } of chance.some(staff, headcount > 250 ? 3 : 1)) {
             const id = derivedId('staff_assignment', booking_id, staff_id);
             add('staff_assignment', { id, booking_id, staff_id, pay }, { day });
             if (status !== 'completed') continue;
-            add('expense', { id: derivedId('expense', id), category_id, date, amount: pay, booking_id });
+            add('expense', { id: derivedId('expense', id), category_id, date, amount: pay, note, booking_id });
         }
     }
 }

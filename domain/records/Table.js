@@ -127,3 +127,17 @@ class PatchedTable {
         return new PatchedTable(this.base, new Map([...this.patch, ...rowsById]));
     }
 }
+
+/** Both versions of each row that differs between two states of a table, or null where too much does to be worth listing. */
+export function differingRows(one, other) {
+    if (one === other) return [];
+    const unshared = (table, beside) =>
+        (table.base ?? table).buckets.filter((bucket, at) => bucket !== (beside.base ?? beside).buckets[at]);
+    const buckets = [...unshared(one, other), ...unshared(other, one)];
+    if (buckets.length >= BUCKET_COUNT) return null;
+    const ids = new Set([...(one.patch?.keys() ?? []), ...(other.patch?.keys() ?? [])]);
+    for (const bucket of buckets) for (const { id } of bucket.rows()) ids.add(id);
+    return [...ids]
+        .filter((id) => one.stored(id) !== other.stored(id))
+        .flatMap((id) => [one.stored(id), other.stored(id)].filter(Boolean));
+}

@@ -1,4 +1,4 @@
-import { Table } from './Table.js';
+import { differingRows, Table } from './Table.js';
 import { TABLES } from './tables.js';
 
 /** An immutable view of an account. Lists hold live records only, in no promised order, and must not be mutated. */
@@ -21,6 +21,7 @@ export function recordSet(tables = {}) {
         where: (table, field, value) => tableOf(table).lookUp(field, (row) => row[field], value),
         inMonth: (table, month) =>
             tableOf(table).lookUp('#month', (row) => row[TABLES[table].dayField]?.slice(0, 7), month),
+        differences: (table, other) => differingRows(tableOf(table), other.tables[table] ?? EMPTY_TABLE),
 
         /** With whole rows, `{ booking: [...] }`, stored in the buckets. Tables that this app does not know are kept too. */
         withRows: (rowsByTable) =>

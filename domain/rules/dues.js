@@ -1,7 +1,8 @@
+import { cached } from '../values/caches.js';
 import { sumMoney } from '../values/money.js';
-import { cached } from './cached.js';
+import { changedOccasions } from './changedOccasions.js';
 import { customerOf } from './customers.js';
-import { balanceOf, onePerOccasion } from './occasion.js';
+import { balanceOf, occasionIdOf, onePerOccasion } from './occasion.js';
 import { ascending } from './order.js';
 
 const oldestFirst = ascending(
@@ -9,15 +10,27 @@ const oldestFirst = ascending(
     (entry) => entry.booking.id,
 );
 
-const unpaidOccasions = cached((records) => {
+function unpaidAmong(records, bookings) {
     const entries = [];
-    for (const booking of onePerOccasion(records.all('booking'))) {
+    for (const booking of onePerOccasion(bookings)) {
         const balance = balanceOf(records, booking);
         if (balance.stage !== 'firm' || balance.due === 0) continue;
         const { functions } = balance;
         entries.push({ ...balance, booking: functions[0], lastDay: functions[functions.length - 1].event_date });
     }
-    return entries.sort(oldestFirst);
+    return entries;
+}
+
+let last = null;
+
+// A save touches one occasion among thousands, so the others keep the entries that they had.
+const unpaidOccasions = cached((records) => {
+    const changed = last && changedOccasions(records, last.records);
+    const hasChanged = (booking) => !changed || changed.has(occasionIdOf(booking));
+    const kept = last?.entries.filter(({ booking }) => !hasChanged(booking)) ?? [];
+    const entries = kept.concat(unpaidAmong(records, records.all('booking').filter(hasChanged))).sort(oldestFirst);
+    last = { records, entries };
+    return entries;
 });
 
 /**

@@ -1,6 +1,6 @@
 import { plainLetters } from '../values/plainText.js';
 import { searchIn } from '../values/search.js';
-import { cached } from './cached.js';
+import { cached } from '../values/caches.js';
 import { customerOf } from './customers.js';
 import { bookingReference } from './occasion.js';
 import { byEventTime } from './order.js';
@@ -16,16 +16,16 @@ const bareReferenceOf = cached((booking) => bookingReference(booking).replace('-
 /** What a customer can be searched by. */
 export const customerTexts = (customer) => [customer?.name, customer?.phone, customer?.alt_phone];
 
-/** What a booking can be searched by, its reference aside. */
-export const bookingTexts = (records, booking) => [
+/** `booking => texts` that it can be searched by, its reference aside. A search remembers what one such function gave. */
+export const bookingTextsIn = cached((records) => (booking) => [
     ...customerTexts(customerOf(records, booking)),
     booking.venue,
     booking.function_name,
-];
+]);
 
 // References are matched letter for letter: they are not words, and would only sound like names by accident.
 function matching(records, bookings, query) {
-    const byWords = searchIn(bookings, query, (booking) => bookingTexts(records, booking));
+    const byWords = searchIn(bookings, query, bookingTextsIn(records));
     const typed = plainLetters(query);
     if (!PART_OF_REFERENCE.test(typed)) return byWords;
     const byReference = bookings.filter((booking) => bareReferenceOf(booking).includes(typed));

@@ -1,5 +1,5 @@
 import { multiplyMoney, subtractMoney, sumMoney } from '../values/money.js';
-import { cached } from './cached.js';
+import { cached } from '../values/caches.js';
 
 const sumOfDishes = cached((dishes) => sumMoney(dishes, (dish) => dish.price_per_plate));
 

@@ -1,7 +1,7 @@
 import { STATUSES } from '../records/choices.js';
 import { groupBy } from '../values/collections.js';
 import { monthOf } from '../values/day.js';
-import { cached } from './cached.js';
+import { cached } from '../values/caches.js';
 import { byEventTime, descending } from './order.js';
 import { hasPassed, statusOf } from './status.js';
 

@@ -1,6 +1,6 @@
 import { derivedId } from '../records/derivedId.js';
 import { subtractQuantity, sumQuantity } from '../values/quantity.js';
-import { cached } from './cached.js';
+import { cached } from '../values/caches.js';
 import { newestEntryFirst } from './order.js';
 
 const sumOfMoves = cached((moves) => sumQuantity(moves, (move) => move.qty));

@@ -1,5 +1,5 @@
 import { sumMoney } from '../values/money.js';
-import { cached } from './cached.js';
+import { cached } from '../values/caches.js';
 import { newestEntryFirst } from './order.js';
 
 const owedBy = (entry) => (entry.type === 'bill' ? entry.amount : -entry.amount);

@@ -16,19 +16,3 @@ export const plainWords = (text) =>
 
 /** The same, written as one word. */
 export const plainLetters = (text) => plainWords(text).join('');
-
-const MOST_REMEMBERED = 50_000;
-
-/** Caches a function of one text. Names repeat across a list and from one key press to the next. */
-export function remembering(compute) {
-    const known = new Map();
-    return (text) => {
-        let value = known.get(text);
-        if (value === undefined) {
-            if (known.size >= MOST_REMEMBERED) known.clear();
-            value = compute(text);
-            known.set(text, value);
-        }
-        return value;
-    };
-}

@@ -1,7 +1,8 @@
+import { cached, remembering } from './caches.js';
 import { plainTyping } from './digits.js';
 import { LIMITS } from './limits.js';
 import { readPhone } from './phone.js';
-import { plainWords, remembering } from './plainText.js';
+import { plainWords } from './plainText.js';
 import { joinSounds, wordOutline, wordSound } from './soundKey.js';
 
 // Best first.
@@ -17,10 +18,8 @@ const padded = (parts) => ` ${parts.join(' ')} `;
 // Each word with those after it, written as one, so that 'puranpoli' is found in 'Special Puran Poli'.
 const runsOf = (parts, join) => padded(parts.map((_, at) => join(parts.slice(at, at + LONGEST_RUN))));
 
-const SOUNDLESS = { letterRuns: '', sounds: '', soundRuns: '', outlines: '', tellingOutlines: '' };
-
 const keysOf = remembering((text) => {
-    if (/^\d+$/.test(text)) return { letters: text, ...SOUNDLESS, latin: false, devanagari: false };
+    if (/^\d+$/.test(text)) return { letters: text, isNumber: true };
     const words = plainWords(text);
     const sounds = words.map(wordSound);
     const outlines = words.map(wordOutline);
@@ -53,6 +52,7 @@ function termRanker(words) {
     return (keys) => {
         const at = keys.letters.indexOf(letters);
         if (at === 0) return keys.letters.length === letters.length ? EXACT : STARTS;
+        if (keys.isNumber) return at > 0 ? CONTAINS : NONE;
         if (at > 0 && keys.letterRuns.includes(wordStart)) return WORD_STARTS;
         const bySound = !isNumber && sound !== '' && (sound.length >= 3 || keys[otherScript]);
         if (!isNumber && sound.length > 1 && keys.sounds.includes(wholeSound)) return SAME_SOUND;
@@ -74,7 +74,7 @@ function phoneAfterPrefix(query) {
 
 function bestRank(rank, allKeys) {
     let best = NONE;
-    for (const keys of allKeys) best = Math.min(best, rank(keys));
+    for (let at = 0; at < allKeys.length; at++) best = Math.min(best, rank(allKeys[at]));
     return best;
 }
 
@@ -96,12 +96,15 @@ function itemRanker(words, phone) {
     };
 }
 
-/** How an item's texts are spelt and sound. It is remembered, so it can be asked for ahead of a search. */
-export const keysOfTexts = (texts) => (Array.isArray(texts) ? texts : [texts]).filter(Boolean).map(keysOf);
+/** `item => keys`: how its texts are spelt and sound. It is remembered, so it can be asked for ahead of a search. */
+export const keyReaderFor = cached((textsOf) =>
+    remembering((item) => [textsOf(item)].flat().filter(Boolean).map(keysOf)),
+);
 
 /**
  * The items that match, in either script: exact matches, then beginnings, then likeness, each in the list's own order.
- * `textsOf(item)` gives a text or a list of texts, with blanks allowed. A query with no letter or digit keeps all.
+ * `textsOf(item)` gives a text or a list of texts, with blanks allowed, and the same ones each time.
+ * A query with no letter or digit keeps all.
  */
 export function searchIn(list, query, textsOf) {
     const typed = (query ?? '').slice(0, LIMITS.name);
@@ -109,7 +112,8 @@ export function searchIn(list, query, textsOf) {
     if (words.length === 0 || /^\s*\+\s*(91?)?\s*$/.test(plainTyping(typed))) return list;
 
     const rank = itemRanker(words, phoneAfterPrefix(typed));
+    const keysOfItem = keyReaderFor(textsOf);
     const byRank = Array.from({ length: NONE }, () => []);
-    for (const item of list) byRank[rank(keysOfTexts(textsOf(item)))]?.push(item);
+    for (const item of list) byRank[rank(keysOfItem(item))]?.push(item);
     return [].concat(...byRank);
 }

@@ -1,4 +1,5 @@
-import { plainWords, remembering } from './plainText.js';
+import { remembering } from './caches.js';
+import { plainWords } from './plainText.js';
 
 const NUMBER_WIDTH = 12;
 

@@ -1,4 +1,5 @@
-import { plainWords, remembering } from './plainText.js';
+import { remembering } from './caches.js';
+import { plainWords } from './plainText.js';
 
 const lettersOf = (table) => Object.fromEntries(table.split(' ').map((pair) => [pair[0], pair.slice(1)]));
 

@@ -1,4 +1,4 @@
-import { keysOfTexts } from '@catering/domain/values/search.js';
+import { keyReaderFor } from '@catering/domain/values/search.js';
 import { useEffect } from 'react';
 
 const AFTER_OPENING_MS = 200;
@@ -8,12 +8,13 @@ const SLICE_MS = 10;
 export default function useSearchWarmUp(items, textsOf) {
     useEffect(() => {
         if (!textsOf) return undefined;
+        const readKeys = keyReaderFor(textsOf);
         let done = 0;
         let timer = setTimeout(work, AFTER_OPENING_MS);
         function work() {
             const deadline = performance.now() + SLICE_MS;
             while (done < items.length && performance.now() < deadline) {
-                keysOfTexts(textsOf(items[done]));
+                readKeys(items[done]);
                 done += 1;
             }
             if (done < items.length) timer = setTimeout(work);

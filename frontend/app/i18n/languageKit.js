@@ -1,5 +1,5 @@
 import { WAGES_NAME } from '@catering/domain/rules/staffing.js';
-import { remembering } from '@catering/domain/values/plainText.js';
+import { remembering } from '@catering/domain/values/caches.js';
 import { createInstance } from 'i18next';
 import { dateFormats } from './dateFormats.js';
 import { LANGUAGE_PACKS } from './languages.js';

@@ -1,5 +1,6 @@
 import { closest, distance } from 'fastest-levenshtein';
-import { plainWords, remembering } from '#domain/values/plainText.js';
+import { remembering } from '#domain/values/caches.js';
+import { plainWords } from '#domain/values/plainText.js';
 import { wordOutline, wordSound } from '#domain/values/soundKey.js';
 import { FILLERS, GRAVY_STYLES, MAIN_INGREDIENTS, SAME_WORDS } from './data/words.js';
 import { namesOf } from '#domain/values/sameName.js';

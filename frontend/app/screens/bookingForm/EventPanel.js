@@ -75,7 +75,7 @@ function Venue({ form, typed }) {
     const [isOffering, setOffering] = useState(false);
     const records = useRecords();
     const matches = useMemo(
-        () => (isOffering ? searchIn(earlierVenues(records), typed, (venue) => venue).slice(0, MOST_VENUES) : []),
+        () => (isOffering ? searchIn(earlierVenues(records), typed, String).slice(0, MOST_VENUES) : []),
         [isOffering, records, typed],
     );
 

@@ -1,4 +1,4 @@
-import { bookingTexts, findBookings } from '@catering/domain/rules/findBookings.js';
+import { bookingTextsIn, findBookings } from '@catering/domain/rules/findBookings.js';
 import { useCallback, useMemo, useState } from 'react';
 import ListHeading from '../../components/ListHeading.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
@@ -30,7 +30,7 @@ export default function BookingsPage({ navigation }) {
     );
     const rows = useMemo(() => find(''), [find]);
     const among = records.all('booking');
-    const textsOf = (booking) => bookingTexts(records, booking);
+    const textsOf = bookingTextsIn(records);
     const hasBookings = among.length > 0;
     const isFiltered = !!(status || range?.from || range?.to);
 

@@ -1,4 +1,4 @@
-import { bookingTexts } from '@catering/domain/rules/findBookings.js';
+import { bookingTextsIn } from '@catering/domain/rules/findBookings.js';
 import { useCallback } from 'react';
 import Panel from '../../components/Panel.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
@@ -15,10 +15,7 @@ export default function DuesPage({ navigation }) {
     const { t } = useLanguage();
     const records = useRecords();
     const dues = useDues();
-    const textsOf = useCallback(
-        (entry) => entry.functions.flatMap((booking) => bookingTexts(records, booking)),
-        [records],
-    );
+    const textsOf = useCallback((entry) => entry.functions.flatMap(bookingTextsIn(records)), [records]);
     const isOwed = dues.entries.length > 0;
 
     return (

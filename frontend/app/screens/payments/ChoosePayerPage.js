@@ -1,6 +1,6 @@
 import { customerOf } from '@catering/domain/rules/customers.js';
 import { duesOf } from '@catering/domain/rules/dues.js';
-import { bookingTexts, findBookings } from '@catering/domain/rules/findBookings.js';
+import { bookingTextsIn, findBookings } from '@catering/domain/rules/findBookings.js';
 import { functionsOf } from '@catering/domain/rules/occasion.js';
 import { totalOf } from '@catering/domain/rules/pricing.js';
 import { useCallback, useMemo } from 'react';
@@ -23,7 +23,7 @@ export default function ChoosePayerPage({ navigation }) {
     const today = useToday();
     const rows = useMemo(() => payersOf(records, today), [records, today]);
     const textsOf = useCallback(
-        ({ booking }) => functionsOf(records, booking).flatMap((one) => bookingTexts(records, one)),
+        ({ booking }) => functionsOf(records, booking).flatMap(bookingTextsIn(records)),
         [records],
     );
 
