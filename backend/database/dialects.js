@@ -4,13 +4,18 @@ import { sql as raw, SqliteAdapter } from 'kysely';
 const SQLITE = {
     isAmong: (column, values) => raw`${raw.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
     valuesOf: (rows) => raw`jsonb_each(${JSON.stringify(rows)})`,
+    joined: (column) => raw`cast(string_agg(${raw.ref(column)}, ',') as blob)`,
 };
 const POSTGRES = {
     isAmong: (column, values) => raw`${raw.ref(column)} = any(${values})`,
     valuesOf: (rows) => raw`jsonb_array_elements(${JSON.stringify(rows)})`,
+    joined: (column) => raw`string_agg(${raw.ref(column)}, ',')`,
 };
 
 export const isSqlite = (sql) => sql.getExecutor().adapter instanceof SqliteAdapter;
 
-/** `isAmong(column, values)` is a condition, and `valuesOf(rows)` a table whose `value` is one of the rows, as JSON. */
+/**
+ * `isAmong(column, values)` is a condition, and `valuesOf(rows)` a table whose `value` is one of the rows, as JSON.
+ * `joined(column)` puts commas between a group's texts, and arrives as bytes or a string, whichever is quicker.
+ */
 export const listsIn = (sql) => (isSqlite(sql) ? SQLITE : POSTGRES);

@@ -3,7 +3,7 @@ import { listsIn } from './dialects.js';
 
 /** The queries on one account's records. Nothing here can reach another account's rows. */
 export function recordQueries(sql, ownerId) {
-    const { isAmong, valuesOf } = listsIn(sql);
+    const { isAmong, valuesOf, joined } = listsIn(sql);
     const select = (table, columns) => sql.selectFrom(table).select(columns).where('owner_id', '=', ownerId);
     const lookUp = (table, columns, values) =>
         values.length === 0 ? [] : select(table, columns).where(isAmong(columns[0], values)).execute();
@@ -34,7 +34,7 @@ export function recordQueries(sql, ownerId) {
                 )
                 .select([
                     'table_name',
-                    raw`string_agg(body, ',')`.as('bodies'),
+                    joined('body').as('bodies'),
                     raw`count(*)`.as('count'),
                     raw`max(stamp)`.as('last_stamp'),
                 ])
@@ -42,6 +42,8 @@ export function recordQueries(sql, ownerId) {
                 .execute(),
 
         byKeys: (keys) => lookUp('record', ['key', 'table_name', 'deleted_in', 'body'], keys),
+
+        deletionsOf: (keys) => lookUp('record', ['key', 'deleted_in'], keys),
 
         deletedIn: (changeId) => select('record', ['key']).where('deleted_in', '=', changeId).execute(),
 

@@ -15,21 +15,11 @@ function addTo(setsByName, name, key) {
 
 const addCount = (counts, key, change) => counts.set(key, (counts.get(key) ?? 0) + change);
 
-// Most records that a push loads are only linked to, and are never parsed.
-class StoredEntry {
-    #body;
-    #record;
-
-    constructor({ table_name, deleted_in, body }) {
-        this.table = table_name;
-        this.deletedIn = deleted_in;
-        this.bytes = body.length;
-        this.#body = body;
-    }
-
-    get record() {
-        return (this.#record ??= JSON.parse(this.#body));
-    }
+/** Reads the keys that `known` lacks. One that the account never had stays there as undefined. */
+async function fill(known, keys, read, valueOf) {
+    const unread = [...new Set(keys)].filter((key) => !known.has(key));
+    for (const key of unread) known.set(key, undefined);
+    for (const row of await read(unread)) known.set(row.key, valueOf(row));
 }
 
 /**
@@ -40,6 +30,7 @@ class StoredEntry {
 export default class WorkingSet {
     #queries;
     #stored = new Map();
+    #storedDeletions = new Map();
     #kept = new Map();
     #draft = new Map();
     // How many live records link to a key, and what the kept and the drafted entries add to that.
@@ -53,10 +44,18 @@ export default class WorkingSet {
         this.#queries = queries;
     }
 
-    async load(keys) {
-        const unread = [...new Set(keys)].filter((key) => !this.#stored.has(key));
-        for (const key of unread) this.#stored.set(key, undefined);
-        for (const row of await this.#queries.byKeys(unread)) this.#stored.set(row.key, new StoredEntry(row));
+    load(keys) {
+        return fill(this.#stored, keys, this.#queries.byKeys, ({ table_name, deleted_in, body }) => ({
+            table: table_name,
+            record: JSON.parse(body),
+            deletedIn: deleted_in,
+            bytes: body.length,
+        }));
+    }
+
+    /** Enough for `deletionOf`, which is all that is asked of a record that is only linked to. */
+    loadDeletions(keys) {
+        return fill(this.#storedDeletions, keys, this.#queries.deletionsOf, (row) => row.deleted_in);
     }
 
     async loadHoldsOn(keys) {
@@ -66,6 +65,12 @@ export default class WorkingSet {
     /** A loaded record's entry, or undefined if the account never had it. */
     get(key) {
         return this.#draft.get(key) ?? this.#kept.get(key) ?? this.#stored.get(key);
+    }
+
+    /** A record's `deletedIn`: null while it is live, and undefined if the account never had it. */
+    deletionOf(key) {
+        const entry = this.get(key);
+        return entry ? entry.deletedIn : this.#storedDeletions.get(key);
     }
 
     put(key, entry) {
@@ -82,7 +87,7 @@ export default class WorkingSet {
 
     /** Whether a drafted record may link to a deleted one: it does, or the one that it links to is not loaded. */
     mayHoldDeleted() {
-        for (const key of this.#draftHolds.keys()) if (this.get(key)?.deletedIn !== null) return true;
+        for (const key of this.#draftHolds.keys()) if (this.deletionOf(key) !== null) return true;
         return false;
     }
 

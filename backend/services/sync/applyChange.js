@@ -40,10 +40,8 @@ function bringBack(records, key, now) {
 async function reviveLinked(records, deletedHere, now) {
     let targets = records.drafted().flatMap(([, entry]) => heldBy(entry));
     while (targets.length > 0) {
-        await records.load(targets);
-        const deletions = new Set(
-            targets.filter((key) => !deletedHere.has(key)).map((key) => records.get(key).deletedIn),
-        );
+        await records.loadDeletions(targets);
+        const deletions = new Set(targets.filter((key) => !deletedHere.has(key)).map((key) => records.deletionOf(key)));
         targets = [];
         for (const deletion of deletions) {
             if (deletion === null) continue;
@@ -59,7 +57,7 @@ export async function applyChange(records, change, { ownerId, now }) {
 
     // Links are checked after all the writes, so their order within a change does not matter.
     for (const { links } of change.writes) {
-        const unknown = links.find(({ target }) => !records.get(target));
+        const unknown = links.find(({ target }) => records.deletionOf(target) === undefined);
         if (unknown) throw new ApiError('unknown_link', unknown.field);
     }
 

@@ -15,13 +15,14 @@ async function readPage(queries, stamp, limit) {
     return readPage(queries, stamp, Math.floor((count * PAGE_CHARACTERS) / characters));
 }
 
-/** The JSON text of the next page of an account's records after the timestamp `since`. */
+/** The next page of an account's records after the timestamp `since`, as the bytes of its JSON. */
 export async function pullPage(sql, ownerId, since = stampToText(0)) {
     // Read first: rows from before a restore must never go out under the epoch that follows it.
     const epoch = await currentEpoch(sql);
     const { tables, more } = await readPage(recordQueries(sql, ownerId), stampFromText(since), PAGE_RECORDS);
     const next = tables.length > 0 ? stampToText(Math.max(...tables.map((table) => Number(table.last_stamp)))) : since;
     // Bodies are stored as the JSON that is sent, so a page is joined and never parsed.
-    const lists = tables.map(({ table_name, bodies }) => `"${table_name}":[${bodies}]`);
-    return `{"records":{${lists.join(',')}},"next":"${next}","more":${more},"epoch":"${epoch}"}`;
+    const lists = tables.flatMap(({ table_name, bodies }, at) => [`${at ? ',' : ''}"${table_name}":[`, bodies, ']']);
+    const parts = ['{"records":{', ...lists, `},"next":"${next}","more":${more},"epoch":"${epoch}"}`];
+    return Buffer.concat(parts.map((part) => (Buffer.isBuffer(part) ? part : Buffer.from(part))));
 }

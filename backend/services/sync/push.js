@@ -11,17 +11,19 @@ const ACCEPTED = { status: 200 };
 const BYTES_PER_APPLIED_ID = 80;
 
 async function workingSetFor(queries, changes) {
-    const touched = [];
+    const written = [];
+    const linked = [];
     const deleted = [];
     for (const { writes } of changes) {
         for (const { key, links, fields } of writes) {
-            touched.push(key);
-            for (const { target } of links) touched.push(target);
+            written.push(key);
+            for (const { target } of links) linked.push(target);
             if (fields.deleted_at) deleted.push(key);
         }
     }
     const records = new WorkingSet(queries);
-    await records.load(touched);
+    await records.load(written);
+    await records.loadDeletions(linked);
     await records.loadHoldsOn(deleted);
     return records;
 }
