@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { timestampSchema, uuidSchema } from '#domain/records/fields.js';
 import { readInput } from '../services/readInput.js';
@@ -8,15 +9,20 @@ import { pushChanges } from '../services/sync/push.js';
 const pushBody = z.object({ changes: z.array(z.looseObject({ id: uuidSchema })), epoch: uuidSchema.optional() });
 const pullQuery = z.object({ since: timestampSchema.optional() });
 
+// A crowd waits here, where a request holds little memory, rather than halfway through its queries.
+const SYNCS_AT_ONCE = 10;
+
 export default async function syncRoutes(app, { database, settings }) {
+    const inTurn = pLimit(SYNCS_AT_ONCE);
+
     app.post('/sync', async (request) => {
         const push = readInput(pushBody, request.body);
-        return { results: await pushChanges(database.sql, request.ownerId, push, settings) };
+        return { results: await inTurn(pushChanges, database.sql, request.ownerId, push, settings) };
     });
 
     app.get('/sync', async (request, reply) => {
         const { since } = readInput(pullQuery, request.query);
-        const page = await pullPage(database.sql, request.ownerId, since);
+        const page = await inTurn(pullPage, database.sql, request.ownerId, since);
         return reply.type('application/json; charset=utf-8').send(page);
     });
 }

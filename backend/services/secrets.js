@@ -1,17 +1,21 @@
 import { createHash, randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
+import pLimit from 'p-limit';
 import { latinDigits } from '#domain/values/digits.js';
 
-// One of OWASP's equal-strength settings, chosen for needing only 16 MB a hash.
-const PASSWORD_COST = { N: 2 ** 14, r: 8, p: 5 };
+// One of OWASP's equal-strength settings. Its 32 MB go back to the system; a smaller block would stay with each thread.
+const PASSWORD_COST = { N: 2 ** 15, r: 8, p: 3 };
+const MOST_BYTES = 64 * 1024 * 1024;
 const KEY_BYTES = 32;
+const twoAtATime = pLimit(2);
 
 // Crockford's base 32, which has no letter that reads as a digit.
 const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const CODE_LENGTH = 20;
 
 // Two keyboards can encode the same Marathi word differently.
-const deriveKey = (password, salt, cost) => promisify(scrypt)(password.normalize('NFKC'), salt, KEY_BYTES, cost);
+const deriveKey = (password, salt, cost) =>
+    twoAtATime(promisify(scrypt), password.normalize('NFKC'), salt, KEY_BYTES, { ...cost, maxmem: MOST_BYTES });
 
 /** A hash that carries its own salt and cost, so that the cost can rise later. */
 export async function hashPassword(password, cost = PASSWORD_COST) {
