@@ -7,7 +7,7 @@ const BUCKET_COUNT = 64;
 const SMALL_CHANGE = 200;
 const NONE = Object.freeze([]);
 
-const bucketOf = (id) => parseInt(id.slice(-2), 16) & (BUCKET_COUNT - 1);
+export const bucketOf = (id) => parseInt(id.slice(-2), 16) & (BUCKET_COUNT - 1);
 const isLive = (row) => !row.deleted_at;
 
 /**

@@ -1,6 +1,7 @@
 import { recordSet } from '@catering/domain/records/recordSet.js';
 import { lazyBucket, Table } from '@catering/domain/records/Table.js';
 import { KEYS, keysUnder, parseStored } from './diskFormat.js';
+import { takeText } from './inbox.js';
 
 // A stored bucket is never overwritten. A pull writes its buckets under a new edition number, and then the cursor,
 // whose `editions` names the edition of every bucket. So a kill at any point leaves the old pull or the new, whole.
@@ -38,7 +39,7 @@ export async function writeBuckets(storage, { ownerId, confirmed, cursor }, onDi
             if (bucket === before?.tables[table]?.buckets[at]) return;
             const name = `${table}/${at}`;
             editions[name] = edition;
-            entries.push([KEYS.bucket(ownerId, name, edition), JSON.stringify(bucket.rows())]);
+            entries.push([KEYS.bucket(ownerId, name, edition), takeText(bucket)]);
         });
     }
     if (entries.length > 0) await storage.write(entries);

@@ -1,6 +1,6 @@
 import Refusal from '@catering/domain/records/Refusal.js';
-import { recordSet } from '@catering/domain/records/recordSet.js';
 import { isWaiting, pulled } from '../store/account.js';
+import { createInbox } from '../store/inbox.js';
 import { putChanges } from '../store/queue.js';
 import { firstBatch } from './batches.js';
 import { changesToSendBack } from './sendBack.js';
@@ -54,7 +54,7 @@ export function createExchange({ dispatch, getState }, { api, cache, clock, flus
     const isPullOutdated = () => pulling?.from !== getState().account.cursor || (cache.isDamaged && !pulling.isWhole);
 
     function startPull(epoch, since) {
-        pulling = { from: getState().account.cursor, epoch, since, isWhole: !since, rows: {} };
+        pulling = { from: getState().account.cursor, epoch, since, isWhole: !since, inbox: createInbox(!since) };
     }
 
     async function pull() {
@@ -69,8 +69,7 @@ export function createExchange({ dispatch, getState }, { api, cache, clock, flus
                 startPull(page.epoch, null);
                 continue;
             }
-            for (const table in page.records)
-                pulling.rows[table] = (pulling.rows[table] ?? []).concat(page.records[table]);
+            pulling.inbox.add(page.records);
             Object.assign(pulling, { since: page.next, epoch: page.epoch });
             more = page.more;
         }
@@ -93,9 +92,9 @@ export function createExchange({ dispatch, getState }, { api, cache, clock, flus
     async function settle() {
         if (!isCurrent()) return;
         const { account, phone } = getState();
-        const { since, epoch, rows, isWhole } = pulling;
+        const { since, epoch, inbox, isWhole } = pulling;
         const isRestored = account.cursor && account.cursor.epoch !== epoch;
-        const confirmed = (isWhole ? recordSet() : account.confirmed).withRows(rows);
+        const confirmed = inbox.applyTo(account.confirmed);
         // Asked only now, since merging the rows can be what finds a damaged bucket.
         if (isPullOutdated()) return;
         if (isRestored) await dispatch(sendBack(account, confirmed));
