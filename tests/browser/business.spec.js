@@ -189,3 +189,21 @@ test('an export downloads with Marathi intact', async ({ page, seed, signIn }) =
     await press(page, 'Bookings');
     expect(readFileSync(await (await download).path(), 'utf8')).toMatch(/^\uFEFFBooking reference,.*"'=पाटील".*87500/s);
 });
+
+test("the chart's figures stand clear of their bars, a loss's too", async ({ page, seed, signIn }) => {
+    await seed({
+        ...KITCHEN,
+        ...VENDOR,
+        customer_payment: [{ booking_id: ids.booking, date: '2027-05-01', amount: 12000 }],
+        vendor_entry: [{ vendor_id, type: 'bill', date: '2027-04-20', amount: 8000 }],
+    });
+    await signIn(page, '/reports');
+    const chart = page.getByRole('img', { name: /April 2027/ });
+    const boxOf = (text) => chart.getByText(text, { exact: true }).boundingBox();
+    const middle = ({ y, height }) => y + height / 2;
+    const [profit, loss, month] = [await boxOf('12'), await boxOf('−8'), await boxOf('Apr')].map(middle);
+    const [april, may] = await Promise.all([-2, -1].map((at) => chart.locator('rect').nth(at).boundingBox()));
+    expect(may.y - profit).toBeGreaterThan(5);
+    expect(loss - (april.y + april.height)).toBeGreaterThan(5);
+    expect(month - loss).toBeGreaterThan(12);
+});

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import BarChart from 'react-native-chart-kit/dist/BarChart.js';
+import { BarChart } from 'react-native-chart-kit';
+import { TSpan } from 'react-native-svg';
 import Words from '../../components/Words.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { usePalette } from '../../theme/palette.js';
@@ -9,6 +10,8 @@ const HEIGHT = 200;
 const BAR_PERCENTAGE = 0.7;
 const BAR_WIDTH = 32 * BAR_PERCENTAGE;
 const LABEL = { fontFamily: 'Mukta-Bold', fontSize: 12 };
+// A figure starts at the end of its bar, and moves clear of it.
+const SHIFT = { overProfit: -2, underLoss: 13 };
 
 // Six figures fit a small phone only without their unit, so they share one, named below the chart.
 const UNITS = { crore: 10_000_000, lakh: 100_000, thousand: 1000, rupee: 1 };
@@ -25,6 +28,11 @@ export default function ProfitChart({
     const unit = Object.keys(UNITS).find((name) => largest >= UNITS[name]);
     const places = largest < 10 * UNITS[unit] ? 2 : 1;
     const barColors = profits.map((profit) => () => (profit < 0 ? colors.danger : colors.success));
+    const figureOf = (profit) => (
+        <TSpan dy={profit < 0 ? SHIFT.underLoss : SHIFT.overProfit}>
+            {format.number(Number((profit / UNITS[unit]).toFixed(places)))}
+        </TSpan>
+    );
 
     return (
         <View
@@ -48,14 +56,16 @@ export default function ProfitChart({
                         backgroundGradientFrom: colors.surface,
                         backgroundGradientTo: colors.surface,
                         barPercentage: BAR_PERCENTAGE,
-                        formatTopBarValue: (profit) => format.number(Number((profit / UNITS[unit]).toFixed(places))),
+                        formatTopBarValue: figureOf,
                         propsForLabels: LABEL,
-                        propsForTopLabels: { ...LABEL, dy: -2 },
+                        propsForTopLabels: LABEL,
                     }}
                     fromZero
                     flatColor
                     withCustomBarColorFromData
                     showValuesOnTopOfBars
+                    showBarTops={false}
+                    xLabelsOffset={5}
                     withHorizontalLabels={false}
                     withInnerLines={false}
                 />
