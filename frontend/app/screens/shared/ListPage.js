@@ -1,5 +1,5 @@
 import { searchIn } from '@catering/domain/values/search.js';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import EmptyState from '../../components/EmptyState.js';
 import SearchField from '../../components/fields/SearchField.js';
@@ -75,9 +75,7 @@ export default function ListPage({
                         renderRow={renderRow}
                     />
                 )}
-
                 refreshControl={refreshControl}
-
                 keyboardDismissMode="on-drag"
                 contentContainerClassName="px-5 pb-24"
                 ListHeaderComponent={
@@ -100,7 +98,7 @@ export default function ListPage({
     );
 }
 
-function RowFrame({ row, index, isLast, spaced, renderRow }) {
+const RowFrame = memo(function RowFrame({ row, index, isLast, spaced, renderRow }) {
     const corners = `overflow-hidden ${index === 0 ? 'rounded-t-xl' : ''} ${isLast ? 'rounded-b-xl' : ''}`;
     return <View className={spaced ? 'pb-3' : corners}>{renderRow(row, index)}</View>;
-}
+});
