@@ -30,7 +30,12 @@ const project = (platform) => ({
         '^axios$': path.join(path.dirname(require.resolve('axios/package.json')), 'dist/node/axios.cjs'),
     },
     // Compiled as Metro compiles it, the React Compiler included.
-    transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } }] },
+    transform: {
+        '\\.[jt]sx?$': [
+            'babel-jest',
+            { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+        ],
+    },
     transformIgnorePatterns: [
         `/node_modules/(?!${UNCOMPILED.join('|')})`,
         '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
