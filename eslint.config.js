@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
@@ -5,12 +6,26 @@ import globals from 'globals';
 const APP = 'frontend/app';
 const TESTS = ['**/*.test.js', '**/tests/**', '**/testing/**'];
 
+const BELOW_SCREENS = ['components', 'commands', 'store', 'documents', 'services', 'theme', 'i18n', 'assets'];
+
+// Folders from the top floor down. Each may import only those after it, so no two import each other, and one that is
+// not listed may import none.
+function floors(parent, ...order) {
+    const folders = readdirSync(new URL(parent, import.meta.url), { withFileTypes: true })
+        .filter((entry) => entry.isDirectory())
+        .map(({ name }) => [name, order.includes(name) ? order.slice(order.indexOf(name) + 1) : []]);
+    return { [parent]: Object.fromEntries(folders) };
+}
+
 // What each folder may import of its siblings. The app and the backend may also import all of domain/.
 const LAYERS = {
     domain: { values: [], records: ['values'], rules: ['records', 'values'] },
     backend: { routes: ['services'], services: ['database'], database: [] },
     [APP]: {
-        screens: ['components', 'commands', 'store', 'documents', 'services', 'theme', 'i18n', 'assets'],
+        screens: ['parts', 'forms', 'pages', ...BELOW_SCREENS],
+        parts: ['forms', 'pages', ...BELOW_SCREENS],
+        forms: ['pages', ...BELOW_SCREENS],
+        pages: BELOW_SCREENS,
         components: ['services', 'theme', 'i18n', 'assets'],
         commands: ['store', 'services'],
         sync: ['store', 'services'],
@@ -20,6 +35,14 @@ const LAYERS = {
         theme: [],
         i18n: [],
     },
+    ...floors(`${APP}/screens`, 'home', 'bookings', 'kitchen', 'books', 'account'),
+    ...floors(
+        `${APP}/screens/bookings`,
+        ...['calls', 'calendar', 'detail', 'form', 'customers', 'payments', 'dues', 'papers', 'crew', 'list', 'bill'],
+    ),
+    ...floors(`${APP}/screens/kitchen`, 'menuImport', 'kirana', 'menu', 'godown', 'ingredients', 'ai'),
+    ...floors(`${APP}/screens/books`, 'reports', 'expenses', 'staff', 'vendors'),
+    ...floors(`${APP}/screens/account`, 'more', 'settings', 'signIn', 'security', 'changes'),
 };
 const PARTS = { domain: [], backend: ['domain'], frontend: ['domain'] };
 

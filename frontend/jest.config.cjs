@@ -15,6 +15,8 @@ const UNCOMPILED = [
     'react-redux',
     'react-error-boundary',
     'uuid',
+    'p-limit',
+    'yocto-queue',
 ];
 
 const project = (platform) => ({

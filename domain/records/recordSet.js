@@ -1,4 +1,4 @@
-import { differingRows, Table } from './Table.js';
+import { differingRows, BucketedRows } from './BucketedRows.js';
 import { TABLES } from './tables.js';
 
 /** An immutable view of an account. Lists hold live records only, in no promised order, and must not be mutated. */
@@ -36,7 +36,7 @@ export function recordSet(tables = {}) {
     return records;
 }
 
-const EMPTY_TABLE = new Table();
+const EMPTY_TABLE = new BucketedRows();
 
 /** A view from plain rows, `{ booking: [...] }`; absent fields take their defaults. */
 export function recordsFrom(rowsByTable) {

@@ -1,4 +1,4 @@
-import { descending } from './order.js';
+import { descending } from './sorting.js';
 
 /**
  * Each kind of `booking_log` row, with what its `from` and `to` hold. A table's name means the id of such a record.

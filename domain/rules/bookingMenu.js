@@ -1,6 +1,6 @@
 import { derivedId } from '../records/derivedId.js';
 import { historyOf } from './bookingLog.js';
-import { ascending } from './order.js';
+import { ascending } from './sorting.js';
 import { dishesOf, priceOf, priceTerms } from './pricing.js';
 
 /** A dish has one row in a booking, however and on whichever phone it was added. */

@@ -1,6 +1,6 @@
 import { sumMoney } from '../values/money.js';
 import { balanceOf, onePerOccasion } from './occasion.js';
-import { byEventTime } from './order.js';
+import { byEventTime } from './sorting.js';
 import { paymentsOn } from './payments.js';
 
 export const customerOf = (records, booking) => records.stored('customer', booking.customer_id);

@@ -3,7 +3,7 @@ import { sumMoney } from '../values/money.js';
 import { changedOccasions } from './changedOccasions.js';
 import { customerOf } from './customers.js';
 import { balanceOf, occasionIdOf, onePerOccasion } from './occasion.js';
-import { ascending } from './order.js';
+import { ascending } from './sorting.js';
 
 const oldestFirst = ascending(
     (entry) => entry.lastDay,

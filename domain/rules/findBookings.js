@@ -3,7 +3,7 @@ import { searchIn } from '../values/search.js';
 import { cached } from '../values/caches.js';
 import { customerOf } from './customers.js';
 import { bookingReference } from './occasion.js';
-import { byEventTime } from './order.js';
+import { byEventTime } from './sorting.js';
 import { hasPassed, statusOf } from './status.js';
 
 // A reference's letters with the start of its number, or its four digits alone.

@@ -1,6 +1,6 @@
 import { derivedId } from '../records/derivedId.js';
 import { menuByCategory } from './bookingMenu.js';
-import { ascending } from './order.js';
+import { ascending } from './sorting.js';
 
 export const packageItemId = (packageId, dishId) => derivedId('package_item', packageId, dishId);
 

@@ -1,5 +1,5 @@
 import { subtractMoney, sumMoney } from '../values/money.js';
-import { byEventTime } from './order.js';
+import { byEventTime } from './sorting.js';
 import { paidOn } from './payments.js';
 import { totalOf } from './pricing.js';
 import { referenceOf } from './reference.js';

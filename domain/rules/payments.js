@@ -2,7 +2,7 @@ import { money, required } from '../records/fields.js';
 import { TABLES } from '../records/tables.js';
 import { sumMoney } from '../values/money.js';
 import { cached } from '../values/caches.js';
-import { newestEntryFirst } from './order.js';
+import { newestEntryFirst } from './sorting.js';
 
 const { date, mode, note } = TABLES.customer_payment.fields;
 

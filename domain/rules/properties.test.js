@@ -5,7 +5,7 @@ import { STATUSES } from '../records/choices.js';
 import { recordsFrom } from '../records/recordSet.js';
 import { accountOf } from './customers.js';
 import { duesOf } from './dues.js';
-import { movesOf } from './moves.js';
+import { statusChangesOf } from './statusChanges.js';
 import { balanceOf } from './occasion.js';
 import { totalOf } from './pricing.js';
 import { statusOf } from './status.js';
@@ -107,6 +107,6 @@ test('only the valid moves are allowed, and the others say why', () =>
         }[status(event)];
         if (event.payments.length === 0) valid.push('delete');
         assert.equal(statusOf(records, booking), status(event));
-        for (const [move, { allowed, why }] of Object.entries(movesOf(records, booking, TODAY)))
+        for (const [move, { allowed, why }] of Object.entries(statusChangesOf(records, booking, TODAY)))
             assert.deepEqual([allowed, !why], [valid.includes(move), valid.includes(move)], move);
     }));

@@ -2,7 +2,7 @@ import { readForm } from '../records/readForm.js';
 import { LIMITS } from '../values/limits.js';
 import { DRAFT_FIELDS, menuOfDraft } from './bookingDraft.js';
 import { customerWithPhone } from './customers.js';
-import { whyNotOn } from './moves.js';
+import { whyNotOn } from './statusChanges.js';
 import { priceTerms } from './pricing.js';
 
 const UNREAD = { headcount: null, rate_per_plate: null, manual_total: null, extra_charges: 0, discount: 0 };

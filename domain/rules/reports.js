@@ -2,7 +2,7 @@ import { groupBy } from '../values/collections.js';
 import { addMonths } from '../values/day.js';
 import { subtractMoney, sumMoney } from '../values/money.js';
 import { balanceOf } from './occasion.js';
-import { descending } from './order.js';
+import { descending } from './sorting.js';
 import { paidOn, sumUnvoided } from './payments.js';
 import { dishesOf, totalOf } from './pricing.js';
 import { isFirm, statusOf } from './status.js';

@@ -1,7 +1,7 @@
 import { derivedId } from '../records/derivedId.js';
 import { daysBetween } from '../values/day.js';
 import { neededQuantity, subtractQuantity } from '../values/quantity.js';
-import { byEventTime } from './order.js';
+import { byEventTime } from './sorting.js';
 import { dishesOf } from './pricing.js';
 import { statusOf } from './status.js';
 import { stockOf, stockUseId } from './stock.js';

@@ -2,7 +2,7 @@ import { STATUSES } from '../records/choices.js';
 import { groupBy } from '../values/collections.js';
 import { monthOf } from '../values/day.js';
 import { cached } from '../values/caches.js';
-import { byEventTime, descending } from './order.js';
+import { byEventTime, descending } from './sorting.js';
 import { hasPassed, statusOf } from './status.js';
 
 /** What the calendar shows until a filter is chosen. */

@@ -1,5 +1,5 @@
 import { derivedId } from '../records/derivedId.js';
-import { byEventTime } from './order.js';
+import { byEventTime } from './sorting.js';
 
 /** The name that the wages category is stored with; it is shown in the owner's language. */
 export const WAGES_NAME = 'Staff wages';

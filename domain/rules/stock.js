@@ -1,14 +1,14 @@
 import { derivedId } from '../records/derivedId.js';
 import { subtractQuantity, sumQuantity } from '../values/quantity.js';
 import { cached } from '../values/caches.js';
-import { newestEntryFirst } from './order.js';
+import { newestEntryFirst } from './sorting.js';
 
 const sumOfMoves = cached((moves) => sumQuantity(moves, (move) => move.qty));
 
-const movesOf = (records, ingredientId) => records.where('stock_move', 'ingredient_id', ingredientId);
+const statusChangesOf = (records, ingredientId) => records.where('stock_move', 'ingredient_id', ingredientId);
 
 /** Stock is never stored: it is the sum of its moves, so two phones' moves add up. */
-export const stockOf = (records, ingredientId) => sumOfMoves(movesOf(records, ingredientId));
+export const stockOf = (records, ingredientId) => sumOfMoves(statusChangesOf(records, ingredientId));
 
 export const stockItemOf = (records, ingredientId) => records.where('stock_item', 'ingredient_id', ingredientId)[0];
 
@@ -25,7 +25,8 @@ export const godownOf = cached((records) =>
     records.all('ingredient').map((ingredient) => shelfOf(records, ingredient)),
 );
 
-export const stockHistory = (records, ingredientId) => [...movesOf(records, ingredientId)].sort(newestEntryFirst);
+export const stockHistory = (records, ingredientId) =>
+    [...statusChangesOf(records, ingredientId)].sort(newestEntryFirst);
 
 /** The signed quantity of a move, from the positive one typed. For an adjustment the owner types what is really there. */
 export function signedMove(type, typed, inStock) {

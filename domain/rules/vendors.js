@@ -1,6 +1,6 @@
 import { sumMoney } from '../values/money.js';
 import { cached } from '../values/caches.js';
-import { newestEntryFirst } from './order.js';
+import { newestEntryFirst } from './sorting.js';
 
 const owedBy = (entry) => (entry.type === 'bill' ? entry.amount : -entry.amount);
 const sumOwed = cached((entries) => sumMoney(entries, owedBy));

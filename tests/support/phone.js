@@ -20,9 +20,9 @@ async function seedAccount(storage, vault, rows) {
     const disk = createDisk(storage, { onFault() {} });
     await vault.write({ ownerId, token: 'no server' });
     await disk.write([[KEYS.session, { ownerId, email: 'owner@example.com' }]]);
-    await disk.readAccount(ownerId);
+    await disk.readReplica(ownerId);
     const cursor = { next: LONG_AGO, epoch: randomUUID(), syncedAt: LONG_AGO };
-    await disk.saveAccount({ ownerId, confirmed, cursor, settled: [] });
+    await disk.saveReplica({ ownerId, confirmed, cursor, settled: [] });
 }
 
 /**

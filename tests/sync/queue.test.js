@@ -34,7 +34,7 @@ test('failures back off from a second to a minute, a change wakes the loop, and 
     const phone = await startPhone();
     t.mock.timers.enable({ apis: ['setTimeout', 'Date'] });
     t.mock.method(Math, 'random', () => 0);
-    const { next, epoch } = phone.state.account.cursor;
+    const { next, epoch } = phone.state.replica.cursor;
     const seconds = [];
     let isDown = true;
     phone.goOnline();

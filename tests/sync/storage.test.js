@@ -95,7 +95,7 @@ test('a damaged draft, cursor or change does not keep the app shut, and the lost
     await a.restart();
     await a.run(retryChange(a.outbox[0].id));
     await syncAll();
-    assert.deepEqual([refusalsOn(a), amountsOn(b), a.state.account.drafts], [['change_damaged'], [2], {}]);
+    assert.deepEqual([refusalsOn(a), amountsOn(b), a.state.replica.drafts], [['change_damaged'], [2], {}]);
     await a.run(discardChange(a.outbox[0].id));
     await a.restart();
     assert.deepEqual(a.outbox, []);

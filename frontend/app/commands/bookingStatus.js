@@ -1,6 +1,6 @@
 import { planDelete } from '@catering/domain/records/deletePlan.js';
 import Refusal from '@catering/domain/records/Refusal.js';
-import { whyNot, whyNotOn } from '@catering/domain/rules/moves.js';
+import { whyNot, whyNotOn } from '@catering/domain/rules/statusChanges.js';
 import { statusBeforeCancelling } from '@catering/domain/rules/status.js';
 import { liveBooking, log, logEdits } from './bookingHistory.js';
 import { command } from './command.js';
@@ -8,8 +8,8 @@ import { writeRefund } from './payments.js';
 import { writeWages } from './staff.js';
 import { writeStockUse } from './stock.js';
 
-// Each takes `{ id, ... }`, and is refused with the code that `movesOf` gives when the move is not valid now.
-const move = (name, write) =>
+// Each takes `{ id, ... }`, and is refused with the code that `statusChangesOf` gives when the step is not valid now.
+const step = (name, write) =>
     command((context, input) => {
         const booking = liveBooking(context.records, input.id);
         const why = whyNot(context.records, booking, name, context.today);
@@ -23,13 +23,13 @@ function needComingDay(day, today) {
     if (code) throw new Refusal(code, { field: 'event_date' });
 }
 
-export const confirmBooking = move('confirm', (context, { id }) => {
+export const confirmBooking = step('confirm', (context, { id }) => {
     context.change.put('booking', id, { status: 'confirmed' });
     log(context, id, 'confirmed');
 });
 
 /** `{ id, usesStock?, allowNegative? }`. Wages and stock use are in the same change, so all is saved or nothing. */
-export const completeBooking = move('complete', (context, booking, { id, usesStock, allowNegative }) => {
+export const completeBooking = step('complete', (context, booking, { id, usesStock, allowNegative }) => {
     context.change.put('booking', id, { status: 'completed' });
     log(context, id, 'completed');
     writeWages(context, id);
@@ -37,7 +37,7 @@ export const completeBooking = move('complete', (context, booking, { id, usesSto
 });
 
 /** `{ id, reason, refund? }`, the refund as for `recordRefund`. */
-export const cancelBooking = move('cancel', (context, booking, { reason, refund }) => {
+export const cancelBooking = step('cancel', (context, booking, { reason, refund }) => {
     const note = reason?.trim();
     if (!note) throw new Refusal('reason_needed', { field: 'reason' });
     context.change.put('booking', booking.id, { status: 'cancelled', cancel_reason: note });
@@ -46,7 +46,7 @@ export const cancelBooking = move('cancel', (context, booking, { reason, refund 
 });
 
 /** `{ id, event_date? }`; the date is needed once the booking's own has passed. */
-export const reopenBooking = move('reopen', (context, booking, { event_date = booking.event_date }) => {
+export const reopenBooking = step('reopen', (context, booking, { event_date = booking.event_date }) => {
     needComingDay(event_date, context.today);
     const status = statusBeforeCancelling(context.records, booking);
     context.change.put('booking', booking.id, { status, cancel_reason: null, event_date });
@@ -55,13 +55,13 @@ export const reopenBooking = move('reopen', (context, booking, { event_date = bo
 });
 
 /** `{ id, event_date, start_time? }` */
-export const postponeBooking = move('postpone', (context, booking, { event_date, start_time = booking.start_time }) => {
+export const postponeBooking = step('postpone', (context, booking, { event_date, start_time = booking.start_time }) => {
     needComingDay(event_date, context.today);
     context.change.put('booking', booking.id, { event_date, start_time });
     logEdits(context, booking.id);
 });
 
 /** Its dishes and staff assignments go with it. */
-export const deleteBooking = move('delete', ({ records, change }, { id }) => {
+export const deleteBooking = step('delete', ({ records, change }, { id }) => {
     for (const part of planDelete(records, 'booking', id).removes) change.remove(part.table, part.id);
 });

@@ -20,7 +20,7 @@ export const command =
     (dispatch, getState, { clock, inTurn, newId, sync }) =>
         inTurn(async () => {
             const {
-                account: { ownerId, outbox, records },
+                replica: { ownerId, outbox, records },
                 phone,
             } = getState();
             if (!ownerId) throw new Refusal('signed_out');

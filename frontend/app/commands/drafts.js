@@ -1,11 +1,11 @@
-import { draftSet } from '../store/account.js';
+import { draftSet } from '../store/replica.js';
 import { KEYS } from '../store/diskFormat.js';
 
 /** Keeps a half-filled form, any JSON value, through a kill. It never rejects: `storageFault` tells of a failure. */
 export const keepDraft =
     (key, value) =>
     async (dispatch, getState, { disk }) => {
-        const { ownerId } = getState().account;
+        const { ownerId } = getState().replica;
         if (!ownerId) return;
         // A copy, since a form library goes on changing its values in place.
         const copy = value === undefined ? undefined : JSON.parse(JSON.stringify(value));

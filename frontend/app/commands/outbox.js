@@ -10,7 +10,7 @@ export const retryChange =
     (id) =>
     async (dispatch, getState, { inTurn, sync }) => {
         await inTurn(() => {
-            const refused = getState().account.outbox.filter(
+            const refused = getState().replica.outbox.filter(
                 (change) => change.id === id && change.refusal && change.writes.length > 0,
             );
             return dispatch(putChanges(refused.map((change) => ({ ...change, refusal: null }))));

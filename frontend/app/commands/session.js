@@ -1,5 +1,5 @@
 import Refusal from '@catering/domain/records/Refusal.js';
-import { accountClosed, accountOpened } from '../store/account.js';
+import { replicaClosed, replicaOpened } from '../store/replica.js';
 import { KEYS } from '../store/diskFormat.js';
 import { phoneChanged } from '../store/phone.js';
 import { saveSettings } from './settings.js';
@@ -7,13 +7,13 @@ import { saveSettings } from './settings.js';
 const leave =
     ({ keepOutbox }) =>
     async (dispatch, getState, { credentials, disk, vault }) => {
-        const { ownerId } = getState().account;
+        const { ownerId } = getState().replica;
         if (!ownerId) return;
         await disk.remove([KEYS.session]);
         credentials.token = null;
-        dispatch(accountClosed());
+        dispatch(replicaClosed());
         dispatch(phoneChanged({ email: null, expired: false, recoveryCode: null }));
-        await Promise.all([disk.eraseAccount(ownerId, { keepOutbox }), vault.clear()]);
+        await Promise.all([disk.eraseReplica(ownerId, { keepOutbox }), vault.clear()]);
     };
 
 /** Starts a session from a reply with `token`, `owner_id` and perhaps `recovery_code`. The same owner keeps the cache. */
@@ -29,16 +29,16 @@ const enter =
         } = await api.open({ method: 'post', url, data: { email, ...secrets } });
         if (!token) throw new Refusal('server_error');
         await inTurn(async () => {
-            const isNewOwner = getState().account.ownerId !== ownerId;
+            const isNewOwner = getState().replica.ownerId !== ownerId;
             if (isNewOwner) await dispatch(leave({ keepOutbox: true }));
-            const account = isNewOwner && (await disk.readAccount(ownerId));
+            const replica = isNewOwner && (await disk.readReplica(ownerId));
             await vault.write({ ownerId, token }).catch(() => {
                 throw new Refusal('storage_full');
             });
             await disk.write([[KEYS.session, { ownerId, email }]]);
             credentials.token = token;
             dispatch(phoneChanged({ email, expired: false, recoveryCode: recovery_code ?? null }));
-            if (account) dispatch(accountOpened(account));
+            if (replica) dispatch(replicaOpened(replica));
         });
         sync.wake();
     };

@@ -22,6 +22,6 @@ const rememberOnPhone =
 
 /** Saves to the account, if one is signed in. Language, theme, digits and symbol also stay with this phone. */
 export const saveSettings = (fields) => async (dispatch, getState) => {
-    if (getState().account.ownerId) await dispatch(saveToAccount(fields));
+    if (getState().replica.ownerId) await dispatch(saveToAccount(fields));
     await dispatch(rememberOnPhone(fields));
 };

@@ -1,7 +1,7 @@
 import { TABLE_NAMES } from '@catering/domain/records/tables.js';
 import { customerOf } from '@catering/domain/rules/customers.js';
 import { balanceOf, bookingReference, functionsOf } from '@catering/domain/rules/occasion.js';
-import { byEventTime, newestEntryFirst } from '@catering/domain/rules/order.js';
+import { byEventTime, newestEntryFirst } from '@catering/domain/rules/sorting.js';
 import { paidOn } from '@catering/domain/rules/payments.js';
 import { dishesOf, priceOf } from '@catering/domain/rules/pricing.js';
 import { statusOf } from '@catering/domain/rules/status.js';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import CrashPage from '../screens/shared/CrashPage.js';
+import CrashPage from '../pages/CrashPage.js';
 import { RecordsContext, useLatestRecords } from '../store/hooks.js';
 
 /** Around every screen: a save redraws only the screen in view, and a screen that throws takes down only itself. */

@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import LanguageProvider from '../i18n/LanguageProvider.js';
 import AppNavigator from '../navigation/AppNavigator.js';
-import UnreadablePage from '../screens/sync/UnreadablePage.js';
+import UnreadablePage from '../screens/account/changes/UnreadablePage.js';
 import { forgetFiles } from '../services/photoFiles';
 import { RecordsContext, useLatestRecords, usePreferences, useSignIn } from '../store/hooks.js';
 import { FONT_FILES } from '../theme/fonts.js';

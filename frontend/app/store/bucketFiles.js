@@ -1,5 +1,5 @@
 import { recordSet } from '@catering/domain/records/recordSet.js';
-import { lazyBucket, Table } from '@catering/domain/records/Table.js';
+import { lazyBucket, BucketedRows } from '@catering/domain/records/BucketedRows.js';
 import { KEYS, keysUnder, parseStored } from './diskFormat.js';
 import { takeText } from './inbox.js';
 
@@ -16,7 +16,7 @@ export async function readBuckets(storage, ownerId, editions, onDamage) {
     Object.keys(editions).forEach((name, index) => {
         const [table, at] = name.split('/');
         const text = texts[index];
-        (tables[table] ??= new Table()).buckets[at] = lazyBucket(() => {
+        (tables[table] ??= new BucketedRows()).buckets[at] = lazyBucket(() => {
             const rows = parseStored(text);
             if (Array.isArray(rows)) return rows;
             onDamage();

@@ -1,11 +1,11 @@
 import { dayOf } from '@catering/domain/values/day.js';
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
-import { accountReducer } from './account.js';
+import pLimit from 'p-limit';
+import { replicaReducer } from './replica.js';
 import { createDisk } from './disk.js';
 import { readStorage } from './opening.js';
 import { phoneChanged, phoneSlice } from './phone.js';
-import { takingTurns } from './turns.js';
 
 /**
  * The Redux store on `{ storage, vault, clock, newId, defaultLanguage }`, and `extra`, the third argument of its
@@ -25,7 +25,7 @@ export function createStore({ storage, vault, clock, newId, defaultLanguage = 'e
         vault,
         clock,
         newId,
-        inTurn: takingTurns(),
+        inTurn: pLimit(1),
         credentials: { token: null },
         cache: { isDamaged: false },
     };
@@ -33,11 +33,11 @@ export function createStore({ storage, vault, clock, newId, defaultLanguage = 'e
     // redux-persist says when to read and write; the disk does it by the bucket, and reports its own faults.
     const adapter = {
         getItem: () => store.dispatch(readStorage()),
-        setItem: (_, { account }) => (account ? disk.saveAccount(account).catch(() => {}) : Promise.resolve()),
+        setItem: (_, { replica }) => (replica ? disk.saveReplica(replica).catch(() => {}) : Promise.resolve()),
     };
     const reducer = persistReducer(
-        { key: 'cache', storage: adapter, whitelist: ['account'], serialize: false, deserialize: false, timeout: 0 },
-        combineReducers({ phone: phoneSlice.reducer, account: accountReducer }),
+        { key: 'cache', storage: adapter, whitelist: ['replica'], serialize: false, deserialize: false, timeout: 0 },
+        combineReducers({ phone: phoneSlice.reducer, replica: replicaReducer }),
     );
     const store = configureStore({
         reducer,

@@ -1,8 +1,8 @@
 import Refusal from '@catering/domain/records/Refusal.js';
 import { recordSet } from '@catering/domain/records/recordSet.js';
+import pLimit from 'p-limit';
 import { readBuckets, writeBuckets } from './bucketFiles.js';
 import { isCacheKey, KEYS, keysUnder, migrateStorage, parseStored } from './diskFormat.js';
-import { takingTurns } from './turns.js';
 
 // What it held cannot be known, but the owner must hear that something was lost.
 const damagedChange = (id) => ({
@@ -18,9 +18,9 @@ const damagedChange = (id) => ({
  * `onFault` and rejects with a Refusal. `onDamage` hears of stored records that turned out to be unreadable.
  */
 export function createDisk(storage, { onFault, onDamage }) {
-    const inTurn = takingTurns();
+    const inTurn = pLimit(1);
     const unremoved = new Set();
-    let saved = {}; // the account as this tab last read or wrote it
+    let saved = {}; // the replica as this tab last read or wrote it
 
     const guarded =
         (code, job) =>
@@ -44,13 +44,13 @@ export function createDisk(storage, { onFault, onDamage }) {
     const readOutbox = async (ownerId) =>
         (await readUnder(KEYS.change(ownerId))).map(([id, change]) => (change?.writes ? change : damagedChange(id)));
 
-    async function writeConfirmed(account, onDisk) {
-        const { epoch, next } = account.cursor;
+    async function writeConfirmed(replica, onDisk) {
+        const { epoch, next } = replica.cursor;
         const followsOn = onDisk?.epoch === epoch && saved.cursor?.epoch === epoch;
         // Another tab has stored a later pull; older buckets under its cursor would leave a gap for good.
         if (followsOn && onDisk.next > next) return;
-        await writeBuckets(storage, account, onDisk, followsOn ? saved.confirmed : null);
-        saved = { ...saved, confirmed: account.confirmed };
+        await writeBuckets(storage, replica, onDisk, followsOn ? saved.confirmed : null);
+        saved = { ...saved, confirmed: replica.confirmed };
     }
 
     /** The cursor goes first, so that a kill halfway leaves nothing that looks like a whole cache. */
@@ -74,7 +74,7 @@ export function createDisk(storage, { onFault, onDamage }) {
 
         readOutbox: reading(readOutbox),
 
-        readAccount: reading(async (ownerId) => {
+        readReplica: reading(async (ownerId) => {
             const [stored] = await readValues([KEYS.cursor(ownerId)]);
             const { editions, next, epoch, syncedAt } = stored ?? {};
             const cursor = editions ? { next, epoch, syncedAt } : null;
@@ -92,20 +92,20 @@ export function createDisk(storage, { onFault, onDamage }) {
         remove: writing((keys) => storage.remove(keys)),
 
         /** Stores what a pull brought: buckets, then the cursor, and only then the removal of confirmed changes. */
-        saveAccount: writing(async (account) => {
-            const { ownerId, cursor, settled } = account;
+        saveReplica: writing(async (replica) => {
+            const { ownerId, cursor, settled } = replica;
             if (!cursor || ownerId !== saved.ownerId || cursor === saved.cursor) return;
             if (settled !== saved.settled) for (const id of settled) unremoved.add(KEYS.change(ownerId, id));
             const [session, onDisk] = await readValues([KEYS.session, KEYS.cursor(ownerId)]);
             if (session?.ownerId !== ownerId) return;
-            await writeConfirmed(account, onDisk?.editions ? onDisk : null);
+            await writeConfirmed(replica, onDisk?.editions ? onDisk : null);
             if (unremoved.size > 0) await storage.remove([...unremoved]);
             unremoved.clear();
             saved = { ...saved, cursor, settled };
             onFault(null);
         }),
 
-        eraseAccount: writing((ownerId, { keepOutbox }) => {
+        eraseReplica: writing((ownerId, { keepOutbox }) => {
             saved = {};
             return erase((key) => key.startsWith(KEYS.owner(ownerId)) && (!keepOutbox || isCacheKey(key)));
         }),

@@ -1,5 +1,5 @@
 import { recordSet } from '@catering/domain/records/recordSet.js';
-import { bucketOf } from '@catering/domain/records/Table.js';
+import { bucketOf } from '@catering/domain/records/BucketedRows.js';
 import { groupBy } from '@catering/domain/values/collections.js';
 
 const readyTexts = new WeakMap();

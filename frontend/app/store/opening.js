@@ -1,5 +1,5 @@
 import Refusal from '@catering/domain/records/Refusal.js';
-import { accountClosed, accountOpened, outboxReplaced } from './account.js';
+import { replicaClosed, replicaOpened, outboxReplaced } from './replica.js';
 import { phoneChanged } from './phone.js';
 
 // A change that has left the disk was discarded or confirmed in another tab, which then stored its records too.
@@ -7,7 +7,7 @@ async function reread(disk, { ownerId, outbox: known, drafts }) {
     const outbox = await disk.readOutbox(ownerId);
     const stored = new Set(outbox.map(({ id }) => id));
     if (known.every(({ id }) => stored.has(id))) return outboxReplaced(outbox);
-    return accountOpened({ ...(await disk.readAccount(ownerId)), drafts });
+    return replicaOpened({ ...(await disk.readReplica(ownerId)), drafts });
 }
 
 /**
@@ -23,9 +23,9 @@ export const readStorage =
                 const ownerId = session?.ownerId ?? null;
                 // A keychain that cannot be read costs a sign-in, not the records.
                 const kept = ownerId && (await vault.read().catch(() => null));
-                let action = accountClosed();
-                if (ownerId === getState().account.ownerId && ownerId) action = await reread(disk, getState().account);
-                else if (ownerId) action = accountOpened(await disk.readAccount(ownerId));
+                let action = replicaClosed();
+                if (ownerId === getState().replica.ownerId && ownerId) action = await reread(disk, getState().replica);
+                else if (ownerId) action = replicaOpened(await disk.readReplica(ownerId));
 
                 const token = kept?.ownerId === ownerId ? kept.token : null;
                 const stillExpired = getState().phone.expired && token === credentials.token;

@@ -1,4 +1,4 @@
-import { changeQueued, outboxReplaced } from './account.js';
+import { changeQueued, outboxReplaced } from './replica.js';
 import { KEYS } from './diskFormat.js';
 import { phoneChanged } from './phone.js';
 
@@ -7,7 +7,7 @@ import { phoneChanged } from './phone.js';
 export const queueChange =
     (built) =>
     async (dispatch, getState, { disk, clock, newId }) => {
-        const { ownerId, outbox } = getState().account;
+        const { ownerId, outbox } = getState().replica;
         // The clock interleaves two tabs' changes; the count keeps the order when the clock goes back.
         const order = Math.max(clock.now(), (outbox[outbox.length - 1]?.order ?? 0) + 1);
         const change = { id: newId(), ...built, order, refusal: null };
@@ -21,7 +21,7 @@ export const putChanges =
     (changes) =>
     async (dispatch, getState, { disk }) => {
         if (changes.length === 0) return;
-        const { ownerId, outbox } = getState().account;
+        const { ownerId, outbox } = getState().replica;
         await disk.write(changes.map((change) => [KEYS.change(ownerId, change.id), change]));
         const byId = new Map([...outbox, ...changes].map((change) => [change.id, change]));
         dispatch(outboxReplaced([...byId.values()]));
@@ -30,7 +30,7 @@ export const putChanges =
 export const dropChange =
     (id) =>
     async (dispatch, getState, { disk }) => {
-        const { ownerId, outbox } = getState().account;
+        const { ownerId, outbox } = getState().replica;
         await disk.remove([KEYS.change(ownerId, id)]);
         dispatch(outboxReplaced(outbox.filter((change) => change.id !== id)));
     };

@@ -1,5 +1,5 @@
 import Refusal from '@catering/domain/records/Refusal.js';
-import { isWaiting, pulled } from '../store/account.js';
+import { isWaiting, pulled } from '../store/replica.js';
 import { createInbox } from '../store/inbox.js';
 import { putChanges } from '../store/queue.js';
 import { firstBatch } from './batches.js';
@@ -18,7 +18,7 @@ export function createExchange({ dispatch, getState }, { api, cache, clock, flus
     const answers = new Map();
     let pulling = null;
 
-    const unanswered = () => getState().account.outbox.filter((change) => isWaiting(change) && !answers.has(change.id));
+    const unanswered = () => getState().replica.outbox.filter((change) => isWaiting(change) && !answers.has(change.id));
 
     async function call(request) {
         if (!isCurrent()) throw new Refusal('signed_out');
@@ -27,7 +27,7 @@ export function createExchange({ dispatch, getState }, { api, cache, clock, flus
 
     async function push(changes) {
         try {
-            const epoch = getState().account.cursor?.epoch;
+            const epoch = getState().replica.cursor?.epoch;
             const reply = await call(() => api.post('/sync', { changes, epoch }));
             if (reply?.results?.length !== changes.length) throw new Refusal('server_error');
             changes.forEach(({ id }, at) => answers.set(id, reply.results[at]));
@@ -51,14 +51,14 @@ export function createExchange({ dispatch, getState }, { api, cache, clock, flus
     }
 
     // A pull is worth nothing once another tab has replaced the records that it began from.
-    const isPullOutdated = () => pulling?.from !== getState().account.cursor || (cache.isDamaged && !pulling.isWhole);
+    const isPullOutdated = () => pulling?.from !== getState().replica.cursor || (cache.isDamaged && !pulling.isWhole);
 
     function startPull(epoch, since) {
-        pulling = { from: getState().account.cursor, epoch, since, isWhole: !since, inbox: createInbox(!since) };
+        pulling = { from: getState().replica.cursor, epoch, since, isWhole: !since, inbox: createInbox(!since) };
     }
 
     async function pull() {
-        const { cursor } = getState().account;
+        const { cursor } = getState().replica;
         if (isPullOutdated()) startPull(cursor?.epoch, cache.isDamaged ? null : cursor?.next);
         for (let more = true; more;) {
             const page = await call(() => api.get('/sync', { params: { since: pulling.since } }));
@@ -91,17 +91,17 @@ export function createExchange({ dispatch, getState }, { api, cache, clock, flus
 
     async function settle() {
         if (!isCurrent()) return;
-        const { account, phone } = getState();
+        const { replica, phone } = getState();
         const { since, epoch, inbox, isWhole } = pulling;
-        const isRestored = account.cursor && account.cursor.epoch !== epoch;
-        const confirmed = inbox.applyTo(account.confirmed);
+        const isRestored = replica.cursor && replica.cursor.epoch !== epoch;
+        const confirmed = inbox.applyTo(replica.confirmed);
         // Asked only now, since merging the rows can be what finds a damaged bucket.
         if (isPullOutdated()) return;
-        if (isRestored) await dispatch(sendBack(account, confirmed));
+        if (isRestored) await dispatch(sendBack(replica, confirmed));
 
         const settled = [];
         const refused = [];
-        for (const change of account.outbox) {
+        for (const change of replica.outbox) {
             const answer = answers.get(change.id);
             if (answer?.status === 200) settled.push(change.id);
             else if (answer) refused.push({ ...change, refusal: { error: answer.error, field: answer.field } });

@@ -39,7 +39,7 @@ export function createApi(send, { dispatch, getState }, { clock, credentials, di
         const { token } = credentials;
         return open({ ...request, token }).catch((error) => {
             if (error.status !== 401) throw error;
-            if (token === credentials.token && getState().account.ownerId) dispatch(phoneChanged({ expired: true }));
+            if (token === credentials.token && getState().replica.ownerId) dispatch(phoneChanged({ expired: true }));
             throw new Refusal('session_expired');
         });
     }

@@ -1,7 +1,7 @@
 import Refusal from '@catering/domain/records/Refusal.js';
+import pLimit from 'p-limit';
 import { readStorage } from '../store/opening.js';
 import { phoneChanged } from '../store/phone.js';
-import { takingTurns } from '../store/turns.js';
 import { createExchange } from './exchange.js';
 
 const POLL_MS = 20_000;
@@ -15,7 +15,7 @@ const retryDelay = (failures) =>
 /** Runs one round at a time. Between `start()` and `stop()` it does so by itself; `now()` works at any time. */
 export function createSyncLoop(store, extra) {
     const { dispatch, getState } = store;
-    const inTurn = takingTurns();
+    const inTurn = pLimit(1);
     let current = {};
     let upcoming = null;
     let running = false;
@@ -24,8 +24,8 @@ export function createSyncLoop(store, extra) {
 
     function exchange() {
         const { token } = extra.credentials;
-        const { ownerId } = getState().account;
-        const isCurrent = () => token === extra.credentials.token && ownerId === getState().account.ownerId;
+        const { ownerId } = getState().replica;
+        const isCurrent = () => token === extra.credentials.token && ownerId === getState().replica.ownerId;
         if (!current.isCurrent?.()) current = { isCurrent, ...createExchange(store, extra, isCurrent) };
         return current;
     }
@@ -35,7 +35,7 @@ export function createSyncLoop(store, extra) {
         clearTimeout(timer);
         try {
             if (!getState().phone.opened) await dispatch(readStorage());
-            if (!getState().account.ownerId || getState().phone.expired) return false;
+            if (!getState().replica.ownerId || getState().phone.expired) return false;
             dispatch(phoneChanged({ syncing: true }));
             await exchange().round();
             failures = 0;

@@ -1,1 +1,6 @@
-export default [{ name: 'Account', path: 'settings/account', load: () => require('./AccountPage.js').default }];
+import changes from './changes/routes.js';
+import more from './more/routes.js';
+import security from './security/routes.js';
+import settings from './settings/routes.js';
+
+export default [more, settings, security, changes].flat();

@@ -4,7 +4,7 @@ import ListHeading from '../../components/ListHeading.js';
 import Notice from '../../components/Notice.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../store/hooks.js';
-import BookingCard from '../bookings/BookingCard.js';
+import BookingCard from '../bookings/list/BookingCard.js';
 
 export default function NextEvents() {
     const { t } = useLanguage();

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Glyph from '../../components/Glyph.js';
 import Panel from '../../components/Panel.js';
 import Tappable from '../../components/Tappable.js';
-import DuesSum from '../dues/DuesSum.js';
-import useDues from '../dues/useDues.js';
+import DuesSum from '../bookings/dues/DuesSum.js';
+import useDues from '../bookings/dues/useDues.js';
 
 export default function ToCollect() {
     const navigation = useNavigation();

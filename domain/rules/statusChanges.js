@@ -1,0 +1,39 @@
+import { hasPassed, statusOf } from './status.js';
+
+// For each step, the statuses that rule it out, with the error code that says why.
+const RULED_OUT = {
+    confirm: { confirmed: 'already_confirmed', completed: 'already_completed', cancelled: 'reopen_first' },
+    complete: { enquiry: 'confirm_first', completed: 'already_completed', cancelled: 'reopen_first' },
+    postpone: { completed: 'already_completed', cancelled: 'reopen_first' },
+    cancel: { completed: 'completed_not_cancellable', cancelled: 'already_cancelled' },
+    reopen: { enquiry: 'not_cancelled', confirmed: 'not_cancelled', completed: 'not_cancelled' },
+    delete: {},
+};
+
+const BOOK_ENTRIES = ['customer_payment', 'expense', 'vendor_entry', 'stock_move'];
+
+/** The error code that says why a step cannot be made now, or null when it can. */
+export function whyNot(records, booking, step, today) {
+    const ruledOut = RULED_OUT[step][statusOf(records, booking)];
+    if (ruledOut) return ruledOut;
+    if (step === 'complete' && !hasPassed(booking, today)) return 'not_passed_yet';
+    if (step === 'delete' && BOOK_ENTRIES.some((table) => records.where(table, 'booking_id', booking.id).length > 0))
+        return 'booking_has_accounts';
+    return null;
+}
+
+/** `{ confirm, complete, postpone, cancel, reopen, delete }`, each `{ allowed, why }`; `why` is an error code. */
+export const statusChangesOf = (records, booking, today) =>
+    Object.fromEntries(
+        Object.keys(RULED_OUT).map((step) => {
+            const why = whyNot(records, booking, step, today);
+            return [step, { allowed: why === null, why }];
+        }),
+    );
+
+/** The error code for giving a booking of this status that day, or null when it may have it. */
+export function whyNotOn(day, status, today) {
+    if (status === 'cancelled') return null;
+    if (status === 'completed') return day < today ? null : 'completed_needs_past_date';
+    return day < today ? 'date_in_past' : null;
+}

@@ -1,0 +1,1 @@
+export default [{ name: 'Account', path: 'settings/account', load: () => require('./AccountPage.js').default }];

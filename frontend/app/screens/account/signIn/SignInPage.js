@@ -1,0 +1,26 @@
+import { useDispatch } from 'react-redux';
+import { signIn } from '../../../commands/session.js';
+import { useLanguage } from '../../../i18n/useLanguage.js';
+import { EMAIL, PASSWORD } from '@catering/domain/records/credentials.js';
+import FormField from '../../../forms/FormField.js';
+import useTypedForm from '../../../forms/useTypedForm.js';
+import CredentialsPage from './CredentialsPage.js';
+
+export default function SignInPage({ navigation }) {
+    const { t } = useLanguage();
+    const dispatch = useDispatch();
+    const form = useTypedForm({
+        fields: { email: EMAIL, password: PASSWORD },
+        onSave: (values) => dispatch(signIn(values)),
+    });
+    const links = [
+        { title: t('auth.forgot'), onPress: () => navigation.navigate('Recover') },
+        { title: t('auth.toSignUp'), onPress: () => navigation.replace('SignUp') },
+    ];
+
+    return (
+        <CredentialsPage form={form} title={t('auth.signInTitle')} submitTitle={t('auth.signIn')} links={links}>
+            <FormField form={form} name="password" label={t('auth.password')} onSubmitEditing={form.submit} />
+        </CredentialsPage>
+    );
+}

@@ -1,0 +1,31 @@
+import { LIMITS } from '@catering/domain/values/limits.js';
+import { useDispatch } from 'react-redux';
+import { signUp } from '../../../commands/session.js';
+import { useLanguage } from '../../../i18n/useLanguage.js';
+import { EMAIL, NEW_PASSWORD } from '@catering/domain/records/credentials.js';
+import FormField from '../../../forms/FormField.js';
+import useTypedForm from '../../../forms/useTypedForm.js';
+import CredentialsPage from './CredentialsPage.js';
+
+export default function SignUpPage({ navigation }) {
+    const { t } = useLanguage();
+    const dispatch = useDispatch();
+    const form = useTypedForm({
+        fields: { email: EMAIL, password: NEW_PASSWORD },
+        onSave: (values) => dispatch(signUp(values)),
+    });
+    const links = [{ title: t('auth.toSignIn'), onPress: () => navigation.replace('SignIn') }];
+
+    return (
+        <CredentialsPage form={form} title={t('auth.signUpTitle')} submitTitle={t('auth.signUp')} links={links}>
+            <FormField
+                form={form}
+                name="password"
+                isNew
+                label={t('auth.password')}
+                hint={t('auth.passwordHint', { min: LIMITS.passwordMin })}
+                onSubmitEditing={form.submit}
+            />
+        </CredentialsPage>
+    );
+}

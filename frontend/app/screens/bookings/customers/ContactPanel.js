@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import ListRow from '../../../components/ListRow.js';
+import Notice from '../../../components/Notice.js';
+import Panel from '../../../components/Panel.js';
+import { useLanguage } from '../../../i18n/useLanguage.js';
+import CallButton from '../../../parts/CallButton.js';
+
+export default function ContactPanel({ customer }) {
+    const { t, format } = useLanguage();
+    const phoneRow = (phone, detail) =>
+        phone && (
+            <ListRow
+                title={format.phone(phone)}
+                detail={detail}
+                action={<CallButton phone={phone} label={t('customers.callNumber', { phone })} icon="device-mobile" />}
+            />
+        );
+
+    return (
+        <Panel flush icon="person" title={customer.name}>
+            {phoneRow(customer.phone, t('common.phone'))}
+            {phoneRow(customer.alt_phone, t('customers.altPhone'))}
+            {!!customer.notes && (
+                <View className="p-3">
+                    <Notice icon="note" text={customer.notes} />
+                </View>
+            )}
+        </Panel>
+    );
+}

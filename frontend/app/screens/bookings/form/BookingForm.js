@@ -1,0 +1,32 @@
+import useHasPainted from '../../../components/useHasPainted.js';
+import FormPage from '../../../forms/FormPage.js';
+import AdvancePanel from './AdvancePanel.js';
+import CustomerPanel from './CustomerPanel.js';
+import EventPanel from './EventPanel.js';
+import LiveTotal from './LiveTotal.js';
+import MenuPanel from './MenuPanel.js';
+import PricePanel from './PricePanel.js';
+import useBookingForm from './useBookingForm.js';
+
+export default function BookingForm({
+    title,
+    draftKey,
+    open, // id => the draft to start from
+}) {
+    const { form, draft, reading } = useBookingForm(draftKey, open);
+    const hasPainted = useHasPainted();
+
+    return (
+        <FormPage form={form} title={title} summary={<LiveTotal reading={reading} />}>
+            <CustomerPanel form={form} draft={draft} customer={reading.customer} />
+            <EventPanel form={form} draft={draft} reading={reading} />
+            {hasPainted && (
+                <>
+                    <MenuPanel form={form} draft={draft} reading={reading} />
+                    <PricePanel form={form} draft={draft} reading={reading} />
+                    {!draft.opened && <AdvancePanel form={form} draft={draft} reading={reading} />}
+                </>
+            )}
+        </FormPage>
+    );
+}

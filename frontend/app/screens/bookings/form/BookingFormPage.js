@@ -1,0 +1,34 @@
+import { editDraft, functionDraft, newDraft, repeatDraft } from '@catering/domain/rules/bookingDraft.js';
+import { useLanguage } from '../../../i18n/useLanguage.js';
+import { useRecords, useSyncStatus } from '../../../store/hooks.js';
+import { dayIn } from '../../../pages/linkParameters.js';
+import MissingPage from '../../../pages/MissingPage.js';
+import BookingForm from './BookingForm.js';
+
+// The forms that start from a saved booking, by the route parameter that names it.
+const STARTS = {
+    bookingId: { titleKey: 'bookingForm.title.edit', open: editDraft },
+    copyOf: { titleKey: 'bookingForm.title.again', open: repeatDraft },
+    functionOf: { titleKey: 'bookingForm.title.function', open: (records, booking, id) => functionDraft(booking, id) },
+};
+
+export default function BookingFormPage({ route: { params = {} } }) {
+    const { t } = useLanguage();
+    const records = useRecords();
+    const isInFirstSync = useSyncStatus('inFirstSync');
+    const start = Object.keys(STARTS).find((name) => params[name]);
+    const form = (draftKey, title, open) => <BookingForm key={draftKey} {...{ draftKey, title, open }} />;
+
+    if (!start) {
+        const day = dayIn(params.day);
+        const customerId = params.customerId && records.get('customer', params.customerId)?.id;
+        return form(['booking/new', day, customerId].join('/'), t('bookingForm.title.new'), (id) =>
+            newDraft(id, { event_date: day, customer_id: customerId }),
+        );
+    }
+    const booking = records.get('booking', params[start]);
+    // During a first sync a booking can be here before its dishes.
+    if (!booking || isInFirstSync) return <MissingPage />;
+    const { titleKey, open } = STARTS[start];
+    return form(`booking/${start}/${booking.id}`, t(titleKey), (id) => open(records, booking, id));
+}

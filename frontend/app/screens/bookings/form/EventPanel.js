@@ -1,0 +1,100 @@
+import { earlierVenues } from '@catering/domain/rules/schedule.js';
+import { searchIn } from '@catering/domain/values/search.js';
+import { useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
+import Notice from '../../../components/Notice.js';
+import Panel from '../../../components/Panel.js';
+import { useLanguage } from '../../../i18n/useLanguage.js';
+import { useRecords } from '../../../store/hooks.js';
+import FormField from '../../../forms/FormField.js';
+import EventDay from './EventDay.js';
+import OptionalFields from './OptionalFields.js';
+import Suggestions from './Suggestions.js';
+
+const MOST_VENUES = 3;
+const USUAL_FUNCTIONS = ['haldi', 'lunch', 'reception'];
+
+export default function EventPanel({ form, draft, reading }) {
+    const { t } = useLanguage();
+
+    const booking = useRecords().get('booking', draft.id);
+    const isFunction = !!(draft.joins || booking?.occasion_id);
+    const functionName = { name: 'function_name', label: t('bookingForm.functionName') };
+    const notes = { name: 'notes', label: t('bookingForm.notes'), multiline: true };
+
+    return (
+        <Panel title={t('bookingForm.event')} icon="calendar">
+            {isFunction && <FormField form={form} {...functionName} />}
+            {isFunction && !draft.function_name && (
+                <Suggestions
+                    texts={USUAL_FUNCTIONS.map((name) => t(`bookingForm.function.${name}`))}
+                    onChoose={(name) => form.setValue('function_name', name)}
+                />
+            )}
+            <EventDay form={form} draft={draft} />
+            <FormField
+                form={form}
+                name="headcount"
+                label={t('bookingForm.headcount')}
+                onBlur={form.checkOnLeaving('headcount')}
+            />
+            <TotalChange reading={reading} />
+            <FormField
+                form={form}
+                name="event_type"
+                label={t('bookingForm.eventType')}
+                titleOf={(type) => t(`eventType.${type}`)}
+            />
+            <FormField form={form} name="start_time" label={t('bookingForm.time')} />
+            <Venue form={form} typed={draft.venue} />
+            <OptionalFields form={form} draft={draft} inputs={isFunction ? [notes] : [notes, functionName]} />
+        </Panel>
+    );
+}
+
+function TotalChange({ reading: { previous, price } }) {
+    const { t } = useLanguage();
+    if (!previous?.total || !price.headcount || price.total === null) return null;
+    if (previous.headcount === price.headcount) return null;
+    const stays = price.basis === 'manual' && price.total === previous.total;
+    return (
+        <Notice
+            tone="info"
+            title={t('bookingForm.headcountChange', { from: previous.headcount, to: price.headcount })}
+            text={
+                stays
+                    ? t('bookingForm.totalStays', { amount: price.total })
+                    : t('bookingForm.totalChange', { from: previous.total, to: price.total })
+            }
+        />
+    );
+}
+
+function Venue({ form, typed }) {
+    const { t } = useLanguage();
+    const [isOffering, setOffering] = useState(false);
+    const records = useRecords();
+    const matches = useMemo(
+        () => (isOffering ? searchIn(earlierVenues(records), typed, String).slice(0, MOST_VENUES) : []),
+        [isOffering, records, typed],
+    );
+
+    function choose(venue) {
+        Keyboard.dismiss();
+        setOffering(false);
+        form.setValue('venue', venue);
+    }
+
+    return (
+        <>
+            <FormField
+                form={form}
+                name="venue"
+                label={t('bookingForm.venue')}
+                autoCapitalize="words"
+                onFocus={() => setOffering(true)}
+            />
+            <Suggestions texts={matches.filter((venue) => venue !== typed)} onChoose={choose} />
+        </>
+    );
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import Glyph from '../../../components/Glyph.js';
+import Panel from '../../../components/Panel.js';
+import StatusTag from '../../../components/StatusTag.js';
+import Tappable from '../../../components/Tappable.js';
+import Words from '../../../components/Words.js';
+import { useLanguage } from '../../../i18n/useLanguage.js';
+
+function BookingCardFace({
+    booking,
+    today,
+    customerName,
+    status,
+    total,
+    noteKey = null, // the sentence about its balance
+    noteAmount = null,
+    noteTone = 'ink',
+}) {
+    const { t, format } = useLanguage();
+    const navigation = useNavigation();
+    const when = [format.relativeDay(booking.event_date, today), format.time(booking.start_time)];
+    const what = [format.eventName(booking), t('bookings.plates', { count: booking.headcount })];
+
+    return (
+        <Panel flush>
+            <Tappable onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}>
+                <View className="flex-row flex-wrap items-center justify-between gap-x-2 bg-tint py-1.5 pl-4 pr-2">
+                    <Words variant="strong" tone="brand">
+                        {when.filter(Boolean).join(' · ')}
+                    </Words>
+                    <StatusTag status={status} />
+                </View>
+                <View className="px-4 pb-3 pt-2">
+                    <View className="flex-row flex-wrap justify-end gap-x-3">
+                        <Words variant="strong" className="min-w-0 grow basis-32">
+                            {customerName}
+                        </Words>
+                        <Words
+                            variant="strong"
+                            tone={status === 'cancelled' ? 'muted' : 'ink'}
+                            className={status === 'cancelled' ? 'line-through' : ''}
+                        >
+                            {format.money(total)}
+                        </Words>
+                    </View>
+                    <View className="flex-row flex-wrap justify-end gap-x-3">
+                        <Words variant="small" className="grow">
+                            {what.join(' · ')}
+                        </Words>
+                        {noteKey && (
+                            <Words variant="label" tone={noteTone}>
+                                {t(noteKey, { amount: noteAmount })}
+                            </Words>
+                        )}
+                    </View>
+                    {!!booking.venue && (
+                        <View className="flex-row gap-1">
+                            <View className="pt-0.5">
+                                <Glyph name="location" tone="muted" size={14} />
+                            </View>
+                            <Words variant="small" tone="muted" className="min-w-0">
+                                {booking.venue}
+                            </Words>
+                        </View>
+                    )}
+                </View>
+            </Tappable>
+        </Panel>
+    );
+}
+
+// Neither a key typed in a search nor a change to another booking redraws it.
+export default memo(BookingCardFace);

@@ -1,0 +1,32 @@
+import { useLanguage } from '../../../i18n/useLanguage.js';
+import { useRecords, useToday } from '../../../store/hooks.js';
+import PhotoField from '../../../parts/PhotoField.js';
+import BookingField from '../../../forms/BookingField.js';
+import LinkField from '../../../forms/LinkField.js';
+import { needsAmount } from '../../../forms/needsAmount.js';
+import RecordFormPage from '../../../forms/RecordFormPage.js';
+import { newCategoryForm } from './inputs.js';
+
+export default function ExpensePage({ route }) {
+    const { t } = useLanguage();
+    const { expenseId, bookingId } = route.params ?? {};
+    const booking = useRecords().get('booking', bookingId);
+
+    return (
+        <RecordFormPage
+            table="expense"
+            id={expenseId}
+            title={expenseId ? t('table.expense') : t('expenses.add')}
+            initial={{ date: useToday(), booking_id: booking?.id }}
+            check={needsAmount}
+            inputs={[
+                { name: 'amount', label: t('payments.amount') },
+                { name: 'category_id', label: t('table.category'), as: LinkField, create: newCategoryForm(t) },
+                { name: 'date', label: t('common.date') },
+                { name: 'note', label: t('common.note') },
+                { name: 'booking_id', label: t('table.booking'), as: BookingField },
+                { name: 'receipt_key', label: t('photos.receipt'), as: PhotoField },
+            ]}
+        />
+    );
+}

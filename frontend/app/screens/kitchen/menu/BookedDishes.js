@@ -1,0 +1,27 @@
+import { menuByCategory } from '@catering/domain/rules/bookingMenu.js';
+import { View } from 'react-native';
+import VegMark from '../../../components/VegMark.js';
+import Words from '../../../components/Words.js';
+import { useLanguage } from '../../../i18n/useLanguage.js';
+import { useRecords } from '../../../store/hooks.js';
+
+export default function BookedDishes({
+    dishes, // of a booking or its draft
+}) {
+    const { format } = useLanguage();
+    return menuByCategory(useRecords(), dishes).map((group) => (
+        <View key={group.category.id} className="gap-1">
+            <Words variant="label" tone="brand">
+                {format.name(group.category)}
+            </Words>
+            <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+                {group.dishes.map(({ item }) => (
+                    <View key={item.id} className="max-w-full flex-row items-center gap-2">
+                        <VegMark veg={item.veg} />
+                        <Words>{format.name(item)}</Words>
+                    </View>
+                ))}
+            </View>
+        </View>
+    ));
+}

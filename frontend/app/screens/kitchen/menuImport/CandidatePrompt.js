@@ -1,0 +1,43 @@
+import { name, required } from '@catering/domain/records/fields.js';
+import { TABLES } from '@catering/domain/records/tables.js';
+import { useLanguage } from '../../../i18n/useLanguage.js';
+import { dishInputs } from '../menu/inputs.js';
+import FormField from '../../../forms/FormField.js';
+import FormPrompt from '../../../forms/FormPrompt.js';
+import { missingName } from '../../../pages/names.js';
+import useTypedForm from '../../../forms/useTypedForm.js';
+
+const { name_en, name_mr, price_per_plate, veg } = TABLES.menu_item.fields;
+const CATEGORY_FIELDS = { category: required(name()) };
+const DISH_FIELDS = { name_en, name_mr, price_per_plate, veg, ...CATEGORY_FIELDS };
+
+/** Corrects a dish, or a category's name, that was read from a photo. It saves no record. */
+export default function CandidatePrompt({ row, onSave, onClose }) {
+    const { t } = useLanguage();
+    const fields = row.members ? CATEGORY_FIELDS : DISH_FIELDS;
+    const form = useTypedForm({
+        fields,
+        record: row,
+        check: (values) => missingName('menu_item', values),
+        onSave(values) {
+            onSave(values);
+            onClose();
+        },
+    });
+    const inputs = [...dishInputs(t), { name: 'category', label: t('table.category') }].filter(
+        (input) => input.name in fields,
+    );
+
+    return (
+        <FormPrompt
+            form={form}
+            title={row.members ? t('table.category') : t('table.menu_item')}
+            saveTitle={t('common.done')}
+            onClose={onClose}
+        >
+            {inputs.map((input) => (
+                <FormField key={input.name} form={form} {...input} />
+            ))}
+        </FormPrompt>
+    );
+}

@@ -1,8 +1,0 @@
-import { useRecords } from '../../store/hooks.js';
-import MissingPage from '../shared/MissingPage.js';
-import NewPaymentForm from './NewPaymentForm.js';
-
-export default function NewPaymentPage({ route }) {
-    const booking = useRecords().get('booking', route.params.bookingId);
-    return booking ? <NewPaymentForm key={booking.id} booking={booking} /> : <MissingPage />;
-}
