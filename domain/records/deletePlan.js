@@ -2,9 +2,9 @@ import { LINKS_TO } from './tables.js';
 
 // What goes with a record when it is deleted.
 const OWNED = {
-    booking: { booking_item: 'booking_id', staff_assignment: 'booking_id' },
+    booking: { booking_item: 'booking_id', booking_line: 'booking_id', staff_assignment: 'booking_id' },
     menu_item: { recipe_line: 'menu_item_id' },
-    package: { package_item: 'package_id' },
+    package: { package_item: 'package_id', package_choice: 'package_id' },
     ingredient: { stock_item: 'ingredient_id' },
 };
 

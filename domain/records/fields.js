@@ -29,6 +29,7 @@ export const note = () => ({ kind: 'text', max: LIMITS.note, schema: text(LIMITS
 export const phone = () => ({ kind: 'phone', schema: z.string(INVALID).regex(/^[0-9]{10}$/, 'invalid_phone') });
 export const money = ({ signed = false } = {}) => decimal('money', 2, LIMITS.amount, signed);
 export const quantity = ({ signed = false } = {}) => decimal('quantity', 3, LIMITS.quantity, signed);
+export const percent = () => decimal('money', 2, 100, false);
 export const whole = (min, max) => ({ kind: 'whole', min, max, schema: bounded(min, max).int('not_whole') });
 export const day = () => ({ kind: 'day', schema: z.iso.date({ error: 'invalid_date' }) });
 export const time = () => ({ kind: 'time', schema: z.iso.time({ precision: -1, error: 'invalid_time' }) });
@@ -42,4 +43,8 @@ export const scalar = () => ({ kind: 'scalar', schema: z.union([z.number(), text
 export const link = (table, { weak = false } = {}) => ({ kind: 'link', table, weak, schema: uuidSchema });
 
 export const required = (field) => ({ ...field, required: true });
+
+/** An app of an earlier format would show a wrong figure once this field holds anything but its default. */
+export const inFormat = (format, field) => ({ ...field, format });
+
 export const defaulted = (field, fallback) => ({ ...field, fallback });

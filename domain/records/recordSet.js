@@ -1,5 +1,6 @@
 import { differingRows, BucketedRows } from './BucketedRows.js';
 import { TABLES } from './tables.js';
+import { withDefaults } from './withDefaults.js';
 
 /** An immutable view of an account. Lists hold live records only, in no promised order, and must not be mutated. */
 export function recordSet(tables = {}) {
@@ -7,7 +8,7 @@ export function recordSet(tables = {}) {
     const replacing = (entries, replace) => {
         if (entries.length === 0) return records;
         const next = { ...tables };
-        for (const [name, rows] of entries) next[name] = replace(tableOf(name), rows);
+        for (const [name, rows] of entries) next[name] = replace(tableOf(name), rows, name);
         return recordSet(next);
     };
     const records = {
@@ -23,11 +24,11 @@ export function recordSet(tables = {}) {
             tableOf(table).lookUp('#month', (row) => row[TABLES[table].dayField]?.slice(0, 7), month),
         differences: (table, other) => differingRows(tableOf(table), other.tables[table] ?? EMPTY_TABLE),
 
-        /** With whole rows, `{ booking: [...] }`, stored in the buckets. Tables that this app does not know are kept too. */
+        /** With rows, `{ booking: [...] }`, stored in the buckets. Tables that this app does not know are kept too. */
         withRows: (rowsByTable) =>
             replacing(
                 Object.entries(rowsByTable).filter(([, rows]) => rows.length > 0),
-                (table, rows) => table.withRows(rows),
+                (table, rows, name) => table.withRows(rows.map((row) => withDefaults(name, row))),
             ),
 
         /** With unconfirmed rows, a Map of tables to Maps by id, laid over it. Costs nothing per stored record. */
@@ -38,9 +39,9 @@ export function recordSet(tables = {}) {
 
 const EMPTY_TABLE = new BucketedRows();
 
-/** A view from plain rows, `{ booking: [...] }`; absent fields take their defaults. */
+/** A view from plain rows, `{ booking: [...] }`, which may leave out their ids. */
 export function recordsFrom(rowsByTable) {
-    const whole = (table) => (row, at) => ({ id: `${table}-${at}-row`, ...TABLES[table].defaults, ...row });
-    const entries = Object.entries(rowsByTable).map(([table, rows]) => [table, rows.map(whole(table))]);
+    const withId = (table) => (row, at) => ({ id: `${table}-${at}-row`, ...row });
+    const entries = Object.entries(rowsByTable).map(([table, rows]) => [table, rows.map(withId(table))]);
     return recordSet().withRows(Object.fromEntries(entries));
 }

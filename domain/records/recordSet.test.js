@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import fc from 'fast-check';
 import { recordSet } from './recordSet.js';
+import { withDefaults } from './withDefaults.js';
 
 const TABLE = 'customer_payment';
 // Many ids share each of a few buckets.
@@ -9,12 +10,14 @@ const IDS = Array.from({ length: 24 }, (_, at) => `id-${at}-0${at % 3}`);
 const BOOKINGS = ['a', 'b', null];
 const MONTHS = ['2027-05', '2027-06'];
 
-const anyRow = fc.record({
-    id: fc.constantFrom(...IDS),
-    booking_id: fc.constantFrom(...BOOKINGS),
-    date: fc.constantFrom(...MONTHS).map((month) => `${month}-09`),
-    deleted_at: fc.constantFrom(null, null, '2027-05-09T00:00:00.000Z'),
-});
+const anyRow = fc
+    .record({
+        id: fc.constantFrom(...IDS),
+        booking_id: fc.constantFrom(...BOOKINGS),
+        date: fc.constantFrom(...MONTHS).map((month) => `${month}-09`),
+        deleted_at: fc.constantFrom(null, null, '2027-05-09T00:00:00.000Z'),
+    })
+    .map((row) => withDefaults(TABLE, row));
 const anyStep = fc.record({
     from: fc.nat(),
     isPatch: fc.boolean(),

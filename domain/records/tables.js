@@ -5,10 +5,12 @@ import {
     day,
     defaulted,
     flag,
+    inFormat,
     link,
     money,
     name,
     note,
+    percent,
     phone,
     quantity,
     required,
@@ -19,10 +21,11 @@ import {
     whole,
 } from './fields.js';
 
-// A table is { fields, names?, dayField?, together?, appendOnly? }:
+// A table is { fields, names?, dayField?, together?, appendOnly?, format? }:
 //   names      either one is enough, and a new record needs one
 //   dayField   the day that files a record under a month
 //   together   fields that are always written as a set, so that two phones' edits never mix
+//   format     the first format that has it, where an app that cannot read its rows would show a wrong figure
 const bilingual = (fields, english = 'name_en') => ({
     names: [english, 'name_mr'],
     fields: { [english]: name(), name_mr: name(), ...fields },
@@ -30,7 +33,15 @@ const bilingual = (fields, english = 'name_en') => ({
 
 const definitions = {
     customer: {
-        fields: { name: required(name()), phone: required(phone()), alt_phone: phone(), notes: note() },
+        fields: {
+            name: required(name()),
+            phone: required(phone()),
+            alt_phone: phone(),
+            notes: note(),
+            language: choice(choices.LANGUAGES),
+            address: note(),
+            gstin: name(),
+        },
     },
     category: bilingual({ sort: defaulted(whole(-1_000_000, 1_000_000), 0) }),
     menu_item: bilingual({
@@ -43,6 +54,13 @@ const definitions = {
     package: bilingual({ price_per_plate: defaulted(money(), 0), archived: flag(false) }, 'name'),
     package_item: {
         fields: { package_id: required(link('package')), menu_item_id: required(link('menu_item')) },
+    },
+    package_choice: {
+        fields: {
+            package_id: required(link('package')),
+            category_id: required(link('category')),
+            count: required(whole(1, LIMITS.choicesInCategory)),
+        },
     },
     booking: {
         dayField: 'event_date',
@@ -66,6 +84,14 @@ const definitions = {
             occasion_id: uuid(),
             function_name: name(),
             notes: note(),
+            kitchen_note: note(),
+            plates_served: inFormat(2, whole(1, LIMITS.headcount)),
+            tax_rate: inFormat(2, percent()),
+            tax_included: flag(false),
+            party_brings_kirana: inFormat(2, flag(false)),
+            old_balance: inFormat(2, flag(false)),
+            next_due_on: day(),
+            next_due_amount: money(),
         },
     },
     booking_item: {
@@ -74,6 +100,20 @@ const definitions = {
             menu_item_id: required(link('menu_item')),
             price_per_plate: defaulted(money(), 0),
             from_package: flag(false),
+        },
+    },
+    booking_line: {
+        format: 2,
+        fields: {
+            booking_id: required(link('booking')),
+            name_en: name(),
+            name_mr: name(),
+            menu_item_id: link('menu_item'),
+            unit: required(choice(choices.LINE_UNITS)),
+            qty: required(quantity()),
+            rate: required(money()),
+            plates: whole(1, LIMITS.headcount),
+            sort: defaulted(whole(-1_000_000, 1_000_000), 0),
         },
     },
     booking_log: {
@@ -96,6 +136,28 @@ const definitions = {
             note: note(),
             voided_at: timestamp(),
             void_reason: note(),
+        },
+    },
+    booking_adjustment: {
+        format: 2,
+        dayField: 'date',
+        fields: {
+            booking_id: required(link('booking')),
+            date: required(day()),
+            kind: required(choice(choices.ADJUSTMENT_KINDS)),
+            amount: required(money()),
+            note: note(),
+            voided_at: timestamp(),
+        },
+    },
+    call_note: {
+        fields: {
+            name: required(name()),
+            phone: phone(),
+            note: note(),
+            call_back_on: day(),
+            closed_at: timestamp(),
+            booking_id: link('booking', { weak: true }),
         },
     },
     vendor: {
@@ -146,6 +208,7 @@ const definitions = {
             ingredient_id: required(link('ingredient')),
             type: required(choice(choices.STOCK_MOVE_TYPES)),
             qty: required(quantity({ signed: true })),
+            counted: inFormat(2, quantity()),
             date: required(day()),
             booking_id: link('booking'),
         },
@@ -168,9 +231,15 @@ const definitions = {
     settings: {
         fields: {
             business_name: name(),
+            business_name_mr: name(),
             business_phone: phone(),
             business_address: note(),
+            business_address_mr: note(),
             terms: note(),
+            terms_mr: note(),
+            upi_id: name(),
+            gstin: name(),
+            fssai: name(),
             language: choice(choices.LANGUAGES),
             theme: choice(choices.THEMES),
             digits: choice(choices.DIGITS),

@@ -4,6 +4,7 @@ export const LIMITS = {
     note: 2000,
     amount: 999_999_999.99,
     quantity: 9_999_999.999,
+    choicesInCategory: 50,
     headcount: 10_000,
     passwordMin: 8,
     passwordMax: 200,

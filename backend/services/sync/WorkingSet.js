@@ -1,3 +1,4 @@
+import { withDefaults } from '#domain/records/withDefaults.js';
 import { heldBy } from './links.js';
 import { stampAfter } from './stamp.js';
 
@@ -47,7 +48,7 @@ export default class WorkingSet {
     load(keys) {
         return fill(this.#stored, keys, this.#queries.byKeys, ({ table_name, deleted_in, body }) => ({
             table: table_name,
-            record: JSON.parse(body),
+            record: withDefaults(table_name, JSON.parse(body)),
             deletedIn: deleted_in,
             bytes: body.length,
         }));

@@ -1,5 +1,6 @@
+import { BucketedRows, lazyBucket } from '@catering/domain/records/BucketedRows.js';
 import { recordSet } from '@catering/domain/records/recordSet.js';
-import { lazyBucket, BucketedRows } from '@catering/domain/records/BucketedRows.js';
+import { withDefaults } from '@catering/domain/records/withDefaults.js';
 import { KEYS, keysUnder, parseStored } from './diskFormat.js';
 import { takeText } from './inbox.js';
 
@@ -18,7 +19,7 @@ export async function readBuckets(storage, ownerId, editions, onDamage) {
         const text = texts[index];
         (tables[table] ??= new BucketedRows()).buckets[at] = lazyBucket(() => {
             const rows = parseStored(text);
-            if (Array.isArray(rows)) return rows;
+            if (Array.isArray(rows)) return rows.map((row) => withDefaults(table, row));
             onDamage();
             return [];
         });

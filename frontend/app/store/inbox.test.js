@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { recordSet } from '@catering/domain/records/recordSet.js';
 import { createInbox, takeText } from './inbox.js';
 
-const vendor = (id, name) => ({ id, name });
+const vendor = (id, name) => ({ id, name, phone: null, supplies: null, deleted_at: null });
 const before = recordSet().withRows({ vendor: [vendor('z-01', 'Old')] });
 const stored = (records) => records.tables.vendor.buckets.flatMap((bucket) => [JSON.parse(takeText(bucket))]);
 
