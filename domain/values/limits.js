@@ -15,4 +15,5 @@ export const LIMITS = {
     photoPixels: 1600,
     aiJobsPerDay: 30,
     aiJobSeconds: 60,
+    backupDays: 14,
 };
