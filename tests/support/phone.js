@@ -33,6 +33,7 @@ async function seedAccount(storage, vault, rows) {
 export async function startPhone({ url, today, rows = {}, storage, vault = memoryVault(), ...world } = {}) {
     const sendToServer = createSender(() => url);
     let life;
+    let daysMovedMs = 0;
 
     const phone = {
         storage: storage ?? memoryStorage(),
@@ -46,7 +47,8 @@ export async function startPhone({ url, today, rows = {}, storage, vault = memor
         sync: () => phone.loop.now(),
         goOffline: () => void (phone.offline = true),
         goOnline: () => void (phone.offline = false),
-        setToday: (day) => void (phone.clockError = new Date(`${day}T12:00:00`) - Date.now()),
+        /** Moves this phone's clock, and the server's as this phone hears it. */
+        setToday: (day) => void (daysMovedMs = new Date(`${day}T12:00:00`) - Date.now()),
 
         /** Runs `job`, and restarts the app just before it would write or remove more than `keys` keys. True if it did. */
         async killAfter(keys, job) {
@@ -82,10 +84,11 @@ export async function startPhone({ url, today, rows = {}, storage, vault = memor
                 vault: { read: vault.read, write: mortal(vault.write), clear: mortal(vault.clear) },
                 newId,
                 ...world,
-                clock: { now: () => Date.now() + phone.clockError },
+                clock: { now: () => Date.now() + daysMovedMs + phone.clockError },
                 send: whileAlive(async (request) => {
                     if (phone.offline) throw new Refusal('needs_internet');
-                    return phone.intercept(request, sendToServer);
+                    const reply = await phone.intercept(request, sendToServer);
+                    return { ...reply, date: reply.date + daysMovedMs };
                 }),
             });
             Object.assign(phone, { store, loop: sync });

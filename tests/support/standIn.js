@@ -21,16 +21,20 @@ function answerWithStatus(response, status) {
  *   fail('dropRequest')   cuts the connection before the server sees the request
  *   fail('dropReply')     lets the server do the work, and cuts the connection in place of its answer
  *   delay(ms)             holds each request that long first
+ *
+ * `showTime(date)` moves the `Date` header, which phones go by. The server's own clock stays real.
  */
 export async function startStandIn({ port = 0, ...options } = {}) {
     const app = await createApp({ ...readSettings({}), inMemory: true, passwordCost: CHEAP_PASSWORDS, ...options });
     let network = {};
+    let aheadMs = 0;
 
     const server = createServer(async (request, response) => {
         const { failure, delayMs } = isApiUrl(request.url) ? network : {};
         const { socket } = request;
         if (delayMs) await sleep(delayMs, undefined, { ref: false });
         if (!server.listening || failure === 'dropRequest') return socket.destroy();
+        response.setHeader('date', new Date(Date.now() + aheadMs).toUTCString());
         if (typeof failure === 'number') return answerWithStatus(response, failure);
         if (failure === 'dropReply') socket.write = () => socket.destroy();
         app.routing(request, response);
@@ -48,6 +52,9 @@ export async function startStandIn({ port = 0, ...options } = {}) {
         },
         delay(ms) {
             network = { ...network, delayMs: ms };
+        },
+        showTime(date) {
+            aheadMs = date - Date.now();
         },
         heal() {
             network = {};

@@ -1,5 +1,4 @@
 import { LANGUAGES } from '@catering/domain/records/choices.js';
-import { dayOf } from '@catering/domain/values/day.js';
 import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import { createSender } from '../services/api.js';
@@ -9,6 +8,7 @@ import { newId } from '../services/newId.js';
 import { serverAddress } from '../services/serverAddress';
 import { tokenVault } from '../services/tokenVault';
 import { phoneChanged } from '../store/phone.js';
+import { checkDay } from '../store/time.js';
 import { createSyncedStore } from '../sync/createSyncedStore.js';
 
 const DAY_CHECK_MS = 15_000;
@@ -27,14 +27,13 @@ export function startStore() {
     });
 
     // Checked rather than timed to midnight: the owner can also change the clock or the time zone.
-    const checkDay = () => store.dispatch(phoneChanged({ today: dayOf(new Date()) }));
-    setInterval(checkDay, DAY_CHECK_MS);
+    setInterval(() => store.dispatch(checkDay()), DAY_CHECK_MS);
 
     opened.then(() => {
         sync.start();
         watchConnection((connected) => (connected ? sync.wake() : store.dispatch(phoneChanged({ online: false }))));
         AppState.addEventListener('change', (state) => {
-            checkDay();
+            store.dispatch(checkDay());
             if (state === 'active') sync.start();
             else sync.stop();
         });

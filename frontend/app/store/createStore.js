@@ -1,4 +1,3 @@
-import { dayOf } from '@catering/domain/values/day.js';
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import pLimit from 'p-limit';
@@ -6,6 +5,7 @@ import { replicaReducer } from './replica.js';
 import { createDisk } from './disk.js';
 import { readStorage } from './opening.js';
 import { phoneChanged, phoneSlice } from './phone.js';
+import { checkDay } from './time.js';
 
 /**
  * The Redux store on `{ storage, vault, clock, newId, defaultLanguage }`, and `extra`, the third argument of its
@@ -45,7 +45,8 @@ export function createStore({ storage, vault, clock, newId, defaultLanguage = 'e
         middleware: (defaults) =>
             defaults({ thunk: { extraArgument: extra }, serializableCheck: false, immutableCheck: false }),
     });
-    store.dispatch(phoneChanged({ defaultLanguage, today: dayOf(new Date(clock.now())) }));
+    store.dispatch(phoneChanged({ defaultLanguage }));
+    store.dispatch(checkDay());
     const opened = new Promise((resolve) => {
         extra.flush = persistStore(store, null, resolve).flush;
     });

@@ -1,6 +1,7 @@
 import Refusal from '@catering/domain/records/Refusal.js';
 import { replicaClosed, replicaOpened, outboxReplaced } from './replica.js';
 import { phoneChanged } from './phone.js';
+import { checkDay } from './time.js';
 
 // A change that has left the disk was discarded or confirmed in another tab, which then stored its records too.
 async function reread(disk, { ownerId, outbox: known, drafts }) {
@@ -41,6 +42,7 @@ export const readStorage =
                         storageFault: null,
                     }),
                 );
+                dispatch(checkDay());
             } catch (error) {
                 if (!(error instanceof Refusal)) throw error;
             }

@@ -2,6 +2,7 @@ import Refusal from '@catering/domain/records/Refusal.js';
 import { isWaiting, pulled } from '../store/replica.js';
 import { createInbox } from '../store/inbox.js';
 import { putChanges } from '../store/queue.js';
+import { checkDay } from '../store/time.js';
 import { firstBatch } from './batches.js';
 import { changesToSendBack } from './sendBack.js';
 
@@ -110,6 +111,7 @@ export function createExchange({ dispatch, getState }, { api, cache, clock, flus
         const syncedAt = new Date(clock.now() + phone.clockOffset).toISOString();
         if (isWhole) cache.isDamaged = false;
         dispatch(pulled({ confirmed, cursor: { next: since, epoch, syncedAt }, settled }));
+        dispatch(checkDay());
         answers.clear();
         pulling = null;
     }

@@ -1,6 +1,7 @@
 import Refusal from '@catering/domain/records/Refusal.js';
 import { KEYS } from '../store/diskFormat.js';
 import { phoneChanged } from '../store/phone.js';
+import { checkDay } from '../store/time.js';
 
 // A Date header has whole seconds and arrives late, so a smaller difference says nothing about the clock.
 const CLOCK_TOLERANCE_MS = 2000;
@@ -21,6 +22,7 @@ export function createApi(send, { dispatch, getState }, { clock, credentials, di
         if (!opened || !(Math.abs(measured - known) > CLOCK_TOLERANCE_MS)) return;
         const clockOffset = Math.abs(measured) > CLOCK_TOLERANCE_MS ? measured : 0;
         dispatch(phoneChanged({ clockOffset }));
+        dispatch(checkDay());
         return disk.write([[KEYS.clockOffset, clockOffset]]).catch(() => {});
     }
 

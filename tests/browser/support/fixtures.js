@@ -12,8 +12,9 @@ export const test = base.extend({
     standInOptions: [{}, { option: true }],
 
     /** This test's own server: `{ url, fail(mode), delay(ms), heal() }`. */
-    server: async ({ standInOptions }, use) => {
+    server: async ({ standInOptions, today }, use) => {
         const server = await startStandIn(standInOptions);
+        if (today !== dayOf(new Date())) server.showTime(dateOf(today, '10:00'));
         await use(server);
         await server.close();
     },
@@ -32,11 +33,15 @@ export const test = base.extend({
     /** `signIn(page, link?)` */
     signIn: ({ account }, use) => use((page, link) => signInAs(page, account, link)),
 
-    /** `test.use({ today: '2027-05-09' })` starts each browser's clock at 10:00 on that day. The server's stays real. */
+    /** `test.use({ today: '2027-05-09' })` starts each browser's clock, and the server's `Date`, at 10:00 that day. */
     today: [({}, use) => use(dayOf(new Date())), { option: true }],
 
-    /** `setToday(page, day, time?)` moves a browser's clock, which then runs on. */
-    setToday: ({}, use) => use((page, day, time = '10:00') => page.clock.setSystemTime(dateOf(day, time))),
+    /** `setToday(page, day, time?)` moves a browser's clock and the server's `Date`, which then run on. */
+    setToday: ({ server }, use) =>
+        use(async (page, day, time = '10:00') => {
+            await page.clock.setSystemTime(dateOf(day, time));
+            server.showTime(dateOf(day, time));
+        }),
 
     /** `test.use({ expectedFault: /…/ })` lets through a fault that the test brings about. */
     expectedFault: [null, { option: true }],
