@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FSSAI, GSTIN, hasCheckCharacter, tidyFssai, tidyGstin, tidyUpiId, UPI_ID } from '../values/businessCodes.js';
 import { LIMITS } from '../values/limits.js';
 
 // A field is { kind, schema, required?, fallback?, ... }. `schema` checks a stored value on the phone and the
@@ -38,6 +39,25 @@ export const uuid = () => ({ kind: 'uuid', schema: uuidSchema });
 export const flag = (fallback) => ({ kind: 'flag', fallback, schema: z.boolean(INVALID) });
 export const choice = (options) => ({ kind: 'choice', options, schema: z.enum(options, INVALID) });
 export const scalar = () => ({ kind: 'scalar', schema: z.union([z.number(), text(LIMITS.note)], INVALID) });
+
+// A code is typed as text, and `tidy` gives its stored spelling.
+const code = (tidy, pattern, error) => ({ kind: 'text', tidy, schema: z.string(INVALID).regex(pattern, error) });
+
+export const upiId = () => code(tidyUpiId, UPI_ID, 'invalid_upi_id');
+export const fssai = () => code(tidyFssai, FSSAI, 'invalid_fssai');
+export function gstin() {
+    const field = code(tidyGstin, GSTIN, 'invalid_gstin');
+    return { ...field, schema: field.schema.refine(hasCheckCharacter, 'mistyped_gstin') };
+}
+
+const PICTURE = /^data:image\/(webp|png|jpeg);base64,[A-Za-z0-9+/=]+$/;
+const PICTURE_LENGTH = 100_000;
+
+/** A small picture as a data URL. It travels in its record, so every phone has it offline. */
+export const picture = () => ({
+    kind: 'picture',
+    schema: z.string(INVALID).max(PICTURE_LENGTH, 'photo_too_large').regex(PICTURE, 'not_a_photo'),
+});
 
 /** A weak link neither blocks a delete nor brings its target back. */
 export const link = (table, { weak = false } = {}) => ({ kind: 'link', table, weak, schema: uuidSchema });

@@ -20,7 +20,7 @@ function readField(field, typed) {
     const isBlank = String(typed ?? '').trim() === '';
     const read = isBlank ? { value: null } : (READERS[field.kind]?.(String(typed), field.kind) ?? { value: typed });
     if (read.error) return read;
-    const value = read.value ?? field.fallback ?? null;
+    const value = (read.value && field.tidy ? field.tidy(read.value) : read.value) ?? field.fallback ?? null;
     const error = checkValue(field, value);
     if (error === 'too_long') return { error, values: { max: field.max } };
     if (error === 'too_small' || error === 'too_large') return { error, values: { min: field.min, max: field.max } };

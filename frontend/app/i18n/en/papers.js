@@ -48,4 +48,9 @@ export default {
         'A gentle reminder that {{amount, money}} remains to be paid for your booking. Please send it when you can.',
     'papers.reminder.alreadyPaid': 'If you have already paid, please let us know.',
     'papers.date': 'Date',
+
+    'errors.invalid_gstin': 'A GSTIN has 15 letters and digits, and starts with the 2 digits of its state.',
+    'errors.mistyped_gstin': 'One character of this GSTIN is wrong. Compare it with the certificate.',
+    'errors.invalid_fssai': 'An FSSAI number has 14 digits.',
+    'errors.invalid_upi_id': 'A UPI ID looks like name@bank. Copy it from your UPI app.',
 };

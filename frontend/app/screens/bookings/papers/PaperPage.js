@@ -23,7 +23,7 @@ export default function PaperPage({ route }) {
     const { t } = useLanguage();
     const records = useRecords();
     const today = useToday();
-    const { bookingId, customerPaymentId, kind: asked } = route.params;
+    const { bookingId, paymentId, customerPaymentId = paymentId, kind: asked } = route.params;
     const booking = records.get('booking', bookingId);
     if (!booking) return <MissingPage />;
     const kind = Object.keys(PAPERS).includes(asked) ? asked : 'quotation';
