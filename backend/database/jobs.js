@@ -5,14 +5,15 @@ export const addJob = (sql, job) => sql.insertInto('ai_job').values(job).execute
 export const jobById = (sql, ownerId, id) =>
     sql.selectFrom('ai_job').selectAll().where('owner_id', '=', ownerId).where('id', '=', id).executeTakeFirst();
 
-export async function countJobsSince(sql, ownerId, since) {
-    const { count } = await sql
+/** One entry for each job: its error, or null. */
+export async function jobErrorsSince(sql, ownerId, since) {
+    const rows = await sql
         .selectFrom('ai_job')
-        .select(({ fn }) => fn.countAll().as('count'))
+        .select('error')
         .where('owner_id', '=', ownerId)
         .where('created_at', '>=', since)
-        .executeTakeFirst();
-    return Number(count);
+        .execute();
+    return rows.map(({ error }) => error);
 }
 
 /** Resolves to false when the job has ended or been erased: an outcome, once written, never changes. */

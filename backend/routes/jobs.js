@@ -8,13 +8,18 @@ import { readInput } from '../services/readInput.js';
 const MOST_DISHES = 500;
 const MOST_LINES = 2000;
 const MOST_PLATES = 10_000_000;
+// The longest kirana list, with names of a usual length in both scripts.
+const MOST_BYTES = 512 * 1024;
+
+const listOf = (entry, most) => z.array(z.unknown()).max(most).pipe(z.array(entry)).default([]);
 
 const named = (shape) =>
     z
         .object({ name_en: name().schema.nullish(), name_mr: name().schema.nullish(), ...shape })
         .refine(({ name_en, name_mr }) => name_en?.trim() || name_mr?.trim(), { path: ['name_en'] });
 
-const missingDish = named({ id: name().schema, plates: z.int().min(0).max(MOST_PLATES) });
+const dish = { veg: z.boolean().nullish() };
+const missingDish = named({ ...dish, id: name().schema, plates: z.int().min(0).max(MOST_PLATES) });
 const kiranaLine = named({
     id: name().schema,
     unit: z.enum(UNITS),
@@ -24,13 +29,13 @@ const kiranaLine = named({
 
 const jobBody = z.discriminatedUnion('kind', [
     z.object({ kind: z.literal('menu_upload'), input_key: uuidSchema }),
-    z.object({ kind: z.literal('ingredients'), input_key: uuidSchema.nullish(), payload: named() }),
+    z.object({ kind: z.literal('ingredients'), input_key: uuidSchema.nullish(), payload: named(dish) }),
     z.object({
         kind: z.literal('kirana'),
         input_key: uuidSchema.nullish(),
         payload: z.object({
-            missing: z.array(missingDish).max(MOST_DISHES).default([]),
-            lines: z.array(kiranaLine).max(MOST_LINES).default([]),
+            missing: listOf(missingDish, MOST_DISHES),
+            lines: listOf(kiranaLine, MOST_LINES),
         }),
     }),
 ]);
@@ -41,7 +46,7 @@ export default async function jobRoutes(app, { database, settings }) {
     );
     app.addHook('onClose', () => jobs.close());
 
-    app.post('/ai/jobs', async (request, reply) => {
+    app.post('/ai/jobs', { bodyLimit: MOST_BYTES }, async (request, reply) => {
         const job = await jobs.submit(request.ownerId, readInput(jobBody, request.body));
         return reply.code(202).send(job);
     });

@@ -112,6 +112,33 @@ test('at the deadline running and waiting jobs fail', async (t) => {
     }
 });
 
+test('a job that timed out after waiting for the reader is not one of the 30', async (t) => {
+    const { server, owner, submit } = await setUp(t, { aiEngines: { menu_upload: silentEngine }, aiTimeoutMs: 1500 });
+    const menu = { kind: 'menu_upload', input_key: await newPhoto(server, owner) };
+    async function acceptedOf(count) {
+        const accepted = (await Promise.all(Array.from({ length: count }, () => submit(menu)))).filter(({ id }) => id);
+        for (const job of accepted) await jobWhen(owner, job);
+        return accepted.length;
+    }
+    // The first of each crowd has the reader from the start, and counts. No more than 30 a day are free.
+    assert.deepEqual([await acceptedOf(10), await acceptedOf(40), await acceptedOf(40)], [10, 29, 21]);
+    assert.equal((await submit(menu)).error, 'ai_limit_reached');
+});
+
+test('the longest kirana list is taken, and a longer list or a larger body is refused', async (t) => {
+    const { owner } = await setUp(t, { aiEngines: { kirana: silentEngine } });
+    const names = { id: crypto.randomUUID(), name_en: 'Paneer butter masala', name_mr: 'पनीर बटर मसाला' };
+    const missing = new Array(500).fill({ ...names, plates: 1000, veg: true });
+    const lines = new Array(2000).fill({ ...names, unit: 'kg', qty: 120.125, spare: 12.5 });
+    const post = (payload) => owner.send('POST', '/ai/jobs', { kind: 'kirana', payload });
+    assert.equal((await post({ missing, lines })).status, 202);
+    assert.deepEqual((await post({ lines: new Array(100_000).fill({}) })).body, {
+        error: 'bad_request',
+        field: 'lines',
+    });
+    assert.equal((await post({ lines: new Array(200_000).fill({}) })).status, 413);
+});
+
 test('the work stops at the deadline', async (t) => {
     const { owner, job, pid } = await startBlocked(t, { aiTimeoutMs: 4000 });
     assert.equal((await jobWhen(owner, job)).error, 'job_timed_out');

@@ -1,7 +1,7 @@
+import pLimit from 'p-limit';
 import { updatePendingJob } from '../../../database/jobs.js';
 import { loadPhoto } from '../../media/photos.js';
 import JobFailure from './JobFailure.js';
-import { lane } from './lane.js';
 import { runInChild } from './runInChild.js';
 
 // An engine is a module whose default export is `(input, { onProgress }) => result`.
@@ -15,21 +15,22 @@ const HEARTBEAT_MS = 1000;
 const QUICK_JOBS_AT_ONCE = 2;
 
 const INTERRUPTED = { code: 'job_interrupted' };
-const TIMED_OUT = { code: 'job_timed_out' };
+export const TIMED_OUT = { code: 'job_timed_out' };
+// Other jobs took some of its time. Clients see it as any time-out.
+export const CROWDED_OUT = { code: 'job_crowded_out' };
 
 const failedWith = ({ code }) => ({ status: 'failed', error: code });
 export const AS_INTERRUPTED = failedWith(INTERRUPTED);
 
 /** Runs the jobs that this server accepted. Menus have a lane of their own, so that quick jobs never wait for one. */
 export function jobRunner(sql, { aiEngines, aiTimeoutMs, menuReaders }, report) {
-    const [menuLane, quickLane] = [lane(menuReaders), lane(QUICK_JOBS_AT_ONCE)];
+    const [menuLane, quickLane] = [pLimit(menuReaders), pLimit(QUICK_JOBS_AT_ONCE)];
     const active = new Map();
 
-    function work({ kind, owner_id, input_key }, payload, controls) {
-        const engine = aiEngines[kind] ?? ENGINES[kind];
-        if (kind !== 'menu_upload') return quickLane(() => runInChild(engine, payload, controls), controls.signal);
-        const read = async () => runInChild(engine, await loadPhoto(sql, owner_id, input_key), controls);
-        return menuLane(read, controls.signal);
+    async function work({ kind, owner_id, input_key }, payload, controls) {
+        controls.signal.throwIfAborted();
+        const input = kind === 'menu_upload' ? await loadPhoto(sql, owner_id, input_key) : payload;
+        return runInChild(aiEngines[kind] ?? ENGINES[kind], input, controls);
     }
 
     async function run(job, payload, { signal }, stop) {
@@ -42,9 +43,12 @@ export function jobRunner(sql, { aiEngines, aiTimeoutMs, menuReaders }, report) 
             if (!stillWanted) stop(INTERRUPTED);
         }
         const heartbeat = setInterval(() => beat().catch(report), HEARTBEAT_MS);
-        const deadline = setTimeout(() => stop(TIMED_OUT), aiTimeoutMs);
+        const lane = job.kind === 'menu_upload' ? menuLane : quickLane;
+        const waits = lane.activeCount + lane.pendingCount >= lane.concurrency;
+        // The jobs ahead have earlier deadlines, so a job's turn always comes by its own.
+        const deadline = setTimeout(() => stop(waits ? CROWDED_OUT : TIMED_OUT), aiTimeoutMs);
         try {
-            const result = await work(job, payload, { signal, onProgress });
+            const result = await lane(() => work(job, payload, { signal, onProgress }));
             return { status: 'done', progress: 100, result: JSON.stringify(result) };
         } catch (fault) {
             if (fault instanceof JobFailure) return failedWith(fault);

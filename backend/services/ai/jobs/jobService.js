@@ -4,7 +4,7 @@ import { lockAccount } from '../../../database/accounts.js';
 import * as jobs from '../../../database/jobs.js';
 import ApiError from '../../ApiError.js';
 import { claimForJob, removeUnusedPhotos } from '../../media/photos.js';
-import { AS_INTERRUPTED, jobRunner } from './jobRunner.js';
+import { AS_INTERRUPTED, CROWDED_OUT, jobRunner, TIMED_OUT } from './jobRunner.js';
 
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
@@ -22,9 +22,16 @@ const shown = ({ id, kind, status, input_key, progress, result = null, error = n
     input_key,
     progress: progress / 100,
     result: JSON.parse(result),
-    error,
+    error: error === CROWDED_OUT.code ? TIMED_OUT.code : error,
     created_at,
 });
+
+// Jobs that timed out after waiting are free, up to a second day's worth, so that no account can hold the reader all day.
+async function jobsUsedToday(sql, ownerId, now) {
+    const errors = await jobs.jobErrorsSince(sql, ownerId, startOfIndianDay(now).toISOString());
+    const crowdedOut = errors.filter((error) => error === CROWDED_OUT.code).length;
+    return errors.length - Math.min(crowdedOut, LIMITS.aiJobsPerDay);
+}
 
 async function tidy(sql) {
     const now = new Date();
@@ -59,8 +66,8 @@ export async function startJobService(sql, settings, report) {
                 // The lock makes counting and adding one step, on any number of servers.
                 if (!(await lockAccount(transaction, ownerId))) throw new ApiError('unauthorized');
                 const now = new Date();
-                const today = await jobs.countJobsSince(transaction, ownerId, startOfIndianDay(now).toISOString());
-                if (today >= LIMITS.aiJobsPerDay) throw new ApiError('ai_limit_reached');
+                const used = await jobsUsedToday(transaction, ownerId, now);
+                if (used >= LIMITS.aiJobsPerDay) throw new ApiError('ai_limit_reached');
                 if (input_key) await claimForJob(transaction, ownerId, input_key);
                 const times = { created_at: now.toISOString(), seen_at: now.toISOString() };
                 const row = {
