@@ -32,11 +32,15 @@ test("a suggested recipe reuses the owner's ingredients in their units, and make
     );
 });
 
-test('dishes already on the menu, in either script, start unticked', () => {
-    const records = recordsFrom({ menu_item: [{ name_en: 'Puran Poli' }] });
-    const items = [{ name_mr: 'पुरणपोळी' }, { name_en: 'puranpoli' }, { name_en: 'Gul Poli' }];
+test('a dish already on the menu starts unticked, and one that only sounds like it stays', () => {
+    const records = recordsFrom({ menu_item: [{ name_en: 'Puran Poli' }, { name_mr: 'बटाटा भाजी' }] });
+    const items = [{ name_en: 'puranpoli' }, { name_mr: 'बटाटा भजी' }, { name_en: 'Gul Poli' }];
     assert.deepEqual(
-        menuCandidates(records, [{ name: 'Sweets', items }]).map(({ isTicked }) => isTicked),
-        [false, false, true],
+        menuCandidates(records, [{ name: 'All', items }]).map(({ isTicked, alike }) => [isTicked, alike?.name_mr]),
+        [
+            [false, undefined],
+            [true, 'बटाटा भाजी'],
+            [true, undefined],
+        ],
     );
 });

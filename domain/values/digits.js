@@ -7,10 +7,15 @@ export const latinDigits = (text) => text.replace(/[०-९]/g, (digit) => digit
 export const devanagariDigits = (text) =>
     text.replace(/[0-9]/g, (digit) => String.fromCharCode(DEVANAGARI_ZERO + Number(digit)));
 
-/** Text with Latin digits, and without the outer spaces and invisible marks that come along with a paste. */
+// Whatever Unicode says is drawn as nothing, and control characters other than white space.
+const INVISIBLE = /(?![\t-\r])[\p{Default_Ignorable_Code_Point}\p{Cf}\p{Cc}]/gu;
+
+/** Text without the marks that come along with a paste and cannot be seen. */
+export const visibleText = (text) => text.replace(INVISIBLE, '');
+
+/** Text with Latin digits and single spaces, and with nothing in it that cannot be seen. */
 export const plainTyping = (text) =>
-    latinDigits(text)
-        .replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '')
+    latinDigits(visibleText(text))
         .replace(/[\u2010-\u2015\u2212]/g, '-')
         .replace(/\s+/g, ' ')
         .trim();

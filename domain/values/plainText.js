@@ -1,18 +1,25 @@
-import { latinDigits } from './digits.js';
+import { latinDigits, visibleText } from './digits.js';
+import { standardText } from './standardText.js';
 
-// Accents, the nukta and invisible joiners. Without them the eyelash ra's two encodings (ऱ्, and र् + ZWJ) are one.
-const UNHEARD = /[\u0300-\u036f\u093c\u200b-\u200f\u2060'’]/g;
+// Accents, apostrophes and the nukta, which also makes the eyelash ra (ऱ्) a plain one.
+const UNHEARD = /[\u0300-\u036f\u093c'’]/g;
 
 const BETWEEN_WORDS = /[^\p{L}\p{M}\p{N}]+/u;
 
+export const hasDevanagari = (text) => /[\u0900-\u0963\u0972]/.test(text);
+
 /** Lower-case words with Latin digits, the same however a keyboard encoded them. Vowel signs stay: काळे is not काळा. */
 export const plainWords = (text) =>
-    latinDigits(text.normalize('NFKD').toLowerCase().replace(UNHEARD, ''))
-        .replace(/अॅ|ॲ/g, 'ऍ')
-        .replace(/अॉ|आॅ/g, 'ऑ')
-        .replace(/ाॅ/g, 'ॉ')
+    latinDigits(standardText(visibleText(text)).normalize('NFKD').toLowerCase().replace(UNHEARD, ''))
         .split(BETWEEN_WORDS)
         .filter(Boolean);
 
 /** The same, written as one word. */
 export const plainLetters = (text) => plainWords(text).join('');
+
+// Marathi speech has one i and one u, so people write either length; and a nasal is written as a dot or as a half letter.
+const FREE_SPELLINGS = { 'ी': 'ि', 'ू': 'ु', ई: 'इ', ऊ: 'उ' };
+const FREELY_SPELT = /[ीूईऊ]|ङ्(?=[क-घ])|ञ्(?=[च-झ])|ण्(?=[ट-ढ])|न्(?=[ट-ढत-ध])|म्(?=[प-भ])/g;
+
+/** One of `plainWords` without the differences that never make another word: तूप is तुप, and कान्दा is कांदा. */
+export const oneSpelling = (word) => word.replace(FREELY_SPELT, (found) => FREE_SPELLINGS[found] ?? 'ं');

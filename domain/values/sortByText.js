@@ -3,14 +3,14 @@ import { plainWords } from './plainText.js';
 
 const NUMBER_WIDTH = 12;
 
-// Unicode's order is the Marathi alphabet's, except that ळ, क्ष and ज्ञ come last, after ह (U+0939).
-const LAST_LETTERS = { ळ: '\u093a1', क्ष: '\u093a2', ज्ञ: '\u093a3' };
+// Unicode's order is the Marathi alphabet's, except that ॲ is a vowel, and ळ, क्ष and ज्ञ come last, after ह (U+0939).
+const MOVED_LETTERS = { ॲ: 'ऍ', ळ: '\u093a1', क्ष: '\u093a2', ज्ञ: '\u093a3' };
 
 const sortKey = remembering((text) =>
     plainWords(text)
         .join(' ')
         .replace(/\d+/g, (number) => number.padStart(NUMBER_WIDTH, '0'))
-        .replace(/ळ|क्ष|ज्ञ/g, (letter) => LAST_LETTERS[letter]),
+        .replace(/ॲ|ळ|क्ष|ज्ञ/g, (letter) => MOVED_LETTERS[letter]),
 );
 
 /** A sorted copy, the same on every phone: numbers by value, then Latin letters in any case, then Devanagari. */

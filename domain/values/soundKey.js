@@ -8,7 +8,7 @@ const CONSONANTS = lettersOf(
         'पp फph बb भbh मm यy रr लl ळl वv शsh षsh सs हh',
 );
 const OTHER_LETTERS = lettersOf(
-    'अa आa इi ईi उu ऊu ऋru ऍa एe ऐai ऑo ओo औau ॐom ाa िi ीi ुu ूu ृru ॅa ेe ैai ॉo ोo ौau ंn ँn ः ्',
+    'अa आa इi ईi उu ऊu ऋru ॲa एe ऐai ऑo ओo औau ॐom ाa िi ीi ुu ूu ृru ॅa ेe ैai ॉo ोo ौau ंn ँn ः ्',
 );
 
 const romanise = (word) =>
@@ -63,7 +63,7 @@ const UNSPOKEN_IN_ENGLISH = [
     [/tch/g, 'ch'],
 ];
 
-const ENGLISH_SPELLING = /[ॅॉँऍऑ]|^व्ह|c(?!h)|ll$|ea|oa|o[iu]|igh|aw(?![aeiou])/;
+const ENGLISH_SPELLING = /[ॅॉँॲऑ]|^व्ह|c(?!h)|ll$|ea|oa|o[iu]|igh|aw(?![aeiou])/;
 
 /**
  * A word's consonants, for English words whose vowels Marathi writes as they are heard: hall is हॉल, rice is राईस.

@@ -35,6 +35,7 @@ export default {
     'common.englishName': 'Name in English',
     'common.marathiName': 'Name in Marathi',
     'common.eitherName': 'One of the two names is enough.',
+    'common.useName': 'Use “{{name}}”',
     'common.nothingYet': 'Nothing here yet',
     'common.nothingFound': 'Nothing found',
     'common.nothingFoundHint': 'Try fewer letters, in English or Marathi.',

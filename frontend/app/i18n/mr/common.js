@@ -35,6 +35,7 @@ export default {
     'common.englishName': 'इंग्रजी नाव',
     'common.marathiName': 'मराठी नाव',
     'common.eitherName': 'दोनपैकी एक नाव पुरेसे आहे.',
+    'common.useName': '“{{name}}” वापरा',
     'common.nothingYet': 'इथे अजून काही नाही',
     'common.nothingFound': 'काही सापडले नाही',
     'common.nothingFoundHint': 'थोडीच अक्षरे लिहून पाहा, मराठीत किंवा इंग्रजीत.',
