@@ -14,6 +14,7 @@ export function addressedTo({ records, kit: { t, format } }, booking, { referenc
         facts: [
             { label: t('papers.customer'), value: customer?.name },
             { label: t('papers.mobile'), value: format.phone(customer?.phone) },
+            { label: t('papers.gstin'), value: customer?.gstin },
             { label: t('papers.reference'), value: reference },
             { label: t('papers.date'), value: format.day(day) },
         ],
