@@ -3,7 +3,7 @@ import { typedFrom } from '../records/readForm.js';
 import { TABLES } from '../records/tables.js';
 import { pick } from '../values/collections.js';
 import { atTodaysPrices, offeredDishIds, todaysPrice } from './bookingMenu.js';
-import { agreedPackagePrice, dishesOf } from './pricing.js';
+import { agreedPackagePrice, dishesOf } from './bill.js';
 
 // A draft is all that the booking form holds, as plain JSON that can be stored: DRAFT_FIELDS as typed, and
 //   id            the booking's, chosen when the form opens, so that a double tap saves once

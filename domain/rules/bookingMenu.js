@@ -1,7 +1,7 @@
 import { derivedId } from '../records/derivedId.js';
 import { historyOf } from './bookingLog.js';
 import { ascending } from './sorting.js';
-import { dishesOf, priceOf, priceTerms } from './pricing.js';
+import { billOf, dishesOf, linesOf, priceTerms } from './bill.js';
 
 /** A dish has one row in a booking, however and on whichever phone it was added. */
 export const bookingItemId = (bookingId, dishId) => derivedId('booking_item', bookingId, dishId);
@@ -69,7 +69,7 @@ export function atTodaysPrices(records, booking) {
     const packagePrice = booking.package_id && todaysPrice(records, 'package', booking.package_id);
     const differs =
         added.length + dropped.length + repriced.length > 0 || packagePrice !== (booking.package_price ?? packagePrice);
-    const before = priceOf(records, booking);
-    const after = priceTerms({ ...booking, package_price: packagePrice }, dishes);
+    const before = billOf(records, booking);
+    const after = priceTerms({ ...booking, package_price: packagePrice }, dishes, linesOf(records, booking));
     return { differs, before, after, packagePrice, dishes, added, dropped, repriced };
 }

@@ -3,13 +3,21 @@ import { LIMITS } from '../values/limits.js';
 import { DRAFT_FIELDS, menuOfDraft } from './bookingDraft.js';
 import { customerWithPhone } from './customers.js';
 import { whyNotOn } from './statusChanges.js';
-import { priceTerms } from './pricing.js';
+import { priceTerms, rowsOfPrice } from './bill.js';
+import { sumMoney } from '../values/money.js';
 
 const UNREAD = { headcount: null, rate_per_plate: null, manual_total: null, extra_charges: 0, discount: 0 };
 
 // An amount that cannot be read gives no total, where skipping it would show the customer a wrong one.
 function priceValues(values, dishes, errors) {
     const price = priceTerms({ ...UNREAD, ...values }, dishes);
+    const added = dishes.filter((dish) => !dish.from_package && dish.price_per_plate > 0);
+    const perPlate = sumMoney(added, (dish) => dish.price_per_plate);
+    price.uncharged =
+        price.basis === 'package' && perPlate > 0
+            ? { dishes: added, perPlate, rate: sumMoney([values.package_price, perPlate]) }
+            : null;
+    price.unpriced = price.basis === 'dishes' ? dishes.filter((dish) => dish.price_per_plate === 0) : [];
     if (errors.manual_total || (errors.rate_per_plate && price.basis !== 'manual')) {
         const basis = errors.manual_total ? 'manual' : 'rate';
         return { ...price, basis, perPlate: null, subtotal: null, total: null, uncharged: null, unpriced: [] };
@@ -34,10 +42,11 @@ function eventErrors(values, draft, saved, today) {
     };
 }
 
-function priceErrors(values, dishes, { basis, subtotal, total, discount }) {
+function priceErrors(values, dishes, { basis, subtotal, total }) {
     return {
         dishes: dishes.length === 0 && !values.package_id && { code: 'menu_needed' },
-        discount: subtotal !== null && discount > subtotal && { code: 'discount_too_large', values: { subtotal } },
+        discount: subtotal !== null &&
+            values.discount > subtotal && { code: 'discount_too_large', values: { subtotal } },
         [basis === 'manual' ? 'manual_total' : 'rate_per_plate']: total > LIMITS.amount && {
             code: 'total_too_large',
             values: { max: LIMITS.amount },
@@ -74,7 +83,7 @@ export function readDraft(records, draft, today) {
         values,
         customer,
         dishes,
-        price,
+        price: { ...price, rows: price.total === null ? [] : rowsOfPrice(records, price, [], values.extra_note) },
         previous: draft.opened && priceTerms(draft.opened.booking, draft.opened.dishes),
         errors: Object.fromEntries(Object.entries(found).filter(([, error]) => error)),
     };

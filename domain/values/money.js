@@ -10,3 +10,9 @@ export const sumMoney = (list, pick = (amount) => amount) =>
 export const subtractMoney = (amount, less) => toRupees(toPaise(amount) - toPaise(less));
 
 export const multiplyMoney = (amount, times) => toRupees(toPaise(amount) * times);
+
+/** `amount × part ÷ whole` to the nearest paisa, a half going up. `part` and `whole` are whole numbers. */
+export function shareOfMoney(amount, part, whole) {
+    const raised = 2 * toPaise(amount) * part + whole;
+    return toRupees((raised - (raised % (2 * whole))) / (2 * whole));
+}

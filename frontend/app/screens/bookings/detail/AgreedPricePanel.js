@@ -37,7 +37,7 @@ export default function AgreedPricePanel({ booking }) {
 
     return (
         <Panel title={t('detail.price')} icon="tag">
-            <PriceLines price={before} extraNote={booking.extra_note} />
+            <PriceLines bill={before} />
             {differs && isOpen && (
                 <Notice text={t('detail.pricesDiffer')}>
                     <PillButton compact variant="outlined" title={t('detail.updatePrices')} onPress={update} />

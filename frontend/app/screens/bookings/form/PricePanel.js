@@ -9,7 +9,7 @@ import FormField from '../../../forms/FormField.js';
 import OptionalFields from './OptionalFields.js';
 import PriceLines from '../bill/PriceLines.js';
 
-export default function PricePanel({ form, draft, reading: { price, values, errors } }) {
+export default function PricePanel({ form, draft, reading: { price, errors } }) {
     const { t, format } = useLanguage();
     const records = useRecords();
 
@@ -32,7 +32,7 @@ export default function PricePanel({ form, draft, reading: { price, values, erro
         { name: 'discount', label: t('price.discount') },
         {
             name: 'extra_charges',
-            label: t('price.extra'),
+            label: t('bill.extra'),
             after: <FormField form={form} name="extra_note" label={t('bookingForm.extraNote')} />,
         },
         { name: 'manual_total', label: t('price.basis.manual'), hint: t('bookingForm.manualHint') },
@@ -66,7 +66,7 @@ export default function PricePanel({ form, draft, reading: { price, values, erro
                 <Notice tone="warning" text={t('bookingForm.unpriced', { names: namesOf(unpriced) })} />
             )}
             <OptionalFields form={form} draft={draft} inputs={optional} />
-            {price.total !== null && !errors.discount && <PriceLines price={price} extraNote={values.extra_note} />}
+            {price.total !== null && !errors.discount && <PriceLines bill={price} />}
         </Panel>
     );
 }

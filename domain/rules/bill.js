@@ -1,0 +1,130 @@
+import { cached } from '../values/caches.js';
+import { multiplyMoney, shareOfMoney, subtractMoney, sumMoney } from '../values/money.js';
+import { sumQuantity } from '../values/quantity.js';
+import { ascending } from './sorting.js';
+
+/** A booking's `booking_item` rows: its dishes at their agreed prices. */
+export const dishesOf = (records, booking) => records.where('booking_item', 'booking_id', booking.id);
+
+const inOrder = cached((lines) =>
+    [...lines].sort(
+        ascending(
+            (line) => line.sort,
+            (line) => line.created_at,
+            (line) => line.id,
+        ),
+    ),
+);
+
+/** A booking's `booking_line` rows, in the owner's order. */
+export const linesOf = (records, booking) => inOrder(records.where('booking_line', 'booking_id', booking.id));
+
+/** The package price that a booking holds. The field is optional in the API; without it the package's own applies. */
+export const agreedPackagePrice = (records, booking) =>
+    booking.package_id &&
+    (booking.package_price ?? records.stored('package', booking.package_id)?.price_per_plate ?? 0);
+
+/** What a line is called: its own names, else its dish's. `format.name` takes either. */
+export const namesOfLine = (records, line) =>
+    line.name_en || line.name_mr ? line : (records.stored('menu_item', line.menu_item_id) ?? line);
+
+export const amountOfLine = ({ qty, rate }) => shareOfMoney(rate, Math.round(qty * 1000), 1000);
+
+const sumOfDishes = cached((dishes) => sumMoney(dishes, (dish) => dish.price_per_plate));
+const sumOfLines = cached((lines) => sumMoney(lines, amountOfLine));
+
+// A package that was never given a price leaves the price to its dishes, so that it is not served free.
+function basisOf(terms, dishes, lines) {
+    if (terms.manual_total !== null) return 'manual';
+    if (terms.rate_per_plate !== null) return 'rate';
+    if (terms.package_id) return terms.package_price > 0 ? 'package' : 'dishes';
+    return dishes.length === 0 && lines.length > 0 ? 'lines' : 'dishes';
+}
+
+const PER_PLATE = {
+    manual: () => null,
+    lines: () => null,
+    rate: (terms) => terms.rate_per_plate,
+    package: (terms) => terms.package_price,
+    dishes: (terms, dishes) => (dishes.length > 0 ? sumOfDishes(dishes) : null),
+};
+
+function withTax(amount, rate, isIncluded) {
+    const hundredths = Math.round(rate * 100);
+    const half = shareOfMoney(amount, hundredths, 2 * (10_000 + (isIncluded ? hundredths : 0)));
+    return {
+        taxable: isIncluded ? sumMoney([amount, -half, -half]) : amount,
+        cgst: half,
+        sgst: half,
+        total: isIncluded ? amount : sumMoney([amount, half, half]),
+    };
+}
+
+/**
+ * The figures of `terms`, a booking's fields, with its dishes and lines.
+ *   basis      the price in force: 'manual', 'rate', 'package', 'dishes', or 'lines' for an order of lines alone
+ *   plates     those charged: the headcount, or the plates served if more
+ *   perPlate   null under a manual total, for lines alone, or while there is no price
+ *   subtotal   food and lines; null, like `food` and `total`, until there is a headcount and a price
+ *   taxRate    0 without GST, and then `taxable` is the total
+ */
+export function priceTerms(terms, dishes, lines = []) {
+    const { headcount, plates_served: served = null, extra_charges: extraCharges, discount } = terms;
+    const basis = basisOf(terms, dishes, lines);
+    const perPlate = PER_PLATE[basis](terms, dishes);
+    const plates = basis === 'lines' ? 0 : headcount && Math.max(headcount, served ?? 0);
+    const byPlate = plates && perPlate !== null ? multiplyMoney(perPlate, plates) : null;
+    const food = basis === 'lines' ? 0 : (terms.manual_total ?? byPlate);
+    const [taxRate, taxIncluded] = [terms.tax_rate ?? 0, terms.tax_rate > 0 && terms.tax_included];
+    const given = { basis, headcount, served, plates, perPlate, food, extraCharges, discount, taxRate, taxIncluded };
+    if (food === null) return { ...given, subtotal: null, total: null };
+    const subtotal = sumMoney([food, sumOfLines(lines)]);
+    const charged = sumMoney([subtotal, extraCharges]);
+    // One phone can lower the headcount while another gives a discount.
+    const taken = Math.min(discount, charged);
+    return { ...given, subtotal, discount: taken, ...withTax(subtractMoney(charged, taken), taxRate, taxIncluded) };
+}
+
+const lastPriced = new WeakMap();
+
+function priceOf(records, booking) {
+    const [dishes, lines] = [dishesOf(records, booking), linesOf(records, booking)];
+    const packagePrice = agreedPackagePrice(records, booking);
+    const last = lastPriced.get(booking);
+    if (last?.dishes === dishes && last.lines === lines && last.packagePrice === packagePrice) return last.price;
+    let price = priceTerms({ ...booking, package_price: packagePrice }, dishes, lines);
+    // Two phones can each drop one of its last two dishes.
+    if (price.total === null)
+        price = { ...priceTerms({ ...booking, rate_per_plate: 0 }, dishes, lines), basis: 'dishes' };
+    lastPriced.set(booking, { dishes, lines, packagePrice, price });
+    return price;
+}
+
+export const totalOf = (records, booking) => priceOf(records, booking).total;
+
+/** The rows that explain a price that has a total. All but `taxable` and a tax that is `included` add up to it. */
+export function rowsOfPrice(records, price, lines, extraNote) {
+    const { basis, headcount, served, plates, perPlate, extraCharges, discount, taxRate } = price;
+    const half = { rate: taxRate / 2, included: price.taxIncluded };
+    return [
+        basis !== 'lines' && { kind: 'food', amount: price.food, basis, headcount, served, plates, rate: perPlate },
+        ...lines.map((line) => ({ kind: 'line', amount: amountOfLine(line), line, names: namesOfLine(records, line) })),
+        extraCharges > 0 && { kind: 'extra', amount: extraCharges, note: extraNote },
+        discount > 0 && { kind: 'discount', amount: -discount },
+        taxRate > 0 && { kind: 'taxable', amount: price.taxable },
+        taxRate > 0 && { kind: 'cgst', amount: price.cgst, ...half },
+        taxRate > 0 && { kind: 'sgst', amount: price.sgst, ...half },
+    ].filter(Boolean);
+}
+
+/** A saved booking's bill: the figures of `priceTerms`, which are always numbers here, and `rows`. */
+export function billOf(records, booking) {
+    const price = priceOf(records, booking);
+    return { ...price, rows: rowsOfPrice(records, price, linesOf(records, booking), booking.extra_note) };
+}
+
+/** The plates to cook or count: those charged, and the guests on lines. An order of lines alone can have none. */
+export function platesOf(records, booking) {
+    const guests = linesOf(records, booking).filter((line) => line.unit === 'guest');
+    return priceOf(records, booking).plates + Math.ceil(sumQuantity(guests, (line) => line.qty));
+}
