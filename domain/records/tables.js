@@ -138,6 +138,7 @@ const definitions = {
             amount: required(money({ signed: true })),
             mode: defaulted(choice(choices.PAYMENT_MODES), 'cash'),
             note: note(),
+            batch_id: uuid(),
             voided_at: timestamp(),
             void_reason: note(),
         },

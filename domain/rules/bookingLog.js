@@ -19,6 +19,7 @@ export const LOG_KINDS = {
     dish_added: { to: 'menu_item' },
     dish_dropped: { from: 'menu_item' },
     total: { from: 'money', to: 'money' },
+    quotation_sent: { to: 'money' }, // the whole occasion's
     payment: { to: 'money' },
     confirmed: {},
     confirmed_by_payment: { to: 'customer_payment' }, // taken on another function; `statusOf` reads this row

@@ -8,6 +8,7 @@ const confirmedBy = (payment, records) =>
 // Every table that `balanceOf` reads, with the bookings that one of its rows bears on.
 const BOOKINGS_BY_TABLE = {
     booking: (row) => row,
+    booking_adjustment: itsBooking,
     booking_item: itsBooking,
     booking_log: itsBooking,
     customer_payment: (row, records) => [row, ...confirmedBy(row, records)].map((one) => itsBooking(one, records)),

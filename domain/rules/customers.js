@@ -13,7 +13,7 @@ export function customerWithPhone(records, phone, exceptId) {
 }
 
 /**
- * `{ bookings, payments, total, paid, due, refundDue }` for a customer, lists newest first.
+ * `{ bookings, payments, total, paid, due, tds, letGo, refundDue, kept }` for a customer, lists newest first.
  * Enquiries are owed nothing, and a refund due on one occasion is not set against what another owes.
  */
 export function accountOf(records, customerId) {
@@ -26,6 +26,9 @@ export function accountOf(records, customerId) {
         total: sumMoney(firm, ({ total }) => total),
         paid: sumMoney(balances, ({ paid }) => paid),
         due: sumMoney(firm, ({ due }) => due),
+        tds: sumMoney(firm, ({ tds }) => tds),
+        letGo: sumMoney(firm, ({ letGo }) => letGo),
+        kept: sumMoney(balances, ({ kept }) => kept),
         refundDue: sumMoney(balances, ({ refundDue }) => refundDue),
     };
 }

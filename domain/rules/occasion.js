@@ -1,6 +1,6 @@
 import { subtractMoney, sumMoney } from '../values/money.js';
 import { byEventTime } from './sorting.js';
-import { paidOn } from './payments.js';
+import { adjustedOn, paidOn } from './payments.js';
 import { totalOf } from './pricing.js';
 import { referenceOf } from './reference.js';
 import { hasPassed, isFirm, statusOf } from './status.js';
@@ -29,26 +29,79 @@ export function quotationOf(records, booking) {
     return { functions, total: sumTotals(records, functions) };
 }
 
+const atLeastZero = (amount) => Math.max(0, amount);
+
+// What was deducted or let go only closes a gap: when the total drops later, it never turns into money to give back.
+function closing(gap, { tds, letGo }) {
+    const deducted = Math.min(tds, gap);
+    const left = subtractMoney(gap, deducted);
+    const waived = Math.min(letGo, left);
+    return { tds: deducted, letGo: waived, due: subtractMoney(left, waived) };
+}
+
+function rowsOf(balance) {
+    const { stage, quoted, total, paid, ahead, tds, letGo, undecided } = balance;
+    const outcome = outcomeOf(balance);
+    if (stage === 'cancelled') return [outcome];
+    return [
+        undecided.length > 0 && { kind: 'allFunctions', amount: quoted },
+        { kind: 'total', amount: total },
+        { kind: 'received', amount: paid },
+        ahead > 0 && { kind: 'ahead', amount: ahead },
+        tds > 0 && { kind: 'tds', amount: tds },
+        letGo > 0 && { kind: 'letGo', amount: letGo },
+        outcome,
+    ].filter(Boolean);
+}
+
 /**
- * The one balance of a booking's occasion.
+ * The one account of a booking's occasion.
  *   stage       'firm' once a function is confirmed, 'quoted' until then (nothing is owed yet), or 'cancelled'
  *   functions   those whose totals make up `total`
+ *   undecided   the enquiries beside confirmed functions, which count only in `quoted`
  *   paid        payments less refunds, on every function; also the most that can be refunded
+ *   ahead       the part of `paid` beyond `total` that stands towards the undecided functions
+ *   tds, letGo  as far as they close the balance
  *   due, refundDue, kept   never negative, and at most one of them is above zero
+ *   rows        `[{ kind, amount }]`, to be drawn in order; the last is the outcome
  * `confirming` lists ids of enquiries to count as confirmed.
  */
 export function balanceOf(records, booking, confirming = []) {
     const all = functionsOf(records, booking);
-    const paid = paidOn(records, all);
     const standing = all.filter(({ status }) => status !== 'cancelled');
-    if (standing.length === 0)
-        return { stage: 'cancelled', functions: [], total: 0, paid, due: 0, refundDue: 0, kept: Math.max(0, paid) };
     const firm = standing.filter((one) => isFirm(statusOf(records, one)) || confirming.includes(one.id));
     const functions = firm.length > 0 ? firm : standing;
+    const undecided = standing.filter((one) => !functions.includes(one));
     const total = sumTotals(records, functions);
-    const left = subtractMoney(total, paid);
-    const stage = firm.length > 0 ? 'firm' : 'quoted';
-    return { stage, functions, total, paid, due: Math.max(0, left), refundDue: Math.max(0, -left), kept: 0 };
+    const quoted = sumMoney([total, sumTotals(records, undecided)]);
+    const paid = paidOn(records, all);
+    const isCancelled = standing.length === 0;
+    const beyondAll = atLeastZero(subtractMoney(paid, quoted));
+    const balance = {
+        stage: isCancelled ? 'cancelled' : firm.length > 0 ? 'firm' : 'quoted',
+        functions,
+        undecided,
+        quoted,
+        total,
+        paid,
+        ahead: atLeastZero(subtractMoney(Math.min(paid, quoted), total)),
+        ...closing(isCancelled ? 0 : atLeastZero(subtractMoney(total, paid)), adjustedOn(records, all)),
+        refundDue: isCancelled ? 0 : beyondAll,
+        kept: isCancelled ? beyondAll : 0,
+    };
+    balance.rows = rowsOf(balance);
+    return balance;
+}
+
+/** Every function with its part in the account: `[{ booking, status, total, isCounted }]`. */
+export function sharesOf(records, booking) {
+    const counted = balanceOf(records, booking).functions.map(({ id }) => id);
+    return functionsOf(records, booking).map((one) => ({
+        booking: one,
+        status: statusOf(records, one),
+        total: totalOf(records, one),
+        isCounted: counted.includes(one.id),
+    }));
 }
 
 /** What a balance comes to, as `{ kind, amount }`. Without `today`, nothing is overdue. */

@@ -27,4 +27,28 @@ export const paidOn = (records, bookings) => sumMoney(bookings, (booking) => sum
 export const paymentsOn = (records, bookings) =>
     bookings.flatMap((booking) => rowsOf(records, booking)).sort(newestEntryFirst);
 
+/** What was let go or deducted as TDS on these bookings, voided entries too, newest first. */
+export const adjustmentsOn = (records, bookings) =>
+    bookings.flatMap((booking) => records.where('booking_adjustment', 'booking_id', booking.id)).sort(newestEntryFirst);
+
+/** `{ tds, letGo }` as entered on these bookings. */
+export function adjustedOn(records, bookings) {
+    const standing = adjustmentsOn(records, bookings).filter((one) => !one.voided_at);
+    const sumOf = (kind) => sumMoney(standing, (one) => (one.kind === kind ? one.amount : 0));
+    return { tds: sumOf('tds'), letGo: sumOf('let_go') };
+}
+
+/** The rows of one payment as it was handed over: one, or one for each booking that it covered. */
+export const partsOf = (records, payment) =>
+    payment.batch_id ? records.where('customer_payment', 'batch_id', payment.batch_id) : [payment];
+
+/** The error code for giving a payment that day, or null. Money that has not come yet cannot be counted. */
+export const whyNotPaidOn = (day, today) => (day > today ? 'paid_in_future' : null);
+
+/** The standing payments among these bookings' that came to `amount` on that day. A refund's amount is negative. */
+export const paymentsLike = (records, bookings, { amount, date }) =>
+    paymentsOn(records, bookings).filter(
+        (one) => one.date === date && !one.voided_at && sumUnvoided(partsOf(records, one)) === amount,
+    );
+
 export const latestReceipt = (records, bookings) => paymentsOn(records, bookings).find(isReceipt);

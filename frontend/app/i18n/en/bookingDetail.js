@@ -1,8 +1,5 @@
 export default {
     'detail.edit': 'Edit booking',
-    'detail.dueOnConfirming': 'Due once confirmed',
-    'detail.overdue': 'Balance overdue',
-    'detail.totalOf': 'Total of {{names}}',
     'detail.nothingOwed': 'Nothing is due on a cancelled booking.',
     'detail.send.receipt': 'Send receipt',
     'detail.send.quotation': 'Send quotation',
@@ -43,4 +40,16 @@ export default {
     'detail.open': 'Open booking',
     'detail.notNow': 'Not now',
     'detail.details': 'Details',
+    'errors.reason_needed': 'Write the reason.',
+    'errors.booking_gone': 'This booking has been deleted, perhaps on another phone.',
+    'errors.already_confirmed': 'This booking is already confirmed.',
+    'errors.already_completed': 'This event is already completed.',
+    'errors.already_cancelled': 'This booking is already cancelled.',
+    'errors.not_cancelled': 'Only a cancelled booking can be reopened.',
+    'errors.reopen_first': 'This booking is cancelled. Reopen it first.',
+    'errors.confirm_first': 'This is still an enquiry. Confirm it first.',
+    'errors.not_passed_yet': 'It can be completed from the day after the event.',
+    'errors.completed_not_cancellable': 'A completed event cannot be cancelled. You can still correct its figures.',
+    'errors.booking_has_accounts':
+        'A booking with payments, expenses, bills or stock use cannot be deleted, only cancelled.',
 };

@@ -18,4 +18,11 @@ export default {
     'payments.voidText': 'It stays in the list, but no longer counts in any total.',
     'payments.reason': 'Reason',
     'payments.whoPays': 'Who is paying?',
+    'errors.amount_needed': 'Enter an amount above zero.',
+    'errors.more_than_balance': 'This is {{extra, money}} more than the balance of {{due, money}}.',
+    'errors.refund_too_large': 'You can refund at most {{amount, money}}, which is what you hold.',
+    'errors.below_refunds': 'Because of refunds already made, this cannot be less than {{amount, money}}.',
+    'errors.void_refund_first': 'Some of this money has been refunded. Void the refund first.',
+    'errors.payment_not_standing': 'This payment has already been voided or deleted.',
+    'errors.paid_in_future': 'This day has not come yet. Record the money on the day that it changes hands.',
 };

@@ -13,6 +13,8 @@ import bookings from './bookings.js';
 import bookingRules from './bookingRules.js';
 import bookingForm from './bookingForm.js';
 import bookingDetail from './bookingDetail.js';
+import history from './history.js';
+import balance from './balance.js';
 import payments from './payments.js';
 import customers from './customers.js';
 import dues from './dues.js';
@@ -45,6 +47,8 @@ export default {
     ...bookingRules,
     ...bookingForm,
     ...bookingDetail,
+    ...history,
+    ...balance,
     ...payments,
     ...customers,
     ...dues,

@@ -17,4 +17,11 @@ export default {
     'payments.voidText': 'ही नोंद यादीत राहील, पण हिशोबात धरली जाणार नाही.',
     'payments.reason': 'कारण',
     'payments.whoPays': 'पैसे कोण देत आहे?',
+    'errors.amount_needed': 'शून्यापेक्षा मोठी रक्कम लिहा.',
+    'errors.more_than_balance': 'येणे बाकी {{due, money}} आहे. ही रक्कम त्यापेक्षा {{extra, money}} जास्त आहे.',
+    'errors.refund_too_large': 'तुमच्याकडे जमा असलेली रक्कमच परत करता येते: जास्तीत जास्त {{amount, money}}.',
+    'errors.below_refunds': 'आधी परतावा दिला असल्यामुळे ही रक्कम {{amount, money}} पेक्षा कमी करता येत नाही.',
+    'errors.void_refund_first': 'यातील रक्कम परत केली आहे. आधी परताव्याची नोंद रद्द करा.',
+    'errors.payment_not_standing': 'ही नोंद आधीच रद्द केली किंवा हटवली आहे.',
+    'errors.paid_in_future': 'ही तारीख अजून आलेली नाही. पैशांचा व्यवहार झाल्यावरच त्याची नोंद करा.',
 };

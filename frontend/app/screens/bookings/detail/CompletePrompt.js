@@ -1,3 +1,4 @@
+import { balanceOf } from '@catering/domain/rules/occasion.js';
 import { requirementOf, usesStockByDefault } from '@catering/domain/rules/requirements.js';
 import { assignmentsOf } from '@catering/domain/rules/staffing.js';
 import { useState } from 'react';
@@ -33,7 +34,7 @@ export default function CompletePrompt({ booking, onClose }) {
             actions={[{ title: t('detail.move.complete'), onPress: complete }]}
             onClose={onClose}
         >
-            <BalanceLines booking={booking} />
+            <BalanceLines balance={balanceOf(records, booking)} />
             {paidCrew.length > 0 && (
                 <Words variant="label" tone="brand">
                     {t('staff.willPost')}

@@ -34,7 +34,7 @@ export default function MoneyPanel({ booking }) {
 
     return (
         <Panel>
-            <BalanceLines booking={booking} />
+            <BalanceLines balance={balanceOf(records, booking)} />
             {refundDue > 0 && <PillButton title={t('payments.recordRefund')} onPress={() => setRefunding(true)} />}
             {payee && refundDue === 0 && (
                 <PillButton

@@ -1,6 +1,6 @@
 import { wasEnteredAsCompleted } from '@catering/domain/rules/bookingLog.js';
 import { customerOf } from '@catering/domain/rules/customers.js';
-import { otherEnquiries, payableOn } from '@catering/domain/rules/occasion.js';
+import { balanceOf, otherEnquiries, payableOn } from '@catering/domain/rules/occasion.js';
 import { PAYMENT_FIELDS } from '@catering/domain/rules/payments.js';
 import { statusOf } from '@catering/domain/rules/status.js';
 import { useNavigation } from '@react-navigation/native';
@@ -51,7 +51,7 @@ export default function NewPaymentForm({ booking }) {
     return (
         <FormPage form={form} title={t('payments.record')}>
             <Panel title={customerOf(records, booking)?.name} icon="person">
-                <BalanceLines booking={booking} />
+                <BalanceLines balance={balanceOf(records, booking)} />
             </Panel>
             <PaymentInputs form={form}>
                 {payable > 0 && (
