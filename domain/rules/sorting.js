@@ -1,3 +1,5 @@
+import { remembering } from '../values/caches.js';
+
 /** A comparator over what each `pick` gives, the first deciding; for days, times, ids and numbers, not for names. */
 export const ascending =
     (...picks) =>
@@ -15,10 +17,19 @@ export function descending(...picks) {
     return (a, b) => compare(b, a);
 }
 
-/** Bookings by day and time; one with no time comes last in its day. */
+const USUAL_TIMES = [
+    ['08:00', /break ?fast|nash?ta|morning|नाश्त|नाष्ट|नास्त|न्याहारी|सकाळ/i],
+    ['13:00', /lunch|afternoon|दुपार|लंच/i],
+    ['19:00', /dinner|reception|night|evening|रात्र|संध्याकाळ|रिसेप्शन|स्वागत समारंभ|डिनर/i],
+    ['16:30', /\btea\b|snack|चहा/i],
+];
+
+const usualTime = remembering((name) => USUAL_TIMES.find(([, words]) => words.test(name))?.[0] ?? '24:00');
+
+/** Bookings by day and time. One with no time goes by the meal that it is named for, or else last in its day. */
 export const byEventTime = ascending(
     (booking) => booking.event_date,
-    (booking) => booking.start_time ?? '24:00',
+    (booking) => booking.start_time ?? usualTime(booking.function_name ?? ''),
     (booking) => booking.id,
 );
 

@@ -15,8 +15,8 @@ export async function keepPhoto(key, bytes) {
     file.write(bytes);
 }
 
-// Where the picker and the compressor leave their copies, and sharing.js its papers and exports.
-const LEFTOVERS = ['ImagePicker', 'ImageManipulator', 'shared'];
+// Where the picker, the compressor and the printer leave their copies, and sharing.js its papers and exports.
+const LEFTOVERS = ['ImagePicker', 'ImageManipulator', 'Print', 'shared'];
 
 export async function forgetFiles() {
     for (const kept of [folder(), ...LEFTOVERS.map((name) => new Directory(Paths.cache, name))]) {

@@ -12,13 +12,13 @@ async function dataUrlOf(asset) {
     return `data:font/ttf;base64,${await new File(localUri).base64()}`;
 }
 
-// textZoom keeps the phone's large-text setting off the paper.
-const makePdf = async (html) => printToFileAsync({ html: await withFonts(html, dataUrlOf), textZoom: 100, ...A4 });
-
 /** `name` has no extension. The share sheet also prints. Resolves to 'shared'; on the web, 'printed', as the print dialog is what saves a PDF. */
 export async function sharePdf({ name, html }) {
-    const pdf = new File((await makePdf(html)).uri);
-    const content = await pdf.bytes();
-    pdf.delete();
-    return shareFile({ name: `${name}.pdf`, mimeType: 'application/pdf', content });
+    const { base64 } = await printToFileAsync({
+        ...A4,
+        html: await withFonts(html, dataUrlOf),
+        textZoom: 100, // keeps the phone's large-text setting off the paper
+        base64: true, // Expo Go on Android may not read the folder that the file is written to
+    });
+    return shareFile({ name: `${name}.pdf`, mimeType: 'application/pdf', content: base64, encoding: 'base64' });
 }

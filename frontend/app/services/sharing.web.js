@@ -1,7 +1,7 @@
 import { copyText } from './copyAndCall.js';
 import { safeFileName } from './safeFileName.js';
 
-export { callPhone, copyText } from './copyAndCall.js';
+export { callPhone, copyText, openChat } from './copyAndCall.js';
 
 const DOWNLOAD_START_MS = 60_000;
 
