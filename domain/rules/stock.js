@@ -1,18 +1,73 @@
 import { derivedId } from '../records/derivedId.js';
-import { subtractQuantity, sumQuantity } from '../values/quantity.js';
 import { cached } from '../values/caches.js';
-import { newestEntryFirst } from './sorting.js';
-
-const sumOfMoves = cached((moves) => sumQuantity(moves, (move) => move.qty));
-
-const statusChangesOf = (records, ingredientId) => records.where('stock_move', 'ingredient_id', ingredientId);
-
-/** Stock is never stored: it is the sum of its moves, so two phones' moves add up. */
-export const stockOf = (records, ingredientId) => sumOfMoves(statusChangesOf(records, ingredientId));
-
-export const stockItemOf = (records, ingredientId) => records.where('stock_item', 'ingredient_id', ingredientId)[0];
+import { dateOf } from '../values/day.js';
+import { sumQuantity } from '../values/quantity.js';
+import { descending } from './sorting.js';
+import { statusOf } from './status.js';
 
 export const stockUseId = (bookingId, ingredientId) => derivedId('stock_move', bookingId, ingredientId);
+
+/** True for a move that completing its booking posted. */
+export const isStockUse = cached((move) => move.id === stockUseId(move.booking_id, move.ingredient_id));
+
+export const isCount = (move) => move.type === 'adjust' && move.counted !== null;
+
+const hasCooked = (records, booking) => statusOf(records, booking) === 'completed' && !booking.party_brings_kirana;
+
+/**
+ * The moves that hold. A booking's use follows the booking, whichever phone changed it last: it is on the event's day,
+ * and only while the booking is completed with the owner's own kirana.
+ */
+export function movesInForce(records, moves) {
+    const inForce = [];
+    for (const move of moves) {
+        const booking = records.get('booking', move.booking_id);
+        const stands = !booking || (hasCooked(records, booking) && move.date === booking.event_date);
+        if (stands || !isStockUse(move)) inForce.push(move);
+        else if (hasCooked(records, booking)) inForce.push({ ...move, date: booking.event_date });
+    }
+    return inForce;
+}
+
+const movesOf = (records, ingredientId) =>
+    movesInForce(records, records.where('stock_move', 'ingredient_id', ingredientId));
+
+/** An event's groceries have left by its start, however much later they are entered. */
+export const cookedAt = (booking) => dateOf(booking.event_date, booking.start_time ?? '23:59').toISOString();
+
+// Within a day, moves are in the order that they were entered.
+function latestFirst(records) {
+    const momentOf = (move) => {
+        const booking = move.type === 'used' && records.get('booking', move.booking_id);
+        return booking?.event_date === move.date ? cookedAt(booking) : move.created_at;
+    };
+    return descending(
+        (move) => move.date,
+        momentOf,
+        (move) => move.id,
+    );
+}
+
+function tally(records, moves) {
+    const compare = latestFirst(records);
+    const [count] = moves.filter(isCount).sort(compare);
+    const since = count ? moves.filter((move) => compare(move, count) < 0) : moves;
+    return { count, qty: sumQuantity([count?.counted ?? 0, sumQuantity(since, (move) => move.qty)]) };
+}
+
+/** Stock is never stored: it is the latest count plus the moves after it, so two phones' moves add up and their counts do not. */
+export const stockOf = (records, ingredientId) => tally(records, movesOf(records, ingredientId)).qty;
+
+/** What the godown held at the end of a day. */
+export const stockOn = (records, ingredientId, day) =>
+    tally(
+        records,
+        movesOf(records, ingredientId).filter(({ date }) => date <= day),
+    ).qty;
+
+export const latestCountOf = (records, ingredientId) => tally(records, movesOf(records, ingredientId)).count;
+
+export const stockItemOf = (records, ingredientId) => records.where('stock_item', 'ingredient_id', ingredientId)[0];
 
 /** `{ ingredient, qty, reorderLevel, isLow }` */
 export function shelfOf(records, ingredient) {
@@ -25,20 +80,13 @@ export const godownOf = cached((records) =>
     records.all('ingredient').map((ingredient) => shelfOf(records, ingredient)),
 );
 
-export const stockHistory = (records, ingredientId) =>
-    [...statusChangesOf(records, ingredientId)].sort(newestEntryFirst);
+export const stockHistory = (records, ingredientId) => movesOf(records, ingredientId).sort(latestFirst(records));
 
-/** The signed quantity of a move, from the positive one typed. For an adjustment the owner types what is really there. */
-export function signedMove(type, typed, inStock) {
-    if (type === 'adjust') return subtractQuantity(typed, inStock);
-    return type === 'purchase' ? typed : -typed;
-}
-
-/** Of `[{ ingredient_id, qty }]`, those that would take stock below zero, each with the stock `after` it. */
-export const goingNegative = (records, moves) =>
-    moves
-        .map((move) => ({ ...move, after: sumQuantity([stockOf(records, move.ingredient_id), move.qty]) }))
-        .filter(({ qty, after }) => qty < 0 && after < 0);
+/** Of these ingredients, those that a change takes below zero or further below, as `[{ ingredient_id, after }]`. */
+export const goingNegative = (before, after, ingredientIds) =>
+    ingredientIds
+        .map((id) => ({ ingredient_id: id, after: stockOf(after, id) }))
+        .filter((one) => one.after < Math.min(0, stockOf(before, one.ingredient_id)));
 
 /** Once a recipe or a move uses an ingredient, another unit would change what their figures mean. */
 export const isUnitFixed = (records, ingredientId) =>

@@ -26,8 +26,8 @@ test('money agrees with whole paise up to the largest amount and headcount', () 
 test('quantities are exact, and a need is rounded up once', () => {
     assert.equal(neededQuantity([{ qtyPer100: 2.2, plates: 350 }]), 7.7);
     assert.equal(neededQuantity([{ qtyPer100: 12, plates: 425 }]), 51);
-    assert.equal(neededQuantity([{ qtyPer100: 0.001, plates: 1 }]), 0.1);
-    assert.equal(neededQuantity(Array(3).fill({ qtyPer100: 0.03, plates: 100 })), 0.1);
+    assert.equal(neededQuantity([{ qtyPer100: 0.001, plates: 1 }], 'kg'), 0.001);
+    assert.equal(neededQuantity(Array(3).fill({ qtyPer100: 0.11, plates: 100 }), 'kg'), 0.4);
     assert.equal(sumQuantity([0.1, 0.2]), 0.3);
     assert.equal(subtractQuantity(30, 42.001), -12.001);
 });

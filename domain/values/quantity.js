@@ -11,8 +11,19 @@ export const subtractQuantity = (quantity, less) => toUnits(toThousandths(quanti
 
 export const multiplyQuantity = (quantity, times) => toUnits(toThousandths(quantity) * times);
 
-/** What `[{ qtyPer100, plates }]` need together: added exactly, then rounded up to 0.1 once. */
-export function neededQuantity(servings) {
+/** Below this, kilograms and litres are counted in grams and millilitres. */
+export const TINY = 0.1;
+
+export const SMALLER_UNITS = { kg: 'g', L: 'ml' };
+
+/** The least whole number of `step`s that holds the quantity. */
+export const roundUpTo = (quantity, step) =>
+    multiplyQuantity(step, Math.ceil(toThousandths(quantity) / toThousandths(step)));
+
+/** What `[{ qtyPer100, plates }]` need together: added exactly, then rounded up once, to 0.1, a piece or a tiny amount's gram. */
+export function neededQuantity(servings, unit) {
     const hundredfold = servings.reduce((sum, { qtyPer100, plates }) => sum + toThousandths(qtyPer100) * plates, 0);
-    return Math.ceil(hundredfold / 10_000) / 10;
+    const needed = toUnits(Math.ceil(hundredfold / 100));
+    if (unit === 'pcs') return Math.ceil(needed);
+    return unit in SMALLER_UNITS && needed < TINY ? needed : roundUpTo(needed, TINY);
 }

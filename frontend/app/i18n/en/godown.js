@@ -21,5 +21,5 @@ export default {
     'godown.negativeText': 'A purchase may not have been entered. This is what would be left:',
     'godown.goOn': 'Go on anyway',
     'errors.stock_goes_negative': 'This is more than the godown has.',
-    'errors.stock_unchanged': 'The godown already shows this much.',
+    'errors.stock_date_in_future': 'This day has not come yet. Choose today or an earlier day.',
 };

@@ -21,5 +21,5 @@ export default {
     'godown.negativeText': 'एखादी खरेदी नोंदवायची राहिली असेल. शिल्लक माल असा होईल:',
     'godown.goOn': 'तरीही नोंदवा',
     'errors.stock_goes_negative': 'गोडाऊनमध्ये एवढा माल नाही.',
-    'errors.stock_unchanged': 'गोडाऊनमध्ये आधीच एवढा माल नोंदलेला आहे.',
+    'errors.stock_date_in_future': 'ही तारीख अजून आलेली नाही. आजची किंवा आधीची तारीख निवडा.',
 };

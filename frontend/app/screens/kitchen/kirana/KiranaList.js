@@ -1,4 +1,4 @@
-import { kiranaOf } from '@catering/domain/rules/requirements.js';
+import { kiranaOf } from '@catering/domain/rules/kirana.js';
 import { useMemo, useState } from 'react';
 import EmptyState from '../../../components/EmptyState.js';
 import Panel from '../../../components/Panel.js';

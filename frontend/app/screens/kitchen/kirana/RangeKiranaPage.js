@@ -1,4 +1,4 @@
-import { confirmedBetween } from '@catering/domain/rules/requirements.js';
+import { confirmedBetween } from '@catering/domain/rules/kirana.js';
 import { addDays } from '@catering/domain/values/day.js';
 import { useMemo } from 'react';
 import Notice from '../../../components/Notice.js';
