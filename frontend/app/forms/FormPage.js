@@ -1,50 +1,60 @@
 import { View } from 'react-native';
-import Notice from '../components/Notice.js';
+import ButtonRow from '../components/ButtonRow.js';
 import PillButton from '../components/PillButton.js';
 import { useLanguage } from '../i18n/useLanguage.js';
-import FormFault from './FormFault.js';
 import Page from '../pages/Page.js';
+import FormFault from './FormFault.js';
+import { FormWorkContext } from './formWork.js';
+import LeaveGuard from './LeaveGuard.js';
+import RestoredNotice from './RestoredNotice.js';
 
 export default function FormPage({
     form, // from useTypedForm
     title,
     saveTitle = null, // "Save" unless given
     summary = null, // an element beside the button, such as a live total
+    offersAnother = false, // "Save and add another": beside Save, or at the form's end where a summary is there
     actions = null, // as Page takes them
     children,
 }) {
     const { t } = useLanguage();
     const { keepScroller, keepContent } = form.finder;
-    const saveButton = <PillButton title={saveTitle ?? t('common.save')} onPress={form.submit} />;
+    const saveButton = (className) => (
+        <PillButton title={saveTitle ?? t('common.save')} onPress={form.submit} className={className} />
+    );
+    const anotherButton = offersAnother && (
+        <PillButton
+            compact
+            variant="outlined"
+            title={t('forms.saveAndAnother')}
+            onPress={form.submitForAnother}
+            className="grow"
+        />
+    );
     const footer = (
         <>
             <FormFault form={form} />
             {summary ? (
                 <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
                     {summary}
-                    {saveButton}
+                    {saveButton()}
                 </View>
             ) : (
-                saveButton
+                <ButtonRow>
+                    {anotherButton}
+                    {saveButton('grow')}
+                </ButtonRow>
             )}
         </>
     );
 
     return (
         <Page title={title} actions={actions} footer={footer} scrollProps={{ ref: keepScroller }}>
+            {form.asksOnLeaving && <LeaveGuard form={form} />}
             <View ref={keepContent} collapsable={false} className="gap-4">
-                {form.isRestored && (
-                    <Notice icon="history" text={t('common.draftRestored')}>
-                        <PillButton
-                            compact
-                            variant="outlined"
-                            title={t('common.startOver')}
-                            onPress={form.startOver}
-                            className="self-start"
-                        />
-                    </Notice>
-                )}
-                {children}
+                <RestoredNotice form={form} />
+                <FormWorkContext value={form.work}>{children}</FormWorkContext>
+                {summary && anotherButton}
             </View>
         </Page>
     );

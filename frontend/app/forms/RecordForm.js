@@ -1,3 +1,5 @@
+import { pick } from '@catering/domain/values/collections.js';
+import { useState } from 'react';
 import { useFeedback } from '../components/feedback.js';
 import Panel from '../components/Panel.js';
 import { useLanguage } from '../i18n/useLanguage.js';
@@ -7,8 +9,19 @@ import RemoveButtons from './RemoveButtons.js';
 import useGoBack from '../pages/useGoBack.js';
 import useRecordForm from './useRecordForm.js';
 
-/** A page of one record's fields. Further props are useRecordForm's. */
+/** A page of one record's fields. Further props are those of OneRecord and useRecordForm. */
 export default function RecordForm({
+    anotherKeeps = null, // offers "Save and add another" on a new record; the next one starts with these fields' values
+    ...props
+}) {
+    const [{ round, kept }, setNext] = useState({ round: 0, kept: null });
+    const startAnother = (values) => setNext({ round: round + 1, kept: pick(values, anotherKeeps) });
+    return (
+        <OneRecord key={round} {...props} kept={kept} onAnother={anotherKeeps && !props.record ? startAnother : null} />
+    );
+}
+
+function OneRecord({
     table,
     record,
     title,
@@ -17,6 +30,8 @@ export default function RecordForm({
     remove = undefined, // a command in place of deleteRecord; null where the record cannot be deleted
     onSaved = null, // id => where to go, instead of back
     onDeleted = null, // where to go, instead of back
+    kept,
+    onAnother,
     ...formOptions
 }) {
     const { t } = useLanguage();
@@ -28,14 +43,16 @@ export default function RecordForm({
         inputs,
         draftKey: `${table}/${record?.id ?? JSON.stringify(formOptions.initial ?? {})}`,
         ...formOptions,
-        onSaved(id) {
+        initial: { ...formOptions.initial, ...kept },
+        onSaved(id, { another, values }) {
             toast(t('common.saved'));
-            (onSaved ?? goBack)(id);
+            if (another) onAnother(values);
+            else (onSaved ?? goBack)(id);
         },
     });
 
     return (
-        <FormPage form={form} title={title}>
+        <FormPage form={form} title={title} offersAnother={!!onAnother}>
             <Panel>
                 {inputs.map((input) => (
                     <FormField key={input.name} form={form} {...input} />

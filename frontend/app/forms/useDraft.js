@@ -5,8 +5,11 @@ import { dropDraft, keepDraft } from '../commands/drafts.js';
 
 const PAUSE_MS = 300;
 
-/** Keeps a form's edits, and its record's id, on disk as they are typed. Returns a function that forgets them. */
-export default function useDraft(draftKey, { subscribe, getValues }, editsOf) {
+/**
+ * Keeps `draftOf(values)` on disk as a form is typed; undefined is no draft. Returns a function that forgets it.
+ * With `wasStored`, what the form opened with replaces the stored draft at once.
+ */
+export default function useDraft(draftKey, { subscribe, getValues }, draftOf, wasStored) {
     const dispatch = useDispatch();
     const unsaved = useRef(null);
 
@@ -15,13 +18,11 @@ export default function useDraft(draftKey, { subscribe, getValues }, editsOf) {
         let timer;
         function flush() {
             if (!unsaved.current) return;
-            const { id } = unsaved.current;
-            const edits = editsOf(unsaved.current);
+            const draft = draftOf(unsaved.current);
             unsaved.current = null;
-            dispatch(Object.keys(edits).length ? keepDraft(draftKey, { ...edits, id }) : dropDraft(draftKey));
+            dispatch(keepDraft(draftKey, draft));
         }
-        // A restored draft takes this form's id at once.
-        if (Object.keys(editsOf(getValues())).length > 0) {
+        if (wasStored) {
             unsaved.current = getValues();
             flush();
         }
@@ -40,7 +41,7 @@ export default function useDraft(draftKey, { subscribe, getValues }, editsOf) {
             clearTimeout(timer);
             flush();
         };
-    }, [draftKey, subscribe, getValues, editsOf, dispatch]);
+    }, [draftKey, subscribe, getValues, draftOf, wasStored, dispatch]);
 
     return () => {
         unsaved.current = null;

@@ -38,11 +38,10 @@ export default function useRecordForm({
             ...missingName(table, values),
             ...check?.(values),
         }),
-        async onSave(values, changed) {
+        async onSave(values, changed, typed, { another }) {
             const written = record ? only(changed, fields) : { ...initial, ...only(values, fields) };
-            await onSaved(
-                await dispatch(save({ table, id: record?.id ?? values.id, fields: written, ...only(values, extras) })),
-            );
+            const input = { table, id: record?.id ?? values.id, fields: written, ...only(values, extras) };
+            await onSaved(await dispatch(save(input)), { another, values });
         },
     });
 }

@@ -11,15 +11,20 @@ const SOURCES = { camera: 'device-camera', gallery: 'image' };
 /** Camera and gallery, with whatever goes wrong told below them. */
 export default function PhotoButtons({
     onPhoto, // given a JPEG's bytes; may reject with a Refusal
+    during = (work) => work, // given the promise of choosing and handing on a photo, which it returns
 }) {
     const { t, errorText } = useLanguage();
     const [fault, setFault] = useState(null);
 
+    async function take(source) {
+        const bytes = await choosePhoto(source);
+        if (bytes) await onPhoto(bytes);
+    }
+
     async function choose(source) {
         setFault(null);
         try {
-            const bytes = await choosePhoto(source);
-            if (bytes) await onPhoto(bytes);
+            await during(take(source));
         } catch (error) {
             setFault(error);
         }

@@ -1,16 +1,19 @@
+import { useContext } from 'react';
 import { useDispatch } from 'react-redux';
 import { uploadPhoto } from '../commands/photos.js';
 import FieldFrame from '../components/fields/FieldFrame.js';
 import PillButton from '../components/PillButton.js';
+import { FormWorkContext } from '../forms/formWork.js';
 import { useLanguage } from '../i18n/useLanguage.js';
 import { keepPhoto } from '../services/photoFiles';
 import Photo from './Photo.js';
 import PhotoButtons from './PhotoButtons.js';
 
-/** A FormField input whose value is a photo's key. A photo that cannot be sent leaves the rest of the form alone. */
+/** A FormField input whose value is a photo's key. Save waits for its upload, and stops if that fails. */
 export default function PhotoField({ label, value, onChange }) {
     const { t } = useLanguage();
     const dispatch = useDispatch();
+    const { waitFor } = useContext(FormWorkContext);
 
     async function upload(bytes) {
         const key = await dispatch(uploadPhoto(bytes));
@@ -32,7 +35,7 @@ export default function PhotoField({ label, value, onChange }) {
                     />
                 </>
             ) : (
-                <PhotoButtons onPhoto={upload} />
+                <PhotoButtons onPhoto={upload} during={waitFor} />
             )}
         </FieldFrame>
     );

@@ -12,21 +12,26 @@ export default function FeedbackProvider({ children }) {
     const [toastText, setToastText] = useState(null);
     const [question, setQuestion] = useState(null);
     const clearToast = useCallback(() => setToastText(null), []);
-    const feedback = useMemo(
-        () => ({
+    const feedback = useMemo(() => {
+        const choose = (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve }));
+        return {
             toast(text) {
                 // A wedding hall is loud and the owner is often looking away.
                 if (Platform.OS !== 'web') notificationAsync();
                 setToastText(text);
             },
-            ask: (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })),
-        }),
-        [],
-    );
+            choose,
+            ask: async ({ confirmTitle, variant, ...asked }) =>
+                !!(await choose({
+                    ...asked,
+                    options: confirmTitle ? [{ value: true, title: confirmTitle, variant }] : [],
+                })),
+        };
+    }, []);
 
-    function answer(agreed) {
+    function answer(value) {
         setQuestion(null);
-        question.resolve(agreed);
+        question.resolve(value);
     }
 
     // Dialogs and sheets are drawn at the host, and see only the providers that stand outside it.
@@ -38,17 +43,12 @@ export default function FeedbackProvider({ children }) {
                     <Prompt
                         title={question.title}
                         text={question.text}
-                        onClose={() => answer(false)}
-                        closeTitle={question.confirmTitle ? null : t('common.ok')}
-                        actions={
-                            question.confirmTitle && [
-                                {
-                                    title: question.confirmTitle,
-                                    variant: question.variant,
-                                    onPress: () => answer(true),
-                                },
-                            ]
-                        }
+                        onClose={() => answer(null)}
+                        closeTitle={question.options.length > 0 ? null : t('common.ok')}
+                        actions={question.options.map(({ value, ...button }) => ({
+                            ...button,
+                            onPress: () => answer(value),
+                        }))}
                     />
                 )}
                 {toastText && <Toast key={toastText} text={toastText} onDone={clearToast} />}

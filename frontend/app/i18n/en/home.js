@@ -13,4 +13,9 @@ export default {
     'home.spent': 'Expenses and bills',
     'home.moreLow_one': '{{count, number}} more is low',
     'home.moreLow_other': '{{count, number}} more are low',
+    'home.unfinished': 'Unfinished bookings',
+    'home.noNameYet': 'No name yet',
+    'home.discardNamed': 'Discard: {{name}}',
+    'home.discardUnfinished': 'Discard this unfinished booking?',
+    'home.discardUnfinishedText': '{{name}}: what you typed will be lost.',
 };

@@ -13,4 +13,9 @@ export default {
     'home.spent': 'खर्च आणि बिले',
     'home.moreLow_one': 'आणखी {{count, number}} वस्तू संपत आली',
     'home.moreLow_other': 'आणखी {{count, number}} वस्तू संपत आल्या',
+    'home.unfinished': 'अपूर्ण बुकिंग',
+    'home.noNameYet': 'नाव भरलेले नाही',
+    'home.discardNamed': 'सोडून द्या: {{name}}',
+    'home.discardUnfinished': 'हे अपूर्ण बुकिंग सोडून द्यायचे?',
+    'home.discardUnfinishedText': '{{name}}: भरलेली माहिती जाईल.',
 };

@@ -1,6 +1,7 @@
 import common from './common.js';
 import format from './format.js';
 import values from './values.js';
+import forms from './forms.js';
 import server from './server.js';
 import sync from './sync.js';
 import auth from './auth.js';
@@ -9,6 +10,7 @@ import settings from './settings.js';
 import more from './more.js';
 import home from './home.js';
 import calendar from './calendar.js';
+import calls from './calls.js';
 import bookings from './bookings.js';
 import bookingRules from './bookingRules.js';
 import bookingForm from './bookingForm.js';
@@ -35,6 +37,7 @@ export default {
     ...common,
     ...format,
     ...values,
+    ...forms,
     ...server,
     ...sync,
     ...auth,
@@ -43,6 +46,7 @@ export default {
     ...more,
     ...home,
     ...calendar,
+    ...calls,
     ...bookings,
     ...bookingRules,
     ...bookingForm,

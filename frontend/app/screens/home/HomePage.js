@@ -13,6 +13,7 @@ import MonthPanel from './MonthPanel.js';
 import NextEvents from './NextEvents.js';
 import QuickAdd from './QuickAdd.js';
 import ToCollect from './ToCollect.js';
+import Unfinished from './Unfinished.js';
 
 export default function HomePage() {
     const { t } = useLanguage();
@@ -25,6 +26,7 @@ export default function HomePage() {
         <Page title={currentSettings(records).business_name || t('home.title')} scrollProps={{ refreshControl }}>
             <RecoveryCodeCard />
             <QuickAdd />
+            <Unfinished />
             {!firstSyncDone && <Notice icon="sync" title={t('sync.firstSync')} text={t('sync.firstSyncHint')} />}
             {firstSyncDone && !hasBookings && <FirstSteps />}
             {hasBookings && (

@@ -11,6 +11,7 @@ import { newId } from '../../../services/newId.js';
 import { useRecords, useToday } from '../../../store/hooks.js';
 import useAskingIfOver from '../payments/useAskingIfOver.js';
 import useTypedForm from '../../../forms/useTypedForm.js';
+import useUnfinishedKey from '../../../forms/useUnfinishedKey.js';
 
 /**
  * `{ form, draft, reading }`: a useTypedForm over a booking's draft, what is typed now, and `readDraft` of it.
@@ -27,12 +28,14 @@ export default function useBookingForm(draftKey, open) {
     const records = useRecords();
     const today = useToday();
     const [opening] = useState(() => ({ ...open(newId()), confirmOthers: false }));
+    const unfinishedKey = useUnfinishedKey(draftKey);
 
     const form = useTypedForm({
         fields: DRAFT_FIELDS,
         extras: opening,
         creates: opening.opened ? null : 'booking',
-        draftKey,
+        draftKey: opening.opened ? draftKey : unfinishedKey,
+        staysUnfinished: !opening.opened,
         check: (values, typed) => readDraft(records, typed, today).errors,
         async onSave(values, changed, typed) {
             const bookingId = await dispatch(asking(saveBooking)(typed));
