@@ -7,11 +7,12 @@ import { useLanguage } from '../i18n/useLanguage.js';
 import { choosePhoto } from '../services/camera.js';
 
 const SOURCES = { camera: 'device-camera', gallery: 'image' };
+const AS_IT_IS = (work) => work;
 
 /** Camera and gallery, with whatever goes wrong told below them. */
 export default function PhotoButtons({
     onPhoto, // given a JPEG's bytes; may reject with a Refusal
-    during = (work) => work, // given the promise of choosing and handing on a photo, which it returns
+    during = AS_IT_IS, // given the promise of choosing and handing on a photo, which it returns
 }) {
     const { t, errorText } = useLanguage();
     const [fault, setFault] = useState(null);
