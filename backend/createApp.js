@@ -4,11 +4,12 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { LIMITS } from '#domain/values/limits.js';
-import { openDatabase } from './database/openDatabase.js';
 import api from './routes/api.js';
 import { refuseUnencrypted } from './routes/encryption.js';
 import { replyWithError } from './routes/errors.js';
 import webApp from './routes/webApp.js';
+import { keepDailyBackups } from './services/upkeep/dailyBackups.js';
+import { openWithBackup } from './services/upkeep/withDatabase.js';
 
 const SECURITY_HEADERS = {
     contentSecurityPolicy: {
@@ -37,6 +38,9 @@ const COMPRESSION = {
     syncThreshold: LIMITS.requestBytes,
 };
 
+// Parsing can take a hundred times a body's size in memory, so a route that needs more than this says so.
+const SMALL_BODY_BYTES = 8 * 1024;
+
 // Long enough for a full push over a weak network; a stalled upload is then let go.
 const REQUEST_TIMEOUT_MS = 300_000;
 
@@ -44,16 +48,20 @@ const REQUEST_TIMEOUT_MS = 300_000;
 export async function createApp(settings) {
     const { tls, trustProxy } = settings;
     const https = tls && { cert: await readFile(tls.certFile), key: await readFile(tls.keyFile) };
-    const database = await openDatabase(settings);
+    const database = await openWithBackup(settings);
+    const stopBackups = settings.backsUpDaily ? await keepDailyBackups(database, settings) : null;
     const app = Fastify({
-        bodyLimit: LIMITS.requestBytes,
+        bodyLimit: SMALL_BODY_BYTES,
         https,
         trustProxy,
         requestTimeout: REQUEST_TIMEOUT_MS,
         logger: { level: 'error' },
         frameworkErrors: replyWithError,
     });
-    app.addHook('onClose', () => database.close());
+    app.addHook('onClose', async () => {
+        await stopBackups?.();
+        await database.close();
+    });
     app.setErrorHandler(replyWithError);
     if (trustProxy) app.addHook('onRequest', refuseUnencrypted);
     await app.register(helmet, SECURITY_HEADERS);

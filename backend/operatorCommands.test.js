@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readdirSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { it } from 'node:test';
 import { change, remove, vendor, wedding } from './testing/changes.js';
@@ -51,7 +51,7 @@ it('restores onto a new machine, links and photos included', async (test) => {
 
 it('overwrites no backup, and restores nothing that is not one', async (test) => {
     const { env, owners, file, saved } = await backedUpServer(test);
-    await assert.rejects(operate(env, 'backup', file), /already exists/);
+    await assert.rejects(operate(env, 'backup', file), /already exists. Give another name/);
     assert.deepEqual(readdirSync(path.dirname(file)), ['monday.sqlite']);
     await assert.rejects(operate({ DATA_DIR: scratchFolder(test) }, 'backup', `${file}2`), /There is no database/);
     for (const [content, cause] of [
@@ -63,6 +63,35 @@ it('overwrites no backup, and restores nothing that is not one', async (test) =>
     }
     assert.deepEqual(await owners[0].pull(), saved);
     await assert.rejects(operate(env, 'restore'), /Usage/);
+});
+
+it('names an account whose email was taken again, and restores it once that one is deleted', async (test) => {
+    const { owners, file, saved } = await backedUpServer(test);
+    const env = await emptyDatabase(test);
+    const server = await spawnServer(test, env);
+    const again = await newOwner(server, owners[0].email);
+    await again.push(change(0, vendor()));
+    const printed = await operate(env, 'restore', file);
+    assert.match(printed, new RegExp(`restored: 1\\b[^]*Not restored: ${again.email}.*Delete my data`));
+    const kept = await signedIn(server, again);
+    assert.deepEqual(Object.keys((await kept.pull()).records), ['vendor']);
+
+    await kept.send('DELETE', '/account', { password: PASSWORD });
+    assert.doesNotMatch(await operate(env, 'restore', file), /Not restored/);
+    assert.deepEqual((await (await signedIn(server, again)).pull()).records, saved.records);
+});
+
+it('makes a missing backup folder, backs up twice in a day, and restores into no mistyped folder', async (test) => {
+    const { env, file } = await backedUpServer(test);
+    const BACKUP_DIR = path.join(scratchFolder(test), 'not', 'there');
+    for (const words of [[path.join(BACKUP_DIR, 'named.sqlite')], [], []])
+        await operate({ ...env, BACKUP_DIR }, 'backup', ...words);
+    assert.equal(readdirSync(BACKUP_DIR).length, 3);
+
+    const DATA_DIR = path.join(scratchFolder(test), 'caterign');
+    await assert.rejects(operate({ DATA_DIR }, 'restore', file), /no folder .*caterign\. Check DATA_DIR/);
+    assert.equal(existsSync(DATA_DIR), false);
+    await assert.rejects(operate(env, 'restore', `${file}2`), /There is no backup at/);
 });
 
 it('resets an account so that only the printed code opens it', async (test) => {

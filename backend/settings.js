@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
 import { LIMITS } from '#domain/values/limits.js';
@@ -14,10 +16,13 @@ export function readSettings(env) {
     }
 
     if (!env.TLS_CERT !== !env.TLS_KEY) throw new Error('Set both TLS_CERT and TLS_KEY, or neither');
+    if (env.WEB_DIR && !existsSync(path.join(env.WEB_DIR, 'index.html')))
+        throw new Error(`WEB_DIR must be the folder of the built web app, and ${env.WEB_DIR} has no index.html`);
     return {
         port: whole('PORT', 3000, 65535),
         host: env.HOST || '127.0.0.1',
         dataDir: env.DATA_DIR || envPaths('catering-business-manager', { suffix: '' }).data,
+        backupDir: env.BACKUP_DIR || undefined,
         databaseUrl: env.DATABASE_URL || undefined,
         webDir: env.WEB_DIR || fileURLToPath(new URL('../frontend/dist', import.meta.url)),
         tls: env.TLS_CERT ? { certFile: env.TLS_CERT, keyFile: env.TLS_KEY } : undefined,

@@ -14,7 +14,7 @@ function refusePlainHttp({ host, tls, trustProxy, holdsOnlyDemo }) {
 export async function startServer(options = {}) {
     const settings = { ...readSettings({}), ...options };
     refusePlainHttp(settings);
-    const app = await createApp(settings);
+    const app = await createApp({ ...settings, backsUpDaily: !settings.databaseUrl && !settings.holdsOnlyDemo });
     try {
         const url = await app.listen({ port: settings.port, host: settings.host });
         return { url, close: () => app.close() };

@@ -9,7 +9,7 @@ export const DEMO_SIGN_IN = { email: 'demo@example.com', password: 'puranpoli' }
 
 async function fill(dataDir) {
     rmSync(dataDir, { recursive: true, force: true });
-    const server = await startServer({ dataDir, port: 0 });
+    const server = await startServer({ dataDir, port: 0, holdsOnlyDemo: true });
     try {
         await pushRecords(await signUp(server.url, DEMO_SIGN_IN), demoRecords());
     } finally {

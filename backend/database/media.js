@@ -37,12 +37,15 @@ export const photosToReview = (sql, now, limit) =>
 export const removeReviewedPhoto = (sql, ownerId, key, now) =>
     owned(sql.deleteFrom('media'), ownerId, key).where('review_at', '<=', now).execute();
 
-/** The keys in `photo_key`, `receipt_key` and the like. Deleted records count, since they can be brought back. */
+export const removePhoto = (sql, ownerId, key) => owned(sql.deleteFrom('media'), ownerId, key).execute();
+
+/** The keys in the `photo_key`, `receipt_key` and the like of an account's live records. */
 export async function keysInRecords(sql, ownerId) {
     const rows = await sql
         .selectFrom('record')
         .select('body')
         .where('owner_id', '=', ownerId)
+        .where('deleted_in', 'is', null)
         .where('body', 'like', '%_key":"%')
         .execute();
     return new Set(rows.flatMap(({ body }) => Object.values(JSON.parse(body))));

@@ -14,8 +14,11 @@ const MIGRATIONS = {
     '005-hold-counts': holdCounts,
 };
 
-export async function migrate(sql) {
+/** `beforeUpgrading` is awaited when a schema exists and is about to change. */
+export async function migrate(sql, beforeUpgrading = () => {}) {
     const migrator = new Migrator({ db: sql, provider: { getMigrations: async () => MIGRATIONS } });
+    const done = (await migrator.getMigrations()).filter(({ executedAt }) => executedAt).length;
+    if (done > 0 && done < Object.keys(MIGRATIONS).length) await beforeUpgrading();
     const { error } = await migrator.migrateToLatest();
     if (error) throw error;
 }

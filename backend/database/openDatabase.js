@@ -11,11 +11,11 @@ const ROWS_PER_BATCH = 50;
  * `sql` is the Kysely instance that the queries of this folder take; `purgeDeleted` wipes deleted rows from the files;
  * `snapshot(read)` gives `read` a `batchesOf(table)` that sees every table as it stood at one moment.
  */
-export async function openDatabase(settings) {
+export async function openDatabase(settings, beforeUpgrading) {
     const engine = settings.databaseUrl ? postgresEngine(settings) : sqliteEngine(settings);
     const sql = new Kysely({ dialect: engine.dialect });
     try {
-        await migrate(sql);
+        await migrate(sql, beforeUpgrading);
     } catch (fault) {
         await sql.destroy();
         throw fault;

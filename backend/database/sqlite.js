@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync } from 'node:fs';
+import { appendFileSync, chmodSync, existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { sql as raw, SqliteAdapter, SqliteDialect } from 'kysely';
@@ -18,9 +18,16 @@ class AtomicMigrationDialect extends SqliteDialect {
 
 export const sqliteFileIn = (dataDir) => path.join(dataDir, 'catering.sqlite');
 
+// SQLite gives the files that it makes beside a database that database's mode.
+function makePrivate(file) {
+    mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+    if (!existsSync(file)) appendFileSync(file, '', { mode: 0o600 });
+    for (const part of [file, `${file}-wal`, `${file}-shm`].filter(existsSync)) chmodSync(part, 0o600);
+}
+
 export function sqliteEngine({ dataDir, inMemory = false, mustExist = false }) {
     if (mustExist && !existsSync(sqliteFileIn(dataDir))) throw new Error(`There is no database in ${dataDir}`);
-    if (!inMemory) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    if (!inMemory) makePrivate(sqliteFileIn(dataDir));
     const database = new Sqlite(inMemory ? ':memory:' : sqliteFileIn(dataDir));
     database.pragma('journal_mode = WAL');
     // The driver's default lets a power cut undo a commit that a phone was told is safe.

@@ -20,3 +20,8 @@ export const removeAllRows = (sql, table) => sql.deleteFrom(table).execute();
 export const addRows = (sql, table, rows) => sql.insertInto(table).values(rows).execute();
 
 export const startNewEpoch = (sql) => sql.updateTable('installation').set({ epoch: randomUUID() }).execute();
+
+export async function hasHadAccounts(sql) {
+    const anyRow = (table) => sql.selectFrom(table).selectAll().limit(1).executeTakeFirst();
+    return Boolean((await anyRow('account')) ?? (await anyRow('deleted_account')));
+}

@@ -74,7 +74,7 @@ describe('accounts', () => {
 
 it('keeps no secret in the SQLite files, and nothing of a deleted account', async (test) => {
     const dataDir = scratchFolder(test);
-    const server = await startServer({ dataDir, port: 0 });
+    const server = await startServer({ dataDir, backupDir: scratchFolder(test), port: 0 });
     test.after(server.close);
     const foundOnDisk = (...texts) =>
         texts.filter((text) =>

@@ -1,4 +1,5 @@
 import { accountService } from '../services/accounts.js';
+import { healthCheck } from '../services/health.js';
 import { accountRoutes, signInRoutes } from './accounts.js';
 import jobRoutes from './jobs.js';
 import mediaRoutes from './media.js';
@@ -36,7 +37,8 @@ export default async function api(app, { database, settings }) {
     app.addHook('onRequest', async (request, reply) => {
         reply.header('cache-control', 'no-store');
     });
-    app.get('/health', async () => ({ status: 'ok' }));
+    const checkHealth = healthCheck(database.sql);
+    app.get('/health', () => checkHealth().then(() => ({ status: 'ok' })));
     app.register(signInRoutes, { accounts });
     app.register(privateRoutes, { database, accounts, settings });
 }

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import sharp from 'sharp';
 import { LIMITS } from '#domain/values/limits.js';
+import { change, edit, remove, wedding } from '../testing/changes.js';
 import { download, newPhoto, picture, upload } from '../testing/mediaAndJobs.js';
 import { newOwner, startTestServer } from '../testing/testServer.js';
 
@@ -77,4 +79,25 @@ test('the cap on an account holds under concurrent uploads, and spares other acc
     const outcomes = replies.map(({ status, error }) => error ?? status).sort();
     assert.deepEqual(outcomes, [201, 201, 201, 'photo_space_full', 'photo_space_full']);
     assert.equal((await upload(small, other, bytes)).status, 201);
+});
+
+test('a photo is freed when the last record that names it is deleted or takes another', async (t) => {
+    const bytes = await picture().jpeg().toBuffer();
+    const small = await startTestServer({ photoBytesPerAccount: bytes.length * 2 });
+    t.after(() => small.close());
+    const cook = await newOwner(small);
+    const keyOfUpload = async () => (await upload(small, cook, bytes)).key;
+    const statuses = (...keys) => Promise.all(keys.map(async (key) => (await download(small, cook, key)).status));
+    const [shared, other] = [await keyOfUpload(), await keyOfUpload()];
+    const { all, dish } = wedding();
+    const twin = { ...dish, id: randomUUID(), fields: { ...dish.fields, photo_key: shared } };
+    await cook.push(change(0, ...all, twin), change(1, edit(dish, { photo_key: shared })));
+
+    await cook.push(change(2, edit(dish, { photo_key: other })));
+    assert.deepEqual(await statuses(shared, other), [200, 200]);
+    assert.equal(await keyOfUpload(), undefined);
+    await cook.push(change(3, remove(twin)));
+    assert.deepEqual(await statuses(shared, other), [404, 200]);
+    await cook.push(change(4, edit(dish, { photo_key: await keyOfUpload() })));
+    assert.deepEqual(await statuses(other, (await cook.read(dish)).photo_key), [404, 200]);
 });

@@ -98,7 +98,7 @@ it('refuses changes to a full account, which can still be read', async (test) =>
 
 it('stores no secret as typed, and keeps no byte of a deleted account', async (test) => {
     const dataDir = scratchFolder(test);
-    const server = await startServer({ dataDir, port: 0 });
+    const server = await startServer({ dataDir, backupDir: scratchFolder(test), port: 0 });
     test.after(server.close);
     const onDisk = (texts) => {
         const files = Buffer.concat(readdirSync(dataDir).map((file) => readFileSync(path.join(dataDir, file))));

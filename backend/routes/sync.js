@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { timestampSchema, uuidSchema } from '#domain/records/fields.js';
+import { LIMITS } from '#domain/values/limits.js';
 import { readInput } from '../services/readInput.js';
 import { pullPage } from '../services/sync/pull.js';
 import { pushChanges } from '../services/sync/push.js';
@@ -15,7 +16,7 @@ const SYNCS_AT_ONCE = 10;
 export default async function syncRoutes(app, { database, settings }) {
     const inTurn = pLimit(SYNCS_AT_ONCE);
 
-    app.post('/sync', async (request) => {
+    app.post('/sync', { bodyLimit: LIMITS.requestBytes }, async (request) => {
         const push = readInput(pushBody, request.body);
         return { results: await inTurn(pushChanges, database.sql, request.ownerId, push, settings) };
     });

@@ -39,7 +39,7 @@ test('a 1.0.0 database opens with its account, records, photo and job', async (t
 
 test('a 1.0.0 backup restores whole', async (t) => {
     const [file, dataDir] = [sqliteFileIn(dataFolder(t)), scratchFolder(t)];
-    assert.equal(await restore({ dataDir }, file), 1);
+    assert.equal((await restore({ dataDir }, file)).restored, 1);
     const server = await startStandIn({ inMemory: false, dataDir });
     t.after(() => server.close());
     const { records } = await ownerOn(server, (await logIn(server, OWNER, OWNER.password)).body).pull();

@@ -38,6 +38,21 @@ export async function claimForJob(sql, ownerId, key) {
     if (!found) throw new ApiError('not_found', 'input_key');
 }
 
+const photoKeysOf = (record) =>
+    Object.keys(record).flatMap((field) => (field.endsWith('_key') && record[field] ? [record[field]] : []));
+
+/** Deletes the photos that a push's records, `[{ before, after }]`, have let go of, unless another record names them. */
+export async function freePhotos(transaction, ownerId, edits) {
+    const dropped = edits.flatMap(({ before, after }) => {
+        if (after.deleted_at) return [...photoKeysOf(before ?? {}), ...photoKeysOf(after)];
+        return before ? photoKeysOf(before).filter((key) => !photoKeysOf(after).includes(key)) : [];
+    });
+    if (dropped.length === 0) return;
+    const named = await media.keysInRecords(transaction, ownerId);
+    const unused = [...new Set(dropped)].filter((key) => !named.has(key));
+    for (const key of unused) await media.removePhoto(transaction, ownerId, key);
+}
+
 export async function removeUnusedPhotos(sql, now) {
     const due = await media.photosToReview(sql, now.toISOString(), REVIEWED_AT_ONCE);
     const namedBy = new Map();

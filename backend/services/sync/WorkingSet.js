@@ -117,6 +117,11 @@ export default class WorkingSet {
         return candidates.filter((key) => this.get(key)?.deletedIn === changeId);
     }
 
+    /** Each kept record as `{ before, after }`. A new one has no `before`. */
+    edits() {
+        return [...this.#kept].map(([key, { record }]) => ({ before: this.#stored.get(key)?.record, after: record }));
+    }
+
     /** Writes what was kept, each record under a new stamp, and resolves to the last stamp and the bytes added. */
     async save(lastStamp, now) {
         const rows = [];

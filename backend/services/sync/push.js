@@ -3,6 +3,7 @@ import { lockAccount, updateAccount } from '../../database/accounts.js';
 import { currentEpoch } from '../../database/installation.js';
 import { recordQueries } from '../../database/records.js';
 import ApiError from '../ApiError.js';
+import { freePhotos } from '../media/photos.js';
 import { applyChange } from './applyChange.js';
 import { readChange } from './readChange.js';
 import WorkingSet from './WorkingSet.js';
@@ -72,6 +73,7 @@ export async function pushChanges(sql, ownerId, { changes: sent, epoch }, { reco
         }
 
         const { stamp, addedBytes } = await records.save(Number(account.last_stamp), now);
+        await freePhotos(transaction, ownerId, records.edits());
         await queries.markApplied([...appliedNow]);
         await updateAccount(transaction, ownerId, {
             last_stamp: stamp,

@@ -1,10 +1,11 @@
-import { chmod, copyFile, link, mkdtemp, rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { copyFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import path from 'node:path';
 import * as accounts from '../../database/accounts.js';
 import { sqliteFileIn } from '../../database/sqlite.js';
 import { allRows, removeAllRows, startNewEpoch, tableNames } from '../../database/wholeDatabase.js';
 import { hashToken } from '../secrets.js';
+import { inScratchFolder, writeBackupFile } from './backupFile.js';
 import { copyTables } from './copyTables.js';
 import { withDatabase } from './withDatabase.js';
 
@@ -14,33 +15,24 @@ const NOT_BACKED_UP = ['session', 'attempt', 'installation'];
 
 const backedUpTables = async (backup) => (await tableNames(backup.sql)).filter((name) => !NOT_BACKED_UP.includes(name));
 
-async function inScratchFolder(parent, work) {
-    const dataDir = await mkdtemp(path.join(parent, '.catering-'));
-    try {
-        return await work(dataDir);
-    } finally {
-        await rm(dataDir, { recursive: true });
-    }
-}
-
-/** The file appears only once it is whole, and never replaces another. */
-export function backUp(settings, file) {
-    return inScratchFolder(path.dirname(file), async (dataDir) => {
-        await withDatabase({ ...settings, mustExist: true }, (live) =>
+export const backUp = (settings, file) =>
+    withDatabase({ ...settings, mustExist: true }, (live) =>
+        writeBackupFile(file, (dataDir) =>
             withDatabase({ dataDir }, async (backup) => {
                 const tables = await backedUpTables(backup);
                 await backup.sql.transaction().execute((transaction) => copyTables(live, transaction, tables));
             }),
-        );
-        await chmod(sqliteFileIn(dataDir), 0o600);
-        await link(sqliteFileIn(dataDir), file);
-    });
-}
+        ),
+    );
 
 async function replaceAccounts(transaction, backup, saved) {
     const deletedBefore = new Set((await allRows(transaction, 'deleted_account')).map((row) => row.id_hash));
-    const returning = new Set(saved.map(({ id }) => id).filter((id) => !deletedBefore.has(hashToken(id))));
-    const replaced = (await allRows(transaction, 'account')).filter(({ id }) => returning.has(id));
+    const current = await allRows(transaction, 'account');
+    const holders = new Map(current.map(({ email, id }) => [email, id]));
+    const wanted = saved.filter(({ id }) => !deletedBefore.has(hashToken(id)));
+    const isTaken = ({ email, id }) => (holders.get(email) ?? id) !== id;
+    const returning = new Set(wanted.filter((account) => !isTaken(account)).map(({ id }) => id));
+    const replaced = current.filter(({ id }) => returning.has(id));
     for (const { id } of replaced) await accounts.removeAccount(transaction, id);
 
     await copyTables(backup, transaction, await backedUpTables(backup), (table, row) =>
@@ -52,16 +44,24 @@ async function replaceAccounts(transaction, backup, saved) {
     }
     await removeAllRows(transaction, 'session');
     await startNewEpoch(transaction);
-    return returning.size;
+    return { restored: returning.size, takenEmails: wanted.filter(isTaken).map(({ email }) => email) };
 }
 
-/** Puts the backup's accounts back as they were, in one transaction, and resolves to how many. Newer accounts stay. */
-export function restore(settings, file) {
+/**
+ * Puts the backup's accounts back as they were, in one transaction, and resolves to `{ restored, takenEmails }`.
+ * Newer accounts stay, so an account whose email one of them has taken is left out.
+ */
+export async function restore(settings, file) {
+    if (!existsSync(file)) throw new Error(`There is no backup at ${file}`);
+    if (!settings.databaseUrl && !existsSync(settings.dataDir)) {
+        throw new Error(
+            `There is no folder ${settings.dataDir}. Check DATA_DIR; on a new machine, start the server once first.`,
+        );
+    }
     // Opening a backup migrates it, so a copy is opened.
     return inScratchFolder(tmpdir(), async (dataDir) => {
         await copyFile(file, sqliteFileIn(dataDir));
-        await chmod(sqliteFileIn(dataDir), 0o600);
-        return withDatabase({ dataDir }, async (backup) => {
+        return withDatabase({ dataDir, isCopy: true }, async (backup) => {
             const saved = await allRows(backup.sql, 'account');
             if (saved.length === 0) throw new Error(`${file} holds no accounts`);
             return withDatabase(settings, (live) =>

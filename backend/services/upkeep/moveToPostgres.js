@@ -3,9 +3,9 @@ import { copyTables } from './copyTables.js';
 import { withDatabase } from './withDatabase.js';
 
 /** Copies the SQLite install into an empty PostgreSQL database, and resolves to the number of accounts. */
-export function moveToPostgres({ dataDir, databaseUrl }) {
+export function moveToPostgres({ dataDir, backupDir, databaseUrl }) {
     if (!databaseUrl) throw new Error('Set DATABASE_URL to the PostgreSQL database to move to');
-    return withDatabase({ dataDir, mustExist: true }, (source) =>
+    return withDatabase({ dataDir, backupDir, mustExist: true }, (source) =>
         withDatabase({ databaseUrl }, (target) =>
             target.sql.transaction().execute(async (transaction) => {
                 if ((await allRows(transaction, 'account')).length > 0)
