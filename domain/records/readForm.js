@@ -1,4 +1,6 @@
+import { visibleText } from '../values/digits.js';
 import { readPhone } from '../values/phone.js';
+import { standardText } from '../values/standardText.js';
 import { readNumber } from '../values/typedNumber.js';
 import { checkValue } from './checkWrite.js';
 
@@ -9,7 +11,7 @@ function readPhoneField(text) {
 
 // The kinds that are typed as text. The others come from pickers and switches, as they are stored.
 const READERS = {
-    text: (text) => ({ value: text.trim() }),
+    text: (text) => ({ value: standardText(text.trim()) }),
     phone: readPhoneField,
     money: readNumber,
     quantity: readNumber,
@@ -17,7 +19,7 @@ const READERS = {
 };
 
 function readField(field, typed) {
-    const isBlank = String(typed ?? '').trim() === '';
+    const isBlank = visibleText(String(typed ?? '')).trim() === '';
     const read = isBlank ? { value: null } : (READERS[field.kind]?.(String(typed), field.kind) ?? { value: typed });
     if (read.error) return read;
     const value = (read.value && field.tidy ? field.tidy(read.value) : read.value) ?? field.fallback ?? null;

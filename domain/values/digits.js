@@ -7,8 +7,8 @@ export const latinDigits = (text) => text.replace(/[०-९]/g, (digit) => digit
 export const devanagariDigits = (text) =>
     text.replace(/[0-9]/g, (digit) => String.fromCharCode(DEVANAGARI_ZERO + Number(digit)));
 
-// Whatever Unicode says is drawn as nothing, and control characters other than white space.
-const INVISIBLE = /(?![\t-\r])[\p{Default_Ignorable_Code_Point}\p{Cf}\p{Cc}]/gu;
+// Whatever Unicode says is drawn as nothing, the blank of Braille, and control characters other than white space.
+const INVISIBLE = /(?![\t-\r])[\p{Default_Ignorable_Code_Point}\p{Cf}\p{Cc}\u2800]/gu;
 
 /** Text without the marks that come along with a paste and cannot be seen. */
 export const visibleText = (text) => text.replace(INVISIBLE, '');

@@ -20,7 +20,7 @@ const TYPED = {
         dish: 'मसालेभात',
         vendor: 'गुप्ता किराणा',
         cook: 'रमेश',
-        number: languageKit({ digits: 'devanagari' }).format.digits,
+        number: languageKit({ language: 'mr', digits: 'devanagari' }).format.digits,
     },
 };
 

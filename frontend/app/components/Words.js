@@ -1,3 +1,4 @@
+import { standardText } from '@catering/domain/values/standardText.js';
 import { Text } from 'react-native';
 import { TEXT_TONES } from '../theme/tones.js';
 
@@ -12,10 +13,13 @@ const VARIANTS = {
     tiny: 'font-heavy text-tiny',
 };
 
+const standard = (child) => (typeof child === 'string' ? standardText(child) : child);
+
 export default function Words({
     variant = 'body', // a key of VARIANTS
     tone = 'ink', // a key of TEXT_TONES
     className = '', // layout only
+    children,
     ...textProps
 }) {
     const level = textProps.role === 'heading' ? 2 : undefined;
@@ -24,6 +28,8 @@ export default function Words({
             aria-level={level}
             className={`shrink ${VARIANTS[variant]} ${TEXT_TONES[tone]} ${className}`}
             {...textProps}
-        />
+        >
+            {Array.isArray(children) ? children.map(standard) : standard(children)}
+        </Text>
     );
 }

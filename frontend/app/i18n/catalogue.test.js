@@ -118,8 +118,10 @@ check('every error code has a sentence', () =>
 
 check('every key is used', () => {
     // errorText can ask for any error, so an error's sentence counts as used only if its code is in the source.
+    // An offered word is asked for by the records that hold it.
     const isUsed = (key) =>
         source.texts.has(key) ||
+        key.startsWith('offered.') ||
         (key.startsWith('errors.')
             ? source.texts.has(key.slice('errors.'.length))
             : source.templates.some(({ pattern }) => pattern.test(key)));

@@ -22,7 +22,8 @@ export function dateFormats({ t, digits }) {
 
     const month = (text) => `${monthName(text)} ${year(text)}`;
     const day = (text) => `${date(text)} ${shortMonth(text)} ${year(text)}`;
-    const fullDay = (text) => `${t(`format.weekdayName.${dateOf(text).getDay()}`)}, ${date(text)} ${month(text)}`;
+    const longDay = (text) => `${date(text)} ${month(text)}`;
+    const fullDay = (text) => `${t(`format.weekdayName.${dateOf(text).getDay()}`)}, ${longDay(text)}`;
     const shortDay = (text) => `${weekday(dateOf(text).getDay())}, ${date(text)} ${shortMonth(text)}`;
 
     function relativeDay(text, today) {
@@ -42,5 +43,5 @@ export function dateFormats({ t, digits }) {
         return `${day(dayOf(instant))}, ${time(timeOf(instant))}`;
     }
 
-    return { day, fullDay, shortDay, relativeDay, month, shortMonth, weekday, time, moment };
+    return { day, longDay, fullDay, shortDay, relativeDay, month, shortMonth, weekday, time, moment };
 }

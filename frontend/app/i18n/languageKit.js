@@ -1,8 +1,8 @@
-import { WAGES_NAME } from '@catering/domain/rules/staffing.js';
 import { remembering } from '@catering/domain/values/caches.js';
 import { createInstance } from 'i18next';
 import { dateFormats } from './dateFormats.js';
 import { LANGUAGE_PACKS } from './languages.js';
+import { nameFormats } from './nameFormats.js';
 import { numberFormats } from './numberFormats.js';
 import { fillPlaceholders } from './placeholders.js';
 
@@ -35,17 +35,9 @@ function buildKit(language, digits, currencySymbol) {
     const fixedText = remembering(translate);
     const t = (key, values) => (values ? translate(key, values) : fixedText(key));
 
-    function name(record) {
-        if (record.name === WAGES_NAME) return t('expenses.wages');
-        const english = record.name_en || record.name;
-        return record[`name_${language}`] || english || record.name_mr || '';
-    }
-
-    const eventName = ({ function_name, event_type }) =>
-        function_name || t(event_type === 'other' ? 'papers.event' : `eventType.${event_type}`);
-
     const numbers = numberFormats({ t, spellNumber, digits, currencySymbol });
-    const writers = { ...numbers, ...dateFormats({ t, digits: numbers.digits }), name, eventName };
+    const writing = { t, digits: numbers.digits, language };
+    const writers = { ...numbers, ...dateFormats(writing), ...nameFormats(writing) };
     const format = Object.fromEntries(Object.entries(writers).map(([key, write]) => [key, blankWhenAbsent(write)]));
 
     function errorText(error) {
@@ -60,7 +52,8 @@ function buildKit(language, digits, currencySymbol) {
 
 /** `{ t, format, errorText, language }` for these preferences. The same preferences give the same object. */
 export function languageKit({ language, digits, currency_symbol } = {}) {
-    const choices = [language ?? 'en', digits ?? 'latin', currency_symbol ?? '₹'];
+    const shown = language ?? 'en';
+    const choices = [shown, LANGUAGE_PACKS[shown].digits.includes(digits) ? digits : 'latin', currency_symbol ?? '₹'];
     const key = choices.join();
     if (!kits.has(key)) kits.set(key, buildKit(...choices));
     return kits.get(key);

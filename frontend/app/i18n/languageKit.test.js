@@ -35,8 +35,19 @@ const CASES = [
     ['quantity', [42, 'kg'], '42.0 kg', '42.0 किलो'],
     ['quantity', [-12, 'kg'], '−12.0 kg', '−12.0 किलो'],
     ['quantity', [0.125, 'L'], '0.125 L', '0.125 लिटर'],
+    ['quantity', [0.005, 'kg'], '5 g', '5 ग्रॅम'],
     ['quantity', [1500, 'pcs'], '1,500 pcs', '1,500 नग'],
     ['day', ['2027-05-09'], '9 May 2027', '9 मे 2027'],
+    ['longDay', ['2027-09-01'], '1 September 2027', '1 सप्टेंबर 2027'],
+    ['currency', ['Rs.'], 'Rs.', 'रु.'],
+    ['offered', ['आचारी'], 'Cook', 'आचारी'],
+    ['offered', ['helper '], 'helper ', 'मदतनीस'],
+    ['offered', ['तंदूरवाला'], 'तंदूरवाला', 'तंदूरवाला'],
+    ['eventName', [{ function_name: 'हळद' }], 'Haldi', 'हळद'],
+    ['eventName', [{ function_name: 'Wedding lunch' }], 'Wedding lunch', 'लग्नाचे जेवण'],
+    ['name', [{ name_en: 'Main course' }], 'Main course', 'मुख्य जेवण'],
+    ['name', [{ name: 'Staff wages' }], 'Staff wages', 'कामगारांची मजुरी'],
+    ['name', [{ name_en: 'Chicken ६५', name_mr: 'चिकन 65' }], 'Chicken 65', 'चिकन 65'],
     ['fullDay', ['2027-02-01'], 'Monday, 1 February 2027', 'सोमवार, 1 फेब्रुवारी 2027'],
     ['shortDay', ['2027-05-09'], 'Sun, 9 May', 'रवि, 9 मे'],
     ['relativeDay', ['2027-01-01', '2026-12-31'], 'Tomorrow', 'उद्या'],
@@ -70,6 +81,10 @@ for (const [name, input, english, marathi] of CASES) {
 test('Devanagari digits reach every format', () => {
     for (const [name, input] of CASES) assert.doesNotMatch(devanagari.format[name](...input), /[0-9]/, name);
     assert.equal(devanagari.format.money(125000.5), '₹१,२५,०००.५०');
+});
+
+test('English never has Devanagari digits, whatever the owner chose for Marathi', () => {
+    assert.equal(languageKit({ language: 'en', digits: 'devanagari' }), en);
 });
 
 test('an absent value is blank', () => {

@@ -10,6 +10,6 @@ const spellInMarathi = (number) => (number === 100 ? 'शंभर' : marathiWor
 
 /** What each language brings. Plural rules are ours because Hermes has no Intl.PluralRules. */
 export const LANGUAGE_PACKS = {
-    en: { strings: en, pluralForm: oneOrOther, spellNumber: englishWords },
-    mr: { strings: mr, pluralForm: oneOrOther, spellNumber: spellInMarathi },
+    en: { strings: en, pluralForm: oneOrOther, spellNumber: englishWords, digits: ['latin'] },
+    mr: { strings: mr, pluralForm: oneOrOther, spellNumber: spellInMarathi, digits: ['latin', 'devanagari'] },
 };

@@ -1,4 +1,5 @@
 import { devanagariDigits } from '@catering/domain/values/digits.js';
+import { asSpoken } from '@catering/domain/values/units.js';
 
 const MINUS = '−';
 const LEAST_PLACES = { kg: 1, L: 1 };
@@ -13,7 +14,8 @@ const groupInLakhs = (whole) => whole.replace(/\B(?=(\d\d)*\d{3}$)/g, ',');
 /** Amounts, counts, quantities and phones, the Indian way on every platform. */
 export function numberFormats({ t, spellNumber, digits: digitKind, currencySymbol }) {
     const digits = DIGIT_WRITERS[digitKind];
-    const symbol = () => (currencySymbol === 'Rs.' ? `${t('format.rupeeLetters')}\u00a0` : currencySymbol);
+    const currency = (sign) => (sign === 'Rs.' ? t('format.rupeeLetters') : sign);
+    const symbol = () => currency(currencySymbol) + (currencySymbol === 'Rs.' ? '\u00a0' : '');
 
     function decimal(value, { most, least = 0, prefix = '' }) {
         const [whole, fraction = ''] = Math.abs(value).toFixed(most).split('.');
@@ -45,14 +47,20 @@ export function numberFormats({ t, spellNumber, digits: digitKind, currencySymbo
 
     const unit = (name) => t(`unit.${name}`);
 
+    function quantity(value, kept) {
+        const [spoken, name] = asSpoken(value, kept);
+        return `${decimal(spoken, { most: 3, least: LEAST_PLACES[name] })} ${unit(name)}`;
+    }
+
     return {
         digits,
+        currency,
         money,
         moneyInWords,
         list,
         unit,
         number: (value) => decimal(value, { most: 3 }),
-        quantity: (value, name) => `${decimal(value, { most: 3, least: LEAST_PLACES[name] })} ${unit(name)}`,
+        quantity,
         phone: (number) => digits(number.replace(/^(\d{5})(\d{5})$/, '$1 $2')),
     };
 }

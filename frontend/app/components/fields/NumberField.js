@@ -1,19 +1,20 @@
 import { View } from 'react-native';
+import { useLanguage } from '../../i18n/useLanguage.js';
 import Words from '../Words.js';
-import TextField from './TextField.js';
+import DigitsField from './DigitsField.js';
 
-/** Keeps whatever is typed, in either kind of digit; the form reads it and names any fault. */
+/** Keeps whatever is typed; the form reads it and names any fault. */
 export default function NumberField({
     whole = false,
     prefix = null, // the rupee sign
     suffix = null, // a unit
     ...fieldProps
 }) {
+    const { format } = useLanguage();
     return (
-        <TextField
+        <DigitsField
             inputMode={whole ? 'numeric' : 'decimal'}
-            autoComplete="off"
-            lead={prefix && <Words tone="muted">{prefix}</Words>}
+            lead={prefix && <Words tone="muted">{format.currency(prefix)}</Words>}
             trail={
                 suffix && (
                     <View className="pr-4">

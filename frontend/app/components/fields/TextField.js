@@ -1,3 +1,4 @@
+import { standardText } from '@catering/domain/values/standardText.js';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { usePalette } from '../../theme/palette.js';
@@ -19,6 +20,8 @@ export default function TextField({
 }) {
     const { colors, isDark } = usePalette();
     const [hasFocus, setFocus] = useState(false);
+    // Text is mended only once the typing stops, since a keyboard loses its place in a word that changes under it.
+    const shown = hasFocus || !value ? value : standardText(value);
     const border = error ? 'border-danger' : hasFocus ? 'border-brand' : 'border-outline';
     // The padding gives back what the thicker border takes, so the text does not move.
     const ring = hasFocus || error ? 'border-2 p-0' : 'border p-px';
@@ -37,7 +40,7 @@ export default function TextField({
                 <TextInput
                     aria-label={label}
                     aria-invalid={!!error}
-                    value={value}
+                    value={shown}
                     onChangeText={onChange}
                     onFocus={track(true, onFocus)}
                     onBlur={track(false, onBlur)}

@@ -6,5 +6,4 @@ export default {
     'expenses.categories': 'Expense categories',
     'expenses.categoryHint': 'For example: gas, transport, rent.',
     'expenses.bookingHint': "If it was for one event, it counts in that event's profit.",
-    'expenses.wages': 'Staff wages',
 };

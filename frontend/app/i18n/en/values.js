@@ -13,4 +13,17 @@ export default {
     'errors.invalid_time': 'This is not a time of day. Choose it again.',
     'errors.unknown_table': 'This kind of record is not known. The app and the server may be different versions.',
     'errors.unknown_field': 'One detail of this record is not known. The app and the server may be different versions.',
+
+    // Words that the app offers and a record then stores. A stored one follows the language only while it is listed here.
+    'offered.function.haldi': 'Haldi',
+    'offered.function.lunch': 'Wedding lunch',
+    'offered.function.reception': 'Reception',
+    'offered.category.first': 'Main course',
+    'offered.role.cook': 'Cook',
+    'offered.role.server': 'Server',
+    'offered.role.helper': 'Helper',
+    'offered.expense.gas': 'Gas',
+    'offered.expense.transport': 'Transport',
+    'offered.expense.rent': 'Rent',
+    'offered.expense.wages': 'Staff wages',
 };

@@ -6,5 +6,4 @@ export default {
     'expenses.categories': 'खर्चाचे प्रकार',
     'expenses.categoryHint': 'उदा. गॅस, वाहतूक, भाडे.',
     'expenses.bookingHint': 'एकाच कार्यक्रमासाठी असेल तर त्याच्या नफ्यातून वजा होईल.',
-    'expenses.wages': 'कामगारांची मजुरी',
 };

@@ -14,4 +14,16 @@ export default {
     'errors.invalid_time': 'ही वेळ बरोबर नाही. पुन्हा निवडा.',
     'errors.unknown_table': 'या प्रकारची नोंद ओळखता आली नाही. ॲप आणि सर्व्हरची आवृत्ती वेगळी असू शकते.',
     'errors.unknown_field': 'या नोंदीतील एक तपशील ओळखता आला नाही. ॲप आणि सर्व्हरची आवृत्ती वेगळी असू शकते.',
+
+    'offered.function.haldi': 'हळद',
+    'offered.function.lunch': 'लग्नाचे जेवण',
+    'offered.function.reception': 'स्वागत समारंभ',
+    'offered.category.first': 'मुख्य जेवण',
+    'offered.role.cook': 'आचारी',
+    'offered.role.server': 'वाढपी',
+    'offered.role.helper': 'मदतनीस',
+    'offered.expense.gas': 'गॅस',
+    'offered.expense.transport': 'वाहतूक',
+    'offered.expense.rent': 'भाडे',
+    'offered.expense.wages': 'कामगारांची मजुरी',
 };

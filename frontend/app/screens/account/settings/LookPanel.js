@@ -32,7 +32,9 @@ export default function LookPanel() {
                 <LanguageChips />
             </FieldFrame>
             {chooser('theme', t('settings.theme'), THEMES, (theme) => t(`theme.${theme}`))}
-            {chooser('digits', t('settings.digits'), DIGITS, (digits) => formatWith({ digits }).digits('1 2 3'))}
+            {chooser('digits', t('settings.digits'), DIGITS, (digits) =>
+                formatWith({ digits, language: 'mr' }).digits('1 2 3'),
+            )}
             {chooser('currency_symbol', t('settings.currency'), CURRENCY_SYMBOLS, (symbol) =>
                 formatWith({ currency_symbol: symbol }).money(SAMPLE_AMOUNT),
             )}
