@@ -63,3 +63,10 @@ it('answers as a plain list would, in every version, whichever is read or change
         { numRuns: 300 },
     );
 });
+
+it("files a table's first rows by their own day, whichever empty table was asked before", () => {
+    const empty = recordSet();
+    assert.deepEqual(empty.inMonth('expense', '2027-05'), []);
+    const records = empty.withRows({ booking: [{ id: 'b-01', event_date: '2027-05-09' }] });
+    assert.equal(records.inMonth('booking', '2027-05').length, 1);
+});
