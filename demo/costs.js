@@ -26,7 +26,15 @@ function addCrews({ chance, add, today }, { staff }, bookings) {
             const id = derivedId('staff_assignment', booking_id, staff_id);
             add('staff_assignment', { id, booking_id, staff_id, pay }, { day });
             if (status !== 'completed') continue;
-            add('expense', { id: derivedId('expense', id), category_id, date, amount: pay, note, booking_id });
+            add('expense', {
+                id: derivedId('expense', id),
+                staff_assignment_id: id,
+                category_id,
+                date,
+                amount: pay,
+                note,
+                booking_id,
+            });
         }
     }
 }

@@ -230,6 +230,7 @@ const definitions = {
             amount: required(money()),
             note: note(),
             booking_id: link('booking'),
+            staff_assignment_id: link('staff_assignment', { weak: true }),
             receipt_key: name(),
         },
     },

@@ -66,6 +66,9 @@ test("wages post on the event's day, and follow the assignment and the date", as
     ]) {
         await assert.rejects(run(deleteRecord({ table, id: linked })), { code: 'still_linked' });
     }
+    await assign(id, 0);
+    assert.deepEqual(wages(), []);
+    await assign(id, 900);
     await run(unassignStaff(phone.records.all('staff_assignment')[0]));
     assert.deepEqual(wages(), []);
 });
@@ -123,6 +126,56 @@ test("a booking's profit starts from its total, or from what was kept", async ()
         assert.equal(bookingProfit(phone.records, at()).profit, profit);
         assert.equal(monthFigures(phone.records, '2027-05').revenue, 10000);
     }
+});
+
+test("a booking's profit leaves out its GST and what was let go, but not TDS", async () => {
+    const { phone, at } = await caterer({
+        bookings: [{ headcount: 400, tax_rate: 5 }],
+        more: ([booking_id]) => ({
+            customer_payment: [{ booking_id, date: '2027-05-09', amount: 102_500 }],
+            booking_adjustment: Object.entries({ tds: 2000, let_go: 500 }).map(([kind, amount]) => ({
+                booking_id,
+                date: '2027-05-09',
+                kind,
+                amount,
+            })),
+        }),
+    });
+    const { income, tax, letGo, profit } = bookingProfit(phone.records, at());
+    assert.deepEqual([income, tax, letGo, profit], [105_000, 5000, 500, 99_500]);
+});
+
+test('every function of a cancelled wedding gives the one amount that was kept', async () => {
+    const cancelled = { status: 'cancelled', occasion_id: randomUUID() };
+    const { phone, at } = await caterer({ bookings: [cancelled, cancelled], more: accounts });
+    for (const index of [0, 1]) {
+        const { income, profit } = bookingProfit(phone.records, at(index));
+        assert.deepEqual([income, profit], [10_500, 500]);
+    }
+});
+
+test('insights follow lines and plates served, and leave out old balances', async () => {
+    const { phone } = await caterer({
+        bookings: [
+            { headcount: 300, plates_served: 340 },
+            { old_balance: true, manual_total: 900_000, event_type: 'wedding' },
+        ],
+        more: ([booking_id]) => ({
+            booking_line: [
+                { booking_id, name_en: 'Children', unit: 'guest', qty: 30, rate: 100 },
+                { booking_id, menu_item_id: plainDish, unit: 'plate', qty: 80, rate: 150 },
+            ],
+        }),
+    });
+    assert.deepEqual(insightsOf(phone.records, '2027-05'), {
+        count: 1,
+        averagePlates: 370,
+        topDishes: [
+            { key: dish, size: 1, plates: 370 },
+            { key: plainDish, size: 1, plates: 80 },
+        ],
+        bestType: { key: 'other', size: 100_000 },
+    });
 });
 
 test('insights count firm bookings by event date, and the best type has the highest total', async () => {

@@ -1,33 +1,19 @@
-import {
-    assignmentId,
-    assignmentsOf,
-    unpostedWages,
-    wageId,
-    WAGES_NAME,
-    wagesCategoryId,
-} from '@catering/domain/rules/staffing.js';
+import { assignmentId, assignmentsOf } from '@catering/domain/rules/staffing.js';
+import { isWage, paidAssignments, wageFields, wageId, wagesCategory } from '@catering/domain/rules/wages.js';
 import { command } from './command.js';
 
-/** Brings a completed booking's wages in line with its assignments and its day, within the change. */
+/** Brings a booking's posted wages in line with its status, day and crew, within the change. */
 export function writeWages({ change }, bookingId) {
     const { records } = change;
     const booking = records.get('booking', bookingId);
-    const category_id = wagesCategoryId(records);
-    for (const assignment of unpostedWages(records, booking)) {
-        if (!records.get('expense_category', category_id))
-            change.put('expense_category', category_id, { name: WAGES_NAME });
-        const note = records.stored('staff', assignment.staff_id).name;
-        change.put('expense', wageId(assignment), {
-            category_id,
-            booking_id: bookingId,
-            date: booking.event_date,
-            amount: assignment.pay,
-            note,
-        });
-    }
+    const paid = paidAssignments(records, booking);
+    const { id: categoryId, name } = wagesCategory(records);
+    if (paid.length > 0) change.put('expense_category', categoryId, { name });
+    for (const assignment of paid) change.put('expense', wageId(assignment), wageFields(records, booking, assignment));
+    const owed = paid.map(wageId);
+    for (const expense of records.where('expense', 'booking_id', bookingId))
+        if (isWage(records, expense) && !owed.includes(expense.id)) change.remove('expense', expense.id);
 }
-
-export const postWages = command(writeWages);
 
 /** `{ booking_id, staff_id, duty, pay }`. A person has one assignment in a booking. */
 export const assignStaff = command((context, fields) => {

@@ -6,4 +6,6 @@ export default {
     'expenses.categories': 'Expense categories',
     'expenses.categoryHint': 'For example: gas, transport, rent.',
     'expenses.bookingHint': "If it was for one event, it counts in that event's profit.",
+    'expenses.isWage': 'A wage is changed on its booking, under Staff',
+    'expenses.toBooking': 'Open the booking',
 };

@@ -19,4 +19,7 @@ export default {
     'reports.chartUnit.lakh': 'In lakhs of rupees',
     'reports.chartUnit.thousand': 'In thousands of rupees',
     'reports.chartUnit.rupee': 'In rupees',
+    'reports.tax': 'GST',
+    'reports.noBills': 'No vendor bills in this month',
+    'reports.addBill': 'Choose a vendor',
 };

@@ -21,6 +21,4 @@ export default {
     'staff.remove': 'Remove',
     'staff.removeText': 'Take them off this event? Their pay for it goes too.',
     'staff.willPost': 'These wages go into expenses',
-    'staff.wagesUnposted': 'The wages in your expenses do not match this list.',
-    'staff.postWages': 'Update the wages',
 };

@@ -6,4 +6,6 @@ export default {
     'expenses.categories': 'खर्चाचे प्रकार',
     'expenses.categoryHint': 'उदा. गॅस, वाहतूक, भाडे.',
     'expenses.bookingHint': 'एकाच कार्यक्रमासाठी असेल तर त्याच्या नफ्यातून वजा होईल.',
+    'expenses.isWage': 'मजुरी त्या बुकिंगमधल्या कामगारांच्या यादीत बदलता येते',
+    'expenses.toBooking': 'बुकिंग उघडा',
 };

@@ -19,4 +19,7 @@ export default {
     'reports.chartUnit.lakh': 'आकडे लाख रुपयांत',
     'reports.chartUnit.thousand': 'आकडे हजार रुपयांत',
     'reports.chartUnit.rupee': 'आकडे रुपयांत',
+    'reports.tax': 'जीएसटी',
+    'reports.noBills': 'या महिन्यात व्यापाऱ्यांचे एकही बिल नाही',
+    'reports.addBill': 'व्यापारी निवडा',
 };

@@ -21,6 +21,4 @@ export default {
     'staff.remove': 'काढा',
     'staff.removeText': 'यांना या कार्यक्रमातून काढायचे? या कार्यक्रमाची त्यांची मजुरीही जाईल.',
     'staff.willPost': 'ही मजुरी खर्चात नोंदली जाईल',
-    'staff.wagesUnposted': 'खर्चात नोंदलेली मजुरी या यादीशी जुळत नाही.',
-    'staff.postWages': 'मजुरी जुळवा',
 };

@@ -1,12 +1,13 @@
 import Glyph from '../../../components/Glyph.js';
 import ListRow from '../../../components/ListRow.js';
 import Panel from '../../../components/Panel.js';
-import { recordsFile, SHEET_NAMES, sheetFile } from '../../../documents/exports.js';
+import { recordsFile } from '../../../documents/exports.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { shareFile } from '../../../services/sharing';
 import { useRecords, useToday } from '../../../store/hooks.js';
 import Page from '../../../pages/Page.js';
 import useHandOver from '../../../pages/useHandOver.js';
+import SheetsPanel from './SheetsPanel.js';
 
 export default function ExportPage() {
     const kit = useLanguage();
@@ -24,9 +25,7 @@ export default function ExportPage() {
 
     return (
         <Page title={t('exporting.title')}>
-            <Panel flush title={t('exporting.sheets')} icon="table">
-                {SHEET_NAMES.map((sheet) => row(t(`exporting.sheet.${sheet}`), () => sheetFile(context, sheet)))}
-            </Panel>
+            <SheetsPanel />
             <Panel flush title={t('exporting.copy')} icon="database">
                 {row(t('exporting.everything'), () => recordsFile(context))}
             </Panel>

@@ -22,7 +22,7 @@ export default function AssignPrompt({
     assignment = null, // the one to change
     onClose,
 }) {
-    const { t } = useLanguage();
+    const { t, format } = useLanguage();
     const store = useStore();
     const records = useRecords();
     const form = usePromptForm({
@@ -38,7 +38,9 @@ export default function AssignPrompt({
     // Read from the store, since someone added a moment ago is not in this render's records.
     function choose(id) {
         const { role, daily_rate } = selectRecords(store.getState()).get('staff', id);
-        form.reset(typedFrom(FIELDS, { staff_id: id, duty: role, pay: daily_rate }), { keepDefaultValues: true });
+        form.reset(typedFrom(FIELDS, { staff_id: id, duty: format.offered(role), pay: daily_rate }), {
+            keepDefaultValues: true,
+        });
     }
 
     return (

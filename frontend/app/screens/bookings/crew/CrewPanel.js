@@ -1,11 +1,10 @@
-import { assignmentsOf, clashesOf, unpostedWages } from '@catering/domain/rules/staffing.js';
+import { assignmentsOf, clashesOf } from '@catering/domain/rules/staffing.js';
 import { sortByText } from '@catering/domain/values/sortByText.js';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { postWages, unassignStaff } from '../../../commands/staff.js';
+import { unassignStaff } from '../../../commands/staff.js';
 import { useFeedback } from '../../../components/feedback.js';
 import ListRow from '../../../components/ListRow.js';
-import Notice from '../../../components/Notice.js';
 import Panel from '../../../components/Panel.js';
 import PillButton from '../../../components/PillButton.js';
 import RoundButton from '../../../components/RoundButton.js';
@@ -42,7 +41,7 @@ export default function CrewPanel({ booking }) {
                 <ListRow
                     key={assignment.id}
                     title={nameOf(assignment)}
-                    detail={assignment.duty}
+                    detail={format.offered(assignment.duty)}
                     value={format.money(assignment.pay)}
                     onPress={() => setPrompt({ assignment })}
                     action={
@@ -60,16 +59,7 @@ export default function CrewPanel({ booking }) {
                 </ListRow>
             ))}
             {!isCancelled && (
-                <View className="gap-3 p-4">
-                    {unpostedWages(records, booking).length > 0 && (
-                        <Notice tone="warning" text={t('staff.wagesUnposted')}>
-                            <PillButton
-                                compact
-                                title={t('staff.postWages')}
-                                onPress={() => act(postWages(booking.id), t('common.saved'))}
-                            />
-                        </Notice>
-                    )}
+                <View className="p-4">
                     <PillButton
                         variant="outlined"
                         icon="plus"

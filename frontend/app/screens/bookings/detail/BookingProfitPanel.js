@@ -20,13 +20,15 @@ export default function BookingProfitPanel({ booking }) {
 function ProfitLines({ booking }) {
     const { t, format } = useLanguage();
     const navigation = useNavigation();
-    const { income, expenses, bills, profit } = bookingProfit(useRecords(), booking);
+    const { income, tax, letGo, expenses, bills, profit } = bookingProfit(useRecords(), booking);
     return (
         <>
             <FactRow
                 label={booking.status === 'cancelled' ? t('reports.kept') : t('common.total')}
                 value={format.money(income)}
             />
+            {tax > 0 && <FactRow label={t('reports.tax')} value={format.money(tax)} />}
+            {letGo > 0 && <FactRow label={t('balance.letGo')} value={format.money(letGo)} />}
             <FactRow label={t('expenses.title')} value={format.money(expenses)} />
             <FactRow label={t('reports.purchases')} value={format.money(bills)} />
             <ProfitRow profit={profit} />

@@ -1,5 +1,5 @@
 import { newestEntryFirst } from '@catering/domain/rules/sorting.js';
-import { assignmentBehind } from '@catering/domain/rules/staffing.js';
+import { expenseCategory, expensesInMonth, isWage } from '@catering/domain/rules/wages.js';
 import { sumMoney } from '@catering/domain/values/money.js';
 import { useMemo } from 'react';
 import ChipRow from '../../../components/ChipRow.js';
@@ -19,7 +19,7 @@ export default function ExpensesPage({ route, navigation }) {
     const categories = useByName('expense_category');
     const monthBar = useMonthInLink();
     const categoryId = records.get('expense_category', route.params?.category)?.id;
-    const inMonth = records.inMonth('expense', monthBar.month);
+    const inMonth = expensesInMonth(records, monthBar.month);
     const expenses = useMemo(
         () => inMonth.filter((expense) => !categoryId || expense.category_id === categoryId).sort(newestEntryFirst),
         [inMonth, categoryId],
@@ -27,7 +27,7 @@ export default function ExpensesPage({ route, navigation }) {
 
     // A wage follows its assignment, so it is changed on the booking.
     const open = (expense) =>
-        assignmentBehind(records, expense)
+        isWage(records, expense)
             ? navigation.navigate('Booking', { bookingId: expense.booking_id })
             : navigation.navigate('Expense', { expenseId: expense.id });
 
@@ -68,7 +68,7 @@ export default function ExpensesPage({ route, navigation }) {
             add={{ title: t('expenses.add'), onPress: () => navigation.navigate('NewExpense') }}
             renderRow={(expense) => (
                 <ListRow
-                    title={format.name(records.stored('expense_category', expense.category_id))}
+                    title={format.name(expenseCategory(records, expense.category_id))}
                     detail={[format.shortDay(expense.date), expense.note].filter(Boolean).join(' · ')}
                     value={format.money(expense.amount)}
                     onPress={() => open(expense)}

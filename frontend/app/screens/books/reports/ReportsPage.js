@@ -1,4 +1,5 @@
 import { lastSixMonths, spendingOf } from '@catering/domain/rules/reports.js';
+import { expenseCategory } from '@catering/domain/rules/wages.js';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import ListRow from '../../../components/ListRow.js';
@@ -22,13 +23,13 @@ export default function ReportsPage({ navigation }) {
     const { byCategory, byVendor } = spendingOf(records, month);
     const { revenue, expenses, purchases, profit } = months[months.length - 1];
 
-    const shares = (title, table, groups, open) =>
+    const shares = (title, recordOf, groups, open) =>
         groups.length > 0 && (
             <Panel flush title={title}>
                 {groups.map(({ key, size }) => (
                     <ListRow
                         key={key}
-                        title={format.name(records.stored(table, key))}
+                        title={format.name(recordOf(key))}
                         value={format.money(size)}
                         onPress={() => open(key)}
                     />
@@ -53,7 +54,7 @@ export default function ReportsPage({ navigation }) {
                 <ListRow
                     title={t('reports.purchases')}
                     value={format.money(purchases)}
-                    onPress={() => navigation.navigate('Vendors')}
+                    onPress={() => navigation.navigate('Bills', { month })}
                 />
                 <View className="px-4 py-3">
                     <ProfitRow profit={profit} />
@@ -63,11 +64,17 @@ export default function ReportsPage({ navigation }) {
                 <ProfitChart months={months} />
             </Panel>
             <BelowTheFold>
-                {shares(t('reports.byCategory'), 'expense_category', byCategory, (category) =>
-                    navigation.navigate('Expenses', { month, category }),
+                {shares(
+                    t('reports.byCategory'),
+                    (id) => expenseCategory(records, id),
+                    byCategory,
+                    (category) => navigation.navigate('Expenses', { month, category }),
                 )}
-                {shares(t('reports.byVendor'), 'vendor', byVendor, (vendorId) =>
-                    navigation.navigate('Vendor', { vendorId }),
+                {shares(
+                    t('reports.byVendor'),
+                    (id) => records.stored('vendor', id),
+                    byVendor,
+                    (vendorId) => navigation.navigate('Vendor', { vendorId }),
                 )}
                 <InsightsPanel month={month} />
             </BelowTheFold>

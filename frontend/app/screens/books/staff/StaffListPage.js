@@ -25,7 +25,7 @@ export default function StaffListPage({ navigation }) {
             renderRow={(member) => (
                 <ListRow
                     title={member.name}
-                    detail={member.role}
+                    detail={format.offered(member.role)}
                     value={format.money(member.daily_rate)}
                     valueDetail={t('staff.dailyRate')}
                     onPress={() => navigation.navigate('Staff', { staffId: member.id })}

@@ -41,7 +41,7 @@ export default function StaffPage({ route, navigation }) {
             header={
                 <Panel>
                     {member.phone && <PhoneLine phone={member.phone} />}
-                    {!!member.role && <FactRow label={t('staff.role')} value={member.role} />}
+                    {!!member.role && <FactRow label={t('staff.role')} value={format.offered(member.role)} />}
                     <FactRow label={t('staff.dailyRate')} value={format.money(member.daily_rate)} />
                 </Panel>
             }
@@ -51,7 +51,9 @@ export default function StaffPage({ route, navigation }) {
             renderRow={({ assignment, booking }) => (
                 <ListRow
                     title={format.day(booking.event_date)}
-                    detail={[customerOf(records, booking).name, assignment.duty].filter(Boolean).join(' · ')}
+                    detail={[customerOf(records, booking).name, format.offered(assignment.duty)]
+                        .filter(Boolean)
+                        .join(' · ')}
                     value={format.money(assignment.pay)}
                     onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
                 >
