@@ -26,7 +26,11 @@ export default {
         // A backup would put customers' details on Google's servers, and restore an old queue of changes.
         allowBackup: false,
         adaptiveIcon: { foregroundImage: './app/assets/adaptive-icon.png', backgroundColor: outline },
-        blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
+        blockedPermissions: [
+            'android.permission.RECORD_AUDIO',
+            'android.permission.SYSTEM_ALERT_WINDOW',
+            'android.permission.WRITE_CONTACTS',
+        ],
     },
     web: { output: 'single', favicon: './app/assets/favicon.png', themeColor: canvas },
     plugins: [
@@ -40,6 +44,7 @@ export default {
                 microphonePermission: false,
             },
         ],
+        ['expo-contacts', { contactsPermission: english.ios.NSContactsUsageDescription }],
         ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
         ['expo-localization', { supportedLocales: ['en', 'mr'] }],
         '@react-native-community/datetimepicker',

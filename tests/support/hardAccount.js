@@ -21,6 +21,14 @@ export function hardAccount(today) {
         alt_phone: '9100000002',
         notes: 'तिखट कमी, कांदा-लसूण नको',
     });
+    add('customer', { name: 'ज्ञानेश्वरी पाटील', phone: '9100000002' });
+    add('customer', { name: 'सूर्यवंशी वहिनी', phone: '9100000005', merged_into: customer_id });
+    add('call_note', {
+        name: LONG_NAME,
+        phone: '9100000006',
+        note: 'मे महिन्यात लग्न, साधारण पाचशे माणसे',
+        call_back_on: today,
+    });
     const category_id = add('category', { name_mr: 'खास महाराष्ट्रीय पारंपरिक गोड पदार्थ' });
     const menu_item_id = add('menu_item', {
         category_id,

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import PickField from '../components/fields/PickField.js';
 import { useLanguage } from '../i18n/useLanguage.js';
-import { nameTexts } from '../pages/names.js';
+import { optionsOf } from '../pages/names.js';
+import { useRecords } from '../store/hooks.js';
 import RecordPrompt from './RecordPrompt.js';
 import useByName from '../pages/useByName.js';
 
@@ -15,9 +16,11 @@ export default function LinkField({
 }) {
     const { format } = useLanguage();
     const [isCreating, setCreating] = useState(false);
-    const options = useByName(definition.table)
-        .filter(isOffered)
-        .map((row) => ({ value: row.id, title: format.name(row), texts: nameTexts(row) }));
+    const records = useRecords();
+    const { table } = definition;
+    const options = optionsOf(records, table, useByName(table), format).filter(
+        ({ value }) => value === pickProps.value || isOffered(records.get(table, value)),
+    );
 
     return (
         <>
@@ -29,12 +32,7 @@ export default function LinkField({
                 {...pickProps}
             />
             {isCreating && (
-                <RecordPrompt
-                    table={definition.table}
-                    {...create}
-                    onSaved={onChange}
-                    onClose={() => setCreating(false)}
-                />
+                <RecordPrompt table={table} {...create} onSaved={onChange} onClose={() => setCreating(false)} />
             )}
         </>
     );

@@ -5,6 +5,7 @@ import useRecordForm from './useRecordForm.js';
 /** Adds or edits one small record without leaving the screen. Further props are useRecordForm's. */
 export default function RecordPrompt({
     title,
+    text = null,
     inputs, // FormField props, in order
     onSaved = null, // given the record's id
     onClose,
@@ -20,7 +21,7 @@ export default function RecordPrompt({
     });
 
     return (
-        <FormPrompt form={form} title={title} onClose={onClose}>
+        <FormPrompt form={form} title={title} text={text} onClose={onClose}>
             {inputs.map((input) => (
                 <FormField key={input.name} form={form} {...input} />
             ))}

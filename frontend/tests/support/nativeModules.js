@@ -54,6 +54,10 @@ jest.mock('expo-image-picker', () => ({
     launchCameraAsync: jest.fn(async () => ({ canceled: true, assets: null })),
     launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
 }));
+jest.mock('expo-contacts/legacy', () => ({
+    requestPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
+    presentContactPickerAsync: jest.fn(async () => null),
+}));
 
 beforeEach(async () => {
     mockDevice.resetDevice();

@@ -1,13 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import ButtonRow from '../../../components/ButtonRow.js';
 import FactRow from '../../../components/FactRow.js';
 import Panel from '../../../components/Panel.js';
+import PillButton from '../../../components/PillButton.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 
 export default function BalancePanel({
+    customerId,
     account, // from accountOf
 }) {
     const { t, format } = useLanguage();
     const { total, paid, kept, tds, letGo, due, refundDue } = account;
+    const navigation = useNavigation();
+    const link = (screen, icon, title) => (
+        <PillButton
+            compact
+            variant="outlined"
+            icon={icon}
+            title={title}
+            className="grow"
+            onPress={() => navigation.navigate(screen, { customerId })}
+        />
+    );
     return (
         <Panel flush>
             <View className="gap-1 px-4 py-3">
@@ -25,6 +40,10 @@ export default function BalancePanel({
                     />
                 )}
                 <FactRow weight="total" tone="brand" label={t('dues.title')} value={format.money(due)} />
+                <ButtonRow>
+                    {due > 0 && link('CustomerPayment', 'download', t('customers.payTogether'))}
+                    {link('CustomerStatement', 'file', t('sender.title.statement'))}
+                </ButtonRow>
             </View>
         </Panel>
     );

@@ -1,5 +1,6 @@
-import { accountOf } from '@catering/domain/rules/customers.js';
+import { accountOf, customerById } from '@catering/domain/rules/customers.js';
 import { useMemo, useState } from 'react';
+import { deleteCustomer } from '../../../commands/customers.js';
 import ChipRow from '../../../components/ChipRow.js';
 import RoundButton from '../../../components/RoundButton.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
@@ -11,6 +12,7 @@ import useGoBack from '../../../pages/useGoBack.js';
 import useRemoval from '../../../forms/useRemoval.js';
 import BalancePanel from './BalancePanel.js';
 import ContactPanel from './ContactPanel.js';
+import TwinNotice from './TwinNotice.js';
 import CustomerPaymentRow from '../bill/CustomerPaymentRow.js';
 
 const LISTS = {
@@ -21,9 +23,9 @@ const LISTS = {
 export default function CustomerPage({ navigation, route }) {
     const { t } = useLanguage();
     const records = useRecords();
-    const { customerId } = route.params;
-    const account = useMemo(() => accountOf(records, customerId), [records, customerId]);
-    const { askToDelete } = useRemoval({ table: 'customer', onDone: useGoBack() });
+    const customerId = customerById(records, route.params.customerId)?.id;
+    const account = useMemo(() => customerId && accountOf(records, customerId), [records, customerId]);
+    const { askToDelete } = useRemoval({ table: 'customer', remove: deleteCustomer, onDone: useGoBack() });
     const [shown, show] = useState('bookings');
     const customer = records.get('customer', customerId);
     if (!customer) return <MissingPage />;
@@ -48,7 +50,8 @@ export default function CustomerPage({ navigation, route }) {
     const header = (
         <>
             <ContactPanel customer={customer} />
-            {(account.total > 0 || account.paid > 0) && <BalancePanel account={account} />}
+            <TwinNotice customer={customer} />
+            {(account.total > 0 || account.paid > 0) && <BalancePanel customerId={customerId} account={account} />}
             {account.bookings.length > 0 && (
                 <ChipRow
                     role="tab"

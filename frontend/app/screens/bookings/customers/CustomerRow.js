@@ -1,14 +1,16 @@
-import { accountOf } from '@catering/domain/rules/customers.js';
+import { accountOf, twinOf } from '@catering/domain/rules/customers.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import ListRow from '../../../components/ListRow.js';
+import Tag from '../../../components/Tag.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords } from '../../../store/hooks.js';
 
 function CustomerRow({ customer }) {
     const { t, format } = useLanguage();
     const navigation = useNavigation();
-    const { bookings, due } = accountOf(useRecords(), customer.id);
+    const records = useRecords();
+    const { bookings, due } = accountOf(records, customer.id);
     const facts = [
         format.phone(customer.phone),
         bookings.length && t('tableCount.booking', { count: bookings.length }),
@@ -22,7 +24,9 @@ function CustomerRow({ customer }) {
             valueTone="brand"
             valueDetail={t('dues.title')}
             onPress={() => navigation.navigate('Customer', { customerId: customer.id })}
-        />
+        >
+            {twinOf(records, customer) && <Tag tone="warning" icon="alert" title={t('customers.sameNumber')} />}
+        </ListRow>
     );
 }
 

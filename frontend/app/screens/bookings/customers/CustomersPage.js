@@ -1,3 +1,4 @@
+import { allCustomers } from '@catering/domain/rules/customers.js';
 import { customerTexts } from '@catering/domain/rules/findBookings.js';
 import { sortByText } from '@catering/domain/values/sortByText.js';
 import { useMemo } from 'react';
@@ -8,7 +9,7 @@ import CustomerRow from './CustomerRow.js';
 
 export default function CustomersPage({ navigation }) {
     const { t } = useLanguage();
-    const customers = useRecords().all('customer');
+    const customers = allCustomers(useRecords());
     const rows = useMemo(() => sortByText(customers, ({ name }) => name), [customers]);
 
     return (

@@ -1,18 +1,26 @@
-import { accountOf } from '@catering/domain/rules/customers.js';
+import { accountOf, allCustomers, customerById } from '@catering/domain/rules/customers.js';
 import { customerTexts } from '@catering/domain/rules/findBookings.js';
+import { isSameName } from '@catering/domain/values/sameName.js';
 import { searchIn } from '@catering/domain/values/search.js';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
+import { saveCustomer } from '../../../commands/customers.js';
 import Glyph from '../../../components/Glyph.js';
 import ListRow from '../../../components/ListRow.js';
 import Notice from '../../../components/Notice.js';
 import Panel from '../../../components/Panel.js';
 import PillButton from '../../../components/PillButton.js';
+import RoundButton from '../../../components/RoundButton.js';
 import useSearchWarmUp from '../../../components/useSearchWarmUp.js';
 import Words from '../../../components/Words.js';
-import { useLanguage } from '../../../i18n/useLanguage.js';
-import { useRecords } from '../../../store/hooks.js';
 import FormField from '../../../forms/FormField.js';
+import RecordPrompt from '../../../forms/RecordPrompt.js';
+import { useLanguage } from '../../../i18n/useLanguage.js';
+import useAction from '../../../pages/useAction.js';
+import ContactButton from '../../../parts/ContactButton.js';
+import { useRecords } from '../../../store/hooks.js';
+import CustomerSheet from '../customers/CustomerSheet.js';
+import { nameAndPhone } from '../customers/inputs.js';
 
 const MOST_SUGGESTIONS = 3;
 const FEWEST_TYPED = { customer_name: 2, customer_phone: 4 };
@@ -24,7 +32,10 @@ export default function CustomerPanel({
 }) {
     const { t } = useLanguage();
 
-    const choose = (id) => form.edit(() => ({ customer_id: id, customer_name: '', customer_phone: '' }));
+    function choose(id) {
+        Keyboard.dismiss();
+        form.edit(() => ({ customer_id: id, customer_name: '', customer_phone: '' }));
+    }
 
     if (!draft.customer_id || !customer)
         return <CustomerFields form={form} draft={draft} holder={customer} onChoose={choose} />;
@@ -39,29 +50,53 @@ export default function CustomerPanel({
     );
     return (
         <Panel title={t('table.customer')} icon="person" flush action={!draft.joins && change}>
-            <KnownCustomer customer={customer} />
+            <ChosenCustomer id={customer.id} />
         </Panel>
+    );
+}
+
+function ChosenCustomer({ id }) {
+    const { t } = useLanguage();
+    const customer = customerById(useRecords(), id);
+    const [isCorrecting, setCorrecting] = useState(false);
+    const title = t('customers.correct');
+    return (
+        <>
+            <KnownCustomer
+                customer={customer}
+                action={<RoundButton variant="bare" icon="pencil" label={title} onPress={() => setCorrecting(true)} />}
+            />
+            {isCorrecting && (
+                <RecordPrompt
+                    table="customer"
+                    record={customer}
+                    title={title}
+                    text={t('customers.correctHint')}
+                    inputs={nameAndPhone(t)}
+                    save={saveCustomer}
+                    onClose={() => setCorrecting(false)}
+                />
+            )}
+        </>
     );
 }
 
 function CustomerFields({ form, draft, holder, onChoose }) {
     const { t } = useLanguage();
-    const customers = useRecords().all('customer');
+    const customers = allCustomers(useRecords());
     const [typingIn, setTypingIn] = useState('customer_name');
     const query = useDeferredValue(draft[typingIn].trim());
     useSearchWarmUp(customers, customerTexts);
     const matches = useMemo(
-        () =>
-            query.length < FEWEST_TYPED[typingIn]
-                ? []
-                : searchIn(customers, query, customerTexts).slice(0, MOST_SUGGESTIONS),
+        () => (query.length < FEWEST_TYPED[typingIn] ? [] : searchIn(customers, query, customerTexts)),
         [customers, query, typingIn],
     );
 
     const offers = !holder && matches.length > 0 && <Offers customers={matches} onChoose={onChoose} />;
+    const fill = ({ name, phone }) => form.edit(() => ({ customer_name: name, customer_phone: phone }));
 
     return (
-        <Panel title={t('table.customer')} icon="person">
+        <Panel title={t('table.customer')} icon="person" action={<ContactButton onPick={fill} />}>
             <FormField
                 form={form}
                 name="customer_name"
@@ -79,30 +114,60 @@ function CustomerFields({ form, draft, holder, onChoose }) {
                 onFocus={() => setTypingIn('customer_phone')}
             />
             {typingIn === 'customer_phone' && offers}
-            {holder && (
-                <Notice tone="info" text={t('bookingForm.knownNumber')}>
-                    <Offers customers={[holder]} onChoose={onChoose} />
-                </Notice>
-            )}
+            {holder && <KnownNumber holder={holder} typedName={draft.customer_name.trim()} onChoose={onChoose} />}
         </Panel>
     );
 }
 
-function Offers({ customers, onChoose }) {
-    function choose(id) {
-        Keyboard.dismiss();
-        onChoose(id);
+function KnownNumber({ holder, typedName, onChoose }) {
+    const { t } = useLanguage();
+    const act = useAction();
+
+    async function rename() {
+        if (await act(saveCustomer({ id: holder.id, fields: { name: typedName } }), t('common.saved')))
+            onChoose(holder.id);
     }
+
+    return (
+        <Notice tone="info" text={t('bookingForm.knownNumber')}>
+            <Offers customers={[holder]} onChoose={onChoose} />
+            {!!typedName && !isSameName(typedName, holder.name) && (
+                <PillButton
+                    compact
+                    variant="link"
+                    title={t('customers.rename', { name: typedName })}
+                    onPress={rename}
+                />
+            )}
+        </Notice>
+    );
+}
+
+function Offers({ customers, onChoose }) {
+    const { t } = useLanguage();
+    const [showsAll, setShowsAll] = useState(false);
+    const count = customers.length;
     return (
         <View className="overflow-hidden rounded-lg border border-highlight">
-            {customers.map((customer) => (
+            {customers.slice(0, MOST_SUGGESTIONS).map((customer) => (
                 <KnownCustomer
                     key={customer.id}
                     customer={customer}
                     lead={<Glyph name="person" />}
-                    onPress={() => choose(customer.id)}
+                    onPress={() => onChoose(customer.id)}
                 />
             ))}
+            {count > MOST_SUGGESTIONS && (
+                <ListRow tinted title={t('customers.showAll', { number: count })} onPress={() => setShowsAll(true)} />
+            )}
+            {showsAll && (
+                <CustomerSheet
+                    title={t('customers.title')}
+                    among={customers}
+                    onChoose={onChoose}
+                    onClose={() => setShowsAll(false)}
+                />
+            )}
         </View>
     );
 }
