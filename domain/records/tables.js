@@ -152,6 +152,7 @@ const definitions = {
             date: required(day()),
             kind: required(choice(choices.ADJUSTMENT_KINDS)),
             amount: required(money()),
+            payment_id: uuid(), // the payment, batch or refund that it was entered with
             note: note(),
             voided_at: timestamp(),
         },

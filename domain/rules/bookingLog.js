@@ -18,12 +18,25 @@ export const LOG_KINDS = {
     package_dropped: { from: 'package' },
     dish_added: { to: 'menu_item' },
     dish_dropped: { from: 'menu_item' },
+    line_added: { from: 'booking_line', to: 'money' }, // the line, and what it comes to
+    line_changed: { from: 'booking_line', to: 'money' },
+    line_dropped: { from: 'booking_line' },
+    tax_extra: { to: 'number' },
+    tax_included: { to: 'number' },
+    tax_dropped: {},
+    party_brings_kirana: {},
+    caterer_brings_kirana: {},
+    plates_served: { to: 'number' },
     total: { from: 'money', to: 'money' },
     quotation_sent: { to: 'money' }, // the whole occasion's
     payment: { to: 'money' },
     confirmed: {},
-    confirmed_by_payment: { to: 'customer_payment' }, // taken on another function; `statusOf` reads this row
+    // Taken on another function; `statusOf` reads this row. `from` is 'confirmed' where it only keeps it so.
+    confirmed_by_payment: { to: 'customer_payment' },
+    repeat_meant: { to: 'customer_payment' }, // a second one of the same day and amount; `clashesOf` reads this row
     completed: {},
+    completion_undone: {},
+    clash_settled: { to: 'status' },
     cancelled: { from: 'status' }, // the stored status, which reopening restores; `note` is the reason
     refund: { to: 'money' }, // positive, like the other amounts of a refund here
     payment_corrected: { from: 'money', to: 'money' },
@@ -32,6 +45,12 @@ export const LOG_KINDS = {
     payment_mode: { from: 'mode', to: 'mode' },
     payment_voided: { from: 'money' }, // `note` is the reason
     refund_voided: { from: 'money' },
+    let_go_voided: { from: 'money' },
+    tds_voided: { from: 'money' },
+    let_go: { to: 'money' },
+    tds: { to: 'money' },
+    instalment_set: { from: 'day', to: 'money' },
+    instalment_cleared: {},
 };
 
 const KINDS = Object.keys(LOG_KINDS);
@@ -49,6 +68,6 @@ export const historyOf = (records, booking, kind) =>
         .filter((row) => (kind ? row.kind === kind : KINDS.includes(row.kind)))
         .sort(newestFirst);
 
-/** True for an old event that was entered after it took place, whose stock has long been used. */
-export const wasEnteredAsCompleted = (records, booking) =>
-    historyOf(records, booking, 'created')[0]?.to === 'completed';
+/** The rows that tell the owner something. */
+export const storyOf = (records, booking) =>
+    historyOf(records, booking).filter(({ kind, from }) => kind !== 'confirmed_by_payment' || !from);

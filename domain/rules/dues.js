@@ -1,12 +1,12 @@
-import { cached } from '../values/caches.js';
 import { sumMoney } from '../values/money.js';
 import { changedOccasions } from './changedOccasions.js';
 import { customerOf } from './customers.js';
+import { nextInstalmentOf } from './instalment.js';
 import { balanceOf, occasionIdOf, onePerOccasion } from './occasion.js';
 import { ascending } from './sorting.js';
 
-const oldestFirst = ascending(
-    (entry) => entry.lastDay,
+const soonestFirst = ascending(
+    ({ lastDay, instalment }) => (instalment && instalment.on < lastDay ? instalment.on : lastDay),
     (entry) => entry.booking.id,
 );
 
@@ -16,36 +16,46 @@ function unpaidAmong(records, bookings) {
         const balance = balanceOf(records, booking);
         if (balance.stage !== 'firm' || balance.due === 0) continue;
         const { functions } = balance;
-        entries.push({ ...balance, booking: functions[0], lastDay: functions[functions.length - 1].event_date });
+        const instalment = nextInstalmentOf(records, booking, balance);
+        entries.push({ ...balance, booking: functions[0], lastDay: functions.at(-1).event_date, instalment });
     }
     return entries;
 }
 
-let last = null;
-
 // A save touches one occasion among thousands, so the others keep the entries that they had.
-const unpaidOccasions = cached((records) => {
+function unpaidOccasions(records, last) {
     const changed = last && changedOccasions(records, last.records);
     const hasChanged = (booking) => !changed || changed.has(occasionIdOf(booking));
-    const kept = last?.entries.filter(({ booking }) => !hasChanged(booking)) ?? [];
-    const entries = kept.concat(unpaidAmong(records, records.all('booking').filter(hasChanged))).sort(oldestFirst);
-    last = { records, entries };
-    return entries;
-});
+    const kept = last?.unpaid.filter(({ booking }) => !hasChanged(booking)) ?? [];
+    return kept.concat(unpaidAmong(records, records.all('booking').filter(hasChanged))).sort(soonestFirst);
+}
 
-/**
- * Who owes what: `{ entries, total, overdueTotal }`, one entry an occasion, oldest first.
- * An entry is its `balanceOf`, with `booking` (its first firm function), `customer`, `lastDay` and `overdue`.
- */
-export function duesOf(records, today) {
-    const entries = unpaidOccasions(records).map((entry) => ({
+function duesAmong(records, unpaid, today) {
+    const entries = unpaid.map((entry) => ({
         ...entry,
         customer: customerOf(records, entry.booking),
         overdue: entry.lastDay < today,
     }));
     return {
         entries,
+        instalments: entries.filter(({ instalment }) => instalment && instalment.on <= today),
         total: sumMoney(entries, (entry) => entry.due),
         overdueTotal: sumMoney(entries, (entry) => (entry.overdue ? entry.due : 0)),
+    };
+}
+
+/**
+ * Who owes what: `{ entries, instalments, total, overdueTotal }`, one entry an occasion, the longest due first.
+ * An entry is its `balanceOf`, with `booking` (its first firm function), `customer`, `lastDay`, `overdue` and its
+ * next `instalment`. `instalments` are the entries whose instalment's day has come.
+ */
+export const duesOf = (records, today) => duesAmong(records, unpaidOccasions(records), today);
+
+/** A `duesOf` that follows one account from change to change, and works out again only what each has touched. */
+export function followDues() {
+    let last = null;
+    return (records, today) => {
+        if (last?.records !== records) last = { records, unpaid: unpaidOccasions(records, last) };
+        return duesAmong(records, last.unpaid, today);
     };
 }

@@ -4,7 +4,9 @@ import fc from 'fast-check';
 import { STATUSES } from '../records/choices.js';
 import { recordSet, recordsFrom } from '../records/recordSet.js';
 import { TABLES } from '../records/tables.js';
-import { duesOf } from './dues.js';
+import { changedOccasions } from './changedOccasions.js';
+import { followDues } from './dues.js';
+import { nextInstalmentOf } from './instalment.js';
 import { balanceOf, onePerOccasion } from './occasion.js';
 
 const TODAY = '2027-05-09';
@@ -24,6 +26,8 @@ const FIELDS = {
         package_id: maybe(anId),
     },
     booking_item: { booking_id: anId, price_per_plate: anAmount },
+    booking_line: { booking_id: anId, qty: anAmount, rate: anAmount },
+    booking_adjustment: { booking_id: anId, kind: fc.constantFrom('tds', 'let_go'), amount: anAmount },
     booking_log: { booking_id: anId, kind: fc.constant('confirmed_by_payment'), to: anId },
     customer_payment: { booking_id: anId, amount: fc.integer({ min: -20, max: 200 }), voided_at: rarely },
     package: { price_per_plate: anAmount },
@@ -43,6 +47,7 @@ const summary = (balances) => balances.map(({ functions, due }) => `${functions.
 
 test('dues follow every kind of change, queued, dropped or pulled, as if worked out afresh', () => {
     const follows = (steps) => {
+        const duesOf = followDues();
         let confirmed = recordSet();
         let records = confirmed;
         for (const { table, row: fields, isPulled } of steps) {
@@ -59,6 +64,7 @@ test('dues follow every kind of change, queued, dropped or pulled, as if worked 
 });
 
 test("one account's dues never reach the next one's, whether it is small or large", () => {
+    const duesOf = followDues();
     const accountOf = (count, manual_total) =>
         recordsFrom({
             booking: Array.from({ length: count }, (_, at) => ({
@@ -72,5 +78,22 @@ test("one account's dues never reach the next one's, whether it is small or larg
     assert.deepEqual(
         accounts.map((records) => duesOf(records, TODAY).total),
         [200_000, 14, 30, 1000, 0],
+    );
+});
+
+test('a balance reads only tables whose changes the dues follow: bookings and their neighbours', () => {
+    const records = recordsFrom({
+        booking: [{ id: '01', occasion_id: '01', package_id: '02', headcount: 10, next_due_on: TODAY }],
+    });
+    const read = new Set();
+    const noting = (method) => [method, (table, ...rest) => read.add(table) && records[method](table, ...rest)];
+    const watched = Object.fromEntries(['get', 'stored', 'all', 'where', 'inMonth'].map(noting));
+    nextInstalmentOf(watched, records.get('booking', '01'));
+    const followed = new Set();
+    changedOccasions({ differences: (table) => followed.add(table) && [] });
+    assert.ok(read.has('booking_line') && read.has('package'));
+    assert.deepEqual(
+        [...read].filter((table) => !followed.has(table)),
+        [],
     );
 });

@@ -113,15 +113,14 @@ export function outcomeOf({ stage, functions, total, due, refundDue, kept }, tod
     return { kind: today && hasPassed(functions.at(-1), today) ? 'overdue' : 'due', amount: due };
 }
 
-/** What "pay the balance" takes on this booking, counting the enquiries that the payment would itself confirm. */
-export function payableOn(records, booking, { confirmOthers = false } = {}) {
-    const confirming = [booking, ...(confirmOthers ? otherEnquiries(records, booking) : [])];
-    return balanceOf(
-        records,
-        booking,
-        confirming.map(({ id }) => id),
-    ).due;
+/** The account as a payment on this booking finds it: with its enquiries confirmed, but for the ids in `leaveOut`. */
+export function balanceOnPaying(records, booking, leaveOut = []) {
+    const others = otherEnquiries(records, booking).filter(({ id }) => !leaveOut.includes(id));
+    return balanceOf(records, booking, [booking.id, ...others.map(({ id }) => id)]);
 }
+
+/** What "pay the balance" takes on this booking. */
+export const payableOn = (records, booking, leaveOut) => balanceOnPaying(records, booking, leaveOut).due;
 
 /** One of the given bookings for each occasion among them. */
 export function onePerOccasion(bookings) {

@@ -42,13 +42,19 @@ export function adjustedOn(records, bookings) {
 export const partsOf = (records, payment) =>
     payment.batch_id ? records.where('customer_payment', 'batch_id', payment.batch_id) : [payment];
 
+export const wholeAmountOf = (records, payment) => sumMoney(partsOf(records, payment), (part) => part.amount);
+
+/** What was let go or deducted together with a payment or a refund, and still stands. */
+export const adjustmentsWith = (records, payment) =>
+    records.where('booking_adjustment', 'payment_id', payment.batch_id ?? payment.id).filter((one) => !one.voided_at);
+
 /** The error code for giving a payment that day, or null. Money that has not come yet cannot be counted. */
 export const whyNotPaidOn = (day, today) => (day > today ? 'paid_in_future' : null);
 
 /** The standing payments among these bookings' that came to `amount` on that day. A refund's amount is negative. */
 export const paymentsLike = (records, bookings, { amount, date }) =>
     paymentsOn(records, bookings).filter(
-        (one) => one.date === date && !one.voided_at && sumUnvoided(partsOf(records, one)) === amount,
+        (one) => one.date === date && !one.voided_at && wholeAmountOf(records, one) === amount,
     );
 
 export const latestReceipt = (records, bookings) => paymentsOn(records, bookings).find(isReceipt);

@@ -1,20 +1,21 @@
 import { historyOf } from './bookingLog.js';
 import { hasReceipt, isReceipt } from './payments.js';
 
-// A payment that confirms the occasion's other enquiries leaves a log row on each and writes no status,
-// which from a phone that was offline would undo a cancellation or completion made meanwhile.
+// A payment leaves a log row on each other function that it confirms, and writes no status, which from a phone that
+// was offline would undo a cancellation or completion made meanwhile.
 const isPaidForElsewhere = (records, booking) =>
     booking.occasion_id !== null &&
     historyOf(records, booking, 'confirmed_by_payment').some((row) => {
         const payment = records.get('customer_payment', row.to);
-        return payment && isReceipt(payment);
+        const paidOn = payment && isReceipt(payment) && records.get('booking', payment.booking_id);
+        return paidOn?.occasion_id === booking.occasion_id;
     });
+
+export const isPaidFor = (records, booking) => hasReceipt(records, booking) || isPaidForElsewhere(records, booking);
 
 /** The status to show and act on everywhere: an enquiry that has been paid for is confirmed. */
 export const statusOf = (records, booking) =>
-    booking.status === 'enquiry' && (hasReceipt(records, booking) || isPaidForElsewhere(records, booking))
-        ? 'confirmed'
-        : booking.status;
+    booking.status === 'enquiry' && isPaidFor(records, booking) ? 'confirmed' : booking.status;
 
 /** Confirmed or completed: the booking is real business, and its total is owed. */
 export const isFirm = (status) => status === 'confirmed' || status === 'completed';

@@ -8,7 +8,7 @@ import { ledgerOf, payablesOf } from '@catering/domain/rules/vendors.js';
 import { startPhone } from '../../../tests/support/phone.js';
 import { saveBooking } from './bookings.js';
 import { completeBooking } from './bookingStatus.js';
-import { voidPayment } from './payments.js';
+import { voidPayment } from './paymentCorrections.js';
 import { deleteRecord } from './records.js';
 import { assignStaff, unassignStaff } from './staff.js';
 

@@ -1,106 +1,140 @@
 import Refusal from '@catering/domain/records/Refusal.js';
-import { balanceOf, otherEnquiries, payableOn } from '@catering/domain/rules/occasion.js';
-import { subtractMoney, sumMoney } from '@catering/domain/values/money.js';
+import { derivedId } from '@catering/domain/records/derivedId.js';
+import { bookingsOf } from '@catering/domain/rules/customers.js';
+import { balanceOf, functionsOf, otherEnquiries, payableOn } from '@catering/domain/rules/occasion.js';
+import { paymentsLike, whyNotPaidOn } from '@catering/domain/rules/payments.js';
+import { debtsOf, spreadPayment, sumOfDebts } from '@catering/domain/rules/settling.js';
+import { isPaidFor } from '@catering/domain/rules/status.js';
+import { subtractMoney } from '@catering/domain/values/money.js';
+import { needAmount, needWithinDue, writeAdjustment } from './adjustments.js';
 import { liveBooking, log } from './bookingHistory.js';
 import { command } from './command.js';
 
 // A payment or refund is `{ id?, amount, date?, mode?, note? }`, its amount positive. The form passes `id`, so that a
-// double tap saves once. More than the balance is refused with `more_than_balance` until `overpay` says it is meant.
+// double tap saves once. Two refusals are questions, which a flag answers: `more_than_balance` by `overpay`, and
+// `same_payment` by `repeats`. `field` and `dateField` name the form's fields in a refusal.
 
-function needAmount(amount, field = 'amount') {
-    if (!(amount > 0)) throw new Refusal('amount_needed', { field });
+export function needDayOfPayment(day, today, field = 'date') {
+    const code = whyNotPaidOn(day, today);
+    if (code) throw new Refusal(code, { field });
 }
 
-function putPayment({ change, today, newId }, booking, amount, { id = newId(), date, mode, note }) {
-    const fields = { booking_id: booking.id, amount, date: date ?? today, mode: mode ?? 'cash', note: note ?? null };
-    change.put('customer_payment', id, fields);
-    return id;
-}
-
-function askIfOver(amount, due, { overpay, field = 'amount' }) {
+export function askIfOver(amount, due, { overpay, field = 'amount' }) {
     if (amount > due && !overpay)
         throw new Refusal('more_than_balance', { field, values: { due, extra: subtractMoney(amount, due) } });
 }
 
-/** Adds a payment to the change. `field` names the form's amount field in a refusal. */
-export function writePayment(context, booking, payment) {
+/** Whether these bookings already have such an entry, and the owner has said that a second is meant. */
+export function askIfRepeated(records, bookings, { amount, date, repeats, field = 'amount' }) {
+    const isRepeated = paymentsLike(records, bookings, { amount, date }).length > 0;
+    if (isRepeated && !repeats)
+        throw new Refusal('same_payment', { field, values: { amount: Math.abs(amount), date } });
+    return isRepeated;
+}
+
+export const logRepeatMeant = (context, { id, booking_id }) => log(context, booking_id, 'repeat_meant', { to: id });
+
+function checkedEntry({ today, newId }, { id = newId(), amount, date, mode, note, field, dateField }) {
+    needAmount(amount, field);
+    needDayOfPayment(date ?? today, today, dateField);
+    return { id, date: date ?? today, mode: mode ?? 'cash', note: note ?? null };
+}
+
+function putEntry(context, { id, ...fields }, isRepeated) {
+    context.change.put('customer_payment', id, fields);
+    const { booking_id, amount, note } = fields;
+    log(context, booking_id, amount < 0 ? 'refund' : 'payment', { to: Math.abs(amount), note });
+    if (isRepeated) logRepeatMeant(context, { id, booking_id });
+}
+
+/** Notes that a payment confirms a function, or keeps it confirmed should an earlier payment be voided. */
+export const logPaidFor = (context, records, booking, paymentId) =>
+    log(context, booking.id, 'confirmed_by_payment', {
+        from: isPaidFor(records, booking) ? 'confirmed' : null,
+        to: paymentId,
+    });
+
+function confirmFunctions(context, records, booking, paymentId, leaveOut) {
+    for (const other of functionsOf(records, booking)) {
+        const isWanted = !leaveOut.includes(other.id) || isPaidFor(records, other);
+        if (other.id !== booking.id && other.status === 'enquiry' && isWanted)
+            logPaidFor(context, records, other, paymentId);
+    }
+}
+
+// `among` are the bookings whose payments this one might repeat, and `leaveOut` the enquiries that it does not confirm.
+function writeSpread(context, { debts, among, leaveOut }, payment) {
     const { records } = context.change;
-    const { amount, confirmOthers, note = null } = payment;
-    needAmount(amount, payment.field);
-    askIfOver(amount, payableOn(records, booking, { confirmOthers }), payment);
-    const id = putPayment(context, booking, amount, payment);
-    log(context, booking.id, 'payment', { to: amount, note });
-    for (const other of confirmOthers ? otherEnquiries(records, booking) : [])
-        log(context, other.id, 'confirmed_by_payment', { to: id });
+    const { id, ...entry } = checkedEntry(context, payment);
+    const { amount, settle } = payment;
+    const isRepeated = askIfRepeated(records, among, { ...payment, date: entry.date });
+    askIfOver(amount, sumOfDebts(debts), payment);
+    const shortfall = subtractMoney(sumOfDebts(debts), amount);
+    const settled = settle && shortfall > 0 ? (payment.settled ?? shortfall) : 0;
+    if (settle && shortfall > 0) needWithinDue(settled, shortfall, 'settled');
+
+    const shares = spreadPayment(debts, { amount, settle, settled });
+    const paidShares = shares.filter(({ paid }) => paid > 0);
+    const batch_id = paidShares.length > 1 ? id : null;
+    paidShares.forEach(({ booking, paid }, at) => {
+        const partId = at === 0 ? id : derivedId('customer_payment', id, booking.id);
+        putEntry(context, { ...entry, id: partId, booking_id: booking.id, amount: paid, batch_id }, isRepeated);
+        confirmFunctions(context, records, booking, partId, leaveOut);
+    });
+    for (const share of shares.filter((one) => one.settled > 0))
+        writeAdjustment(context, share.booking, {
+            kind: settle,
+            amount: share.settled,
+            date: entry.date,
+            payment_id: id,
+        });
     return id;
 }
 
-/** Adds a refund to the change. */
+/** Adds a payment to the change. It confirms the occasion's other enquiries, but for the ids in `leaveOut`. */
+export function writePayment(context, booking, { confirmOthers = true, ...payment }) {
+    const { records } = context.change;
+    const { leaveOut = confirmOthers ? [] : otherEnquiries(records, booking).map(({ id }) => id) } = payment;
+    const debts = [{ booking, due: payableOn(records, booking, leaveOut) }];
+    return writeSpread(context, { debts, among: functionsOf(records, booking), leaveOut }, payment);
+}
+
+/** Adds a refund to the change. With `goodwill`, what it would make due again is let go; a settled account's default. */
 export function writeRefund(context, booking, refund) {
-    const { amount, note = null } = refund;
-    needAmount(amount);
-    const { paid } = balanceOf(context.change.records, booking);
+    const { change } = context;
+    const entry = checkedEntry(context, refund);
+    const { paid, due } = balanceOf(change.records, booking);
+    const { amount, goodwill = due === 0 } = refund;
     if (amount > paid)
         throw new Refusal('refund_too_large', { field: 'amount', values: { amount: Math.max(0, paid) } });
-    log(context, booking.id, 'refund', { to: amount, note });
-    return putPayment(context, booking, -amount, refund);
+    const like = { amount: -amount, date: entry.date, repeats: refund.repeats };
+    const isRepeated = askIfRepeated(change.records, functionsOf(change.records, booking), like);
+    putEntry(context, { ...entry, booking_id: booking.id, amount: -amount }, isRepeated);
+    const dueAgain = subtractMoney(balanceOf(change.records, booking).due, due);
+    if (goodwill && dueAgain > 0)
+        writeAdjustment(context, booking, { kind: 'let_go', amount: dueAgain, date: entry.date, payment_id: entry.id });
+    return entry.id;
 }
 
 const once = (write) =>
-    command((context, { bookingId, ...input }) =>
-        input.id && context.records.stored('customer_payment', input.id)
-            ? input.id
-            : write(context, liveBooking(context.records, bookingId), input),
+    command((context, input) =>
+        input.id && context.records.stored('customer_payment', input.id) ? input.id : write(context, input),
     );
 
-/** `{ bookingId, ...payment, confirmOthers?, overpay? }` → id */
-export const recordPayment = once(writePayment);
+/** `{ bookingId, ...payment, leaveOut?, settle?, settled? }` → id. `settle` closes what is short, or `settled` of it. */
+export const recordPayment = once((context, input) =>
+    writePayment(context, liveBooking(context.records, input.bookingId), input),
+);
 
-/** `{ bookingId, ...refund }` → id */
-export const recordRefund = once(writeRefund);
-
-function standingPayment(records, id) {
-    const payment = records.get('customer_payment', id);
-    if (!payment || payment.voided_at) throw new Refusal('payment_not_standing');
-    return { payment, booking: liveBooking(records, payment.booking_id), isRefund: payment.amount < 0 };
-}
-
-// Two offline phones can each refund the same money, so a step back towards zero is always allowed.
-const fallsBelowZero = (paid, rise) => rise < 0 && sumMoney([paid, rise]) < 0;
-
-/** `{ id, amount?, date?, mode?, note?, overpay? }`, for a payment or a refund. What is left out stays. */
-export const correctPayment = command((context, { id, overpay, ...input }) => {
-    const { records, change } = context;
-    const { payment, booking, isRefund } = standingPayment(records, id);
-    const from = Math.abs(payment.amount);
-    const { amount: to = from, date = payment.date, mode = payment.mode, note = payment.note } = input;
-    needAmount(to);
-    const amount = isRefund ? -to : to;
-    const rise = subtractMoney(amount, payment.amount);
-    const { paid, due } = balanceOf(records, booking);
-    if (fallsBelowZero(paid, rise)) {
-        const limit = isRefund ? Math.max(from, sumMoney([from, paid])) : Math.min(from, subtractMoney(from, paid));
-        throw new Refusal(isRefund ? 'refund_too_large' : 'below_refunds', {
-            field: 'amount',
-            values: { amount: limit },
-        });
-    }
-    if (!isRefund) askIfOver(to, sumMoney([due, from]), { overpay });
-    change.put('customer_payment', id, { amount, date, mode, note });
-    if (to !== from) log(context, booking.id, isRefund ? 'refund_corrected' : 'payment_corrected', { from, to });
-    if (date !== payment.date) log(context, booking.id, 'payment_date', { from: payment.date, to: date });
-    if (mode !== payment.mode) log(context, booking.id, 'payment_mode', { from: payment.mode, to: mode });
-    return id;
+/** `{ customerId, ...payment, settle?, settled? }` → id. It covers what the customer owes, oldest first. */
+export const recordCustomerPayment = once((context, input) => {
+    const debts = debtsOf(context.records, input.customerId);
+    if (debts.length === 0) throw new Refusal('nothing_owed');
+    const among = bookingsOf(context.records, input.customerId);
+    return writeSpread(context, { debts, among, leaveOut: among.map(({ id }) => id) }, input);
 });
 
-/** `{ id, reason }`, for a payment or a refund. */
-export const voidPayment = command((context, { id, reason }) => {
-    const { records, change, now } = context;
-    const { payment, booking, isRefund } = standingPayment(records, id);
-    const note = reason?.trim();
-    if (!note) throw new Refusal('reason_needed', { field: 'reason' });
-    if (fallsBelowZero(balanceOf(records, booking).paid, -payment.amount)) throw new Refusal('void_refund_first');
-    change.put('customer_payment', id, { voided_at: new Date(now).toISOString(), void_reason: note });
-    log(context, booking.id, isRefund ? 'refund_voided' : 'payment_voided', { from: Math.abs(payment.amount), note });
-    return id;
-});
+/** `{ bookingId, ...refund, goodwill? }` → id */
+export const recordRefund = once((context, input) =>
+    writeRefund(context, liveBooking(context.records, input.bookingId), input),
+);

@@ -1,7 +1,8 @@
 import { editDraft, newDraft, withDish } from '#domain/rules/bookingDraft.js';
 import { saveBooking } from '../../../frontend/app/commands/bookings.js';
 import { cancelBooking, deleteBooking, reopenBooking } from '../../../frontend/app/commands/bookingStatus.js';
-import { correctPayment, recordPayment, voidPayment } from '../../../frontend/app/commands/payments.js';
+import { correctPayment, voidPayment } from '../../../frontend/app/commands/paymentCorrections.js';
+import { recordPayment } from '../../../frontend/app/commands/payments.js';
 import { deleteRecord, saveRecord } from '../../../frontend/app/commands/records.js';
 import { saveSettings } from '../../../frontend/app/commands/settings.js';
 

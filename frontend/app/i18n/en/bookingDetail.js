@@ -49,7 +49,11 @@ export default {
     'errors.reopen_first': 'This booking is cancelled. Reopen it first.',
     'errors.confirm_first': 'This is still an enquiry. Confirm it first.',
     'errors.not_passed_yet': 'It can be completed from the day after the event.',
-    'errors.completed_not_cancellable': 'A completed event cannot be cancelled. You can still correct its figures.',
+    'errors.completed_not_cancellable': "A completed event cannot be cancelled. Undo the completion first.",
     'errors.booking_has_accounts':
         'A booking with payments, expenses, bills or stock use cannot be deleted, only cancelled.',
+    'errors.not_completed': "This event is not completed.",
+    'errors.is_old_balance': "This is an old balance, not an event.",
+    'errors.function_in_past': "Another function would fall on {{day, day}}, which has passed. Choose a later day, or only this function.",
+    'errors.clash_gone': "This has already been settled.",
 };

@@ -7,10 +7,7 @@ export default {
     'payments.mode': 'Paid by',
     'payments.held': 'You hold {{amount, money}}.',
     'payments.payBalance': 'Full balance: {{amount, money}}',
-    'payments.confirmOthers': 'Also confirm {{names}}',
     'payments.confirms': 'This payment confirms the booking.',
-    'payments.oldEvent':
-        'This is an old event, so the date starts at its day. Change it if the money came on another day.',
     'payments.overTitle': 'Take more than the balance?',
     'payments.takeAnyway': 'Yes, record it',
     'payments.correct': 'Correct entry',
@@ -25,4 +22,10 @@ export default {
     'errors.void_refund_first': 'Some of this money has been refunded. Void the refund first.',
     'errors.payment_not_standing': 'This payment has already been voided or deleted.',
     'errors.paid_in_future': 'This day has not come yet. Record the money on the day that it changes hands.',
+    'payments.confirmOther': "Also confirm {{name}}, {{day, day}}",
+    'payments.sameTitle': "Is this a second one?",
+    'errors.same_payment': "There is already an entry of {{amount, money}} on {{date, day}}.",
+    'errors.settles_too_much': "Only {{amount, money}} is left to pay.",
+    'errors.nothing_owed': "This customer owes nothing now.",
+    'errors.amount_is_spread': "This payment covers several bookings. To change its amount, void it and enter it again.",
 };

@@ -1,4 +1,4 @@
-import { historyOf } from '@catering/domain/rules/bookingLog.js';
+import { storyOf } from '@catering/domain/rules/bookingLog.js';
 import { useState } from 'react';
 import ListRow from '../../../components/ListRow.js';
 import Panel from '../../../components/Panel.js';
@@ -14,7 +14,7 @@ export default function HistoryPanel({ booking }) {
     const { t, format } = kit;
     const records = useRecords();
     const [limit, setLimit] = useState(PAGE);
-    const rows = historyOf(records, booking);
+    const rows = storyOf(records, booking);
     if (rows.length === 0) return null;
 
     return (

@@ -1,4 +1,5 @@
 import { TABLES } from '@catering/domain/records/tables.js';
+import { namesOfLine } from '@catering/domain/rules/bill.js';
 import { LOG_KINDS } from '@catering/domain/rules/bookingLog.js';
 
 function shown({ t, format }, records, type, value) {
@@ -6,7 +7,7 @@ function shown({ t, format }, records, type, value) {
     if (type === 'mode') return t(`mode.${value}`);
     if (!TABLES[type]) return value;
     const record = records.stored(type, value);
-    return (record && format.name(record)) || t(`table.${type}`);
+    return (record && format.name(type === 'booking_line' ? namesOfLine(records, record) : record)) || t(`table.${type}`);
 }
 
 /** A `booking_log` row as a whole sentence. */

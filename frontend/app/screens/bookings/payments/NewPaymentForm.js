@@ -1,4 +1,3 @@
-import { wasEnteredAsCompleted } from '@catering/domain/rules/bookingLog.js';
 import { customerOf } from '@catering/domain/rules/customers.js';
 import { balanceOf, otherEnquiries, payableOn } from '@catering/domain/rules/occasion.js';
 import { PAYMENT_FIELDS } from '@catering/domain/rules/payments.js';
@@ -8,7 +7,6 @@ import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { recordPayment } from '../../../commands/payments.js';
 import { useFeedback } from '../../../components/feedback.js';
-import TickField from '../../../components/fields/TickField.js';
 import Notice from '../../../components/Notice.js';
 import Panel from '../../../components/Panel.js';
 import PillButton from '../../../components/PillButton.js';
@@ -18,24 +16,24 @@ import BalanceLines from '../bill/BalanceLines.js';
 import FormField from '../../../forms/FormField.js';
 import FormPage from '../../../forms/FormPage.js';
 import useTypedForm from '../../../forms/useTypedForm.js';
+import ConfirmsFunctions from './ConfirmsFunctions.js';
 import PaymentInputs from './PaymentInputs.js';
-import useAskingIfOver from './useAskingIfOver.js';
+import useAskingAboutPayment from './useAskingAboutPayment.js';
 
 export default function NewPaymentForm({ booking }) {
-    const { t, format } = useLanguage();
+    const { t } = useLanguage();
     const { toast } = useFeedback();
     const navigation = useNavigation();
     const records = useRecords();
     const today = useToday();
     const dispatch = useDispatch();
-    const asking = useAskingIfOver();
+    const asking = useAskingAboutPayment();
 
-    const isOld = wasEnteredAsCompleted(records, booking);
     const enquiries = otherEnquiries(records, booking);
     const form = useTypedForm({
         fields: PAYMENT_FIELDS,
-        record: { date: isOld ? booking.event_date : today, mode: 'cash' },
-        extras: { confirmOthers: false },
+        record: { date: today, mode: 'cash' },
+        extras: { leaveOut: [] },
         creates: 'customer_payment',
         draftKey: `payment:${booking.id}`,
         async onSave(values) {
@@ -44,9 +42,8 @@ export default function NewPaymentForm({ booking }) {
             navigation.popTo('Booking', { bookingId: booking.id });
         },
     });
-    const confirmOthers = useWatch({ control: form.control, name: 'confirmOthers' });
-    const payable = payableOn(records, booking, { confirmOthers });
-    const names = format.list(enquiries.map(format.eventName));
+    const leaveOut = useWatch({ control: form.control, name: 'leaveOut' });
+    const payable = payableOn(records, booking, leaveOut);
 
     return (
         <FormPage form={form} title={t('payments.record')}>
@@ -66,13 +63,12 @@ export default function NewPaymentForm({ booking }) {
                 {enquiries.length > 0 && (
                     <FormField
                         form={form}
-                        name="confirmOthers"
-                        as={TickField}
-                        label={t('payments.confirmOthers', { names })}
+                        name="leaveOut"
+                        as={ConfirmsFunctions}
+                        enquiries={enquiries}
                     />
                 )}
             </PaymentInputs>
-            {isOld && <Notice text={t('payments.oldEvent')} />}
             {statusOf(records, booking) === 'enquiry' && <Notice tone="info" text={t('payments.confirms')} />}
         </FormPage>
     );

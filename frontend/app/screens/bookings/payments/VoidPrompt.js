@@ -1,5 +1,5 @@
 import { TABLES } from '@catering/domain/records/tables.js';
-import { voidPayment } from '../../../commands/payments.js';
+import { voidPayment } from '../../../commands/paymentCorrections.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import usePromptForm from '../../../forms/usePromptForm.js';
 import FormField from '../../../forms/FormField.js';

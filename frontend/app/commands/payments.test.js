@@ -1,0 +1,170 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { storyOf } from '@catering/domain/rules/bookingLog.js';
+import { duesOf } from '@catering/domain/rules/dues.js';
+import { nextInstalmentOf } from '@catering/domain/rules/instalment.js';
+import { balanceOf } from '@catering/domain/rules/occasion.js';
+import { monthFigures } from '@catering/domain/rules/reports.js';
+import { phoneWith, TODAY } from '../../../tests/support/weddings.js';
+import { settleBalance, voidAdjustment } from './adjustments.js';
+import { cancelBooking } from './bookingStatus.js';
+import { clearInstalment, setInstalment } from './instalment.js';
+import { correctPayment, voidPayment } from './paymentCorrections.js';
+import { recordCustomerPayment, recordPayment, recordRefund } from './payments.js';
+import { saveRecord } from './records.js';
+
+const ALL_CONFIRMED = ['confirmed', 'confirmed', 'confirmed'];
+const reason = 'Entered by mistake';
+const confirmed = (manual_total) => ({ manual_total, status: 'confirmed' });
+
+test('an advance confirms every function, and what is beyond the confirmed ones is never a refund', async () => {
+    const whole = await phoneWith([34000, 204000]);
+    await whole.run(recordPayment({ bookingId: whole.ids[0], amount: 50000 }));
+    assert.deepEqual(whole.rows(), { total: 238000, received: 50000, due: 188000 });
+
+    const { run, ids, rows, statuses } = await phoneWith([34000, 204000]);
+    const advance = { bookingId: ids[0], amount: 50000, leaveOut: [ids[1]], overpay: true };
+    await run(recordPayment(advance));
+    assert.deepEqual(statuses(), ['confirmed', 'enquiry']);
+    assert.deepEqual(rows(), { allFunctions: 238000, total: 34000, received: 50000, ahead: 16000, paid: 0 });
+    await run(cancelBooking({ id: ids[1], reason }));
+    assert.deepEqual(rows(), { total: 34000, received: 50000, refundDue: 16000 });
+});
+
+for (const voided of [0, 1]) {
+    test(`a payment entered twice asks first, and voiding entry ${voided + 1} changes no status`, async () => {
+        const { run, ids, ask, dues, statuses, clashes } = await phoneWith([200000, 40000, 120000]);
+        const payment = { bookingId: ids[0], amount: 100000 };
+        const entries = [await run(recordPayment(payment))];
+        await assert.rejects(run(recordPayment({ ...payment, bookingId: ids[1] })), { code: 'same_payment' });
+        entries.push(await run(recordPayment({ ...payment, bookingId: ids[1], repeats: true })));
+        assert.deepEqual(clashes(), []);
+        await run(voidPayment({ id: entries[voided], reason }));
+        assert.deepEqual([statuses(), dues()[0]], [ALL_CONFIRMED, 260000]);
+        assert.equal(ask(storyOf, ids[2]).length, 1);
+
+        await run(voidPayment({ id: entries[1 - voided], reason }));
+        await run(recordPayment({ bookingId: ids[2], amount: 500, leaveOut: ids }));
+        assert.deepEqual(statuses(), ['enquiry', 'enquiry', 'confirmed']);
+    });
+}
+
+test('a function stays confirmed when its payment is voided and an older one, which left it out, stands', async () => {
+    const { run, ids, statuses } = await phoneWith([200000, 40000, 120000]);
+    await run(recordPayment({ bookingId: ids[0], amount: 1000, leaveOut: ids }));
+    await run(voidPayment({ id: await run(recordPayment({ bookingId: ids[1], amount: 2000 })), reason }));
+    assert.deepEqual(statuses(), ALL_CONFIRMED);
+});
+
+test('no payment, refund or correction can be dated after today', async () => {
+    const { run, ids, customerId } = await phoneWith([50000]);
+    const [bookingId] = ids;
+    const id = await run(recordPayment({ bookingId, amount: 10000 }));
+    const late = { amount: 100, date: '2027-05-02' };
+    for (const command of [
+        recordPayment({ bookingId, ...late }),
+        recordCustomerPayment({ customerId, ...late }),
+        recordRefund({ bookingId, ...late }),
+        correctPayment({ id, ...late }),
+        cancelBooking({ id: bookingId, reason, refund: late }),
+    ])
+        await assert.rejects(run(command), { code: 'paid_in_future', field: 'date' });
+});
+
+test('a correction asks about a repeat or the balance, but a cancelled booking has no balance', async () => {
+    const { run, ids, rows } = await phoneWith([50000]);
+    await run(recordPayment({ bookingId: ids[0], amount: 5000 }));
+    const id = await run(recordPayment({ bookingId: ids[0], amount: 500 }));
+    await assert.rejects(run(correctPayment({ id, amount: 5000 })), { code: 'same_payment' });
+    await assert.rejects(run(correctPayment({ id, amount: 45001 })), { code: 'more_than_balance' });
+    await run(cancelBooking({ id: ids[0], reason }));
+    await run(correctPayment({ id, amount: 15000 }));
+    assert.deepEqual(rows(), { kept: 20000 });
+});
+
+test('TDS and an amount let go close the balance, are no revenue, and can be voided', async () => {
+    const { phone, run, ids, rows } = await phoneWith([162750]);
+    const payment = { bookingId: ids[0], amount: 159000, settle: 'tds' };
+    await assert.rejects(run(recordPayment({ ...payment, settled: 3751 })), { code: 'settles_too_much' });
+    const paid = await run(recordPayment({ ...payment, settled: 3100 }));
+    const letGo = await run(settleBalance({ bookingId: ids[0], kind: 'let_go', amount: 650 }));
+    assert.deepEqual(rows(), { total: 162750, received: 159000, tds: 3100, letGo: 650, paid: 0 });
+    assert.deepEqual([monthFigures(phone.records, '2027-05').revenue, duesOf(phone.records, TODAY).total], [159000, 0]);
+    await run(voidAdjustment({ id: letGo, reason }));
+    assert.equal(rows().due, 650);
+    await run(voidPayment({ id: paid, reason }));
+    assert.deepEqual(rows(), { total: 162750, received: 0, quoted: 162750 });
+});
+
+test('what was let go shrinks with the gap, and never becomes a refund', async () => {
+    const { run, ids, rows } = await phoneWith([10000]);
+    const id = await run(recordPayment({ bookingId: ids[0], amount: 9000, settle: 'let_go' }));
+    await run(correctPayment({ id, amount: 9500 }));
+    assert.deepEqual(rows(), { total: 10000, received: 9500, letGo: 500, paid: 0 });
+    await run(correctPayment({ id, amount: 950 }));
+    assert.deepEqual(rows(), { total: 10000, received: 950, letGo: 500, due: 8550 });
+    await run(saveRecord({ table: 'booking', id: ids[0], fields: { manual_total: 900 } }));
+    assert.deepEqual(rows(), { total: 900, received: 950, refundDue: 50 });
+});
+
+test('a goodwill refund leaves nothing due, also once corrected or voided', async () => {
+    const { run, ids, rows } = await phoneWith([50000]);
+    await run(recordPayment({ bookingId: ids[0], amount: 51000, overpay: true }));
+    const id = await run(recordRefund({ bookingId: ids[0], amount: 3000 }));
+    assert.deepEqual(rows(), { total: 50000, received: 48000, letGo: 2000, paid: 0 });
+    await run(correctPayment({ id, amount: 4000 }));
+    assert.deepEqual(rows(), { total: 50000, received: 47000, letGo: 3000, paid: 0 });
+    await run(voidPayment({ id, reason }));
+    await run(recordRefund({ bookingId: ids[0], amount: 11000, goodwill: false }));
+    assert.deepEqual(rows(), { total: 50000, received: 40000, due: 10000 });
+});
+
+test("one payment covers a customer's bookings oldest first, and is corrected and voided whole", async () => {
+    const { phone, run, customerId, dues, statuses } = await phoneWith([...[6000, 4000, 5000].map(confirmed), 9000], {
+        isOneOccasion: false,
+    });
+    const id = await run(recordCustomerPayment({ customerId, amount: 8500 }));
+    assert.deepEqual([dues(), statuses()[3]], [[0, 1500, 5000, 9000], 'enquiry']);
+    await assert.rejects(run(recordCustomerPayment({ customerId, amount: 8500 })), { code: 'same_payment' });
+    await assert.rejects(run(recordCustomerPayment({ customerId, amount: 6501 })), { code: 'more_than_balance' });
+    await assert.rejects(run(correctPayment({ id, amount: 8000 })), { code: 'amount_is_spread' });
+    await run(correctPayment({ id, mode: 'upi' }));
+    assert.deepEqual(
+        phone.records.all('customer_payment').map(({ mode, batch_id }) => [mode, batch_id]),
+        Array(2).fill(['upi', id]),
+    );
+    await run(voidPayment({ id, reason }));
+    assert.deepEqual(dues(), [6000, 4000, 5000, 9000]);
+});
+
+test('TDS on a payment for several bookings is the same share of each', async () => {
+    const { run, ids, ask, customerId, dues } = await phoneWith([6000, 4000, 5000].map(confirmed), {
+        isOneOccasion: false,
+    });
+    await run(recordCustomerPayment({ customerId, amount: 9800, settle: 'tds', settled: 200 }));
+    const shares = ids.map((id) => ask(balanceOf, id)).map(({ paid, tds }) => [paid, tds]);
+    assert.deepEqual(shares.flat(), [5880, 120, 3920, 80, 0, 0]);
+    assert.deepEqual(dues(), [0, 0, 5000]);
+});
+
+test('the next instalment is raised on its day, and what is paid after it was agreed counts towards it', async () => {
+    const { phone, run, ids, ask } = await phoneWith([200000, 40000]);
+    const [bookingId, other] = ids;
+    const agree = (amount, on = '2027-05-03', id = bookingId) => run(setInstalment({ bookingId: id, on, amount }));
+    await run(recordPayment({ bookingId, amount: 40000 }));
+    await assert.rejects(agree(200001), { code: 'settles_too_much' });
+    await assert.rejects(agree(100, '2027-04-30'), { code: 'date_in_past' });
+    await agree(50000);
+    const raisedOn = (day) => duesOf(phone.records, day).instalments.map(({ instalment }) => instalment.amount);
+    assert.deepEqual([raisedOn('2027-05-02'), raisedOn('2027-05-03')], [[], [50000]]);
+    await run(recordPayment({ bookingId: other, amount: 20000 }));
+    assert.deepEqual(ask(nextInstalmentOf, other), { on: '2027-05-03', amount: 30000 });
+    await run(recordPayment({ bookingId, amount: 30000 }));
+    assert.equal(ask(nextInstalmentOf), null);
+    await agree(50000);
+    assert.equal(ask(nextInstalmentOf).amount, 50000);
+    await agree(700, '2027-05-05', other);
+    assert.equal(ask(nextInstalmentOf).amount, 700);
+    await run(clearInstalment({ bookingId }));
+    assert.equal(ask(nextInstalmentOf), null);
+});
