@@ -2,7 +2,7 @@
 import { constants, getPriority, setPriority } from 'node:os';
 import { Worker } from 'node:worker_threads';
 
-const EXPECTED = ['could_not_read_menu', 'unknown_dish'];
+const EXPECTED = ['could_not_read_menu', 'unknown_dish', 'marked_veg'];
 
 process.once('message', async ({ engine, input }) => {
     // Sync comes first when they share a core.

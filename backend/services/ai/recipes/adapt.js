@@ -6,7 +6,7 @@ import { partsIn } from './recipeBase.js';
 // What goes into a dish that had no main ingredient, such as the mango of mango kulfi.
 const ADDED_GRAMS = 2000;
 
-const gramsOf = ({ key, qty }) => qty * INGREDIENTS.get(key).grams;
+export const gramsOf = ({ key, qty }) => qty * INGREDIENTS.get(key).grams;
 
 /** The weight of paneer or fresh vegetables that these parts are worth. */
 const bulkOf = (parts) => parts.reduce((sum, part) => sum + gramsOf(part) / (BULK[part.key] ?? 1), 0);
@@ -22,11 +22,3 @@ export function withMains(parts, keys) {
     const rest = parts.filter(({ key, main }) => !main && !isMeat(key));
     return [...keys.flatMap((key) => portionOf(key, bulk / keys.length)), ...rest];
 }
-
-const isRoot = (key) => key === 'kanda-lasun' || INGREDIENTS.get(key).group === 'roots';
-
-/** A recipe without roots. Raw banana takes the place of potato. */
-export const asJain = (parts) =>
-    parts
-        .map((part) => (part.key === 'potato' ? { ...part, key: 'raw-banana' } : part))
-        .filter(({ key }) => !isRoot(key));

@@ -1,7 +1,9 @@
+import { dietsIn, namesAnimal, withoutDiets } from '#domain/rules/diet.js';
 import { plainWords } from '#domain/values/plainText.js';
-import { joinSounds, wordSound } from '#domain/values/soundKey.js';
-import { asJain, withMains } from './adapt.js';
 import { namesOf } from '#domain/values/sameName.js';
+import { joinSounds, wordSound } from '#domain/values/soundKey.js';
+import { withMains } from './adapt.js';
+import { partsFor } from './diets.js';
 import { isMeat } from './ingredients.js';
 import { DISHES } from './recipeBase.js';
 import { FRUITS, isKnownWord, MAINS, meaningsOf, STYLES, tellingWords } from './vocabulary.js';
@@ -111,7 +113,7 @@ function nearDish(words) {
 function recipeFor(name) {
     const dish = sameDish(name);
     if (dish) return { ...asRecipe(dish), estimate: false };
-    const words = meaningsOf(name).filter((word) => word !== 'jain');
+    const words = meaningsOf(name);
     const plain = BY_WORDS.get(inAnyOrder(words));
     const near = plain ? asRecipe(plain) : nearDish(words);
     return near && { dishes: near.dishes, parts: near.parts, estimate: true };
@@ -128,19 +130,51 @@ function recipeNamed(name) {
     return recipeFor(name) ?? (bare && { ...bare, estimate: true });
 }
 
-function suitsDiet({ parts }, words) {
-    const hasMeat = parts.some(({ key }) => isMeat(key));
-    if (words.includes('jain')) return !hasMeat;
-    if (words.includes('non') || words.some(isMeat)) return hasMeat;
-    return !hasMeat || !words.includes('veg');
+const hasMeat = ({ parts }) => parts.some(({ key }) => isMeat(key));
+
+const bestOf = (recipes) => recipes.find(({ estimate }) => !estimate) ?? recipes[0];
+
+// Soya keema is made from the base's veg keema, and soya rassa from its chicken one.
+function withoutMeat(recipe, name) {
+    if (!hasMeat(recipe)) return recipe;
+    const words = meaningsOf(name).filter((word) => word !== 'veg');
+    const mains = words.filter((word) => isMain(word) && !isMeat(word));
+    const vegDish = BY_WORDS.get(inAnyOrder(['veg', ...words.filter((word) => !mains.includes(word))]));
+    const { dishes, parts } = vegDish ? asRecipe(vegDish) : recipe;
+    return { dishes, parts: withMains(parts, mains.length ? mains : ['veg']), estimate: true };
 }
 
-/** `{ dishes, parts, estimate }` for a dish's `{ name_en, name_mr }`, or nothing when neither name is known. */
+// The base's own dish for that diet comes first, and the ordinary one is adapted last.
+function recipeForDiets(name, diets) {
+    const bare = withoutDiets(name);
+    const own = (diets.includes('fasting') && sameDish(`upvas ${bare}`)) || sameDish(name);
+    const saysOnlyVeg = dietsIn(name).every((diet) => diet === 'veg');
+    const wordings = saysOnlyVeg ? [name, bare] : [bare, `veg ${bare}`];
+    const found = own ? [{ ...asRecipe(own), estimate: false }] : wordings.map(recipeNamed).filter(Boolean);
+    if (!found.length) return undefined;
+    const recipe = withoutMeat(found[0], bare);
+    const parts = partsFor(diets, recipe.parts);
+    const isChanged = parts?.length !== recipe.parts.length || parts.some((part, at) => part !== recipe.parts[at]);
+    return parts && { ...recipe, parts, estimate: Boolean(recipe.estimate || isChanged) };
+}
+
+// In 'Veg pulao + chicken curry', veg is said of one part only.
+const servesMeatToo = (name) =>
+    name.split(/[+&/]| (?:and|with|आणि) /i).some((part) => namesAnimal(part) && !dietsIn(part).length);
+
+const dietsNamed = (names) =>
+    names.flatMap((name) => dietsIn(name).filter((diet) => diet !== 'veg' || !servesMeatToo(name)));
+
+/** Whether a dish is marked veg and named for meat, so that no recipe can suit both. */
+export const isWronglyMarked = (item) =>
+    Boolean(item.veg) && namesOf(item).some(namesAnimal) && dietsNamed(namesOf(item)).length === 0;
+
+/** `{ dishes, parts, estimate }` for a dish's `{ name_en, name_mr, veg? }`, or nothing when no recipe suits it. */
 export function findRecipe(item) {
+    if (isWronglyMarked(item)) return undefined;
     const names = namesOf(item).filter((name) => tellingWords(name).length);
-    const words = names.flatMap(meaningsOf);
-    const found = names.map(recipeNamed).filter((recipe) => recipe && suitsDiet(recipe, words));
-    const best = found.find(({ estimate }) => !estimate) ?? found[0];
-    if (!best || !words.includes('jain')) return best;
-    return { ...best, parts: asJain(best.parts), estimate: true };
+    const diets = [...dietsNamed(namesOf(item)), ...(item.veg ? ['veg'] : [])];
+    if (diets.length) return bestOf(names.map((name) => recipeForDiets(name, diets)).filter(Boolean));
+    const needsMeat = names.flatMap(meaningsOf).some((word) => word === 'non' || isMeat(word));
+    return bestOf(names.map(recipeNamed).filter((recipe) => recipe && (hasMeat(recipe) || !needsMeat)));
 }

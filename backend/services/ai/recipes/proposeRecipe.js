@@ -7,7 +7,7 @@ function tidy(qty, unit) {
     return Math.max(1, Math.round(qty * steps)) / steps;
 }
 
-/** A recipe per 100 plates for `{ name_en, name_mr }`, heaviest line first, or nothing for an unknown dish. */
+/** A recipe per 100 plates for `{ name_en, name_mr, veg? }`, heaviest line first, or nothing for an unknown dish. */
 export function proposeRecipe(item) {
     const recipe = findRecipe(item);
     if (!recipe) return undefined;
@@ -18,11 +18,12 @@ export function proposeRecipe(item) {
     }
     const lines = [...totals]
         .sort(([a, qtyA], [b, qtyB]) => qtyB * b.grams - qtyA * a.grams)
-        .map(([{ name_en, name_mr, other_names, unit }, qty]) => ({
+        .map(([{ name_en, name_mr, other_names, unit, grams }, qty]) => ({
             name_en,
             name_mr,
             other_names,
             unit,
+            grams,
             qty_per_100: tidy(qty, unit),
         }));
     const basis = (field) => recipe.dishes.map((dish) => dish[field]).join(' + ');

@@ -6,6 +6,8 @@ export default {
     'errors.could_not_read_menu': 'Could not read menu. Take a sharp photo of the whole page in good light.',
     'errors.unknown_dish':
         'There is no recipe for a dish of this name. Try its common name, or enter the ingredients by hand.',
+    'errors.marked_veg':
+        'This dish is marked Veg, but its name says meat, fish or egg. Change its mark or its name first.',
     'ai.menuUpload': 'AI menu upload',
     'ai.menuTitle': 'Photograph your printed menu',
     'ai.menuHint': 'One page at a time, in English or Marathi. You check every dish before it is saved.',

@@ -17,6 +17,7 @@ poha | Poha | पोहे | flattened rice, pohe | kg | 0.5
 murmura | Puffed rice | चुरमुरे | murmura, कुरमुरे | kg | 0.25
 sabudana | Sabudana | साबुदाणा | sago | kg | 0.5
 bhagar | Bhagar | भगर | varai, वरई | kg | 0.5
+rajgira | Rajgira flour | राजगिऱ्याचे पीठ | amaranth flour, राजगिरा पीठ | kg | 0.25
 dalia | Broken wheat | दलिया | lapsi rava, लापशी रवा | kg | 0.5
 vermicelli | Vermicelli | शेवया | sevai, shevaya | kg | 0.2
 noodles | Noodles | नूडल्स | hakka noodles | kg | 0.5
@@ -40,6 +41,8 @@ soya | Soya chunks | सोया वडी | soyabean, सोयाबीन | 
 # roots
 onion | Onion | कांदा | kanda, pyaz, onions, कांदे | kg | 1
 potato | Potato | बटाटा | batata, aloo, potatoes, बटाटे | kg | 1
+sweet-potato | Sweet potato | रताळे | ratale, रताळी | kg | 0.5
+potato-chivda | Potato chivda | बटाटा चिवडा | farali chivda | kg | 0.25
 garlic | Garlic | लसूण | lasun | kg | 0.25
 ginger | Ginger | आले | adrak, आलं | kg | 0.1
 carrot | Carrot | गाजर | gajar, carrots | kg | 0.5

@@ -35,6 +35,9 @@ Katachi amti | कटाची आमटी | : chana-dal 1, @phodni, dry-coconu
 Kadhi | कढी | takachi kadhi, ताकाची कढी, Gujarati kadhi : curd 5, besan 0.5, ginger 0.1, chilli 0.1, sugar 0.2, @phodni 0.7
 Tomato saar | टोमॅटो सार | saar : tomato 7, coconut 4, jaggery 0.3, chilli 0.08, @phodni 0.7
 Danyachi amti | दाण्याची आमटी | shengdana amti, शेंगदाणा आमटी : peanut 2.2, ghee 0.25, cumin 40, chilli 0.12, kokum 0.06, jaggery 0.2, salt 0.1
+Upvas batata bhaji | उपवासाची बटाटा भाजी | upvas bhaji : *potato 9, peanut 0.8, ghee 0.5, cumin 50, chilli 0.15, lemon 6, salt 0.12
+Ratalyacha kees | रताळ्याचा कीस | : sweet-potato 9, peanut 0.9, ghee 0.5, cumin 50, chilli 0.15, salt 0.1
+Veg keema | व्हेज खिमा | veg keema masala : *@veg, peas 1, @gravy
 # rice
 Steamed rice | साधा भात | rice, plain rice, white rice, steam rice, पांढरा भात, Indrayani rice, इंद्रायणी भात : rice 6, salt 0.06
 Masale bhat | मसाले भात | masala rice : rice 5, *tondli 1.5, peas 1, potato 1, cashew 0.15, goda 180, coconut 2, ghee 0.3, @bhaji
@@ -49,6 +52,8 @@ Jowar bhakri | ज्वारीची भाकरी | bhakri, jwari bhakri, 
 Bajra bhakri | बाजरीची भाकरी | bajri bhakri, bajra roti : bajra 8, sesame 0.1, salt 0.04
 Tandlachi bhakri | तांदळाची भाकरी | rice bhakri : rice-flour 7, salt 0.05
 Thalipeeth | थालीपीठ | : bhajani 5, onion 2, coriander 0.3, oil 1.2, red-chilli 60, salt 0.1
+Upvas thalipeeth | उपवासाचे थालीपीठ | sabudana thalipeeth : sabudana 2.5, rajgira 1.5, potato 3, peanut 1, ghee 0.8, cumin 40, chilli 0.12, salt 0.1
+Rajgira puri | राजगिरा पुरी | upvas puri : rajgira 4.5, potato 1.5, oil 2.2, salt 0.07
 Malvani vade | मालवणी वडे | : rice-flour 4.5, urad 0.7, besan 0.5, fennel 40, oil 2.5, salt 0.09
 # relish
 Kakdi koshimbir | काकडीची कोशिंबीर | koshimbir, khamang kakdi, खमंग काकडी : *cucumber 4, curd 1.5, peanut 0.4, chilli 0.05, coriander 0.1, sugar 0.1, salt 0.05

@@ -35,7 +35,10 @@ Bhel | भेळ | bhel puri, oli bhel : murmura 2.2, farsan 1.8, sev 0.7, onion
 Dahi vada | दहीवडा | dahi bhalla : urad 2, curd 7, oil 1.4, sugar 0.6, cumin 40, @chutneys 0.5, salt 0.06
 Dabeli | दाबेली | : pav 105, potato 5, peanut 0.6, pomegranate 0.6, sev 0.5, butter 0.5, garam 80, @chutneys 0.7
 Chivda | चिवडा | poha chivda : poha 2.8, peanut 0.7, dry-coconut 0.3, sugar 0.15, @phodni 0.7
+Upvas pattice | उपवासाचे पॅटिस | upvas kachori : potato 8, coconut 5, peanut 0.6, rajgira 0.5, chilli 0.12, sugar 0.15, oil 1.8, salt 0.09
+Tomato omelette | टोमॅटो ऑम्लेट | veg omelette : besan 3.5, rice-flour 0.6, tomato 3, onion 1.5, chilli 0.12, coriander 0.2, oil 1, salt 0.1
 # meal
+Upvas misal | उपवासाची मिसळ | : sabudana 3, potato 5, peanut 3, potato-chivda 2.5, curd 2.5, cucumber 1.5, ghee 0.7, cumin 60, chilli 0.2, sugar 0.2, lemon 15, salt 0.17
 Misal pav | मिसळ पाव | misal, Kolhapuri misal, Puneri misal : matki 3, farsan 3.5, pav 210, onion 2, tomato 1.5, @vatan, oil 0.6, kanda-lasun 300, lemon 25
 Pav bhaji | पावभाजी | : pav 220, potato 7, cauliflower 2, peas 1.5, capsicum 1.2, tomato 5, onion 4, butter 1.8, garlic 0.25, pav-masala 300, red-chilli 100, lemon 25, coriander 0.3, salt 0.2
 Ragda pattice | रगडा पॅटिस | : vatana 3, potato 8, cornflour 0.3, onion 1.5, sev 0.6, oil 1.2, turmeric 25, @chutneys, salt 0.12

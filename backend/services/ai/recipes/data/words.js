@@ -60,7 +60,7 @@ export const SAME_WORDS = `
     bharli bharleli bharla bharwa stuffed भरली भरलेली | bhatura bhature भटुरा भटुरे
     non नॉन crab lobster squid duck beef pork kaleji कलेजी
     chutney chatni चटणी | salad सॅलड सलाड | balls ball बॉल बॉल्स | coconut naral नारळ नारळाची कोकोनट | plain sadha sada साधा प्लेन
-    sev shev शेव | curd dahi दही | garlic lasuni lasooni गार्लिक लसूणी | butter बटर | jain जैन | lemon limbu nimbu लिंबू लेमन`;
+    sev shev शेव | curd dahi दही | garlic lasuni lasooni गार्लिक लसूणी | butter बटर | upvas उपवासाची उपवासाचे उपवासाचा | lemon limbu nimbu लिंबू लेमन`;
 
 /** Names for a restaurant gravy. With a main ingredient, one of them makes a kind of "masala". */
 export const GRAVY_STYLES = `

@@ -4,7 +4,7 @@ import PillButton from '../../../components/PillButton.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 
 // Asking again would give the same answer.
-const FINAL = ['unknown_dish', 'ai_limit_reached'];
+const FINAL = ['unknown_dish', 'marked_veg', 'ai_limit_reached'];
 
 export default function JobStatus({
     job: { isRunning, progress, fault, retry }, // from useAiJob
