@@ -3,13 +3,14 @@ import { searchIn } from '../values/search.js';
 import { cached } from '../values/caches.js';
 import { customerOf } from './customers.js';
 import { bookingReference } from './occasion.js';
+import { isEvent } from './schedule.js';
 import { byEventTime } from './sorting.js';
 import { hasPassed, statusOf } from './status.js';
 
 // A reference's letters with the start of its number, or its four digits alone.
 const PART_OF_REFERENCE = /^([a-z]{3}\d{1,4}|\d{4})$/;
 
-const inTimeOrder = cached((bookings) => [...bookings].sort(byEventTime));
+const inTimeOrder = cached((bookings) => bookings.filter(isEvent).sort(byEventTime));
 
 const bareReferenceOf = cached((booking) => bookingReference(booking).replace('-', '').toLowerCase());
 
@@ -23,26 +24,43 @@ export const bookingTextsIn = cached((records) => (booking) => [
     booking.function_name,
 ]);
 
-// References are matched letter for letter: they are not words, and would only sound like names by accident.
-function matching(records, bookings, query) {
-    const byWords = searchIn(bookings, query, bookingTextsIn(records));
+const ITSELF = (booking) => booking;
+
+/**
+ * `searchIn` for a list of bookings, or of things that each have one (`bookingOf`), which also finds a paper's reference.
+ * References are matched letter for letter: they are not words, and would only sound like names by accident.
+ */
+export function searchWithReferences(list, query, textsOf, bookingOf = ITSELF) {
     const typed = plainLetters(query);
-    if (!PART_OF_REFERENCE.test(typed)) return byWords;
-    const byReference = bookings.filter((booking) => bareReferenceOf(booking).includes(typed));
-    return [...new Set([...byReference, ...byWords])];
+    const byReference = PART_OF_REFERENCE.test(typed)
+        ? list.filter((item) => bareReferenceOf(bookingOf(item)).includes(typed))
+        : [];
+    // Four digits alone may also be the end of a phone number.
+    if (byReference.length > 0 && /\D/.test(typed)) return byReference;
+    const byWords = searchIn(list, query, textsOf);
+    return byReference.length > 0 ? [...new Set([...byReference, ...byWords])] : byWords;
+}
+
+function inGroups(bookings, today) {
+    const groups = { upcoming: [], past: [], cancelled: [] };
+    for (const booking of bookings) {
+        if (booking.status === 'cancelled') groups.cancelled.push(booking);
+        else groups[booking.status === 'completed' || hasPassed(booking, today) ? 'past' : 'upcoming'].push(booking);
+    }
+    return groups;
 }
 
 /**
- * `{ upcoming, past }`: today's and later bookings soonest first, and earlier ones newest first.
+ * `{ upcoming, past, cancelled }`: what is still to happen, soonest first, and the other two latest first.
  * With a `query`, the better matches lead each list. `from` and `to` are days, and both are included.
  */
 export function findBookings(records, today, { query = '', status = null, from = null, to = null } = {}) {
-    const upcoming = [];
-    const past = [];
-    for (const booking of inTimeOrder(records.all('booking'))) {
-        if ((from && booking.event_date < from) || (to && booking.event_date > to)) continue;
-        if (status && statusOf(records, booking) !== status) continue;
-        (hasPassed(booking, today) ? past : upcoming).push(booking);
-    }
-    return { upcoming: matching(records, upcoming, query), past: matching(records, past.reverse(), query) };
+    const fits = (booking) =>
+        !(from && booking.event_date < from) &&
+        !(to && booking.event_date > to) &&
+        (!status || statusOf(records, booking) === status);
+    const { upcoming, past, cancelled } = inGroups(inTimeOrder(records.all('booking')).filter(fits), today);
+    // One search over all three, so that a true match in one keeps loose ones out of the others.
+    const all = upcoming.concat(past.reverse(), cancelled.reverse());
+    return inGroups(searchWithReferences(all, query, bookingTextsIn(records)), today);
 }

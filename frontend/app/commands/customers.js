@@ -42,11 +42,12 @@ export const mergeCustomers = command(({ records, change }, { keepId, dropId, ke
 
 /** Makes a merged record a customer again, with the bookings that were made for it. */
 export const separateCustomer = command(({ records, change }, { id }) => {
-    const { phone, alt_phone } = records.stored('customer', id);
-    const kept = customerById(records, id);
-    const wasTaken = kept.alt_phone && [phone, alt_phone].includes(kept.alt_phone);
-    change.put('customer', kept.id, { merged_into: null, alt_phone: wasTaken ? null : undefined });
-    change.put('customer', id, { merged_into: null });
+    const pair = [records.stored('customer', id), customerById(records, id)];
+    const [merged, kept] = pair;
+    const isLent = (one) =>
+        one.alt_phone === (one === kept ? merged : kept).phone || (one === kept && one.alt_phone === merged.alt_phone);
+    for (const one of pair)
+        change.put('customer', one.id, { merged_into: null, alt_phone: isLent(one) ? null : undefined });
 });
 
 export const deleteCustomer = command(({ records, change }, { id }) => {

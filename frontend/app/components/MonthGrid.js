@@ -7,7 +7,9 @@ import Tappable from './Tappable.js';
 import Words from './Words.js';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-const NO_STATUSES = () => undefined;
+const NOTHING = () => undefined;
+// Five digits do not fit a day's box on a small phone with large text.
+const MOST_IN_FULL = 9999;
 
 /** Seven thumb-sized columns need 308 points, so on a small phone give it the page's whole width. */
 export default function MonthGrid({
@@ -15,7 +17,8 @@ export default function MonthGrid({
     today,
     chosen = null,
     onChoose,
-    statusesOn = NO_STATUSES, // day => the distinct statuses of its bookings, if it has any
+    statusesOn = NOTHING, // day => the distinct statuses of its bookings, if it has any
+    platesOn = NOTHING, // day => its load, where that is to be shown
 }) {
     const { format } = useLanguage();
     return (
@@ -37,6 +40,7 @@ export default function MonthGrid({
                                 isToday={day === today}
                                 isChosen={day === chosen}
                                 statuses={statusesOn(day)}
+                                plates={platesOn(day)}
                                 onChoose={onChoose}
                             />
                         ) : (
@@ -49,31 +53,53 @@ export default function MonthGrid({
     );
 }
 
-function DayCell({ day, isToday, isChosen, statuses = [], onChoose }) {
+function DayCell({ day, isToday, isChosen, statuses = [], plates = 0, onChoose }) {
     const { t, format } = useLanguage();
     const isBusy = statuses.length > 0;
     const frame = isChosen ? 'border-brand bg-tint' : isToday ? 'border-highlight' : 'border-transparent';
+    const spoken = [
+        format.fullDay(day),
+        ...statuses.map((status) => t(`status.${status}`)),
+        plates && t('bookings.plates', { count: plates }),
+    ];
+    const marks = (size) =>
+        statuses.map((status) => (
+            <Glyph key={status} name={STATUS_LOOKS[status].icon} tone={STATUS_LOOKS[status].tone} size={size} />
+        ));
+    const date = (
+        <Words variant={isToday || isBusy ? 'strong' : 'body'} tone={isToday ? 'brand' : 'ink'}>
+            {format.digits(Number(day.slice(8)))}
+        </Words>
+    );
+
     return (
         <Tappable
-            aria-label={[format.fullDay(day), ...statuses.map((status) => t(`status.${status}`))].join(', ')}
+            aria-label={spoken.filter(Boolean).join(', ')}
             aria-current={isChosen ? 'date' : undefined}
             onPress={() => onChoose(day)}
             className={`flex-1 items-center rounded-lg border-2 ${frame} ${isBusy ? 'pb-0' : 'pb-4'}`}
         >
-            <Words variant={isToday || isBusy ? 'strong' : 'body'} tone={isToday ? 'brand' : 'ink'}>
-                {format.digits(Number(day.slice(8)))}
-            </Words>
-            {isBusy && (
-                <View className="h-4 flex-row items-center gap-px">
-                    {statuses.map((status) => (
-                        <Glyph
-                            key={status}
-                            name={STATUS_LOOKS[status].icon}
-                            tone={STATUS_LOOKS[status].tone}
-                            size={12}
-                        />
-                    ))}
-                </View>
+            {plates > 0 ? (
+                <>
+                    <View className="flex-row items-center gap-px">
+                        {date}
+                        <View>{marks(9)}</View>
+                    </View>
+                    <Words
+                        variant="tiny"
+                        tone="canvas"
+                        className="-mt-0.5 self-stretch overflow-hidden rounded-md bg-brand text-center"
+                    >
+                        {plates > MOST_IN_FULL
+                            ? t('calendar.thousands', { number: Math.round(plates / 1000) })
+                            : format.digits(plates)}
+                    </Words>
+                </>
+            ) : (
+                <>
+                    {date}
+                    {isBusy && <View className="h-4 flex-row items-center gap-px">{marks(12)}</View>}
+                </>
             )}
         </Tappable>
     );

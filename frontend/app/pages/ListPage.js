@@ -24,6 +24,7 @@ export default function ListPage({
     search = null,
     tabs = null, // chips that swap this list for another, above the search
     header = null, // filters and sums, above the rows
+    footer = null, // below the rows
     filter = '', // a text that changes with the header's filters
     firstRows = null, // how many rows show below a tall header
     empty, // { icon, title, hint?, action? }
@@ -87,6 +88,7 @@ export default function ListPage({
                         {header}
                     </View>
                 }
+                ListFooterComponent={footer}
                 ListEmptyComponent={<EmptyState action={addStays ? null : add} {...emptyState()} />}
             />
             {add && (addStays || found.length > 0) && (

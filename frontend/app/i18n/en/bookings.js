@@ -24,4 +24,6 @@ export default {
     'bookings.fullyPaid': 'Fully paid',
     'bookings.refundDue': 'Refund due {{amount, money}}',
     'bookings.kept': '{{amount, money}} kept',
+    'bookings.group.cancelled': 'Cancelled',
+    'bookings.then': 'Then {{functions}}',
 };

@@ -10,5 +10,7 @@ export default {
     'calendar.freeMonth': 'No events in this month',
     'calendar.freeMonthHint': 'Tap a day to book it.',
     'calendar.noneWithStatus': 'Nothing with this status',
-    'calendar.noneWithStatusHint': 'Choose All to see the other events.',
+    'calendar.thousands': '{{number, number}}k',
+    'calendar.notCancelled': 'Active',
+    'calendar.noneWithStatusHint': 'Choose Active to see the other events.',
 };

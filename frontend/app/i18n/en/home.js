@@ -18,4 +18,8 @@ export default {
     'home.discardNamed': 'Discard: {{name}}',
     'home.discardUnfinished': 'Discard this unfinished booking?',
     'home.discardUnfinishedText': '{{name}}: what you typed will be lost.',
+    'home.sheet': 'Sheet',
+    'home.instalment': 'Instalment · {{when}}',
+    'home.moreInstalments_one': '{{count, number}} more instalment',
+    'home.moreInstalments_other': '{{count, number}} more instalments',
 };

@@ -11,4 +11,5 @@ export default {
     'more.link.Godown': 'Godown',
     'more.link.Ingredients': 'Ingredients',
     'more.link.StaffList': 'Staff',
+    'more.link.Calls': 'Calls',
 };

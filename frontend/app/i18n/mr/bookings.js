@@ -24,4 +24,6 @@ export default {
     'bookings.fullyPaid': 'पूर्ण जमा',
     'bookings.refundDue': '{{amount, money}} परत करायचे',
     'bookings.kept': '{{amount, money}} कापले',
+    'bookings.group.cancelled': 'रद्द झालेले',
+    'bookings.then': 'त्यानंतर {{functions}}',
 };

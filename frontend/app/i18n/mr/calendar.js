@@ -10,5 +10,7 @@ export default {
     'calendar.freeMonth': 'या महिन्यात एकही कार्यक्रम नाही',
     'calendar.freeMonthHint': 'बुकिंग घेण्यासाठी तारीख निवडा.',
     'calendar.noneWithStatus': 'या स्थितीतला कार्यक्रम नाही',
-    'calendar.noneWithStatusHint': 'बाकीचे कार्यक्रम पाहण्यासाठी “सर्व” निवडा.',
+    'calendar.thousands': '{{number, number}}ह',
+    'calendar.notCancelled': 'रद्द सोडून',
+    'calendar.noneWithStatusHint': 'बाकीचे कार्यक्रम पाहण्यासाठी “रद्द सोडून” निवडा.',
 };

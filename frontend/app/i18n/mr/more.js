@@ -11,4 +11,5 @@ export default {
     'more.link.Godown': 'गोडाऊन',
     'more.link.Ingredients': 'साहित्य',
     'more.link.StaffList': 'कामगार',
+    'more.link.Calls': 'फोनच्या नोंदी',
 };

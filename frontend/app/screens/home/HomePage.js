@@ -1,12 +1,14 @@
+import { homeAgenda } from '@catering/domain/rules/schedule.js';
 import { currentSettings } from '@catering/domain/rules/settings.js';
-import Notice from '../../components/Notice.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
-import { useRecords, useSyncStatus } from '../../store/hooks.js';
-import RecoveryCodeCard from '../account/security/RecoveryCodeCard.js';
-import PassedEventPrompt from '../bookings/detail/PassedEventPrompt.js';
 import BelowTheFold from '../../pages/BelowTheFold.js';
 import Page from '../../pages/Page.js';
 import usePullToSync from '../../pages/usePullToSync.js';
+import { useRecords, useToday } from '../../store/hooks.js';
+import RecoveryCodeCard from '../account/security/RecoveryCodeCard.js';
+import PassedEventPrompt from '../bookings/detail/PassedEventPrompt.js';
+import CallsDue from './CallsDue.js';
+import DayPanel from './DayPanel.js';
 import FirstSteps from './FirstSteps.js';
 import LowStock from './LowStock.js';
 import MonthPanel from './MonthPanel.js';
@@ -18,25 +20,34 @@ import Unfinished from './Unfinished.js';
 export default function HomePage() {
     const { t } = useLanguage();
     const records = useRecords();
-    const firstSyncDone = useSyncStatus('firstSyncDone');
     const refreshControl = usePullToSync();
     const hasBookings = records.all('booking').length > 0;
+    const agenda = homeAgenda(records, useToday());
 
     return (
         <Page title={currentSettings(records).business_name || t('home.title')} scrollProps={{ refreshControl }}>
             <RecoveryCodeCard />
-            <QuickAdd />
+            <QuickAdd
+                links={[
+                    { screen: 'NewBooking', icon: 'plus', title: t('bookings.add'), variant: 'filled' },
+                    { screen: 'NewCallNote', icon: 'comment', title: t('calls.add') },
+                ]}
+            />
+            {agenda.days.map((day) => (
+                <DayPanel key={day.day} agenda={day} />
+            ))}
             <Unfinished />
-            {!firstSyncDone && <Notice icon="sync" title={t('sync.firstSync')} text={t('sync.firstSyncHint')} />}
-            {firstSyncDone && !hasBookings && <FirstSteps />}
-            {hasBookings && (
-                <>
-                    <PassedEventPrompt />
-                    <ToCollect />
-                    <NextEvents />
-                </>
-            )}
+            <CallsDue />
+            {hasBookings ? <ToCollect /> : <FirstSteps />}
+            <QuickAdd
+                links={[
+                    { screen: 'ChoosePayer', icon: 'download', title: t('dues.recordPayment') },
+                    { screen: 'NewExpense', icon: 'upload', title: t('expenses.add') },
+                ]}
+            />
+            <PassedEventPrompt />
             <BelowTheFold>
+                {hasBookings && <NextEvents agenda={agenda} />}
                 <MonthPanel />
                 <LowStock />
             </BelowTheFold>

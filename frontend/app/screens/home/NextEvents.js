@@ -1,21 +1,24 @@
-import { nextEvents } from '@catering/domain/rules/schedule.js';
 import { View } from 'react-native';
 import ListHeading from '../../components/ListHeading.js';
 import Notice from '../../components/Notice.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
-import { useRecords, useToday } from '../../store/hooks.js';
+import { useToday } from '../../store/hooks.js';
 import BookingCard from '../bookings/list/BookingCard.js';
+import { laterWords } from '../bookings/list/eventWords.js';
 
-export default function NextEvents() {
-    const { t } = useLanguage();
-    const bookings = nextEvents(useRecords(), useToday());
+export default function NextEvents({
+    agenda: { days, next }, // from homeAgenda
+}) {
+    const kit = useLanguage();
+    const { t } = kit;
+    const today = useToday();
+    if (next.length === 0) return days.length === 0 && <Notice icon="calendar" text={t('home.noNextEvents')} />;
     return (
         <View className="gap-3">
             <ListHeading title={t('home.nextEvents')} />
-            {bookings.map((booking) => (
-                <BookingCard key={booking.id} booking={booking} />
+            {next.map(({ booking, later }) => (
+                <BookingCard key={booking.id} booking={booking} footnote={laterWords(kit, later, today)} />
             ))}
-            {bookings.length === 0 && <Notice icon="calendar" text={t('home.noNextEvents')} />}
         </View>
     );
 }

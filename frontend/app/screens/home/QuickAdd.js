@@ -1,32 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import ButtonRow from '../../components/ButtonRow.js';
 import PillButton from '../../components/PillButton.js';
-import { useLanguage } from '../../i18n/useLanguage.js';
 
-export default function QuickAdd() {
-    const { t } = useLanguage();
+/** A row of buttons that each open a screen. */
+export default function QuickAdd({
+    links, // [{ screen, ...PillButton's props }]
+}) {
     const navigation = useNavigation();
     return (
-        <>
-            <PillButton icon="plus" title={t('bookings.add')} onPress={() => navigation.navigate('NewBooking')} />
-            <ButtonRow>
+        <ButtonRow>
+            {links.map(({ screen, ...button }) => (
                 <PillButton
+                    key={screen}
                     compact
                     variant="outlined"
-                    icon="download"
-                    title={t('dues.recordPayment')}
-                    onPress={() => navigation.navigate('ChoosePayer')}
                     className="grow"
+                    onPress={() => navigation.navigate(screen)}
+                    {...button}
                 />
-                <PillButton
-                    compact
-                    variant="outlined"
-                    icon="upload"
-                    title={t('expenses.add')}
-                    onPress={() => navigation.navigate('NewExpense')}
-                    className="grow"
-                />
-            </ButtonRow>
-        </>
+            ))}
+        </ButtonRow>
     );
 }

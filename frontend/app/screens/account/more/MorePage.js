@@ -12,6 +12,7 @@ const GROUPS = [
         links: [
             { screen: 'Dues', icon: 'hourglass' },
             { screen: 'Customers', icon: 'people' },
+            { screen: 'Calls', icon: 'comment' },
             { screen: 'Expenses', icon: 'credit-card' },
             { screen: 'Vendors', icon: 'briefcase' },
             { screen: 'Reports', icon: 'graph' },

@@ -5,9 +5,12 @@ import { useWindowDimensions, View } from 'react-native';
 import ListHeading from '../../../components/ListHeading.js';
 import MonthBar from '../../../components/MonthBar.js';
 import MonthGrid from '../../../components/MonthGrid.js';
+import PillButton from '../../../components/PillButton.js';
+import Words from '../../../components/Words.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../../store/hooks.js';
 import BookingCard from '../list/BookingCard.js';
+import { loadWords } from '../list/eventWords.js';
 import StatusChips from '../list/StatusChips.js';
 import HeaderPill from '../../../pages/HeaderPill.js';
 import ListPage from '../../../pages/ListPage.js';
@@ -41,12 +44,7 @@ export default function CalendarPage({ navigation }) {
         () => busyDays(records, month, { statuses: status ? [status] : STANDING_STATUSES }),
         [records, month, status],
     );
-    const { bookings, plates } = useMemo(() => agendaOf(busy, period), [busy, period]);
-
-    const sums = [
-        bookings.length && t('calendar.events', { count: bookings.length }),
-        plates && t('bookings.plates', { count: plates }),
-    ];
+    const agenda = useMemo(() => agendaOf(busy, period), [busy, period]);
 
     function addTitle() {
         if (!day) return t('bookings.add');
@@ -63,7 +61,7 @@ export default function CalendarPage({ navigation }) {
     const header = (
         <>
             <MonthBar month={month} today={today} onChange={choose} onToday={() => choose(null)} />
-            <StatusChips value={status} onChange={setStatus} />
+            <StatusChips value={status} onChange={setStatus} allTitle={t('calendar.notCancelled')} />
             <View className={isNarrow ? '-mx-4' : ''}>
                 <MonthGrid
                     month={month}
@@ -71,14 +69,37 @@ export default function CalendarPage({ navigation }) {
                     chosen={day}
                     onChoose={choose}
                     statusesOn={(date) => busy[date]?.statuses}
+                    platesOn={(date) => busy[date]?.plates}
                 />
             </View>
-            <ListHeading
-                title={day ? format.shortDay(day) : t('calendar.wholeMonth')}
-                detail={sums.filter(Boolean).join(' · ') || null}
-            />
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+                <View className="shrink">
+                    <ListHeading title={day ? format.shortDay(day) : t('calendar.wholeMonth')} />
+                    {agenda.bookings.length > 0 && (
+                        <Words variant="label" tone="muted">
+                            {loadWords(t, agenda)}
+                        </Words>
+                    )}
+                </View>
+                <PillButton
+                    compact
+                    icon="plus"
+                    title={addTitle()}
+                    onPress={() => navigation.navigate('NewBooking', day ? { day } : {})}
+                />
+            </View>
         </>
     );
+    const sheetButton =
+        day && agenda.bookings.length > 0 && status !== 'cancelled' ? (
+            <PillButton
+                compact
+                variant="outlined"
+                icon="file"
+                title={t('sender.title.daySheet')}
+                onPress={() => navigation.navigate('DaySheet', { day })}
+            />
+        ) : null;
 
     return (
         <ListPage
@@ -88,9 +109,8 @@ export default function CalendarPage({ navigation }) {
             header={header}
             filter={`${period} ${status}`}
             firstRows={2}
-            addStays
-            add={{ title: addTitle(), onPress: () => navigation.navigate('NewBooking', day ? { day } : {}) }}
-            rows={bookings}
+            footer={sheetButton}
+            rows={agenda.bookings}
             empty={emptyState()}
             renderRow={(booking) => <BookingCard booking={booking} />}
         />

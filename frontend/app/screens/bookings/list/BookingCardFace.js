@@ -14,6 +14,8 @@ function BookingCardFace({
     customerName,
     status,
     total,
+    plates,
+    footnote = null,
     noteKey = null, // the sentence about its balance
     noteAmount = null,
     noteTone = 'ink',
@@ -21,7 +23,7 @@ function BookingCardFace({
     const { t, format } = useLanguage();
     const navigation = useNavigation();
     const when = [format.relativeDay(booking.event_date, today), format.time(booking.start_time)];
-    const what = [format.eventName(booking), t('bookings.plates', { count: booking.headcount })];
+    const what = [format.eventName(booking), plates && t('bookings.plates', { count: plates })];
 
     return (
         <Panel flush>
@@ -30,7 +32,7 @@ function BookingCardFace({
                     <Words variant="strong" tone="brand">
                         {when.filter(Boolean).join(' · ')}
                     </Words>
-                    <StatusTag status={status} />
+                    {!booking.old_balance && <StatusTag status={status} />}
                 </View>
                 <View className="px-4 pb-3 pt-2">
                     <View className="flex-row flex-wrap justify-end gap-x-3">
@@ -47,7 +49,7 @@ function BookingCardFace({
                     </View>
                     <View className="flex-row flex-wrap justify-end gap-x-3">
                         <Words variant="small" className="grow">
-                            {what.join(' · ')}
+                            {what.filter(Boolean).join(' · ')}
                         </Words>
                         {noteKey && (
                             <Words variant="label" tone={noteTone}>
@@ -65,6 +67,7 @@ function BookingCardFace({
                             </Words>
                         </View>
                     )}
+                    {!!footnote && <Words variant="small">{footnote}</Words>}
                 </View>
             </Tappable>
         </Panel>

@@ -1,4 +1,5 @@
 import { bookingTextsIn, findBookings } from '@catering/domain/rules/findBookings.js';
+import { isEvent } from '@catering/domain/rules/schedule.js';
 import { useCallback, useMemo, useState } from 'react';
 import ListHeading from '../../../components/ListHeading.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
@@ -6,16 +7,11 @@ import { useRecords, useToday } from '../../../store/hooks.js';
 import DayRange from '../../../parts/DayRange.js';
 import HeaderPill from '../../../pages/HeaderPill.js';
 import ListPage from '../../../pages/ListPage.js';
+import withHeadings from '../../../pages/withHeadings.js';
 import BookingCard from './BookingCard.js';
 import StatusChips from './StatusChips.js';
 
 const ANY_DAY = { from: null, to: null };
-
-const withHeadings = (groups) =>
-    Object.entries(groups).reduce(
-        (rows, [id, bookings]) => (bookings.length ? rows.concat({ id, count: bookings.length }, bookings) : rows),
-        [],
-    );
 
 export default function BookingsPage({ navigation }) {
     const { t } = useLanguage();
@@ -31,7 +27,7 @@ export default function BookingsPage({ navigation }) {
     const rows = useMemo(() => find(''), [find]);
     const among = records.all('booking');
     const textsOf = bookingTextsIn(records);
-    const hasBookings = among.length > 0;
+    const hasBookings = among.some(isEvent);
     const isFiltered = !!(status || range?.from || range?.to);
 
     function clearFilters() {
