@@ -1,10 +1,10 @@
 import { Keyboard, ScrollView, View } from 'react-native';
 import { useEffect } from 'react';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal } from 'react-native-paper';
 import { useLanguage } from '../i18n/useLanguage.js';
 import { BACKDROP } from '../theme/palette.js';
 import ButtonRow from './ButtonRow.js';
+import { useKeyboardHeight } from './keyboard';
 import Overlay from './Overlay.js';
 import PillButton from './PillButton.js';
 import Words from './Words.js';
@@ -22,7 +22,7 @@ export default function Prompt({
     children = null,
 }) {
     const { t } = useLanguage();
-    const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+    const keyboardHeight = useKeyboardHeight();
     useEffect(() => Keyboard.dismiss, []);
 
     return (

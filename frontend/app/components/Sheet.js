@@ -1,16 +1,13 @@
-import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '../i18n/useLanguage.js';
 import { BACKDROP } from '../theme/palette.js';
+import { useKeyboardHeight } from './keyboard';
 import Overlay from './Overlay.js';
 import RoundButton from './RoundButton.js';
+import SheetSlider from './SheetSlider';
 import Words from './Words.js';
-
-const HEIGHT = ['92%'];
-const QUICKLY = { duration: 160 };
 
 /**
  * A tall bottom sheet, open for as long as it is rendered. Its children cannot use the navigation hooks, and
@@ -24,7 +21,7 @@ export default function Sheet({
 }) {
     const { t } = useLanguage();
     const insets = useSafeAreaInsets();
-    const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+    const keyboardHeight = useKeyboardHeight();
 
     useEffect(() => {
         Keyboard.dismiss();
@@ -48,21 +45,7 @@ export default function Sheet({
                     onPress={onClose}
                     style={[StyleSheet.absoluteFill, { backgroundColor: BACKDROP }]}
                 />
-                <BottomSheet
-                    snapPoints={HEIGHT}
-                    topInset={insets.top}
-                    animationConfigs={QUICKLY}
-                    enableDynamicSizing={false}
-                    enableContentPanningGesture={false}
-                    enableOverDrag={false}
-                    enablePanDownToClose
-                    onClose={onClose}
-                    accessible={false}
-                    accessibilityRole={null}
-                    accessibilityLabel={null}
-                    backgroundComponent={null}
-                    handleComponent={SheetHandle}
-                >
+                <SheetSlider onClose={onClose}>
                     <View className="flex-1 bg-canvas" style={{ paddingBottom: keyboardHeight || insets.bottom }}>
                         <View className="flex-row items-center bg-tint pb-1 pl-5 pr-2">
                             <Words role="heading" variant="heading" tone="brand" className="flex-1">
@@ -75,16 +58,8 @@ export default function Sheet({
                             <View className="gap-2 border-t border-highlight bg-surface px-5 py-3">{footer}</View>
                         )}
                     </View>
-                </BottomSheet>
+                </SheetSlider>
             </View>
         </Overlay>
-    );
-}
-
-function SheetHandle() {
-    return (
-        <View className="items-center rounded-t-2xl bg-tint py-2">
-            <View className="h-1 w-10 rounded-full bg-outline" />
-        </View>
     );
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Glyph from '../components/Glyph.js';
+import { useIsKeyboardOpen } from '../components/keyboard';
 import Tappable from '../components/Tappable.js';
 import Words from '../components/Words.js';
 import { useLanguage } from '../i18n/useLanguage.js';
@@ -8,7 +8,7 @@ import { TAB_ROUTES } from './routes.js';
 
 /** Grows with the text size, which the stock bar's fixed height does not. */
 export default function TabBar({ state, navigation: { navigate }, insets }) {
-    const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+    const isTyping = useIsKeyboardOpen();
     if (isTyping) return null;
     return (
         <View role="tablist" className="flex-row bg-bar" style={{ paddingBottom: insets.bottom }}>
