@@ -17,7 +17,7 @@ const QUICK_JOBS_AT_ONCE = 2;
 const INTERRUPTED = { code: 'job_interrupted' };
 export const TIMED_OUT = { code: 'job_timed_out' };
 // Other jobs took some of its time. Clients see it as any time-out.
-export const CROWDED_OUT = { code: 'job_crowded_out' };
+export const CROWDED_OUT = { code: `${TIMED_OUT.code}_after_waiting` };
 
 const failedWith = ({ code }) => ({ status: 'failed', error: code });
 export const AS_INTERRUPTED = failedWith(INTERRUPTED);
