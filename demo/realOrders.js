@@ -2,7 +2,7 @@ import { derivedId } from '#domain/records/derivedId.js';
 import { addDays, dateOf } from '#domain/values/day.js';
 
 /** How many bookings `addRealOrders` writes. */
-export const REAL_ORDERS = 3;
+export const REAL_ORDERS = 4;
 
 function book({ add, rows, today }, { inDays, package: chosen, lines = [], ...fields }) {
     const when = { day: addDays(today, Math.min(inDays, 0) - 12) };
@@ -78,13 +78,30 @@ function addCompanyLunch(notebook, { packages }) {
     add('booking_adjustment', { booking_id, date, kind: 'tds', amount: 330 });
 }
 
-function addChoicePackage({ add, rows }) {
+function addChoicePackage(notebook) {
+    const { add, rows, nextPhone } = notebook;
     const package_id = add('package', { name: 'Choice Thali', name_mr: 'पसंतीची थाळी', price_per_plate: 280 }).id;
-    const idOf = (table, name) => rows[table].find(({ name_en }) => name_en === name).id;
-    for (const menu_item_id of ['Varan Bhat', 'Chapati', 'Koshimbir'].map((name) => idOf('menu_item', name)))
+    const named = (table, name) => rows[table].find(({ name_en }) => name_en === name);
+    const dishes = ['Varan Bhat', 'Chapati', 'Koshimbir'].map((name) => named('menu_item', name));
+    for (const { id: menu_item_id } of dishes)
         add('package_item', { id: derivedId('package_item', package_id, menu_item_id), package_id, menu_item_id });
-    for (const [name, count] of Object.entries({ Vegetables: 2, Sweets: 1 }))
-        add('package_choice', { package_id, category_id: idOf('category', name), count });
+    const { id: booking_id } = book(notebook, {
+        customer_id: add('customer', { name: 'Vaishali Bapat', phone: nextPhone() }).id,
+        inDays: 34,
+        status: 'confirmed',
+        event_type: 'engagement',
+        headcount: 120,
+        package: { id: package_id, price: 280, dishes },
+    });
+    for (const [name, count] of Object.entries({ Vegetables: 2, Sweets: 1 })) {
+        const choice = { package_id, category_id: named('category', name).id, count };
+        add('package_choice', choice);
+        add('booking_choice', {
+            id: derivedId('booking_choice', booking_id, package_id, choice.category_id),
+            booking_id,
+            ...choice,
+        });
+    }
 }
 
 function addCallNotes({ add, nextPhone, today }) {

@@ -8,17 +8,15 @@ import { layOverUnchecked } from './overlay.js';
 import { TABLES } from './tables.js';
 
 /** The part of `wanted` that has to be written to turn `before` into it. */
-function fieldsToWrite(table, before, wanted) {
-    const { defaults, together = [] } = TABLES[table];
+function fieldsToWrite(table, before, wanted, insisted) {
+    const { defaults } = TABLES[table];
     const entries = Object.entries(wanted);
     // Another phone may hold the same derived record: blanks must not wipe its values, and it must end up live.
     if (!before) return { ...Object.fromEntries(entries.filter(([, value]) => value !== null)), deleted_at: null };
     if (before.deleted_at && !wanted.deleted_at) return wanted;
-    const fields = Object.fromEntries(entries.filter(([key, value]) => (value ?? defaults[key]) !== before[key]));
-    if (together.some((key) => key in fields)) {
-        for (const key of together) if (!(key in fields)) fields[key] = before[key];
-    }
-    return fields;
+    return Object.fromEntries(
+        entries.filter(([key, value]) => insisted.includes(key) || (value ?? defaults[key]) !== before[key]),
+    );
 }
 
 function checkFields(before, { table, id, fields }) {
@@ -47,19 +45,25 @@ export function startChange(records, { now, ownerId }) {
     const wanted = new Map();
     let view = records;
 
-    function want(table, id, fields) {
+    function want(table, id, fields, insisted = []) {
         const key = `${table}/${id}`;
-        wanted.set(key, { table, id, fields: { ...wanted.get(key)?.fields, ...fields } });
+        const earlier = wanted.get(key) ?? { insisted: [] };
+        wanted.set(key, {
+            table,
+            id,
+            fields: { ...earlier.fields, ...fields },
+            insisted: [...earlier.insisted, ...insisted],
+        });
         view = null;
     }
 
     function build() {
         let time = Date.parse(now);
         const writes = [];
-        for (const { table, id, fields: all } of wanted.values()) {
+        for (const { table, id, fields: all, insisted } of wanted.values()) {
             const before = records.stored(table, id);
             if (all.deleted_at && !records.get(table, id)) continue;
-            const fields = fieldsToWrite(table, before, all);
+            const fields = fieldsToWrite(table, before, all, insisted);
             if (Object.keys(fields).length === 0) continue;
             writes.push({ table, id, fields });
             // However wrong the clock is, an edit is later than the version that it replaces.
@@ -74,6 +78,12 @@ export function startChange(records, { now, ownerId }) {
             if (!Object.hasOwn(TABLES, table)) throw new Refusal('unknown_table');
             const given = Object.entries(fields).filter(([, value]) => value !== undefined);
             want(table, id, { ...Object.fromEntries(given), deleted_at: null });
+        },
+
+        /** As `put`, but writes even what this phone already holds, so that it outdates another phone's earlier edit. */
+        insist(table, id, fields) {
+            change.put(table, id, fields);
+            want(table, id, {}, Object.keys(fields));
         },
 
         remove: (table, id) => want(table, id, { deleted_at: now }),

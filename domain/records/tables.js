@@ -25,10 +25,9 @@ import {
     whole,
 } from './fields.js';
 
-// A table is { fields, names?, dayField?, together?, appendOnly?, format? }:
+// A table is { fields, names?, dayField?, appendOnly?, format? }:
 //   names      either one is enough, and a new record needs one
 //   dayField   the day that files a record under a month
-//   together   fields that are always written as a set, so that two phones' edits never mix
 //   format     the first format that has it, where an app that cannot read its rows would show a wrong figure
 const bilingual = (fields, english = 'name_en') => ({
     names: [english, 'name_mr'],
@@ -69,7 +68,6 @@ const definitions = {
     },
     booking: {
         dayField: 'event_date',
-        together: ['manual_total', 'rate_per_plate', 'package_id', 'package_price', 'discount'],
         fields: {
             customer_id: required(link('customer')),
             event_type: defaulted(choice(choices.EVENT_TYPES), 'other'),
@@ -79,6 +77,8 @@ const definitions = {
             headcount: required(whole(1, LIMITS.headcount)),
             package_id: link('package'),
             package_price: money(),
+            // The package whose price was last updated, which another phone may since have replaced.
+            repriced_package_id: uuid(),
             rate_per_plate: money(),
             manual_total: money(),
             extra_charges: defaulted(money(), 0),
@@ -105,6 +105,19 @@ const definitions = {
             menu_item_id: required(link('menu_item')),
             price_per_plate: defaulted(money(), 0),
             from_package: flag(false),
+            // If set, the dish counts only while this package is in force.
+            package_id: uuid(),
+            // The category of the package's choice that covers it.
+            chosen_for: uuid(),
+        },
+    },
+    // A package's choices as they were agreed.
+    booking_choice: {
+        fields: {
+            booking_id: required(link('booking', { weak: true })),
+            package_id: required(uuid()),
+            category_id: required(link('category', { weak: true })),
+            count: required(whole(1, LIMITS.choicesInCategory)),
         },
     },
     booking_line: {
@@ -250,6 +263,9 @@ const definitions = {
             fssai: fssai(),
             logo: picture(),
             quotation_days: whole(1, 365),
+            // The GST that a new booking starts with.
+            tax_rate: percent(),
+            tax_included: flag(),
             language: choice(choices.LANGUAGES),
             theme: choice(choices.THEMES),
             digits: choice(choices.DIGITS),

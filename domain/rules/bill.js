@@ -1,10 +1,25 @@
-import { cached } from '../values/caches.js';
+import { cached, remembering } from '../values/caches.js';
 import { multiplyMoney, shareOfMoney, subtractMoney, sumMoney } from '../values/money.js';
 import { sumQuantity } from '../values/quantity.js';
-import { ascending } from './sorting.js';
+import { ascending, descending } from './sorting.js';
 
-/** A booking's `booking_item` rows: its dishes at their agreed prices. */
-export const dishesOf = (records, booking) => records.where('booking_item', 'booking_id', booking.id);
+const dishIdOf = (row) => row.menu_item_id;
+
+// Two offline phones can each choose a package. Each one's dishes are then there, and only those in force count.
+const menusIn = cached((rows) =>
+    rows.some((row) => row.package_id)
+        ? remembering((packageId) => {
+              const brought = new Set(rows.filter((row) => packageId && row.package_id === packageId).map(dishIdOf));
+              return rows.filter((row) =>
+                  row.package_id ? row.package_id === packageId : !brought.has(dishIdOf(row)),
+              );
+          })
+        : () => rows,
+);
+
+/** A booking's dishes at their agreed prices, as `booking_item` rows. */
+export const dishesOf = (records, booking) =>
+    menusIn(records.where('booking_item', 'booking_id', booking.id))(booking.package_id);
 
 const inOrder = cached((lines) =>
     [...lines].sort(
@@ -19,10 +34,20 @@ const inOrder = cached((lines) =>
 /** A booking's `booking_line` rows, in the owner's order. */
 export const linesOf = (records, booking) => inOrder(records.where('booking_line', 'booking_id', booking.id));
 
+// One phone updated the old package's price while another chose a new one, whose own price is then in the log.
+const priceAsChosen = (records, booking) =>
+    records
+        .where('booking_log', 'booking_id', booking.id)
+        .filter((row) => row.kind === 'package_priced' && row.from === booking.package_id)
+        .sort(descending((row) => row.created_at))[0]?.to;
+
 /** The package price that a booking holds. The field is optional in the API; without it the package's own applies. */
-export const agreedPackagePrice = (records, booking) =>
-    booking.package_id &&
-    (booking.package_price ?? records.stored('package', booking.package_id)?.price_per_plate ?? 0);
+export function agreedPackagePrice(records, booking) {
+    const { package_id: id, repriced_package_id: repriced } = booking;
+    if (!id) return null;
+    const chosen = repriced && repriced !== id ? priceAsChosen(records, booking) : null;
+    return chosen ?? booking.package_price ?? records.stored('package', id)?.price_per_plate ?? 0;
+}
 
 /** What a line is called: its own names, else its dish's. `format.name` takes either. */
 export const namesOfLine = (records, line) =>
@@ -78,11 +103,18 @@ export function priceTerms(terms, dishes, lines = []) {
     const [taxRate, taxIncluded] = [terms.tax_rate ?? 0, terms.tax_rate > 0 && terms.tax_included];
     const given = { basis, headcount, served, plates, perPlate, food, extraCharges, discount, taxRate, taxIncluded };
     if (food === null) return { ...given, subtotal: null, total: null };
-    const subtotal = sumMoney([food, sumOfLines(lines)]);
+    const linesTotal = sumOfLines(lines);
+    const subtotal = sumMoney([food, linesTotal]);
     const charged = sumMoney([subtotal, extraCharges]);
     // One phone can lower the headcount while another gives a discount.
     const taken = Math.min(discount, charged);
-    return { ...given, subtotal, discount: taken, ...withTax(subtractMoney(charged, taken), taxRate, taxIncluded) };
+    return {
+        ...given,
+        linesTotal,
+        subtotal,
+        discount: taken,
+        ...withTax(subtractMoney(charged, taken), taxRate, taxIncluded),
+    };
 }
 
 const lastPriced = new WeakMap();

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { derivedId } from '#domain/records/derivedId.js';
 import Refusal from '#domain/records/Refusal.js';
-import { totalOf } from '#domain/rules/pricing.js';
+import { totalOf } from '#domain/rules/bill.js';
 import { currentSettings } from '#domain/rules/settings.js';
 import { statusOf } from '#domain/rules/status.js';
 import { stockOf } from '#domain/rules/stock.js';
@@ -15,7 +15,7 @@ import { amountsOn, OWNER, save, twoPhones } from '../support/family.js';
 
 const DAY_MS = 86_400_000;
 
-test('edits merge field by field, and price fields go together', async (t) => {
+test('edits merge field by field', async (t) => {
     const { a, b, edit, syncAll, onBoth } = await twoPhones(t);
     await edit(b, { venue: 'Earlier', headcount: 300, manual_total: 90000 });
     await sleep(5);
@@ -23,7 +23,7 @@ test('edits merge field by field, and price fields go together', async (t) => {
     await syncAll();
     assert.deepEqual(onBoth('venue'), ['Later', 'Later']);
     assert.deepEqual(onBoth('headcount'), [300, 300]);
-    assert.deepEqual(onBoth('manual_total'), [null, null]);
+    assert.deepEqual(onBoth('manual_total'), [90000, 90000]);
     assert.deepEqual(onBoth('rate_per_plate'), [250, 250]);
 });
 

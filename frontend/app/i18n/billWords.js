@@ -29,6 +29,33 @@ const WORDS = {
     sgst: taxWords,
 };
 
+export const rowWords = (kit, row) => ({
+    kind: row.kind,
+    ...WORDS[row.kind](kit, row),
+    value: kit.format.money(row.amount),
+});
+
 /** A bill's rows as `[{ kind, label, detail, value }]`, for screens and papers alike. The total is not among them. */
-export const billWords = (kit, { rows }) =>
-    rows.map((row) => ({ kind: row.kind, ...WORDS[row.kind](kit, row), value: kit.format.money(row.amount) }));
+export const billWords = (kit, { rows }) => rows.map((row) => rowWords(kit, row));
+
+/** A bill's sum in one line, as in "300 × ₹450 + ₹24,000 − ₹4,000 + 5% GST". */
+export function billInBrief({ t, format }, bill) {
+    const { basis, plates, perPlate, food, linesTotal, extraCharges, discount, taxRate } = bill;
+    const added = [
+        basis === 'manual'
+            ? format.money(food)
+            : basis !== 'lines' && `${format.number(plates)} × ${format.money(perPlate)}`,
+        (linesTotal > 0 || basis === 'lines') && format.money(linesTotal),
+        extraCharges > 0 && format.money(extraCharges),
+    ];
+    return [
+        added.filter(Boolean).join(' +\u00a0'),
+        discount > 0 && `−\u00a0${format.money(discount)}`,
+        taxRate > 0 && t(bill.taxIncluded ? 'bill.withGst' : 'bill.plusGst', { rate: taxRate }),
+    ]
+        .filter(Boolean)
+        .join(' ');
+}
+
+/** How far a package's choice has been made, as in "1 of 2 chosen". */
+export const choiceCount = ({ t }, { count, left }) => t('picker.counted', { chosen: count - left, allowed: count });

@@ -15,7 +15,7 @@ export default function AgreedPricePanel({ booking }) {
     const { ask } = useFeedback();
     const act = useAction();
     const records = useRecords();
-    const { differs, before, after, added, dropped } = useMemo(
+    const { differs, before, after, added, dropped, choicesDiffer } = useMemo(
         () => atTodaysPrices(records, booking),
         [records, booking],
     );
@@ -30,7 +30,10 @@ export default function AgreedPricePanel({ booking }) {
                 : t('detail.totalChanges', { from: before.total, to: after.total }),
             ...dishLines(added, 'history.dish_added', 'to'),
             ...dishLines(dropped, 'history.dish_dropped', 'from'),
-        ].join('\n');
+            choicesDiffer && t('bookingForm.choicesChange'),
+        ]
+            .filter(Boolean)
+            .join('\n');
         if (await ask({ title: t('detail.updatePrices'), text, confirmTitle: t('detail.update') }))
             await act(updateToTodaysPrices({ id: booking.id }), t('common.saved'));
     }

@@ -1,25 +1,36 @@
-import { functionsOf } from '@catering/domain/rules/occasion.js';
-import { advanceDayOf } from '@catering/domain/rules/readDraft.js';
-import { statusOf } from '@catering/domain/rules/status.js';
-import { subtractMoney } from '@catering/domain/values/money.js';
+import { advanceDayOf, dueAfterAdvance, joinedOccasion } from '@catering/domain/rules/readDraft.js';
 import FactRow from '../../../components/FactRow.js';
 import TickField from '../../../components/fields/TickField.js';
 import Panel from '../../../components/Panel.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../../store/hooks.js';
 import FormField from '../../../forms/FormField.js';
+import ConfirmsFunctions from '../payments/ConfirmsFunctions.js';
 
-export default function AdvancePanel({ form, draft, reading: { values, price } }) {
+export default function AdvancePanel({ form, draft, reading }) {
     const { t, format } = useLanguage();
-    const records = useRecords();
     const today = useToday();
+    const { isConfirmed, enquiries } = joinedOccasion(useRecords(), draft.joins);
 
+    const { values } = reading;
     const isOld = !!values.event_date && values.event_date < today;
     const isPaid = values.advance > 0;
-    const joined = draft.joins && records.get('booking', draft.joins);
-    const hasEnquiries = !!joined && functionsOf(records, joined).some((one) => statusOf(records, one) === 'enquiry');
-    // A function shares its balance with the rest of its occasion, and a cancelled event has none.
-    const showsDue = !joined && values.status !== 'cancelled' && price.total !== null && values.advance <= price.total;
+    const due = dueAfterAdvance(draft, reading);
+    const statusTick = isConfirmed ? (
+        <FormField
+            form={form}
+            name="is_undecided"
+            as={TickField}
+            label={t('bookingForm.undecided')}
+            hint={t(draft.is_undecided ? 'bookingForm.staysEnquiry' : 'bookingForm.joinsConfirmed')}
+        />
+    ) : (
+        <TickField
+            label={t('bookingForm.confirmedAnyway')}
+            value={draft.status === 'confirmed'}
+            onChange={(isTicked) => form.setValue('status', isTicked ? 'confirmed' : 'enquiry')}
+        />
+    );
 
     return (
         <Panel title={t('bookingForm.payment')} icon="download">
@@ -27,16 +38,10 @@ export default function AdvancePanel({ form, draft, reading: { values, price } }
                 form={form}
                 name="advance"
                 label={isOld ? t('bookingForm.received') : t('bookingForm.advance')}
-                hint={isOld ? null : t('bookingForm.advanceHint')}
+                hint={isOld || isConfirmed ? null : t('bookingForm.advanceHint')}
                 onBlur={form.checkOnLeaving('advance')}
             />
-            {!isPaid && !isOld && (
-                <TickField
-                    label={t('bookingForm.confirmedAnyway')}
-                    value={draft.status === 'confirmed'}
-                    onChange={(isTicked) => form.setValue('status', isTicked ? 'confirmed' : 'enquiry')}
-                />
-            )}
+            {!isPaid && !isOld && statusTick}
             {isPaid && (
                 <>
                     <FormField
@@ -51,21 +56,13 @@ export default function AdvancePanel({ form, draft, reading: { values, price } }
                         label={t('bookingForm.advanceDate')}
                         value={advanceDayOf(values, today)}
                         optional={false}
+                        onChange={(day) => form.setValue('advance_date', day, { shouldValidate: true })}
                     />
-                    {hasEnquiries && (
-                        <FormField
-                            form={form}
-                            name="confirmOthers"
-                            as={TickField}
-                            label={t('bookingForm.confirmOthers')}
-                        />
+                    {enquiries.length > 0 && (
+                        <FormField form={form} name="leave_out" as={ConfirmsFunctions} enquiries={enquiries} />
                     )}
-                    {showsDue && (
-                        <FactRow
-                            weight="strong"
-                            label={t('bookingForm.stillDue')}
-                            value={format.money(subtractMoney(price.total, values.advance))}
-                        />
+                    {due !== null && (
+                        <FactRow weight="strong" label={t('bookingForm.stillDue')} value={format.money(due)} />
                     )}
                 </>
             )}

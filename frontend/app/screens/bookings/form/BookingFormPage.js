@@ -1,4 +1,5 @@
-import { editDraft, functionDraft, newDraft, repeatDraft } from '@catering/domain/rules/bookingDraft.js';
+import { repeatDraft } from '@catering/domain/rules/bookAgain.js';
+import { callDraft, editDraft, functionDraft, newDraft, startingTax } from '@catering/domain/rules/bookingDraft.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords, useSyncStatus } from '../../../store/hooks.js';
 import { dayIn } from '../../../pages/linkParameters.js';
@@ -22,8 +23,11 @@ export default function BookingFormPage({ route: { params = {} } }) {
     if (!start) {
         const day = dayIn(params.day);
         const customerId = params.customerId && records.get('customer', params.customerId)?.id;
+        const call = records.get('call_note', params.callNoteId);
         return form(['booking/new', day, customerId].join('/'), t('bookingForm.title.new'), (id) =>
-            newDraft(id, { event_date: day, customer_id: customerId }),
+            call
+                ? callDraft(records, call, id)
+                : newDraft(id, { event_date: day, customer_id: customerId, ...startingTax(records) }),
         );
     }
     const booking = records.get('booking', params[start]);

@@ -21,23 +21,23 @@ export default function EventPanel({ form, draft, reading }) {
     const isFunction = !!(draft.joins || booking?.occasion_id);
     const functionName = { name: 'function_name', label: t('bookingForm.functionName') };
     const notes = { name: 'notes', label: t('bookingForm.notes'), multiline: true };
+    const isServed = booking?.status === 'completed' || !!draft.opened?.booking.plates_served;
+    const count = (name, label) => (
+        <FormField form={form} name={name} label={label} onBlur={form.checkOnLeaving(name)} />
+    );
 
     return (
         <Panel title={t('bookingForm.event')} icon="calendar">
             {isFunction && <FormField form={form} {...functionName} />}
             {isFunction && !draft.function_name && (
                 <Suggestions
-                    texts={USUAL_FUNCTIONS.map((name) => t(`bookingForm.function.${name}`))}
+                    texts={USUAL_FUNCTIONS.map((name) => t(`offered.function.${name}`))}
                     onChoose={(name) => form.setValue('function_name', name)}
                 />
             )}
             <EventDay form={form} draft={draft} />
-            <FormField
-                form={form}
-                name="headcount"
-                label={t('bookingForm.headcount')}
-                onBlur={form.checkOnLeaving('headcount')}
-            />
+            {!reading.isParcel && count('headcount', t('bookingForm.headcount'))}
+            {!reading.isParcel && isServed && count('plates_served', t('bookingForm.platesServed'))}
             <TotalChange reading={reading} />
             <FormField
                 form={form}
@@ -55,7 +55,7 @@ export default function EventPanel({ form, draft, reading }) {
 function TotalChange({ reading: { previous, price } }) {
     const { t } = useLanguage();
     if (!previous?.total || !price.headcount || price.total === null) return null;
-    if (previous.headcount === price.headcount) return null;
+    if (previous.headcount === price.headcount || previous.basis === 'lines' || price.basis === 'lines') return null;
     const stays = price.basis === 'manual' && price.total === previous.total;
     return (
         <Notice

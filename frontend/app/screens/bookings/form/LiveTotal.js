@@ -1,36 +1,29 @@
+import { AMOUNT_FIELDS } from '@catering/domain/rules/readDraft.js';
 import { View } from 'react-native';
 import Words from '../../../components/Words.js';
+import { billInBrief } from '../../../i18n/billWords.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
-
-const AMOUNTS = ['rate_per_plate', 'manual_total', 'extra_charges', 'discount'];
 
 /** The total with its sum in one line, or what is still needed for one. */
 export default function LiveTotal({
     reading: { price, errors }, // from readDraft
 }) {
-    const { t, format } = useLanguage();
-    const { basis, headcount, perPlate, subtotal, extraCharges, discount, total } = price;
+    const kit = useLanguage();
+    const { t } = kit;
+    const { headcount, perPlate, total } = price;
 
     function whatIsNeeded() {
-        if (AMOUNTS.some((name) => errors[name])) return t('bookingForm.needs.amounts');
+        if (AMOUNT_FIELDS.some((name) => errors[name])) return t('bookingForm.needs.amounts');
         if (perPlate !== null) return t('bookingForm.needs.headcount', { rate: perPlate });
         return headcount ? t('bookingForm.needs.price') : t('bookingForm.needs.both');
     }
 
-    const sum = () =>
-        [
-            basis === 'manual' ? format.money(subtotal) : `${format.number(headcount)} × ${format.money(perPlate)}`,
-            extraCharges > 0 && `+\u00a0${format.money(extraCharges)}`,
-            discount > 0 && `−\u00a0${format.money(discount)}`,
-        ]
-            .filter(Boolean)
-            .join(' ');
     const hasTotal = total !== null && !errors.discount;
 
     return (
         <View testID="live-total" aria-live="polite" className="shrink grow basis-40">
             <Words variant="small" tone="muted">
-                {hasTotal ? sum() : whatIsNeeded()}
+                {hasTotal ? billInBrief(kit, price) : whatIsNeeded()}
             </Words>
             {hasTotal && (
                 <Words variant="title" tone="brand">

@@ -1,11 +1,16 @@
 import { menuOfDraft, withDishToggled, withPackage } from '@catering/domain/rules/bookingDraft.js';
 import { sortByText } from '@catering/domain/values/sortByText.js';
+import { useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import ChoiceField from '../../../components/fields/ChoiceField.js';
 import FieldFrame from '../../../components/fields/FieldFrame.js';
 import PickField from '../../../components/fields/PickField.js';
+import Glyph from '../../../components/Glyph.js';
+import ListRow from '../../../components/ListRow.js';
 import Panel from '../../../components/Panel.js';
 import PillButton from '../../../components/PillButton.js';
+import { choiceCount } from '../../../i18n/billWords.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords } from '../../../store/hooks.js';
 import BookedDishes from '../../kitchen/menu/BookedDishes.js';
@@ -17,41 +22,73 @@ import LiveTotal from './LiveTotal.js';
 
 const MOST_PACKAGE_CHIPS = 5;
 
-export default function MenuPanel({ form, draft: { package_id, added_ids, dropped_ids, opened }, reading }) {
+export default function MenuPanel({ form, draft: { package_id, added_ids, dropped_ids, opened, copied }, reading }) {
     const { t } = useLanguage();
+    const { params } = useRoute();
     const records = useRecords();
-    // Not the reading's own list, which is new at every key.
-    const { dishes } = menuOfDraft(records, { package_id, added_ids, dropped_ids, opened });
+    // Not the reading's own menu, which is new at every key.
+    const { dishes, choices, addOns, includedIds } = menuOfDraft(records, {
+        package_id,
+        added_ids,
+        dropped_ids,
+        opened,
+        copied,
+    });
     // With no dishes yet, an empty sheet would only be one more tap.
     const isBlank = records.all('menu_item').length === 0;
-    const [chooser, setChooser] = useState(null);
+    const [isNaming, setNaming] = useState(false);
+    const asked = choices.find(({ category }) => category.id === params?.choosing);
+    const [picking, setPicking] = useState(asked ? { startsAt: asked.category.id } : null);
     const chosenIds = dishes.map((dish) => dish.menu_item_id);
     const toggle = (id) => form.edit((typed) => withDishToggled(records, typed, id));
-    const close = () => setChooser(null);
     const titleKey = chosenIds.length > 0 ? 'bookingForm.changeDishes' : 'menu.chooseDishes';
+    const agreed = opened ?? copied;
 
     return (
         <Panel title={t('menu.title')} icon="book">
-            <Packages form={form} chosenId={package_id} agreed={opened?.booking} />
-            <BookedDishes dishes={dishes} />
+            <Packages form={form} chosenId={package_id} agreed={agreed?.booking} />
+            {choices.length > 0 && <Choices choices={choices} onChoose={(startsAt) => setPicking({ startsAt })} />}
+            <BookedDishes dishes={dishes} addOns={addOns} />
             <FormField
                 form={form}
                 name="dishes"
                 as={DishesButton}
                 title={t(isBlank ? 'menu.addDish' : titleKey)}
-                onPress={() => setChooser(isBlank ? 'prompt' : 'sheet')}
+                onPress={() => (isBlank ? setNaming(true) : setPicking({}))}
             />
-            {chooser === 'prompt' && <NewDishPrompt onSaved={toggle} onClose={close} />}
-            {chooser === 'sheet' && (
+            {isNaming && <NewDishPrompt onSaved={toggle} onClose={() => setNaming(false)} />}
+            {picking && (
                 <DishSheet
                     chosenIds={chosenIds}
-                    agreedPrices={new Map(opened?.dishes.map((dish) => [dish.menu_item_id, dish.price_per_plate]))}
+                    agreedPrices={new Map(agreed?.dishes.map((dish) => [dish.menu_item_id, dish.price_per_plate]))}
+                    includedIds={includedIds}
+                    choices={choices}
+                    startsAt={picking.startsAt}
                     summary={<LiveTotal reading={reading} />}
                     onToggle={toggle}
-                    onClose={close}
+                    onClose={() => setPicking(null)}
                 />
             )}
         </Panel>
+    );
+}
+
+function Choices({ choices, onChoose }) {
+    const kit = useLanguage();
+    return (
+        <FieldFrame hint={choices.some(({ left }) => left > 0) ? kit.t('bookingForm.choicesCanWait') : null}>
+            <View className="overflow-hidden rounded-lg border border-highlight">
+                {choices.map((choice) => (
+                    <ListRow
+                        key={choice.category.id}
+                        lead={<Glyph name={choice.left > 0 ? 'circle' : 'check-circle-fill'} />}
+                        title={kit.format.name(choice.category)}
+                        detail={choiceCount(kit, choice)}
+                        onPress={() => onChoose(choice.category.id)}
+                    />
+                ))}
+            </View>
+        </FieldFrame>
     );
 }
 

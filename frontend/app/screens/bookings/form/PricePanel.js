@@ -1,5 +1,5 @@
 import { typedFrom } from '@catering/domain/records/readForm.js';
-import { DRAFT_FIELDS } from '@catering/domain/rules/bookingDraft.js';
+import { DRAFT_FIELDS, taxModeOf } from '@catering/domain/rules/bookingDraft.js';
 import Notice from '../../../components/Notice.js';
 import Panel from '../../../components/Panel.js';
 import PillButton from '../../../components/PillButton.js';
@@ -7,13 +7,15 @@ import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords } from '../../../store/hooks.js';
 import FormField from '../../../forms/FormField.js';
 import OptionalFields from './OptionalFields.js';
+import RepeatNotice from './RepeatNotice.js';
+import TaxFields from './TaxFields.js';
 import PriceLines from '../bill/PriceLines.js';
 
-export default function PricePanel({ form, draft, reading: { price, errors } }) {
+export default function PricePanel({ form, draft, reading: { price, uncharged, unpriced, isParcel, errors } }) {
     const { t, format } = useLanguage();
     const records = useRecords();
 
-    const { basis, perPlate, uncharged, unpriced } = price;
+    const { basis, perPlate } = price;
     const namesOf = (dishes) =>
         format.list(
             dishes
@@ -25,6 +27,7 @@ export default function PricePanel({ form, draft, reading: { price, errors } }) 
         form.setValue('rate_per_plate', typedFrom(DRAFT_FIELDS, { rate_per_plate: rate }).rate_per_plate);
     const rateHints = {
         manual: t('bookingForm.rateUnused'),
+        lines: isParcel ? t('bookingForm.rateNotNeeded') : null,
         package: t('bookingForm.rateFromPackage', { rate: perPlate }),
         dishes: perPlate ? t('bookingForm.rateFromDishes', { rate: perPlate }) : null,
     };
@@ -40,6 +43,7 @@ export default function PricePanel({ form, draft, reading: { price, errors } }) 
 
     return (
         <Panel title={t('bookingForm.price')} icon="tag">
+            {draft.copied && <RepeatNotice form={form} draft={draft} price={price} />}
             <FormField
                 form={form}
                 name="rate_per_plate"
@@ -66,6 +70,7 @@ export default function PricePanel({ form, draft, reading: { price, errors } }) 
                 <Notice tone="warning" text={t('bookingForm.unpriced', { names: namesOf(unpriced) })} />
             )}
             <OptionalFields form={form} draft={draft} inputs={optional} />
+            <TaxFields form={form} mode={taxModeOf(draft)} />
             {price.total !== null && !errors.discount && <PriceLines bill={price} />}
         </Panel>
     );

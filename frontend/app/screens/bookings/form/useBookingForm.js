@@ -9,7 +9,7 @@ import { useFeedback } from '../../../components/feedback.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { newId } from '../../../services/newId.js';
 import { useRecords, useToday } from '../../../store/hooks.js';
-import useAskingIfOver from '../payments/useAskingIfOver.js';
+import useAskingAboutPayment from '../payments/useAskingAboutPayment.js';
 import useTypedForm from '../../../forms/useTypedForm.js';
 import useUnfinishedKey from '../../../forms/useUnfinishedKey.js';
 
@@ -24,10 +24,10 @@ export default function useBookingForm(draftKey, open) {
     const navigation = useNavigation();
     const { t } = useLanguage();
     const { toast } = useFeedback();
-    const asking = useAskingIfOver();
+    const asking = useAskingAboutPayment();
     const records = useRecords();
     const today = useToday();
-    const [opening] = useState(() => ({ ...open(newId()), confirmOthers: false }));
+    const [opening] = useState(() => open(newId()));
     const unfinishedKey = useUnfinishedKey(draftKey);
 
     const form = useTypedForm({
@@ -37,10 +37,11 @@ export default function useBookingForm(draftKey, open) {
         draftKey: opening.opened ? draftKey : unfinishedKey,
         staysUnfinished: !opening.opened,
         check: (values, typed) => readDraft(records, typed, today).errors,
-        async onSave(values, changed, typed) {
+        async onSave(values, changed, typed, { another }) {
             const bookingId = await dispatch(asking(saveBooking)(typed));
             toast(t('common.saved'));
-            navigation[opening.opened ? 'popTo' : 'replace']('Booking', { bookingId });
+            if (another) navigation.replace('NewBooking', opening.joins ? { functionOf: bookingId } : {});
+            else navigation[opening.opened ? 'popTo' : 'replace']('Booking', { bookingId });
         },
     });
     const { control, getValues, setValue, trigger, getFieldState } = form;

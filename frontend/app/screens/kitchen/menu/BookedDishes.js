@@ -7,18 +7,25 @@ import { useRecords } from '../../../store/hooks.js';
 
 export default function BookedDishes({
     dishes, // of a booking or its draft
+    addOns = null, // those of them that are marked with their price
 }) {
-    const { format } = useLanguage();
+    const { t, format } = useLanguage();
+    const isAddOn = (id) => addOns?.some((dish) => dish.menu_item_id === id);
     return menuByCategory(useRecords(), dishes).map((group) => (
         <View key={group.category.id} className="gap-1">
             <Words variant="label" tone="brand">
                 {format.name(group.category)}
             </Words>
             <View className="flex-row flex-wrap gap-x-4 gap-y-1">
-                {group.dishes.map(({ item }) => (
+                {group.dishes.map(({ item, price_per_plate: price }) => (
                     <View key={item.id} className="max-w-full flex-row items-center gap-2">
                         <VegMark veg={item.veg} />
                         <Words>{format.name(item)}</Words>
+                        {isAddOn(item.id) && (
+                            <Words variant="label" tone="warning">
+                                {t('picker.addOn', { price })}
+                            </Words>
+                        )}
                     </View>
                 ))}
             </View>

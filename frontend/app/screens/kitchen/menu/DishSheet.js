@@ -1,124 +1,123 @@
-import { searchIn } from '@catering/domain/values/search.js';
-import { useMemo, useState } from 'react';
-import { View } from 'react-native';
-import ButtonRow from '../../../components/ButtonRow.js';
-import ChipRow from '../../../components/ChipRow.js';
-import EmptyState from '../../../components/EmptyState.js';
+import { useEffect, useState } from 'react';
+import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import SearchField from '../../../components/fields/SearchField.js';
-import LongList from '../../../components/LongList.js';
+import Glyph from '../../../components/Glyph.js';
+import Overlay from '../../../components/Overlay.js';
 import PillButton from '../../../components/PillButton.js';
-import Sheet from '../../../components/Sheet.js';
+import RoundButton from '../../../components/RoundButton.js';
+import Tappable from '../../../components/Tappable.js';
+import Words from '../../../components/Words.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords } from '../../../store/hooks.js';
-import { nameTexts } from '../../../pages/names.js';
-import DishRow from './DishRow.js';
+import DishBrowser from './DishBrowser.js';
 import NewDishPrompt from './NewDishPrompt.js';
-import useDishRows from './useDishRows.js';
 
+/** Picks dishes on the whole screen, for as long as it is rendered. */
 export default function DishSheet({
-    chosenIds,
-    agreedPrices = null, // a Map by dish id, shown in place of today's prices
-    summary = null, // an element above the buttons, such as the running total
-    onToggle,
+    summary = null, // an element beside Done, such as the running total
     onClose,
+    ...browsing // DishBrowser's props
 }) {
     const { t } = useLanguage();
+    const { top, bottom } = useSafeAreaInsets();
+    const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
     const [newName, setNewName] = useState(null);
-    const footer = (
-        <>
-            {summary && <View className="flex-row">{summary}</View>}
-            <ButtonRow>
-                <PillButton
-                    variant="outlined"
-                    icon="plus"
-                    title={t('menu.addDish')}
-                    onPress={() => setNewName('')}
-                    className="grow"
-                />
-                <PillButton title={t('common.done')} onPress={onClose} className="grow" />
-            </ButtonRow>
-        </>
-    );
+
+    useEffect(() => {
+        Keyboard.dismiss();
+        return Keyboard.dismiss;
+    }, []);
+
+    const isAdding = newName !== null;
+    useEffect(() => {
+        if (Platform.OS !== 'android' || isAdding) return undefined;
+        return BackHandler.addEventListener('hardwareBackPress', () => {
+            onClose();
+            return true;
+        }).remove;
+    }, [onClose, isAdding]);
 
     return (
         <>
-            <Sheet title={t('menu.chooseDishes')} onClose={onClose} footer={footer}>
-                <DishChoices
-                    chosenIds={chosenIds}
-                    agreedPrices={agreedPrices}
-                    onToggle={onToggle}
-                    onCreate={setNewName}
-                />
-            </Sheet>
-            {newName !== null && (
-                <NewDishPrompt typedName={newName} onSaved={onToggle} onClose={() => setNewName(null)} />
+            <Overlay>
+                <View role="dialog" aria-modal aria-label={t('menu.chooseDishes')} style={StyleSheet.absoluteFill}>
+                    <View
+                        className="flex-1 bg-canvas"
+                        style={{ paddingTop: top, paddingBottom: keyboardHeight || bottom }}
+                    >
+                        <Searching browsing={browsing} onCreate={setNewName} onClose={onClose} />
+                        {keyboardHeight === 0 && (
+                            <View className="border-t border-highlight bg-surface">
+                                <Chosen ids={browsing.chosenIds} onDrop={browsing.onToggle} />
+                                <View className="flex-row flex-wrap items-center justify-end gap-x-3 px-4 py-1.5">
+                                    {summary}
+                                    <PillButton
+                                        title={t('common.done')}
+                                        onPress={onClose}
+                                        className={summary ? '' : 'grow'}
+                                    />
+                                </View>
+                            </View>
+                        )}
+                    </View>
+                </View>
+            </Overlay>
+            {isAdding && (
+                <NewDishPrompt typedName={newName} onSaved={browsing.onToggle} onClose={() => setNewName(null)} />
             )}
         </>
     );
 }
 
-function DishChoices({ chosenIds, agreedPrices, onToggle, onCreate }) {
+// What is typed stays on this side of the overlay, which draws a frame later.
+function Searching({ browsing, onCreate, onClose }) {
     const { t } = useLanguage();
     const [query, setQuery] = useState('');
-    // These are the ids as they were, so that a dish unticked by mistake stays in sight to be ticked again.
-    const [openedWith] = useState(chosenIds);
-    const [onlyIds, setOnlyIds] = useState(null);
-    const all = useRecords().all('menu_item');
-    const offered = useMemo(
-        () => all.filter((dish) => !dish.archived || openedWith.includes(dish.id)),
-        [all, openedWith],
-    );
-    const listed = useMemo(
-        () => (onlyIds ? offered.filter((dish) => onlyIds.includes(dish.id)) : offered),
-        [offered, onlyIds],
-    );
-    const rows = useDishRows(listed);
     const typed = query.trim();
-    const found = useMemo(() => typed && searchIn(offered, typed, nameTexts), [offered, typed]);
-    const empty = typed
-        ? {
-              title: t('common.nothingFound'),
-              action: { title: t('newDish.addTyped', { name: typed }), icon: 'plus', onPress: () => onCreate(typed) },
-          }
-        : { title: onlyIds ? t('common.nothingYet') : t('menu.noDishes') };
-
     return (
         <>
-            <View className="gap-2 px-5 py-3">
-                <SearchField value={query} onChange={setQuery} />
-                {!typed && (
-                    <ChipRow
-                        label={t('menu.chooseDishes')}
-                        options={[
-                            { value: false, title: t('bookings.all') },
-                            { value: true, title: t('newDish.chosen', { number: chosenIds.length }) },
-                        ]}
-                        value={!!onlyIds}
-                        onChange={(isOnly) => setOnlyIds(isOnly ? chosenIds : null)}
-                    />
-                )}
+            <View className="flex-row items-center gap-1 px-1 py-1.5">
+                <RoundButton variant="bare" icon="arrow-left" label={t('common.close')} onPress={onClose} />
+                <View className="flex-1">
+                    <SearchField value={query} onChange={setQuery} />
+                </View>
+                <RoundButton variant="bare" icon="plus" label={t('menu.addDish')} onPress={() => onCreate(typed)} />
             </View>
-            <LongList
-                rows={found || rows}
-                firstRows={8}
-                filter={`${!!onlyIds} ${typed}`}
-                ListEmptyComponent={<EmptyState icon="book" {...empty} />}
-                renderItem={({ item }) =>
-                    item.heading ?? (
-                        <DishChoice
-                            dish={item}
-                            isChosen={chosenIds.includes(item.id)}
-                            price={agreedPrices?.get(item.id)}
-                            onToggle={onToggle}
-                        />
-                    )
-                }
-            />
+            <DishBrowser {...browsing} typed={typed} onCreate={onCreate} />
         </>
     );
 }
 
-function DishChoice({ dish, isChosen, price, onToggle }) {
-    const priced = { ...dish, price_per_plate: price ?? dish.price_per_plate };
-    return <DishRow dish={priced} checked={isChosen} onPress={() => onToggle(dish.id)} />;
+/** The latest first, so that a tap shows at once. */
+function Chosen({ ids, onDrop }) {
+    if (ids.length === 0) return null;
+    return (
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            className="grow-0"
+            contentContainerClassName="gap-2 px-4"
+        >
+            {[...ids].reverse().map((id) => (
+                <ChosenDish key={id} id={id} onDrop={onDrop} />
+            ))}
+        </ScrollView>
+    );
+}
+
+function ChosenDish({ id, onDrop }) {
+    const { t, format } = useLanguage();
+    const name = format.name(useRecords().stored('menu_item', id));
+    return (
+        <Tappable aria-label={t('menu.dropDish', { name })} onPress={() => onDrop(id)} className="justify-center">
+            <View className="flex-row items-center gap-1.5 rounded-full bg-tint px-3 py-1">
+                <Words variant="label" tone="brand">
+                    {name}
+                </Words>
+                <Glyph name="x" size={14} />
+            </View>
+        </Tappable>
+    );
 }

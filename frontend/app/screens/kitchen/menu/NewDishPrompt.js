@@ -33,7 +33,7 @@ export default function NewDishPrompt({
     const isFirst = categories.length === 0;
     const form = useTypedForm({
         fields: FIELDS,
-        record: { name: typedName, category_name: isFirst ? t('newDish.firstCategory') : null },
+        record: { name: typedName, category_name: isFirst ? t('offered.category.first') : null },
         extras: { category: categories.length > 1 ? '' : (categories[0]?.id ?? NEW_CATEGORY) },
         check: categoryErrors,
         async onSave({ category, ...dish }) {
