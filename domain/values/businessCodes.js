@@ -39,5 +39,8 @@ export function tidyUpiId(typed) {
 }
 
 /** What a UPI app reads from a QR code. It names no amount, since a paper outlives the balance on it. */
-export const upiLink = (upiId, payee) =>
-    `upi://pay?pa=${upiId}${payee ? `&pn=${encodeURIComponent(payee)}` : ''}&cu=INR`;
+export function upiLink(upiId, businessName) {
+    // The apps show the bank's own name for the payee. Plain letters keep the code coarse enough for a cheap camera.
+    const payee = businessName?.match(/[a-z]+/gi)?.slice(0, 5) ?? [upiId.split('@')[0]];
+    return `upi://pay?pa=${upiId}&pn=${payee.join('%20')}&cu=INR`;
+}

@@ -66,8 +66,8 @@ async function walk(page, link, place) {
 
 test.describe('in Marathi at 320 px with text at 130%', () => {
     test.use({ viewport: { width: 320, height: Number(process.env.WALK_HEIGHT ?? 640) } });
-    // Chromium refuses a scripted tap its dialler.
-    test.use({ expectedFault: /Not allowed to launch 'tel:/ });
+    // Chromium refuses a scripted tap its dialler and chat apps.
+    test.use({ expectedFault: /Not allowed to launch '(tel|sms|whatsapp):/ });
     test.describe.configure({ timeout: 300_000 });
     test.beforeEach(({ page }) =>
         page.addInitScript(() => {

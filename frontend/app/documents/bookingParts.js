@@ -1,109 +1,129 @@
+import { billOf, dishesOf, platesOf } from '@catering/domain/rules/bill.js';
 import { menuByCategory } from '@catering/domain/rules/bookingMenu.js';
-import { customerOf } from '@catering/domain/rules/customers.js';
-import { outcomeOf } from '@catering/domain/rules/occasion.js';
-import { dishesOf, priceOf } from '@catering/domain/rules/pricing.js';
-import { currentSettings } from '@catering/domain/rules/settings.js';
+import { groupBy } from '@catering/domain/values/collections.js';
+import { billWords } from '../i18n/billWords.js';
 
-// What the papers about a booking share. The notes on a booking or a customer are the owner's own and never appear.
+// How papers describe a booking. The notes on a booking or a customer are the owner's own and never appear.
 
-/** The `about` and `facts` of a paper for this booking's customer. */
-export function addressedTo({ records, kit: { t, format } }, booking, { reference, day }) {
-    const customer = customerOf(records, booking);
-    return {
-        about: [reference, customer?.name],
-        facts: [
-            { label: t('papers.customer'), value: customer?.name },
-            { label: t('papers.mobile'), value: format.phone(customer?.phone) },
-            { label: t('papers.gstin'), value: customer?.gstin },
-            { label: t('papers.reference'), value: reference },
-            { label: t('papers.date'), value: format.day(day) },
-        ],
-        closing: t('papers.thanks'),
-    };
-}
+// A bill with more rows than this could push its total off the first page.
+const SHORT_BILL = 14;
 
-function priceRows({ records, kit: { t, format } }, booking) {
-    const { perPlate, headcount, subtotal, extraCharges, discount } = priceOf(records, booking);
-    return [
+/** The `about`, `facts` and `closing` of a paper for a customer. */
+export const addressedTo = ({ t, format }, customer, { reference, day }, ...moreFacts) => ({
+    reference,
+    about: [reference, customer?.name],
+    facts: [
         {
-            label: t('papers.food'),
-            detail:
-                perPlate === null
-                    ? t('papers.agreedPrice')
-                    : t('papers.platesAtRate', { count: headcount, rate: perPlate }),
-            value: format.money(subtotal),
+            label: t('papers.customer'),
+            value: customer?.name,
+            lines: [
+                format.typed(customer?.address),
+                customer && t('papers.phone', { phone: customer.phone }),
+                customer?.gstin && t('papers.gstinIs', { gstin: customer.gstin }),
+            ],
         },
-        extraCharges > 0 && {
-            label: t('papers.extras'),
-            detail: booking.extra_note,
-            value: format.money(extraCharges),
-        },
-        discount > 0 && { label: t('papers.discount'), value: format.money(-discount) },
-    ];
-}
+        { label: t('papers.reference'), value: reference },
+        { label: t('papers.date'), value: format.longDay(day) },
+        ...moreFacts,
+    ],
+    closing: t('papers.thanks'),
+});
 
-/** One function: when, where, its menu by category and its price, ending in `lastRows`. */
-export function functionSection(context, booking, lastRows = []) {
-    const { records, kit } = context;
+export const dishName = ({ t, format }, dish) =>
+    dish.veg ? format.name(dish) : t('papers.nonVeg', { dish: format.name(dish) });
+
+/** A booking's dishes by category, and what is still to choose. */
+export function menuBlocks({ records, kit }, booking) {
     const { t, format } = kit;
-    const when = [format.fullDay(booking.event_date), format.time(booking.start_time)].filter(Boolean).join(', ');
-    const chosenPackage = booking.package_id && records.stored('package', booking.package_id);
-    const menu = menuByCategory(records, dishesOf(records, booking)).map(({ category, dishes }) => ({
+    const rows = menuByCategory(records, dishesOf(records, booking)).map(({ category, dishes }) => ({
         label: format.name(category),
-        items: dishes.map(({ item }) =>
-            item.veg ? format.name(item) : t('papers.nonVeg', { dish: format.name(item) }),
-        ),
+        items: dishes.map(({ item }) => dishName(kit, item)),
     }));
-    return {
-        heading: format.eventName(booking),
-        lines: [
-            `${when} · ${t('papers.guests', { count: booking.headcount })}`,
-            booking.venue && t('papers.venue', { venue: booking.venue }),
-            chosenPackage && t('papers.package', { name: format.name(chosenPackage) }),
-        ].filter(Boolean),
-        blocks: [
-            { kind: 'groups', rows: menu },
-            { kind: 'figures', rows: [...priceRows(context, booking), ...lastRows] },
-        ],
-    };
+    const open = [].map(({ category, left }) => t('papers.choiceLeft', { category: format.name(category), left }));
+    return [
+        { kind: 'groups', rows },
+        { kind: 'note', strong: true, label: t('papers.stillToChoose'), text: open.join(', ') },
+        booking.party_brings_kirana && { kind: 'note', text: t('papers.labourOnly') },
+    ];
 }
 
-/** A function's name and day with a figure, for a summary of several. */
-export const functionRow = (kit, booking, value) => ({
-    label: kit.format.eventName(booking),
-    detail: kit.format.day(booking.event_date),
-    value,
-});
+export const whenOf = ({ format }, { event_date, start_time }) =>
+    [format.fullDay(event_date), format.time(start_time)].filter(Boolean).join(', ');
 
-export const inWords = ({ t, format }, amount) => ({
-    kind: 'note',
-    label: t('papers.inWords'),
-    text: format.moneyInWords(amount),
-});
+/** "500 guests", or nothing for an old balance or an order that is sold only by measure. */
+export function guestsOf({ records, kit }, booking) {
+    const count = booking.old_balance ? 0 : platesOf(records, booking);
+    return count > 0 && kit.t('papers.guests', { count });
+}
 
-export const termsSection = ({ records, kit }) => ({
-    heading: kit.t('papers.terms'),
-    blocks: [{ kind: 'note', text: currentSettings(records).terms }],
-});
+export const joined = (...texts) => texts.filter(Boolean).join(' · ');
 
-const OUTCOME_KEYS = {
-    kept: 'papers.kept',
-    refundDue: 'papers.refundDue',
-    quoted: 'papers.dueOnConfirming',
-    paid: 'papers.nothingDue',
-    due: 'papers.balanceDue',
-};
+const whenAndHowMany = (context, booking) => joined(whenOf(context.kit, booking), guestsOf(context, booking));
 
-/** Total, received and what is left. A cancelled occasion has no total, and shows only what was kept. */
-export function balanceRows({ t, format }, balance) {
-    const { kind, amount } = outcomeOf(balance);
-    const standing = balance.stage !== 'cancelled';
-    return [
-        standing && {
-            label: t(balance.functions.length > 1 ? 'papers.totalOfAll' : 'common.total'),
-            value: format.money(balance.total),
+/** Each venue once, with its functions if not all are there. */
+export function venueLines({ t, format }, functions) {
+    const venues = [...groupBy(functions, ({ venue }) => venue)];
+    const namesOf = (there) => format.list(there.map(format.eventName));
+    return venues.map(([typed, there]) => {
+        const venue = format.typed(typed);
+        return venue && t(venues.length > 1 ? 'papers.venueOf' : 'papers.venue', { venue, names: namesOf(there) });
+    });
+}
+
+function packageLine({ records, kit }, booking) {
+    const chosen = booking.package_id && records.stored('package', booking.package_id);
+    return chosen && kit.t('papers.package', { name: kit.format.name(chosen) });
+}
+
+const billRows = ({ records, kit }, booking) =>
+    booking.old_balance
+        ? []
+        : billWords(kit, billOf(records, booking)).map((row) =>
+              row.kind === 'extra' ? { ...row, detail: kit.format.typed(row.detail) } : row,
+          );
+
+/**
+ * The sections about an occasion: `summary`, which opens a paper and ends in `lastRows` and `notes`, and `details`.
+ * `shares` are `{ booking, total, word? }`; one with a `word` is listed with that, in place of its price and menu.
+ */
+export function occasionSections(context, shares, lastRows, notes) {
+    const { t, format } = context.kit;
+    const [{ booking: first }] = shares;
+    const priced = shares.filter(({ word }) => !word);
+    const lone = shares.length === 1 && priced.length === 1 && billRows(context, first);
+    const summed = (rows) => [{ kind: 'figures', rows: [...rows, ...lastRows] }, ...notes];
+
+    if (lone && lone.length <= SHORT_BILL) {
+        return {
+            summary: {
+                heading: format.eventName(first),
+                lines: [whenAndHowMany(context, first), ...venueLines(context.kit, [first])],
+                blocks: summed(lone),
+            },
+            details: [
+                { heading: joined(t('papers.menu'), packageLine(context, first)), blocks: menuBlocks(context, first) },
+            ],
+        };
+    }
+    const shareRow = ({ booking, total, word }) => ({
+        label: format.eventName(booking),
+        detail: whenAndHowMany(context, booking),
+        value: word ?? format.money(total),
+    });
+    return {
+        summary: {
+            heading: t('papers.summary'),
+            lines: venueLines(
+                context.kit,
+                priced.map(({ booking }) => booking),
+            ),
+            blocks: summed(shares.map(shareRow)),
         },
-        standing && { label: t('papers.received'), value: format.money(balance.paid) },
-        { label: t(OUTCOME_KEYS[kind]), value: format.money(amount), strong: true },
-    ];
+        details: priced.map(({ booking, total }) => ({
+            heading: format.eventName(booking),
+            value: format.money(total),
+            lines: [joined(whenOf(context.kit, booking), packageLine(context, booking))],
+            blocks: [...menuBlocks(context, booking), { kind: 'figures', rows: billRows(context, booking) }],
+        })),
+    };
 }

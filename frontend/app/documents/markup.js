@@ -15,3 +15,6 @@ function sourceOf(part) {
 /** A template tag that escapes every inserted text, but not other `markup`. Read the result's `source`. */
 export const markup = (pieces, ...parts) =>
     new Markup(pieces.reduce((source, piece, at) => source + sourceOf(parts[at - 1]) + piece));
+
+/** Markup that a library made, with none of the owner's text in it. */
+export const trusted = (source) => new Markup(source);

@@ -1,49 +1,52 @@
-import { markup } from './markup.js';
+import qrcode from 'qrcode-generator';
+import { markup, trusted } from './markup.js';
+import { bodyHtml } from './paperStrips.js';
 import { paperStyle } from './paperStyle.js';
 
-// A sum this short is never split across two pages.
-const SHORT_TABLE = 6;
+// A name longer than this is set smaller, so that it keeps to two lines.
+const SHORT_NAME = 34;
 
-const figureRow = ({ label, detail, value, strong }) => markup`
-<tr class="${strong && 'strong'}"><th>${label} ${detail && markup`<small>${detail}</small>`}</th><td>${value}</td></tr>`;
+function qrCode(link) {
+    const code = qrcode(0, 'M');
+    code.addData(link);
+    code.make();
+    return trusted(code.createSvgTag({ scalable: true }));
+}
 
-const groupRow = ({ label, items }) => markup`
-<tr><th>${label}</th><td><ul>${items.map((item) => markup`<li>${item}</li>`)}</ul></td></tr>`;
+const headerHtml = ({ name, logo, address, contacts }, title) => markup`<header>
+${logo && markup`<img src="${logo}" alt="">`}
+<div class="business">
+<div class="masthead"><p class="name ${name?.length > SHORT_NAME && 'long'}">${name}</p><h1>${title}</h1></div>
+<p class="quiet">${address?.replace(/,?\s*\n\s*/g, ', ')}</p>
+<p class="quiet contacts">${contacts.map((contact) => markup`<span>${contact}</span>`)}</p>
+</div>
+</header>`;
 
-const BLOCKS = {
-    figures: ({ rows }) =>
-        markup`<table class="figures ${rows.length <= SHORT_TABLE && 'short'}">${rows.map(figureRow)}</table>`,
-    groups: ({ rows }) => markup`<table class="groups">${rows.map(groupRow)}</table>`,
-    note: ({ label, text }) => markup`<p class="note">${label && markup`<small>${label}:</small> `}${text}</p>`,
-};
+const factHtml = ({ label, value, lines }) =>
+    markup`<div><dt>${label}</dt><dd><b>${value}</b>${lines.map((line) => markup`<p>${line}</p>`)}</dd></div>`;
 
-const sectionHtml = ({ heading, lines = [], blocks }) => markup`
-<section>
-${heading && markup`<div class="heading"><h2>${heading}</h2>${lines.map((line) => markup`<p>${line}</p>`)}</div>`}
-${blocks.map((block) => BLOCKS[block.kind](block))}
-</section>`;
+const endingHtml = ({ pay, terms, closing }) => markup`<footer>
+<div class="words">
+${terms && markup`<h2>${terms.heading}</h2>${terms.text.split(/\n+/).map((term) => markup`<p>${term}</p>`)}`}
+${closing && markup`<p class="closing">${closing}</p>`}
+</div>
+${pay && markup`<div class="pay">${qrCode(pay.link)}<p><small>${pay.label}</small></p><b>${pay.id}</b></div>`}
+</footer>`;
 
 /** An A4 page set in Mukta, which the printing service embeds. */
-export function paperHtml({ title, business, facts, sections, closing }, { language, format }) {
+export function paperHtml(paper, { language, format }) {
     return markup`<!doctype html>
 <html lang="${language}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${title}</title>
-${paperStyle(format.digits(1) === '1' ? 'decimal' : 'devanagari')}
+<title>${paper.title}</title>
+${paperStyle(format.digits(1) === '1' ? 'decimal' : 'devanagari', paper.reference)}
 </head>
 <body>
-<header>
-<div class="business">
-<p class="business-name">${business.name}</p>
-${business.lines.map((line) => markup`<p class="quiet">${line}</p>`)}
-</div>
-<h1>${title}</h1>
-</header>
-<dl class="facts">${facts.map(({ label, value }) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>
-${sections.map(sectionHtml)}
-${closing && markup`<footer>${closing}</footer>`}
+${headerHtml(paper.business, paper.title)}
+<dl>${paper.facts.map(factHtml)}</dl>
+${bodyHtml(paper.sections, endingHtml(paper))}
 </body>
 </html>`.source;
 }

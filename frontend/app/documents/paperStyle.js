@@ -1,56 +1,71 @@
 import { markup } from './markup.js';
 
 /** One look for every theme, which also prints well in black. `counter` is the CSS counter style of page numbers. */
-export const paperStyle = (counter) => markup`<style>
+export const paperStyle = (counter, reference) => markup`<style>
 @page {
     size: A4;
     margin: 14mm 15mm 16mm;
-    @bottom-right {
-        content: counter(page, ${counter}) ' / ' counter(pages, ${counter});
-        font: 9pt Mukta, sans-serif;
-        color: #57534e;
-    }
+    font: 9pt Mukta, sans-serif;
+    color: #57534e;
+    @bottom-left { content: '${reference}'; }
+    @bottom-right { content: counter(page, ${counter}) ' / ' counter(pages, ${counter}); }
 }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body {
-    font: 11pt/1.45 Mukta, sans-serif;
+    font: 10.5pt/1.4 Mukta, sans-serif;
     color: #1c1917;
     overflow-wrap: anywhere;
     -webkit-print-color-adjust: exact;
     print-color-adjust: exact;
 }
 p { white-space: pre-line; }
-small, dt, .quiet { color: #57534e; font-size: 10pt; font-weight: 400; }
+small, dt, dd p, .quiet { color: #57534e; font-size: 9.5pt; font-weight: 400; }
+.whole { break-inside: avoid; }
 
-header { display: flex; gap: 24pt; align-items: baseline; padding-bottom: 9pt; border-bottom: 2pt solid #9a3412; }
+header { display: flex; gap: 12pt; align-items: center; padding-bottom: 8pt; border-bottom: 2pt solid #9a3412; }
+header img { max-width: 100pt; max-height: 58pt; }
 .business { flex: 1; }
-.business-name { font-size: 20pt; line-height: 1.3; font-weight: 700; color: #9a3412; }
-h1 { max-width: 40%; font-size: 17pt; line-height: 1.3; text-align: right; }
+.masthead { display: flex; gap: 20pt; align-items: baseline; }
+.name { flex: 1; font-size: 21pt; line-height: 1.3; font-weight: 700; color: #9a3412; }
+.name.long { font-size: 16pt; }
+h1 { max-width: 40%; font-size: 16pt; line-height: 1.3; text-align: right; }
+.contacts span { display: inline-block; margin-right: 12pt; }
 
-.facts { display: flex; gap: 22pt; margin-top: 10pt; }
-.facts div { flex: none; }
-.facts div:first-child { flex: 1; }
-dd { font-weight: 700; }
+dl { display: flex; gap: 20pt; margin-top: 9pt; }
+dl div { flex: none; }
+dl div:first-child { flex: 1; }
 
-section { margin-top: 10pt; }
-.heading { padding: 3.5pt 10pt; border-radius: 5pt; background: #fff3e2; break-inside: avoid; break-after: avoid; }
-h2 { font-size: 13pt; color: #7c2d12; }
+.heading { margin: 11pt 0 2pt; padding: 4pt 10pt; border-radius: 5pt; background: #fff3e2; }
+.heading div { display: flex; gap: 16pt; justify-content: space-between; align-items: baseline; }
+h2, .heading b { font-size: 12.5pt; color: #7c2d12; }
+.heading b, .figure b { flex: none; white-space: nowrap; }
 
-table { width: 100%; margin-top: 4pt; border-collapse: collapse; }
-tr, table.short { break-inside: avoid; }
-th, td { padding: 2.5pt 10pt; vertical-align: baseline; text-align: left; font-weight: 400; }
-tr + tr { border-top: 0.5pt solid #e7e5e4; }
-.groups th { width: 24%; font-weight: 700; }
-.groups ul { display: flex; flex-wrap: wrap; list-style: none; }
-.groups li { width: 33.33%; padding: 0 6pt 0 9pt; text-indent: -9pt; }
-.groups li::before { content: '•'; display: inline-block; width: 9pt; text-indent: 0; color: #9a3412; }
-table + .figures { border-top: 0.5pt solid #a8a29e; }
-.figures td { width: 1%; text-align: right; white-space: nowrap; }
-.figures small { margin-left: 6pt; }
-.figures tr + .strong { border-top: 1pt solid #1c1917; }
-.strong th, .strong td { font-size: 13pt; font-weight: 700; }
+.figure, .group { display: flex; align-items: baseline; padding: 2.5pt 10pt; border-top: 0.5pt solid #e7e5e4; }
+.figure { gap: 16pt; justify-content: space-between; }
+.figure b { font-weight: 400; }
+.figure small { margin-left: 4pt; }
+.strong { border-top: 1pt solid #1c1917; }
+.strong p, .strong b { font-size: 13.5pt; font-weight: 700; }
+.pair { display: flex; justify-content: space-between; }
+.pair .figure { width: 48.5%; }
 
-.note { padding: 4pt 10pt 0; }
-.figures + .note { break-before: avoid; }
-footer { margin-top: 10pt; text-align: center; color: #9a3412; break-before: avoid; }
+.group h3 { flex: none; width: 22%; padding-right: 8pt; font-size: inherit; }
+.group h3 small { display: inline-block; }
+.group ul { flex: 1; display: flex; flex-wrap: wrap; list-style: none; }
+.group li { width: 33.33%; padding: 0 6pt 0 8pt; text-indent: -8pt; }
+.group li::before { content: '•'; display: inline-block; width: 8pt; text-indent: 0; color: #9a3412; }
+.continued { margin-top: -2.5pt; padding-top: 0; border-top: 0; }
+
+.opens-figures > .figure:not(.strong), .opens-groups > .group { border-top-color: #a8a29e; }
+.heading + div .figure, .heading + div > .figure:not(.strong), .heading + div > .group { border-top: 0; }
+.caption { padding: 7pt 10pt 1pt; font-size: inherit; color: #7c2d12; }
+.note { padding: 2.5pt 10pt; }
+.boxed { margin: 5pt 0; border-left: 3pt solid #9a3412; background: #fafaf9; font-weight: 700; }
+
+footer { display: flex; gap: 20pt; margin-top: 12pt; padding: 0 10pt; }
+.words { flex: 1; font-size: 10pt; }
+.words h2 { font-size: 11pt; }
+.closing { margin-top: 6pt; font-size: 11pt; font-weight: 700; color: #9a3412; }
+.pay { flex: none; max-width: 38%; text-align: center; line-height: 1.25; }
+.pay svg { display: block; width: 96pt; height: 96pt; margin: -4pt auto -2pt; }
 </style>`;

@@ -1,27 +1,36 @@
+import { totalOf } from '@catering/domain/rules/bill.js';
+import { customerOf } from '@catering/domain/rules/customers.js';
 import { bookingReference, quotationOf } from '@catering/domain/rules/occasion.js';
-import { totalOf } from '@catering/domain/rules/pricing.js';
-import { addressedTo, functionRow, functionSection, inWords, termsSection } from './bookingParts.js';
+import { validUntil } from '@catering/domain/rules/quotation.js';
+import { addressedTo, occasionSections } from './bookingParts.js';
+import { payOf, termsOf } from './letterhead.js';
 import { makePaper } from './makePaper.js';
+import { instalmentNote, inWords, taxNote } from './moneyParts.js';
+import { inOneLanguage } from './oneLanguage.js';
 
-/** The one quotation of a booking's whole occasion, or null when every function is cancelled. */
-export function quotationPaper({ records, kit, today, booking }) {
-    const context = { records, kit };
+/** The one quotation of a booking's whole occasion, or null for an old balance or when every function is cancelled. */
+export const quotationPaper = inOneLanguage((context) => {
+    const { records, kit, today, booking } = context;
     const { t, format } = kit;
     const { functions, total } = quotationOf(records, booking);
-    if (functions.length === 0) return null;
+    if (functions.length === 0 || booking.old_balance) return null;
 
-    const totalRow = { label: t('common.total'), value: format.money(total), strong: true };
-    const isSingle = functions.length === 1;
-    const sections = functions.map((one) => functionSection(context, one, isSingle ? [totalRow] : []));
-    if (!isSingle) {
-        const rows = functions.map((one) => functionRow(kit, one, format.money(totalOf(records, one))));
-        sections.push({ heading: t('papers.allFunctions'), blocks: [{ kind: 'figures', rows: [...rows, totalRow] }] });
-    }
-    sections[sections.length - 1].blocks.push(inWords(kit, total));
-
+    const { summary, details } = occasionSections(
+        context,
+        functions.map((one) => ({ booking: one, total: totalOf(records, one) })),
+        [{ label: t('common.total'), value: format.money(total), strong: true }],
+        [inWords(kit, total), functions.length > 1 && taxNote(context, functions), instalmentNote(context, booking)],
+    );
     return makePaper(context, {
         title: t('papers.quotation'),
-        ...addressedTo(context, booking, { reference: bookingReference(booking), day: today }),
-        sections: [...sections, termsSection(context)],
+        ...addressedTo(
+            kit,
+            customerOf(records, booking),
+            { reference: bookingReference(booking), day: today },
+            { label: t('papers.validUntil'), value: format.longDay(validUntil(records, booking, today)) },
+        ),
+        sections: [summary, ...details],
+        pay: payOf(context),
+        terms: termsOf(context),
     });
-}
+});

@@ -47,16 +47,53 @@ const wedding = () => ({
     ],
 });
 
-/** What a paper takes, for that wedding after `edit` has changed its rows. */
-export function weddingInput(preferences = {}, edit = () => {}) {
+/** An edit that makes the wedding lunch the worked order: lines, a discount and 5% GST, ₹1,62,750 in all. */
+export function mixedOrder(rows) {
+    const lunch = rows.booking[1];
+    Object.assign(lunch, { headcount: 300, rate_per_plate: 450, extra_charges: 0, discount: 4000, tax_rate: 5 });
+    rows.booking_line = [
+        { name_en: 'Children', name_mr: 'लहान मुले', unit: 'guest', qty: 30, rate: 225 },
+        { menu_item_id: 'mutton', unit: 'plate', qty: 80, rate: 150 },
+        { name_en: 'Biryani', name_mr: 'बिर्याणी', unit: 'kg', qty: 2.5, rate: 900 },
+        { name_en: 'Transport', name_mr: 'वाहतूक', unit: 'lump', qty: 1, rate: 3000 },
+    ].map((line, sort) => ({ id: `line${sort}`, booking_id: 'lunch', sort, ...line }));
+    Object.assign(rows.settings[0], { gstin: '27AAAAA0000A1Z2', fssai: '11500000000001', upi_id: 'annapurna@bank' });
+}
+
+/** An edit that leaves the wedding lunch as the only booking, with nothing paid. */
+export function lunchAlone(rows) {
+    rows.booking = [{ ...rows.booking[1], occasion_id: null }];
+    rows.customer_payment = [];
+}
+
+/** A company's lunches at ₹10,000 and 5% GST each: one in March, paid, and three in April, paid at once less TDS. */
+export function companyLunches(rows) {
+    const days = ['2027-03-30', '2027-04-01', '2027-04-02', '2027-04-05'];
+    const lunch = { customer_id: 'patil', event_type: 'corporate', status: 'completed', headcount: 50, tax_rate: 5 };
+    rows.booking = days.map((event_date) => ({ ...lunch, id: event_date, event_date, rate_per_plate: 200 }));
+    const part = (day, amount) => ({ id: `for ${day}`, booking_id: day, date: '2027-04-08', amount, mode: 'bank' });
+    rows.customer_payment = [
+        { ...part(days[0], 10500), date: '2027-04-01', mode: 'cheque' },
+        ...[10500, 10500, 9900].map((amount, at) => ({ ...part(days[at + 1], amount), batch_id: 'april' })),
+    ];
+    rows.booking_adjustment = [
+        { id: 'tds', booking_id: days[3], date: '2027-04-08', kind: 'tds', amount: 600, payment_id: 'april' },
+    ];
+}
+
+/** What a paper takes, for that wedding after `edits` have changed its rows. */
+export function weddingInput(preferences = {}, ...edits) {
     const rows = wedding();
-    edit(rows);
+    for (const edit of edits) edit(rows);
     const records = recordsFrom(rows);
     return {
         records,
         kit: languageKit(preferences),
         today: '2027-04-10',
         booking: records.get('booking', 'lunch'),
+        customer: records.get('customer', 'patil'),
+        period: { from: null, to: null },
+        day: '2027-05-09',
         payment: records.get('customer_payment', 'advance'),
     };
 }

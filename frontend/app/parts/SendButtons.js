@@ -1,39 +1,52 @@
 import ButtonRow from '../components/ButtonRow.js';
 import PillButton from '../components/PillButton.js';
 import RoundButton from '../components/RoundButton.js';
+import { withoutBold } from '../documents/paperText.js';
 import { useLanguage } from '../i18n/useLanguage.js';
-import { sharePdf } from '../services/printing';
-import { copyText, shareText } from '../services/sharing';
 import useHandOver from '../pages/useHandOver.js';
+import { sharePdf } from '../services/printing';
+import { copyText, openChat, shareText } from '../services/sharing';
 
 export default function SendButtons({
     paperOf, // () => { text, name, html }, called only when a button is pressed
     hasPdf = true,
+    phone = null, // whom it is for: WhatsApp and SMS then open at this number
+    onSent = null,
 }) {
     const { t } = useLanguage();
     const handOver = useHandOver();
+    const sending = (send) => () =>
+        handOver(async () => {
+            const outcome = await send(paperOf());
+            if (outcome !== 'dismissed') onSent?.();
+            return outcome;
+        });
+    const share = sending(({ text }) => shareText(text));
+
     return (
         <ButtonRow>
             <PillButton
                 compact
                 className="grow"
-                icon="share-android"
-                title={t('sender.share')}
-                onPress={() => handOver(() => shareText(paperOf().text))}
+                icon={phone ? 'comment' : 'share-android'}
+                title={t(phone ? 'sender.whatsapp' : 'sender.share')}
+                onPress={phone ? sending(({ text }) => openChat('whatsapp', phone, text)) : share}
             />
-            {hasPdf && (
-                <PillButton
-                    compact
-                    variant="outlined"
-                    title={t('sender.pdf')}
-                    onPress={() => handOver(() => sharePdf(paperOf()))}
-                />
-            )}
-            <RoundButton
-                icon="copy"
-                label={t('sender.copy')}
-                onPress={() => handOver(() => copyText(paperOf().text))}
-            />
+            {hasPdf && <PillButton compact variant="outlined" title={t('sender.pdf')} onPress={sending(sharePdf)} />}
+            <ButtonRow>
+                {phone && (
+                    <>
+                        <PillButton
+                            compact
+                            variant="outlined"
+                            title={t('sender.sms')}
+                            onPress={sending(({ text }) => openChat('sms', phone, withoutBold(text)))}
+                        />
+                        <RoundButton icon="share-android" label={t('sender.share')} onPress={share} />
+                    </>
+                )}
+                <RoundButton icon="copy" label={t('sender.copy')} onPress={sending(({ text }) => copyText(text))} />
+            </ButtonRow>
         </ButtonRow>
     );
 }

@@ -21,6 +21,8 @@ import payments from './payments.js';
 import customers from './customers.js';
 import dues from './dues.js';
 import papers from './papers.js';
+import sender from './sender.js';
+import business from './business.js';
 import menu from './menu.js';
 import ingredients from './ingredients.js';
 import kirana from './kirana.js';
@@ -57,6 +59,8 @@ export default {
     ...customers,
     ...dues,
     ...papers,
+    ...sender,
+    ...business,
     ...menu,
     ...ingredients,
     ...kirana,

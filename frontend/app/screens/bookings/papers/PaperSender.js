@@ -1,51 +1,54 @@
-import { currentSettings } from '@catering/domain/rules/settings.js';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { notePaperSent } from '../../../commands/papers.js';
 import EmptyState from '../../../components/EmptyState.js';
-import Notice from '../../../components/Notice.js';
-import PillButton from '../../../components/PillButton.js';
 import { languageKit } from '../../../i18n/languageKit.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
-import { usePreferences, useRecords } from '../../../store/hooks.js';
-import LanguageChips from '../../../parts/LanguageChips.js';
 import Page from '../../../pages/Page.js';
-import PaperPreview from './PaperPreview.js';
+import useAction from '../../../pages/useAction.js';
+import LanguageChips from '../../../parts/LanguageChips.js';
 import SendButtons from '../../../parts/SendButtons.js';
+import { usePreferences, useRecords, useToday } from '../../../store/hooks.js';
+import PaperGaps from './PaperGaps.js';
+import PaperPreview from './PaperPreview.js';
 
 /** A page that previews any paper in a chosen language, and sends it as text or as a PDF. */
 export default function PaperSender({
     title,
-    paperIn, // language kit => { text, name?, html? }, or null when there is nothing to send
+    make, // { records, kit, today } => a paper, or null when there is nothing to send
     emptyText, // why there is nothing to send
+    customer = null, // whom it goes to; it opens in their language
+    noted = null, // more for notePaperSent
+    children = null, // controls that choose what the paper covers
 }) {
-    const { t, language: ownLanguage } = useLanguage();
-    const navigation = useNavigation();
+    const { language: ownLanguage } = useLanguage();
+    const records = useRecords();
+    const today = useToday();
+    const act = useAction();
     const { digits, currency_symbol } = usePreferences();
-    const hasName = !!currentSettings(useRecords()).business_name;
-    const [language, setLanguage] = useState(ownLanguage);
-    const paper = paperIn(languageKit({ language, digits, currency_symbol }));
-    if (!paper)
-        return (
-            <Page title={title}>
-                <EmptyState icon="file" title={emptyText} />
-            </Page>
-        );
+    const [chosen, setChosen] = useState(null);
+    const language = chosen ?? customer?.language ?? ownLanguage;
+    const paper = make({ records, today, kit: languageKit({ language, digits, currency_symbol }) });
+    const footer = paper && (
+        <SendButtons
+            paperOf={() => paper}
+            hasPdf={'html' in paper}
+            phone={customer?.phone}
+            onSent={customer && (() => act(notePaperSent({ customerId: customer.id, language, ...noted })))}
+        />
+    );
 
     return (
-        <Page title={title} footer={<SendButtons paperOf={() => paper} hasPdf={'html' in paper} />}>
-            <LanguageChips value={language} onChange={setLanguage} />
-            {!hasName && (
-                <Notice tone="warning" text={t('sender.noName')}>
-                    <PillButton
-                        compact
-                        variant="outlined"
-                        className="self-start"
-                        title={t('sender.addName')}
-                        onPress={() => navigation.navigate('Business')}
-                    />
-                </Notice>
+        <Page title={title} footer={footer}>
+            {children}
+            {paper ? (
+                <>
+                    <LanguageChips value={language} onChange={setChosen} />
+                    <PaperGaps paper={paper} language={language} />
+                    <PaperPreview text={paper.text} />
+                </>
+            ) : (
+                <EmptyState icon="file" title={emptyText} />
             )}
-            <PaperPreview text={paper.text} />
         </Page>
     );
 }

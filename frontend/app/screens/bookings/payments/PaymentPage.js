@@ -55,7 +55,7 @@ export default function PaymentPage({ route, navigation }) {
                             navigation.navigate('Paper', {
                                 bookingId: booking.id,
                                 kind: 'receipt',
-                                customerPaymentId: payment.id,
+                                paymentId: payment.id,
                             })
                         }
                     />
