@@ -1,5 +1,6 @@
 import { cached } from '../values/caches.js';
 import { roundUpTo, subtractQuantity, sumQuantity } from '../values/quantity.js';
+import { openChoicesOf } from './packageChoices.js';
 import { hasUsedStock, requirementOf, stockUseOf, usesStockByDefault } from './requirements.js';
 import { byEventTime } from './sorting.js';
 import { statusOf } from './status.js';
@@ -16,6 +17,11 @@ const confirmedInOrder = cached((records) =>
 
 export const confirmedBetween = (records, from, to) =>
     confirmedInOrder(records).filter(({ event_date }) => event_date >= from && event_date <= to);
+
+const openChoicesIn = (records, bookings) =>
+    bookings
+        .filter(({ status }) => status !== 'cancelled')
+        .flatMap((booking) => openChoicesOf(records, booking).map((choice) => ({ ...choice, booking })));
 
 /** Tells whether an event's share is still among an ingredient's stock: not if it was counted since, or first kept long after. */
 function holdsShareOf(records, ingredientId) {
@@ -58,6 +64,7 @@ function shelvesBefore(records, first) {
  *   toBuy, covered   those that are needed, with a shortfall and without
  *   earlier          the events that have some of it first
  *   counted          the bookings that the owner buys for
+ *   openChoices      `[{ booking, category, left }]`, the dishes that are still to be chosen, and so not in the list
  */
 export function kiranaOf(records, bookings) {
     const counted = bookings.filter((booking) => isToBuyFor(records, booking)).sort(byEventTime);
@@ -78,5 +85,12 @@ export function kiranaOf(records, bookings) {
         counted,
         missing,
         uncounted,
+        openChoices: openChoicesIn(records, counted),
     };
 }
+
+/** All that one booking needs, whoever brings it: its `requirementOf`, and `openChoices`. */
+export const fullListOf = (records, booking) => ({
+    ...requirementOf(records, [booking]),
+    openChoices: openChoicesIn(records, [booking]),
+});

@@ -1,8 +1,12 @@
 import { derivedId } from '../records/derivedId.js';
+import { TABLES } from '../records/tables.js';
+import { hasDevanagari } from '../values/plainText.js';
 import { menuByCategory } from './bookingMenu.js';
 import { ascending } from './sorting.js';
 
 export const packageItemId = (packageId, dishId) => derivedId('package_item', packageId, dishId);
+
+export const packageChoiceId = (packageId, categoryId) => derivedId('package_choice', packageId, categoryId);
 
 export const categoriesInOrder = (records) =>
     [...records.all('category')].sort(
@@ -22,3 +26,21 @@ export const dishesByCategory = (records, dishes) =>
         category: group.category,
         dishes: group.dishes.map(({ item }) => item),
     }));
+
+const NAMED_TABLES = ['category', 'package', 'menu_item', 'ingredient'];
+
+/** For a record with only one of its two names: `{ name, lacks }`, the language by the name's script, whichever field holds it. */
+export function onlyNameOf(table, record) {
+    const [name, other] = TABLES[table].names.map((field) => record[field]?.trim()).filter(Boolean);
+    return name && !other && /\p{L}/u.test(name) ? { name, lacks: hasDevanagari(name) ? 'en' : 'mr' } : null;
+}
+
+/** `[{ table, id, name, lacks }]` for what the menu offers in one language only, or for just those among `ids`. */
+export const missingNamesOf = (records, ids) =>
+    NAMED_TABLES.flatMap((table) =>
+        records
+            .all(table)
+            .filter((record) => (ids ? ids.includes(record.id) : !record.archived))
+            .map((record) => ({ table, id: record.id, ...onlyNameOf(table, record) }))
+            .filter(({ name }) => name),
+    );

@@ -17,3 +17,22 @@ export function asSpoken(qty, unit) {
     const smaller = qty !== 0 && Math.abs(qty) < TINY && SMALLER_UNITS[unit];
     return smaller ? [convert(qty, unit, smaller), smaller] : [qty, unit];
 }
+
+// Kilograms to a litre. Anything else is near enough to water.
+const DENSITIES = { Oil: 0.91, Ghee: 0.91 };
+
+function gramsIn(unit, stuff) {
+    const { of, size } = MEASURES[unit];
+    if (of === 'count') return stuff.unit === unit ? stuff.grams : undefined;
+    return of === 'volume' ? size * (DENSITIES[stuff.name_en] ?? 1) : size;
+}
+
+/**
+ * A quantity of a suggested ingredient, `{ name_en, unit, grams? }`, in another unit: by weight where the two measure
+ * different things, and null where a piece's weight is not known.
+ */
+export function convertStuff(qty, stuff, unit) {
+    if (converts(stuff.unit, unit)) return convert(qty, stuff.unit, unit);
+    const [from, to] = [gramsIn(stuff.unit, stuff), gramsIn(unit, stuff)];
+    return from && to ? multiplyQuantity(qty, from / to) : null;
+}

@@ -1,4 +1,5 @@
-import { categoriesInOrder, packageItemId } from '@catering/domain/rules/menu.js';
+import { TABLES } from '@catering/domain/records/tables.js';
+import { categoriesInOrder, onlyNameOf, packageChoiceId, packageItemId } from '@catering/domain/rules/menu.js';
 import { command } from './command.js';
 
 /** A new category goes to the end of the menu. */
@@ -16,15 +17,37 @@ export const moveCategoryUp = command(({ records, change }, id) => {
     ids.forEach((categoryId, index) => change.put('category', categoryId, { sort: index + 1 }));
 });
 
-export const savePackage = command(({ records, change, newId }, { id = newId(), fields, dishIds }) => {
-    change.put('package', id, fields);
-    const rows = records.where('package_item', 'package_id', id);
-    for (const row of rows) {
-        if (!dishIds.includes(row.menu_item_id)) change.remove('package_item', row.id);
-    }
-    for (const dishId of dishIds) {
-        if (rows.some((row) => row.menu_item_id === dishId)) continue;
-        change.put('package_item', packageItemId(id, dishId), { package_id: id, menu_item_id: dishId });
-    }
+/** Makes `wanted` a package's rows of one table, told apart by `link`. Only what differs is written, so another phone's rows stay. */
+function writeParts({ records, change }, { table, link, idOf }, package_id, wanted) {
+    const rows = records.where(table, 'package_id', package_id);
+    const kept = wanted.map((fields) => {
+        const id = rows.find((row) => row[link] === fields[link])?.id ?? idOf(package_id, fields[link]);
+        change.put(table, id, { package_id, ...fields });
+        return id;
+    });
+    for (const { id } of rows) if (!kept.includes(id)) change.remove(table, id);
+}
+
+const DISHES = { table: 'package_item', link: 'menu_item_id', idOf: packageItemId };
+const CHOICES = { table: 'package_choice', link: 'category_id', idOf: packageChoiceId };
+
+/** `{ id?, fields, dishIds, choices? }`, the choices as `[{ category_id, count }]`. */
+export const savePackage = command((context, { id = context.newId(), fields, dishIds, choices }) => {
+    context.change.put('package', id, fields);
+    const dishes = dishIds.map((menu_item_id) => ({ menu_item_id }));
+    writeParts(context, DISHES, id, dishes);
+    if (choices) writeParts(context, CHOICES, id, choices);
     return id;
+});
+
+/** `[{ table, id, other }]` gives each record its second name, unless it has one by now. */
+export const addOtherNames = command(({ records, change }, names) => {
+    for (const { table, id, other } of names) {
+        const record = records.get(table, id);
+        const only = record && onlyNameOf(table, record);
+        if (!only) continue;
+        const [english, marathi] = TABLES[table].names;
+        const isEnglish = only.lacks === 'en';
+        change.put(table, id, { [english]: isEnglish ? other : only.name, [marathi]: isEnglish ? only.name : other });
+    }
 });

@@ -1,4 +1,8 @@
+import pLimit from 'p-limit';
 import { keepPhoto, keptPhoto } from '../services/photoFiles';
+
+// A menu's photos must leave a weak network free for sync.
+const inTurn = pLimit(1);
 
 /** Sends a JPEG's bytes, and resolves to its key. */
 export const uploadPhoto =
@@ -10,9 +14,11 @@ export const uploadPhoto =
 export const openPhoto =
     (key) =>
     async (dispatch, getState, { api }) => {
-        if (!(await keptPhoto(key))) {
+        async function fetchOnce() {
+            if (await keptPhoto(key)) return;
             const bytes = await api.get(`/media/${encodeURIComponent(key)}`, { responseType: 'arraybuffer' });
             await keepPhoto(key, new Uint8Array(bytes));
         }
+        if (!(await keptPhoto(key))) await inTurn(fetchOnce);
         return keptPhoto(key);
     };

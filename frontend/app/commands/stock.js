@@ -69,14 +69,6 @@ export const recordMove = command((context, { allowNegative, qty, ...move }) => 
     askIfNegative(context, [ingredient_id], allowNegative);
 });
 
-/** `{ [ingredientId]: quantity }`. A quantity of 0 leaves that ingredient out. */
-export const recordPurchases = command(({ change, today, newId }, bought) => {
-    const lines = Object.entries(bought).filter(([, qty]) => qty > 0);
-    if (lines.length === 0) throw new Refusal('quantity_needed', { field: Object.keys(bought)[0] });
-    for (const [ingredient_id, qty] of lines)
-        change.put('stock_move', newId(), { ingredient_id, qty, type: 'purchase', date: today });
-});
-
 export const deleteMove = command((context, { id, allowNegative }) => {
     const move = context.records.get('stock_move', id);
     context.change.remove('stock_move', id);

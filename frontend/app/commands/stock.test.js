@@ -7,16 +7,9 @@ import { save, twoPhones } from '../../../tests/support/family.js';
 import { cancelBooking, completeBooking } from './bookingStatus.js';
 import { command } from './command.js';
 import { dish, kitchen, rice, TODAY } from '../../../tests/support/kitchen.js';
+import { recordPurchases } from './purchases.js';
 import { deleteRecord } from './records.js';
-import {
-    removeStockUse,
-    deleteMove,
-    postStockUse,
-    recordMove,
-    recordPurchases,
-    saveIngredient,
-    setReorderLevel,
-} from './stock.js';
+import { removeStockUse, deleteMove, postStockUse, recordMove, saveIngredient, setReorderLevel } from './stock.js';
 
 const YESTERDAY = '2027-05-09';
 
@@ -34,7 +27,7 @@ test('the four kinds of move add up, and low stock is what is below its reorder 
     await assert.rejects(move('wastage', 22), { code: 'stock_goes_negative' });
     await run(setReorderLevel({ ingredient_id: rice, reorder_level: 25 }));
     assert.equal(godownOf(phone.records)[0].isLow, true);
-    await run(recordPurchases({ [rice]: 3.5 }));
+    await run(recordPurchases([{ ingredient_id: rice, qty: 3.5 }]));
     assert.deepEqual([inStock(), godownOf(phone.records)[0].isLow], [25, false]);
 });
 
@@ -43,7 +36,10 @@ test('a move needs a quantity and a day that has come, and deleting one asks bef
     for (const type of ['purchase', 'used', 'wastage', 'adjust'])
         await assert.rejects(move(type, 1, '2027-05-11'), { code: 'stock_date_in_future', field: 'date' });
     await assert.rejects(move('purchase', 0), { code: 'quantity_needed' });
-    await assert.rejects(run(recordPurchases({ [rice]: 0 })), { code: 'quantity_needed', field: rice });
+    await assert.rejects(run(recordPurchases([{ ingredient_id: rice, qty: 0 }])), {
+        code: 'quantity_needed',
+        field: rice,
+    });
     const [bought] = phone.records.all('stock_move');
     await move('used', 1);
     await assert.rejects(run(deleteMove(bought)), { code: 'stock_goes_negative' });

@@ -1,3 +1,6 @@
+import { namesOfLine, platesOf } from '@catering/domain/rules/bill.js';
+import { customerOf } from '@catering/domain/rules/customers.js';
+import { fullListOf } from '@catering/domain/rules/kirana.js';
 import { sortByText } from '@catering/domain/values/sortByText.js';
 import { makePaper } from './makePaper.js';
 
@@ -16,30 +19,68 @@ export function byVendor({ records, kit: { t, format } }, lines) {
         .filter((group) => group.lines.length > 0);
 }
 
-/** What to buy. `days` says in words which days it is for; `missing` are the dishes that it leaves out. */
-export function kiranaPaper({ records, kit }, { title = kit.t('kirana.title'), days, toBuy, missing = [] }) {
-    const { t, format } = kit;
-    const row = ({ ingredient, shortfall }) => ({
-        label: format.name(ingredient),
-        value: format.quantity(shortfall, ingredient.unit),
-    });
-    const missingNames = format.list(missing.map(({ dish }) => format.name(dish)));
+/** How much of a line to buy, in words. A suggested line has `buy`, and perhaps an estimate in another unit. */
+export const amountWords = ({ format }, { ingredient, shortfall, buy = shortfall, unconverted }) =>
+    [
+        buy > 0 && format.quantity(buy, ingredient.unit),
+        unconverted && format.quantity(unconverted.qty, unconverted.unit),
+    ]
+        .filter(Boolean)
+        .join(' + ');
 
-    return makePaper(
-        { records, kit },
-        {
-            title,
-            about: [days],
-            facts: [{ label: t('papers.date'), value: days }],
-            sections: [
-                ...byVendor({ records, kit }, toBuy).map((group) => ({
-                    heading: group.title,
-                    blocks: [{ kind: 'figures', rows: group.lines.map(row) }],
-                })),
-                missing.length > 0 && {
-                    blocks: [{ kind: 'note', label: t('kirana.recipeMissing'), text: missingNames }],
-                },
-            ],
-        },
-    );
+export const choiceWords = ({ t }, { category, left }) => t('kirana.openChoice', { category, number: left });
+
+/** The section that says what a list leaves out. */
+function gapsSection({ records, kit }, { missing = [], uncounted = [], openChoices = [] }) {
+    const { t, format } = kit;
+    const note = (label, texts) => ({ kind: 'note', label, text: format.list(texts) });
+    const dishes = missing.map(({ dish }) => format.name(dish));
+    const lines = uncounted.map((line) => format.name(namesOfLine(records, line)));
+    const choices = openChoices.map((choice) => choiceWords(kit, choice));
+    return {
+        blocks: [
+            note(t('kirana.recipeMissing'), dishes),
+            note(t('kirana.uncounted'), lines),
+            note(t('kirana.openChoices'), choices),
+        ],
+    };
+}
+
+/** What to buy, from `kiranaOf`. `days` says in words which days it is for. */
+export function kiranaPaper(context, { title = context.kit.t('kirana.title'), days, toBuy, ...gaps }) {
+    const { kit } = context;
+    const row = (line) => ({ label: kit.format.name(line.ingredient), value: amountWords(kit, line) });
+    const shops = byVendor(context, toBuy).map((group) => ({
+        heading: group.title,
+        blocks: [{ kind: 'figures', rows: group.lines.map(row) }],
+    }));
+    return makePaper(context, {
+        title,
+        about: [days],
+        facts: [{ label: kit.t('papers.date'), value: days }],
+        sections: [...shops, gapsSection(context, gaps)],
+    });
+}
+
+/** All that a booking needs, for the party that brings it. The owner's godown and vendors are no part of it. */
+export function partyKiranaPaper(context) {
+    const { records, kit, booking } = context;
+    const { t, format } = kit;
+    const { lines, ...gaps } = fullListOf(records, booking);
+    const customer = customerOf(records, booking).name;
+    const plates = platesOf(records, booking);
+    const rows = sortByText(lines, (line) => format.name(line.ingredient)).map(({ ingredient, needed }) => ({
+        label: format.name(ingredient),
+        value: format.quantity(needed, ingredient.unit),
+    }));
+    return makePaper(context, {
+        title: t('kirana.title'),
+        about: [customer],
+        facts: [
+            { label: t('table.customer'), value: customer },
+            { label: format.eventName(booking), value: format.longDay(booking.event_date) },
+            { label: t('kirana.plates'), value: plates > 0 && format.number(plates) },
+        ],
+        sections: [{ heading: t('kirana.toBring'), blocks: [{ kind: 'figures', rows }] }, gapsSection(context, gaps)],
+    });
 }

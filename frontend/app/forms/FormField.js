@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import ChoiceField from '../components/fields/ChoiceField.js';
 import DayField from '../components/fields/DayField.js';
@@ -46,11 +46,13 @@ export default function FormField({
     form,
     name,
     as = null, // another input, which is given `value`, `onChange`, `error`, `definition` and `ref`
+    watches = null, // another field's name, whose value the input is given as `watched`
     className = '', // layout only
     ...inputProps // a choice takes `titleOf(value)` or `options`
 }) {
     const { errorText } = useLanguage();
     const { field, fieldState } = useController({ control: form.control, name });
+    const watched = useWatch({ control: form.control, name: watches ?? name, disabled: !watches });
     const definition = form.fields[name];
     const Input = as ?? INPUTS[definition.kind];
 
@@ -62,6 +64,7 @@ export default function FormField({
                 value={field.value}
                 onChange={field.onChange}
                 error={fieldState.error && errorText(fieldState.error)}
+                {...(watches && { watched })}
                 {...inputProps}
             />
         </View>

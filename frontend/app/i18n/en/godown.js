@@ -22,4 +22,6 @@ export default {
     'godown.goOn': 'Go on anyway',
     'errors.stock_goes_negative': 'This is more than the godown has.',
     'errors.stock_date_in_future': 'This day has not come yet. Choose today or an earlier day.',
+    'godown.count': 'Counted',
+    'godown.countHint': 'Entries for earlier days no longer change the stock.',
 };

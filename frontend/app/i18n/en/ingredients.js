@@ -15,4 +15,7 @@ export default {
     'errors.quantity_needed': 'Enter a quantity above zero.',
     'errors.unit_in_use':
         'A recipe or a stock entry already uses this unit, so it cannot change. Add a new ingredient instead.',
+    'recipe.otherUnit': 'The suggestion is {{amount}}, but you keep this in {{unit}}. Enter how much that is.',
+    'errors.kept_in_other_unit':
+        'You now keep {{ingredient, name}} in another unit. Remove its line here, and choose your own.',
 };

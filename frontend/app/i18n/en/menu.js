@@ -21,4 +21,18 @@ export default {
     'menu.dropDish': 'Remove: {{name}}',
     'menu.sumOfDishes': 'Dishes priced one by one',
     'errors.package_needs_dishes': 'Choose at least one dish.',
+    'menu.choices': 'The customer chooses',
+    'menu.choicesHint': 'For a package like “any 2 vegetables, any 1 sweet”.',
+    'menu.addChoice': 'Add a choice',
+    'menu.anyOf': '{{category, name}}: any {{number, number}}',
+    'menu.toChooseFrom_one': '{{count, number}} dish to choose from',
+    'menu.toChooseFrom_other': '{{count, number}} dishes to choose from',
+    'menu.oneMore': 'One more: {{name}}',
+    'menu.oneFewer': 'One fewer: {{name}}',
+    'menu.missingNames': 'Missing names',
+    'menu.missingNamesHint':
+        'These are named in one language only. Correct the offered names, or untick them, then save.',
+    'menu.noMissingNames': 'Everything is named in both languages',
+    'menu.saveNames_one': 'Save {{count, number}} name',
+    'menu.saveNames_other': 'Save {{count, number}} names',
 };

@@ -22,4 +22,6 @@ export default {
     'godown.goOn': 'तरीही नोंदवा',
     'errors.stock_goes_negative': 'गोडाऊनमध्ये एवढा माल नाही.',
     'errors.stock_date_in_future': 'ही तारीख अजून आलेली नाही. आजची किंवा आधीची तारीख निवडा.',
+    'godown.count': 'मोजलेला माल',
+    'godown.countHint': 'या दिवसाआधीच्या नोंदींनी आता साठा बदलणार नाही.',
 };

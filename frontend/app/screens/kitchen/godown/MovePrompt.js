@@ -37,7 +37,7 @@ export default function MovePrompt({ ingredient, onClose }) {
                 label={isCount ? t('godown.counted') : t('godown.quantity')}
                 suffix={format.unit(ingredient.unit)}
             />
-            <FormField form={form} name="date" label={t('common.date')} />
+            <FormField form={form} name="date" label={t('common.date')} hint={isCount ? t('godown.countHint') : null} />
         </FormPrompt>
     );
 }

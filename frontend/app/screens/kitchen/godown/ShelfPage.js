@@ -1,5 +1,5 @@
 import { customerOf } from '@catering/domain/rules/customers.js';
-import { shelfOf, stockHistory } from '@catering/domain/rules/stock.js';
+import { isCount, shelfOf, stockHistory } from '@catering/domain/rules/stock.js';
 import { useMemo, useState } from 'react';
 import { deleteMove } from '../../../commands/stock.js';
 import FactRow from '../../../components/FactRow.js';
@@ -32,14 +32,15 @@ export default function ShelfPage({ route }) {
 
     function moveRow(move) {
         const booking = records.get('booking', move.booking_id);
+        const adds = move.qty > 0 && !isCount(move);
         return (
             <ListRow
-                title={t(`godown.move.${move.type}`)}
+                title={isCount(move) ? t('godown.count') : t(`godown.move.${move.type}`)}
                 detail={[format.day(move.date), booking && customerOf(records, booking).name]
                     .filter(Boolean)
                     .join(' · ')}
-                value={`${move.qty > 0 ? '+' : ''}${inUnit(move.qty)}`}
-                valueTone={move.qty > 0 ? 'success' : 'ink'}
+                value={isCount(move) ? `= ${inUnit(move.counted)}` : `${adds ? '+' : ''}${inUnit(move.qty)}`}
+                valueTone={adds ? 'success' : 'ink'}
                 action={
                     <RoundButton
                         variant="bare"

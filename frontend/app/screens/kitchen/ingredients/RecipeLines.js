@@ -1,3 +1,4 @@
+import { ownIngredient } from '@catering/domain/rules/proposals.js';
 import { useState } from 'react';
 import { View } from 'react-native';
 import FieldFrame from '../../../components/fields/FieldFrame.js';
@@ -10,7 +11,7 @@ import Sheet from '../../../components/Sheet.js';
 import Words from '../../../components/Words.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords } from '../../../store/hooks.js';
-import { nameTexts } from '../../../pages/names.js';
+import { optionsOf } from '../../../pages/names.js';
 import RecordPrompt from '../../../forms/RecordPrompt.js';
 import useByName from '../../../pages/useByName.js';
 import { ingredientForm } from './inputs.js';
@@ -27,6 +28,13 @@ export default function RecipeLines({ value: lines, onChange, error = null }) {
             has(id) ? lines.filter((line) => line.ingredient_id !== id) : [...lines, typedLine({ ingredient_id: id })],
         );
 
+    function hintOf({ fresh, suggested }, ingredient) {
+        if (fresh) return ownIngredient(records, fresh) ? null : t('recipe.newIngredient');
+        if (!suggested) return null;
+        const amount = format.quantity(suggested.qty, suggested.unit);
+        return t('recipe.otherUnit', { amount, unit: format.unit(ingredient.unit) });
+    }
+
     function lineRow(line) {
         const ingredient = line.fresh ?? records.stored('ingredient', line.ingredient_id);
         const fault = error && readLine(line).error;
@@ -36,7 +44,7 @@ export default function RecipeLines({ value: lines, onChange, error = null }) {
                 key={line.ingredient_id}
                 label={name}
                 value={line.qty_per_100}
-                hint={line.fresh && t('recipe.newIngredient')}
+                hint={hintOf(line, ingredient)}
                 error={fault && errorText(fault)}
                 onChange={(qty_per_100) =>
                     onChange(lines.map((other) => (other === line ? { ...line, qty_per_100 } : other)))
@@ -72,11 +80,7 @@ export default function RecipeLines({ value: lines, onChange, error = null }) {
             {open === 'list' && (
                 <Sheet title={t('recipe.choose')} onClose={() => setOpen(null)} footer={sheetFooter}>
                     <OptionList
-                        options={ingredients.map((row) => ({
-                            value: row.id,
-                            title: format.name(row),
-                            texts: nameTexts(row),
-                        }))}
+                        options={optionsOf(records, 'ingredient', ingredients, format)}
                         isChosen={has}
                         onPress={toggle}
                     />
@@ -86,7 +90,7 @@ export default function RecipeLines({ value: lines, onChange, error = null }) {
                 <RecordPrompt
                     table="ingredient"
                     {...ingredientForm(t)}
-                    onSaved={toggle}
+                    onSaved={(id) => has(id) || toggle(id)}
                     onClose={() => setOpen(null)}
                 />
             )}

@@ -1,10 +1,9 @@
-import { inOwnIngredients, recipeRequest } from '@catering/domain/rules/suggestions.js';
+import { inOwnIngredients, recipeRequest } from '@catering/domain/rules/proposals.js';
 import { useWatch } from 'react-hook-form';
 import { useFeedback } from '../../../components/feedback.js';
 import Notice from '../../../components/Notice.js';
 import PillButton from '../../../components/PillButton.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
-import { newId } from '../../../services/newId.js';
 import { useRecords } from '../../../store/hooks.js';
 import { typedLine } from './typedLines.js';
 import JobStatus from '../ai/JobStatus.js';
@@ -21,7 +20,7 @@ export default function RecipeSuggestion({ form, dish }) {
         const question = { title: t('ai.replaceTitle'), text: t('ai.replaceText'), confirmTitle: t('ai.replace') };
         if (form.getValues('lines').length > 0 && !(await ask(question))) return;
         form.setValue('source', { estimate, name_en: based_on, name_mr: based_on_mr });
-        form.setValue('lines', inOwnIngredients(records, lines, newId).map(typedLine));
+        form.setValue('lines', inOwnIngredients(records, lines).map(typedLine));
     });
     const suggest = () => job.start(() => ({ kind: 'ingredients', payload: recipeRequest(dish) }));
     const name = format.name(source);

@@ -1,6 +1,6 @@
 import { saveIngredient } from '../../../commands/stock.js';
 import LinkField from '../../../forms/LinkField.js';
-import { nameInputs } from '../../../pages/names.js';
+import { nameInputs } from '../../../forms/nameInputs.js';
 import { newVendorForm } from '../../books/vendors/inputs.js';
 
 export const ingredientForm = (t) => ({

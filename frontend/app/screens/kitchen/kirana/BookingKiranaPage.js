@@ -1,30 +1,36 @@
+import { platesOf } from '@catering/domain/rules/bill.js';
 import { customerOf } from '@catering/domain/rules/customers.js';
+import { kiranaOf } from '@catering/domain/rules/kirana.js';
 import { hasUsedStock } from '@catering/domain/rules/requirements.js';
 import { useMemo } from 'react';
 import Notice from '../../../components/Notice.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
-import { useRecords } from '../../../store/hooks.js';
 import MissingPage from '../../../pages/MissingPage.js';
+import { useRecords } from '../../../store/hooks.js';
 import KiranaList from './KiranaList.js';
+import RequirementPage from './RequirementPage.js';
 
-export default function BookingKiranaPage({ route }) {
+export default function BookingKiranaPage(props) {
+    const booking = useRecords().get('booking', props.route.params.bookingId);
+    if (!booking) return <MissingPage />;
+    return booking.party_brings_kirana ? <RequirementPage {...props} /> : <OwnersList booking={booking} />;
+}
+
+function OwnersList({ booking }) {
     const { t, format } = useLanguage();
     const records = useRecords();
-    const booking = records.get('booking', route.params.bookingId);
-    // Its groceries have already left the godown, and would be counted twice.
-    const isUsed = !!booking && hasUsedStock(records, booking);
-    const bookings = useMemo(() => (booking && !isUsed ? [booking] : []), [booking, isUsed]);
-    if (!booking) return <MissingPage />;
+    const kirana = useMemo(() => kiranaOf(records, [booking]), [records, booking]);
     const days = format.day(booking.event_date);
+    const plates = platesOf(records, booking);
 
     return (
-        <KiranaList bookings={bookings} days={days}>
+        <KiranaList kirana={kirana} which={{ id: booking.id }} days={days}>
             <Notice
                 icon="calendar"
                 title={customerOf(records, booking).name}
-                text={`${days} · ${t('bookings.plates', { count: booking.headcount })}`}
+                text={plates > 0 ? `${days} · ${t('bookings.plates', { count: plates })}` : days}
             />
-            {isUsed && <Notice tone="success" text={t('kirana.stockUsed')} />}
+            {hasUsedStock(records, booking) && <Notice tone="success" text={t('kirana.stockUsed')} />}
             {booking.status === 'cancelled' && <Notice text={t('kirana.cancelled')} />}
         </KiranaList>
     );

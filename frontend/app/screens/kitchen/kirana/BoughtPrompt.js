@@ -1,5 +1,5 @@
 import { quantity, required } from '@catering/domain/records/fields.js';
-import { recordPurchases } from '../../../commands/stock.js';
+import { recordPurchases } from '../../../commands/purchases.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import FormField from '../../../forms/FormField.js';
 import FormPrompt from '../../../forms/FormPrompt.js';
@@ -13,8 +13,11 @@ export default function BoughtPrompt({ lines, onBought, onClose }) {
     const byIngredient = (valueOf) => Object.fromEntries(lines.map((line) => [line.ingredient.id, valueOf(line)]));
     const form = usePromptForm({
         fields: byIngredient(() => BOUGHT),
-        record: byIngredient((line) => line.shortfall),
-        commandOf: recordPurchases,
+        record: byIngredient((line) => (line.buy ?? line.shortfall) || null),
+        commandOf: (bought) =>
+            recordPurchases(
+                lines.map(({ ingredient: { id }, fresh }) => ({ ingredient_id: id, qty: bought[id], fresh })),
+            ),
         onClose() {
             onBought();
             onClose();

@@ -1,11 +1,12 @@
-import { confirmedBetween } from '@catering/domain/rules/kirana.js';
+import { platesOf } from '@catering/domain/rules/bill.js';
+import { confirmedBetween, kiranaOf } from '@catering/domain/rules/kirana.js';
 import { addDays } from '@catering/domain/values/day.js';
 import { useMemo } from 'react';
 import Notice from '../../../components/Notice.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
-import { useRecords, useToday } from '../../../store/hooks.js';
-import DayRange from '../../../parts/DayRange.js';
 import { dayIn } from '../../../pages/linkParameters.js';
+import DayRange from '../../../parts/DayRange.js';
+import { useRecords, useToday } from '../../../store/hooks.js';
 import KiranaList from './KiranaList.js';
 
 const REST_OF_A_WEEK = 6;
@@ -17,13 +18,21 @@ export default function RangeKiranaPage({ route, navigation }) {
     const from = dayIn(route.params?.from) ?? today;
     const to = dayIn(route.params?.to) ?? addDays(from, REST_OF_A_WEEK);
     const bookings = useMemo(() => confirmedBetween(records, from, to), [records, from, to]);
-    const plates = bookings.reduce((sum, { headcount }) => sum + headcount, 0);
-    const events = `${t('kirana.events', { count: bookings.length })} · ${t('bookings.plates', { count: plates })}`;
+    const kirana = useMemo(() => kiranaOf(records, bookings), [records, bookings]);
+    const { counted } = kirana;
+    const plates = counted.reduce((sum, booking) => sum + platesOf(records, booking), 0);
+    const labourOnly = bookings.filter((booking) => booking.party_brings_kirana).length;
+    const facts = [
+        bookings.length === 0 && t('kirana.noEvents'),
+        counted.length > 0 && t('kirana.events', { count: counted.length }),
+        plates > 0 && t('bookings.plates', { count: plates }),
+        labourOnly > 0 && t('kirana.labourOnlyLeftOut', { count: labourOnly }),
+    ];
 
     return (
-        <KiranaList bookings={bookings} days={t('kirana.range', { from, to })}>
+        <KiranaList kirana={kirana} which={{ id: 'range', from, to }} days={t('kirana.range', { from, to })}>
             <DayRange optional={false} from={from} to={to} onChange={navigation.setParams} />
-            <Notice icon="calendar" text={bookings.length > 0 ? events : t('kirana.noEvents')} />
+            <Notice icon="calendar" text={facts.filter(Boolean).join(' · ')} />
         </KiranaList>
     );
 }

@@ -1,17 +1,21 @@
-import { hasUsedStock, requirementOf } from '@catering/domain/rules/requirements.js';
+import { platesOf } from '@catering/domain/rules/bill.js';
+import { fullListOf } from '@catering/domain/rules/kirana.js';
+import { hasUsedStock } from '@catering/domain/rules/requirements.js';
+import { statusOf } from '@catering/domain/rules/status.js';
 import { postStockUse } from '../../../commands/stock.js';
 import Notice from '../../../components/Notice.js';
 import Panel from '../../../components/Panel.js';
 import PillButton from '../../../components/PillButton.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
-import { useRecords } from '../../../store/hooks.js';
-import BookingTabs from '../../../parts/BookingTabs.js';
-import useAskingIfNegative from '../godown/useAskingIfNegative.js';
 import MissingPage from '../../../pages/MissingPage.js';
 import Page from '../../../pages/Page.js';
 import useAction from '../../../pages/useAction.js';
-import MissingRecipes from './MissingRecipes.js';
+import BookingTabs from '../../../parts/BookingTabs.js';
+import { useRecords } from '../../../store/hooks.js';
+import useAskingIfNegative from '../godown/useAskingIfNegative.js';
+import ListGaps from './ListGaps.js';
 import NeededList from './NeededList.js';
+import TakenPanel from './TakenPanel.js';
 
 export default function RequirementPage({ route, navigation }) {
     const { t, format } = useLanguage();
@@ -21,37 +25,47 @@ export default function RequirementPage({ route, navigation }) {
     const records = useRecords();
     const booking = records.get('booking', bookingId);
     if (!booking) return <MissingPage />;
-    const { lines, missing } = requirementOf(records, [booking]);
+    const list = fullListOf(records, booking);
+    const plates = platesOf(records, booking);
+    const status = statusOf(records, booking);
     const isUsed = hasUsedStock(records, booking);
-    const isCancelled = booking.status === 'cancelled';
-    const compare = () => navigation.navigate('BookingKirana', { bookingId });
+    const isLabourOnly = booking.party_brings_kirana;
+    const takeStock = () => act(asking(postStockUse)({ id: bookingId }), t('common.saved'));
+    const nextStep = isLabourOnly
+        ? {
+              icon: 'share-android',
+              title: t('kirana.sendToParty'),
+              onPress: () => navigation.navigate('Paper', { bookingId, kind: 'kirana' }),
+          }
+        : {
+              icon: 'checklist',
+              title: t('kirana.compare'),
+              onPress: () => navigation.navigate('BookingKirana', { bookingId }),
+          };
 
     return (
         <Page
             title={format.eventName(booking)}
-            footer={
-                !isCancelled && !isUsed && <PillButton icon="checklist" title={t('kirana.compare')} onPress={compare} />
-            }
+            footer={status !== 'cancelled' && !isUsed && <PillButton {...nextStep} />}
         >
             <BookingTabs bookingId={bookingId} current="BookingIngredients" />
-            {isCancelled && <Notice text={t('kirana.cancelled')} />}
-            {isUsed && <Notice tone="success" text={t('kirana.stockUsed')} />}
-            {booking.status === 'completed' && !isUsed && lines.length > 0 && (
+            {status === 'cancelled' && <Notice text={t('kirana.cancelled')} />}
+            {status !== 'cancelled' && isLabourOnly && <Notice tone="info" text={t('kirana.labourOnly')} />}
+            {status === 'completed' && !isUsed && !isLabourOnly && list.lines.length > 0 && (
                 <Notice text={t('kirana.stockNotUsed')}>
-                    <PillButton
-                        compact
-                        variant="outlined"
-                        title={t('kirana.useStock')}
-                        onPress={() => act(asking(postStockUse)({ id: bookingId }), t('common.saved'))}
-                    />
+                    <PillButton compact variant="outlined" title={t('kirana.useStock')} onPress={takeStock} />
                 </Notice>
             )}
-            {lines.length > 0 && (
-                <Panel title={t('kirana.neededFor', { count: booking.headcount })} icon="beaker">
-                    <NeededList lines={lines} />
+            {isUsed && <TakenPanel booking={booking} onMatch={takeStock} />}
+            {!isUsed && list.lines.length > 0 && (
+                <Panel
+                    title={plates > 0 ? t('kirana.neededFor', { count: plates }) : t('ingredients.title')}
+                    icon="beaker"
+                >
+                    <NeededList lines={list.lines} />
                 </Panel>
             )}
-            <MissingRecipes missing={missing} />
+            <ListGaps list={list} />
         </Page>
     );
 }

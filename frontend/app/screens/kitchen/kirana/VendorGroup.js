@@ -41,13 +41,14 @@ export default function VendorGroup({ title, lines, days, tickedIds, onToggle })
     );
 }
 
-function KiranaLine({ line: { ingredient, needed, inStock, shortfall }, isTicked, onToggle }) {
+function KiranaLine({ line: { ingredient, needed, inStock, left, shortfall }, isTicked, onToggle }) {
     const { t, format } = useLanguage();
     const inUnit = (amount) => format.quantity(amount, ingredient.unit);
+    const figures = { needed: inUnit(needed), inStock: inUnit(inStock), left: inUnit(left) };
     return (
         <ListRow
             title={format.name(ingredient)}
-            detail={t('kirana.lineDetail', { needed: inUnit(needed), inStock: inUnit(inStock) })}
+            detail={left === inStock ? t('kirana.lineDetail', figures) : t('kirana.lineAfterEarlier', figures)}
             value={inUnit(shortfall)}
             checked={isTicked}
             onPress={() => onToggle(ingredient.id)}

@@ -13,6 +13,7 @@ export default function DishPage({ route }) {
             id={id}
             title={id ? t('table.menu_item') : t('menu.addDish')}
             inputs={[...dishInputs(t), { name: 'photo_key', label: t('photos.dish'), as: PhotoField }]}
+            anotherKeeps={['category_id', 'veg']}
             renderMore={() => id && <RecipeSummary dishId={id} />}
         />
     );

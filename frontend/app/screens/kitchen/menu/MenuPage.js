@@ -3,6 +3,7 @@ import { useLanguage } from '../../../i18n/useLanguage.js';
 import HeaderPill from '../../../pages/HeaderPill.js';
 import CategoryList from './CategoryList.js';
 import DishList from './DishList.js';
+import MenuActions from './MenuActions.js';
 import PackageList from './PackageList.js';
 
 const LISTS = { categories: CategoryList, items: DishList, packages: PackageList };
@@ -24,5 +25,5 @@ export default function MenuPage({ navigation, route }) {
     const upload = (
         <HeaderPill icon="device-camera" title={t('ai.menuUpload')} onPress={() => navigation.navigate('MenuUpload')} />
     );
-    return <List title={t('menu.title')} tabs={tabs} actions={upload} />;
+    return <List title={t('menu.title')} tabs={tabs} header={<MenuActions />} actions={upload} />;
 }

@@ -21,10 +21,12 @@ export default function PackageDishes({
     const records = useRecords();
     const [isChoosing, setChoosing] = useState(false);
     const chosen = value.map((id) => records.stored('menu_item', id)).filter(Boolean);
+    // An archived dish stays in sight, but new bookings do not get it.
+    const offered = chosen.filter((dish) => !dish.archived);
     const toggle = (id) => onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id]);
 
     return (
-        <Panel title={t('tableCount.menu_item', { count: chosen.length })} icon="book" flush>
+        <Panel title={t('tableCount.menu_item', { count: offered.length })} icon="book" flush>
             {dishesByCategory(records, chosen)
                 .flatMap((group) => group.dishes)
                 .map((dish) => (
@@ -42,10 +44,10 @@ export default function PackageDishes({
                     />
                 ))}
             <View className="gap-3 p-4">
-                {chosen.length > 0 && (
+                {offered.length > 0 && (
                     <FactRow
                         label={t('menu.sumOfDishes')}
-                        value={format.money(sumMoney(chosen, (dish) => dish.price_per_plate))}
+                        value={format.money(sumMoney(offered, (dish) => dish.price_per_plate))}
                     />
                 )}
                 <FieldFrame error={error}>

@@ -1,4 +1,5 @@
 import { offeredDishIds } from '@catering/domain/rules/bookingMenu.js';
+import { fillChoices, todaysChoices } from '@catering/domain/rules/packageChoices.js';
 import { ascending } from '@catering/domain/rules/sorting.js';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
@@ -19,6 +20,15 @@ export default function PackageList(pageProps) {
     const records = useRecords();
     const packages = useMemo(() => [...records.all('package')].sort(CHEAPEST_FIRST), [records]);
 
+    function contentsOf({ id }) {
+        const count = offeredDishIds(records, id).length;
+        const { choices } = fillChoices(records, todaysChoices(records, id), []);
+        return [
+            ...(count > 0 || choices.length === 0 ? [t('tableCount.menu_item', { count })] : []),
+            ...choices.map(({ category, count: number }) => t('menu.anyOf', { category, number })),
+        ].join(' · ');
+    }
+
     return (
         <ListPage
             {...pageProps}
@@ -28,11 +38,7 @@ export default function PackageList(pageProps) {
             renderRow={(row) => (
                 <ListRow
                     title={format.name(row)}
-                    detail={
-                        row.archived
-                            ? t('common.archived')
-                            : t('tableCount.menu_item', { count: offeredDishIds(records, row.id).length })
-                    }
+                    detail={row.archived ? t('common.archived') : contentsOf(row)}
                     value={format.money(row.price_per_plate)}
                     valueDetail={t('menu.aPlate')}
                     onPress={() => navigation.navigate('Package', { packageId: row.id })}

@@ -1,7 +1,7 @@
 import { saveCategory } from '../../../commands/menu.js';
 import ChoiceField from '../../../components/fields/ChoiceField.js';
 import LinkField from '../../../forms/LinkField.js';
-import { nameInputs } from '../../../pages/names.js';
+import { nameInputs } from '../../../forms/nameInputs.js';
 
 export const categoryForm = (t) => ({
     title: t('menu.addCategory'),

@@ -9,6 +9,7 @@ export default [
         tab: { icon: 'book', titleKey: 'menu.title' },
         load: () => require('./MenuPage.js').default,
     },
+    { name: 'MissingNames', path: 'menu/names', load: () => require('./MissingNamesPage.js').default },
     { name: 'NewCategory', path: 'menu/categories/new', load: category },
     { name: 'Category', path: 'menu/categories/:categoryId', load: category },
     { name: 'NewDish', path: 'menu/items/new', load: dish },

@@ -1,0 +1,40 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { kiranaOf } from '@catering/domain/rules/kirana.js';
+import { category_id, dish, kitchen, plainDish } from '../../../tests/support/kitchen.js';
+import { languageKit } from '../i18n/languageKit.js';
+import { kiranaPaper, partyKiranaPaper } from './kirana.js';
+
+const kit = languageKit({ language: 'en' });
+const package_id = '00000000-0000-4000-8000-000000000001';
+
+const withGaps = (booking) =>
+    kitchen({
+        bookings: [{ package_id, package_price: 300, ...booking }],
+        more: ([booking_id]) => ({
+            package: [{ id: package_id, name: 'Gold' }],
+            package_choice: [{ package_id, category_id, count: 4 }],
+            booking_item: [{ booking_id, menu_item_id: plainDish }],
+            booking_line: [
+                { booking_id, unit: 'pcs', qty: 51, rate: 20, name_en: 'Modak' },
+                { booking_id, unit: 'kg', qty: 2, rate: 900, menu_item_id: dish, sort: 1 },
+            ],
+        }),
+    });
+const GAPS =
+    /Recipe missing\W+Jeera rice\s+\W*Not counted\W+Modak and Masale bhat\s+\W*Still to choose.*\W+Rice: 2 more/;
+
+test("the owner's list has the shortfall, and names what it leaves out", async () => {
+    const { phone, at } = await withGaps();
+    const { records } = phone;
+    const { text } = kiranaPaper({ records, kit }, { ...kiranaOf(records, [at()]), days: '9 May' });
+    assert.match(text, /Rice: 12.0 kg/);
+    assert.match(text, GAPS);
+});
+
+test("a labour-only party's list has all that is needed, whatever the godown holds", async () => {
+    const { phone, at } = await withGaps({ party_brings_kirana: true });
+    const { text } = partyKiranaPaper({ records: phone.records, kit, booking: at() });
+    assert.match(text, /Patil.*9 May 2027.*350.*Rice: 42.0 kg/s);
+    assert.match(text, GAPS);
+});

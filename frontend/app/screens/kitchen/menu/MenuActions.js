@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView } from 'react-native';
+import PillButton from '../../../components/PillButton.js';
+import { useLanguage } from '../../../i18n/useLanguage.js';
+import useMissingNames from './useMissingNames.js';
+
+/** What can be done with the whole menu, on one sideways line so that the list stays in view. */
+export default function MenuActions() {
+    const { t } = useLanguage();
+    const navigation = useNavigation();
+    const lacksNames = useMissingNames().length > 0;
+    const actions = [lacksNames && { route: 'MissingNames', icon: 'globe', title: t('menu.missingNames') }];
+
+    return (
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            className="-mx-5 shrink-0 grow-0"
+            contentContainerClassName="gap-2 px-5"
+        >
+            {actions.filter(Boolean).map(({ route, ...button }) => (
+                <PillButton
+                    key={route}
+                    compact
+                    variant="outlined"
+                    {...button}
+                    onPress={() => navigation.navigate(route)}
+                />
+            ))}
+        </ScrollView>
+    );
+}
