@@ -3,6 +3,7 @@ import { customerOf } from '@catering/domain/rules/customers.js';
 import { fullListOf } from '@catering/domain/rules/kirana.js';
 import { sortByText } from '@catering/domain/values/sortByText.js';
 import { makePaper } from './makePaper.js';
+import { inOneLanguage } from './oneLanguage.js';
 
 /** Kirana lines as `[{ vendor, title, lines }]` by their ingredient's usual vendor, those with none last. */
 export function byVendor({ records, kit: { t, format } }, lines) {
@@ -28,7 +29,8 @@ export const amountWords = ({ format }, { ingredient, shortfall, buy = shortfall
         .filter(Boolean)
         .join(' + ');
 
-export const choiceWords = ({ t }, { category, left }) => t('kirana.openChoice', { category, number: left });
+export const choiceWords = ({ t, format }, { category, left }) =>
+    t('kirana.openChoice', { name: format.name(category), number: left });
 
 /** The section that says what a list leaves out. */
 function gapsSection({ records, kit }, { missing = [], uncounted = [], openChoices = [] }) {
@@ -63,10 +65,11 @@ export function kiranaPaper(context, { title = context.kit.t('kirana.title'), da
 }
 
 /** All that a booking needs, for the party that brings it. The owner's godown and vendors are no part of it. */
-export function partyKiranaPaper(context) {
+export const partyKiranaPaper = inOneLanguage((context) => {
     const { records, kit, booking } = context;
     const { t, format } = kit;
     const { lines, ...gaps } = fullListOf(records, booking);
+    if (booking.status === 'cancelled') return null;
     const customer = customerOf(records, booking).name;
     const plates = platesOf(records, booking);
     const rows = sortByText(lines, (line) => format.name(line.ingredient)).map(({ ingredient, needed }) => ({
@@ -77,10 +80,10 @@ export function partyKiranaPaper(context) {
         title: t('kirana.title'),
         about: [customer],
         facts: [
-            { label: t('table.customer'), value: customer },
+            { label: t('papers.customer'), value: customer },
             { label: format.eventName(booking), value: format.longDay(booking.event_date) },
             { label: t('kirana.plates'), value: plates > 0 && format.number(plates) },
         ],
         sections: [{ heading: t('kirana.toBring'), blocks: [{ kind: 'figures', rows }] }, gapsSection(context, gaps)],
     });
-}
+});

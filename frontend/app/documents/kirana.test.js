@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { kiranaOf } from '@catering/domain/rules/kirana.js';
-import { category_id, dish, kitchen, plainDish } from '../../../tests/support/kitchen.js';
+import { category_id, dish, kitchen, plainDish, rice } from '../../../tests/support/kitchen.js';
 import { languageKit } from '../i18n/languageKit.js';
 import { kiranaPaper, partyKiranaPaper } from './kirana.js';
 
@@ -34,7 +34,10 @@ test("the owner's list has the shortfall, and names what it leaves out", async (
 
 test("a labour-only party's list has all that is needed, whatever the godown holds", async () => {
     const { phone, at } = await withGaps({ party_brings_kirana: true });
-    const { text } = partyKiranaPaper({ records: phone.records, kit, booking: at() });
+    const paperIn = (language) =>
+        partyKiranaPaper({ records: phone.records, kit: languageKit({ language }), booking: at() });
+    const { text } = paperIn('en');
+    assert.deepEqual(paperIn('mr').foreign.menuIds.sort(), [category_id, dish, plainDish, rice].sort());
     assert.match(text, /Patil.*9 May 2027.*350.*Rice: 42.0 kg/s);
     assert.match(text, GAPS);
 });

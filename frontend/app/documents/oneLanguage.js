@@ -5,7 +5,7 @@ import { latinDigits } from '@catering/domain/values/digits.js';
 import { hasDevanagari } from '@catering/domain/values/plainText.js';
 import { standardText } from '@catering/domain/values/standardText.js';
 
-const MENU_TABLES = ['menu_item', 'category', 'package'];
+const MENU_TABLES = ['menu_item', 'category', 'package', 'ingredient'];
 
 const WORD_WITHOUT_LATIN = /(^|\s)[^a-z\s]+(?=\s|$)/gi;
 

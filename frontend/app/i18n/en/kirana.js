@@ -33,7 +33,7 @@ export default {
     'kirana.needsPlates': 'Say how many plates it makes.',
     'kirana.needsDish': 'It is not a dish from your menu, so it has no recipe.',
     'kirana.openChoices': 'Still to choose, so not counted',
-    'kirana.openChoice': '{{category, name}}: {{number, number}} more',
+    'kirana.openChoice': '{{name}}: {{number, number}} more',
     'kirana.taken': 'Taken from the godown',
     'kirana.needsNow': 'Now works out to {{amount}}',
     'kirana.takenDiffers': 'The plates, dishes or recipes have changed since this was taken.',

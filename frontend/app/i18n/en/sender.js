@@ -12,6 +12,7 @@ export default {
     'sender.none.receipt': 'There is no payment to give a receipt for',
     'sender.none.reminder': 'Nothing is due on this booking',
     'sender.none.sheet': 'A cancelled booking or an old balance has no sheet',
+    'sender.none.kirana': 'A cancelled booking needs no ingredients',
     'sender.none.daySheet': 'No event is confirmed on this day',
     'sender.none.packages': 'Add a package in Menu to send its rate',
     'sender.none.menu': 'Add dishes in Menu to send their rates',

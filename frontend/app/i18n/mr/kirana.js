@@ -33,7 +33,7 @@ export default {
     'kirana.needsPlates': 'यात किती ताटे होतात ते भरा.',
     'kirana.needsDish': 'हा तुमच्या मेनूमधला पदार्थ नाही, म्हणून त्याचे प्रमाण नाही.',
     'kirana.openChoices': 'निवड बाकी, म्हणून धरलेले नाही',
-    'kirana.openChoice': '{{category, name}}: अजून {{number, number}}',
+    'kirana.openChoice': '{{name}}: अजून {{number, number}}',
     'kirana.taken': 'गोडाऊनमधून वजा केलेले',
     'kirana.needsNow': 'आताच्या हिशोबाने {{amount}}',
     'kirana.takenDiffers': 'माल वजा केल्यानंतर ताटे, पदार्थ किंवा प्रमाण बदलले आहे.',

@@ -12,6 +12,7 @@ export default {
     'sender.none.receipt': 'पावती देण्यासाठी जमा रक्कम नाही',
     'sender.none.reminder': 'या बुकिंगचे काहीही येणे बाकी नाही',
     'sender.none.sheet': 'रद्द बुकिंगचे किंवा जुन्या बाकीचे पत्रक नसते',
+    'sender.none.kirana': 'रद्द केलेल्या बुकिंगला साहित्य लागत नाही',
     'sender.none.daySheet': 'या दिवशी एकही कार्यक्रम पक्का नाही',
     'sender.none.packages': 'दरपत्रकासाठी आधी मेनूमध्ये पॅकेज जोडा',
     'sender.none.menu': 'दरपत्रकासाठी आधी मेनूमध्ये पदार्थ जोडा',

@@ -1,6 +1,7 @@
 import { customerOf } from '@catering/domain/rules/customers.js';
 import { functionsOf, quotationOf } from '@catering/domain/rules/occasion.js';
 import { latestReceipt, paymentsOn } from '@catering/domain/rules/payments.js';
+import { partyKiranaPaper } from '../../../documents/kirana.js';
 import { quotationPaper } from '../../../documents/quotation.js';
 import { receiptPaper } from '../../../documents/receipt.js';
 import { reminderMessage } from '../../../documents/reminder.js';
@@ -17,6 +18,7 @@ const PAPERS = {
     receipt: receiptPaper,
     reminder: reminderMessage,
     sheet: sheetPaper,
+    kirana: partyKiranaPaper,
 };
 
 export default function PaperPage({ route }) {

@@ -2,14 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
 import PillButton from '../../../components/PillButton.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
+import { useRecords } from '../../../store/hooks.js';
 import useMissingNames from './useMissingNames.js';
 
 /** What can be done with the whole menu, on one sideways line so that the list stays in view. */
 export default function MenuActions() {
     const { t } = useLanguage();
     const navigation = useNavigation();
+    const records = useRecords();
+    const hasMenu = records.all('menu_item').length + records.all('package').length > 0;
     const lacksNames = useMissingNames().length > 0;
-    const actions = [lacksNames && { route: 'MissingNames', icon: 'globe', title: t('menu.missingNames') }];
+    const actions = [
+        hasMenu && { route: 'RateCard', icon: 'share-android', title: t('sender.title.rateCard') },
+        lacksNames && { route: 'MissingNames', icon: 'globe', title: t('menu.missingNames') },
+    ];
 
     return (
         <ScrollView
