@@ -1,4 +1,4 @@
-import { keyReaderFor } from '@catering/domain/values/search.js';
+import { keyReaderFor } from '@catering/domain/values/searchKeys.js';
 import { useEffect } from 'react';
 
 const AFTER_OPENING_MS = 200;

@@ -1,5 +1,5 @@
+import table from '#domain/values/food/ingredients.js';
 import { nameFinder } from '#domain/values/sameName.js';
-import table from './data/ingredients.js';
 import { listIn, rowsIn } from './readData.js';
 
 // A litre counts as a kilogram: near enough to compare portions.

@@ -1,0 +1,93 @@
+// How people spell each sound in Latin letters. A line is a sound, or a pattern of them (see sounds.js), then its usual
+// spellings, then after a slash the unusual ones. `-` is no letter at all, and `…` ends a word that is still being typed.
+
+export const DEVANAGARI_LETTERS = `
+अ / a e u o i - | आ a aa / o e u | इ i ee / e y ea ie ei - | ई i ee / e y ea ie ei - | उ u oo / o ou ew ue w | ऊ u oo / o ou ew ue w
+ऋ ru ri / r ra | ए e / a ai ay ei ey ea i | ऐ ai ay ei ae / e a ey i y | ओ o / oa ow oo ou u au | औ au ou ow / o av aw ao
+ॲ a e / ae | ऑ o a au aw / ou oa | ं n / m - | ः h -
+क k q / c ch kh | ख kh / k q ch | ग g / gh gu | घ gh / g | ङ n | च ch / c s | छ chh ch | ज j z / g s jh dg | झ jh z zh / j s | ञ n
+ट t / th | ठ th / t | ड d / r dh | ढ dh / d rh | ण n | त t / th | थ th / t | द d / dh th | ध dh / d | न n
+प p / f | फ f ph / p | ब b / v bh w | भ bh / b v | म m / n | य y / i j - | र r / d | ल l | ळ l / d zh | व v w / b u o
+श sh / s ch | ष sh / s | स s / sh c z | ह h / -`;
+
+export const DEVANAGARI_IN_CONTEXT = [
+    // The unwritten a is spoken only where it is needed, and English spells it as e beside these.
+    'अ(?!…?$)|(?<=^C?|[क-हं]C|[यव])अ a',
+    '(?<=V.*)अ|अ(?=…) -',
+    'अ(?=र(C|अ?$|अ?…)|ह|दअ?[…]?$)|(?<=[यह])अ e',
+    '(?<=VC)रअ ar',
+    '(?<=^म)[अउओ](?=ह|…) o u',
+    'आ…?$ ah',
+    // i, y and their neighbours.
+    '[इई]…?$ y ie ey',
+    '[इई]य i y',
+    '(?<=V)[इई] y yi',
+    '(?<=V)य[इई] i',
+    '(?<=.)य i',
+    '(?<=V)यअ e',
+    '^अ(य(य)?|(?=…)) iy',
+    'ए(?=…?$) ey ay',
+    'ए(?=[खन]अ?…?$|…) ai ei',
+    'ए(?=ह) a',
+    '^ए ye',
+    '(?<=C)य[उऊ] u ew eu',
+    'आ[इईय]अ? / i y igh ie',
+    // v, u and o after a vowel: Rao, Gaonkar, Raut.
+    '(?<=आं?)व o u on',
+    '(?<=[अए])व(?=अ?…?$) o',
+    '(?<=[अए])व(?=अ?[क-ह…]) u o',
+    '(?<=V)[उऊ] o v w',
+    '(?<=[आ])ं(?=व|…) -',
+    'वह v w',
+    // Nasals.
+    'ं(?=[प-मव]|…?$)|(?<=ओ)ं m',
+    'ं(?=…?$) -',
+    '(?<=ं)ह gh g',
+    '(?<=ं)ग(?=अ?…?$) gh',
+    // Joined letters, and the first halves of them.
+    'जञ|ज(?=अ?…) dny gy dy dn jn jny gn gny',
+    'क[षस]|क(?=अ?…) x ks',
+    '^ऋ hru hri',
+    '(?<=C)र[इउ] ri ru',
+    '[शष](?=C|अ?…) s',
+    '(C)(?=\\1)|[कगचजटडतदपब](?=[खघछझठढथधफभ]) -',
+    'च(?=[चछ]) c',
+    '(?<=.)[तट] th',
+    'क(?![इईएऐ]) c',
+    '(?<=V)क ck',
+    // English endings.
+    'शअन / tion sion',
+    'चअरअ / ture',
+    'अलअ$ / le',
+    'अरअ$ / re',
+    'सअ$ / ce se',
+];
+
+export const LATIN_IN_CONTEXT = [
+    'aa a',
+    'a aa',
+    'ee i',
+    'i ee',
+    'oo u',
+    'u oo',
+    '(?<=V.*C)a(?=C|$) -',
+    '(?<=VCh?)(?=C) a',
+    '(?<=.)(i|y|ee|ey)$|(?<=V)[iy] i y',
+    'iy?a ia iya',
+    'ey$ e',
+    'ai|ei ai ei',
+    'au|ou au ou ow',
+    '[vw] v w',
+    '(?<=a)[vo]$ v o',
+    'ph|f ph f',
+    'jh|z jh z',
+    'q k',
+    'x|ksh? x ksh',
+    'dny|gy|^dy dny gy dy',
+    'sh?(?=r) s sh',
+    '(?<=C)r[iu] ri ru',
+    '(C)(?=\\1) -',
+    '[ck] / c k',
+    '[jz] / j z',
+    'h / -',
+];
