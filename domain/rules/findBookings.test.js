@@ -44,7 +44,7 @@ test("upcoming bookings start with today's, and hold nothing cancelled; an old b
     ]);
 });
 
-test('a name or a venue is found in either script', { todo: true }, () => {
+test('a name or a venue is found in either script', () => {
     for (const query of ['patil', 'पाटील', ' Sunita  PATIL ']) assert.deepEqual(found({ query }), PATIL, query);
     for (const query of ['shubham', 'शुभम']) assert.deepEqual(found({ query }), [['dinner'], ['last year']], query);
     assert.deepEqual(found({ query: 'जोशी' }), [['lunch', 'dinner'], [], ['called off', 'yesterday']]);
@@ -89,12 +89,12 @@ test('the search, the status and the range narrow together', () => {
     assert.deepEqual(found({ query: 'patil', status: 'enquiry', from: TODAY }), [['haldi'], []]);
 });
 
-test('the last digits of a number find it, also when they start with a zero', { todo: true }, () => {
+test('the last digits of a number find it, also when they start with a zero', () => {
     assert.deepEqual(found({ query: '09822', status: 'confirmed' }), [['dinner'], []]);
     assert.deepEqual(found({ query: '09822' }).flat().includes('patel'), false);
 });
 
-test('a true match in one list keeps loose ones out of the others', { todo: true }, () => {
+test('a true match in one list keeps loose ones out of the others', () => {
     assert.deepEqual(found({ query: 'पाटील', from: '2026-05-09' }), PATIL);
     const onlyPast = records.withRows({
         booking: ['haldi', 'wedding'].map((id) => ({ id, deleted_at: '2027-05-01T00:00:00Z' })),

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures.js';
-import { cardsOn, SEASON, TODAY, venuesOf } from './support/smallSeason.js';
+import { SEASON, TODAY, venuesOf } from './support/smallSeason.js';
 
 test.use({ today: TODAY });
 
@@ -8,14 +8,16 @@ test.beforeEach(async ({ page, signIn, seed }) => {
     await signIn(page, '/calendar');
 });
 
+// A day's box also says its plates, but starts with its weekday.
+const cardsOn = (page) => page.getByRole('button', { name: /₹.*\d plates/ });
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
-test('busy days are marked by status, and a day lists its events and plates', async ({ page }) => {
-    await expect(button(page, 'Sunday, 9 May 2027, Enquiry, Confirmed')).toBeVisible();
+test('busy days show their status and plates, and a day lists its events and plates', async ({ page }) => {
+    await expect(button(page, 'Sunday, 9 May 2027, Enquiry, Confirmed, 200 plates')).toHaveText(/^9\W*200$/);
     await expect(cardsOn(page)).toHaveText(venuesOf('lunch', 'dinner'));
     await expect(page.getByText('2 events · 200 plates')).toBeVisible();
 
-    await button(page, 'Friday, 21 May 2027, Confirmed').click();
+    await button(page, 'Friday, 21 May 2027, Confirmed, 500 plates').click();
     await expect(cardsOn(page)).toHaveText(venuesOf('wedding'));
     await expect(page.getByText('1 event · 500 plates')).toBeVisible();
 });
@@ -49,4 +51,15 @@ test('a booking starts on the tapped day', async ({ page }) => {
     await button(page, 'Book this day').click();
     await expect(page).toHaveURL('/bookings/new?day=2027-05-25');
     await expect(page.getByRole('button', { name: ': Tuesday, 25 May 2027' })).toBeVisible();
+});
+
+test('on a small phone nothing covers the day’s list, and the day’s sheet is below it', async ({ page }) => {
+    await page.setViewportSize({ width: 360, height: 640 });
+    const [book, card] = await Promise.all(
+        [button(page, 'Book this day'), cardsOn(page).first()].map((one) => one.boundingBox()),
+    );
+    expect(book.y + book.height).toBeLessThanOrEqual(card.y);
+    await expect(button(page, 'Book this day')).toBeInViewport({ ratio: 1 });
+    await button(page, "The day's sheet").click();
+    await expect(page).toHaveURL(new RegExp(TODAY));
 });

@@ -31,17 +31,19 @@ test.describe('with a season of bookings', () => {
         await signIn(page, '/bookings');
     });
 
-    test('upcoming come first, then the past newest first, each with its money', async ({ page }) => {
+    test('upcoming come first, then the past newest first, then the cancelled, each with its money', async ({
+        page,
+    }) => {
         await expect(cardsOn(page)).toHaveText([
             /Enquiry.*₹24,000.*120 plates\W*Datta Mandir/,
             /₹15,000 due.*Club House/,
-            /Cancelled.*₹20,000 kept/,
             /₹30,000.*Haldi.*₹1,30,000 due for all functions/,
             /₹2,00,000.*Wedding.*₹1,30,000 due for all functions/,
             /Enquiry.*₹80,000.*Reception · 200 plates\W*Lake View/,
             /10 Jan 2028/,
             /₹50,000.*₹30,000 overdue/,
             /1 Dec 2026.*Fully paid/,
+            /Cancelled.*₹20,000 kept/,
         ]);
     });
 
@@ -84,7 +86,7 @@ test.describe('with a season of bookings', () => {
         await page.getByRole('button', { name: 'By date' }).click();
         await choose('From', 15);
         await choose('To', 20);
-        await expect(cardsOn(page)).toHaveText(venuesOf('cancelled', 'haldi'));
+        await expect(cardsOn(page)).toHaveText(venuesOf('haldi', 'cancelled'));
         await choose('To', 14);
         await expect(page.getByRole('alert')).toHaveText(/before the first one/);
         await page.getByRole('button', { name: 'Any date' }).click();

@@ -43,7 +43,9 @@ async function walk(page, link, place) {
     await open(page, link);
     await expect(page.getByText('हे पान उघडता आले नाही')).toBeHidden();
     await inspect(page, place);
-    const home = page.url();
+    // A form's link gains the name of its draft once something is typed.
+    const here = () => page.url().replace(/[?&]draft=[^&]*/, '');
+    const home = here();
     const buttons = page.getByRole('button', { disabled: false });
     const pressed = new Set(['मागे जा']);
 
@@ -57,10 +59,10 @@ async function walk(page, link, place) {
         await buttons.nth(next).dispatchEvent('click');
         await page.waitForTimeout(SETTLE_MS);
         const hasDialog = await page.getByRole('dialog').count();
-        const hasLeft = page.url() !== home;
+        const hasLeft = here() !== home;
         if (hasDialog || !hasLeft) await inspect(page, `${place} ${pressed.size}`);
         if (hasDialog || hasLeft) await open(page, link);
-        if (page.url() !== home) return;
+        if (here() !== home) return;
     }
 }
 

@@ -45,21 +45,17 @@ async function family(t) {
 
 const onBoth = (value) => [value, value];
 
-test(
-    'a mistyped number that is corrected never hands a booking to the person who has it',
-    { todo: true },
-    async (t) => {
-        const { a, b, book, holders, syncAll } = await family(t);
-        const first = await book(a, { customer_name: 'Ramesh', customer_phone: '9200000002' });
-        await a.run(saveCustomer({ id: a.records.get('booking', first).customer_id, fields: { phone: '9200000003' } }));
-        const second = await book(b, { customer_name: 'Suresh', customer_phone: '9200000002' });
-        await syncAll();
-        assert.deepEqual(holders(first, second), onBoth(['Ramesh', 'Suresh']));
-        assert.equal(customerWithPhone(b.records, '9200000003').name, 'Ramesh');
-    },
-);
+test('a mistyped number that is corrected never hands a booking to the person who has it', async (t) => {
+    const { a, b, book, holders, syncAll } = await family(t);
+    const first = await book(a, { customer_name: 'Ramesh', customer_phone: '9200000002' });
+    await a.run(saveCustomer({ id: a.records.get('booking', first).customer_id, fields: { phone: '9200000003' } }));
+    const second = await book(b, { customer_name: 'Suresh', customer_phone: '9200000002' });
+    await syncAll();
+    assert.deepEqual(holders(first, second), onBoth(['Ramesh', 'Suresh']));
+    assert.equal(customerWithPhone(b.records, '9200000003').name, 'Ramesh');
+});
 
-test('one person entered on two phones is offered for merging, and then has one account', { todo: true }, async (t) => {
+test('one person entered on two phones is offered for merging, and then has one account', async (t) => {
     const { a, b, book, names, syncAll } = await family(t);
     const first = await book(a, { customer_name: 'Ramesh', customer_phone: '9200000002' });
     await book(b, { customer_name: 'रमेश', customer_phone: '9200000002', advance: '4000' });

@@ -87,8 +87,8 @@ function DayCell({ day, isToday, isChosen, statuses = [], plates = 0, onChoose }
                     </View>
                     <Words
                         variant="tiny"
-                        tone="canvas"
-                        className="-mt-0.5 self-stretch overflow-hidden rounded-md bg-brand text-center"
+
+                        className="-mt-0.5 self-stretch overflow-hidden rounded-md bg-highlight text-center"
                     >
                         {plates > MOST_IN_FULL
                             ? t('calendar.thousands', { number: Math.round(plates / 1000) })

@@ -1,3 +1,5 @@
+import { NavigationRouteContext, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useContext } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useFeedback } from '../components/feedback.js';
 import Prompt from '../components/Prompt.js';
@@ -17,6 +19,7 @@ export default function FormPrompt({
     const { t } = useLanguage();
     const { ask } = useFeedback();
     const { isDirty } = useFormState({ control: form.control });
+    const isOnScreen = !!useContext(NavigationRouteContext);
 
     // A stray tap beside the dialog must not throw typing away.
     async function dismiss() {
@@ -29,14 +32,24 @@ export default function FormPrompt({
     }
 
     return (
-        <Prompt
-            title={title}
-            text={text}
-            onClose={dismiss}
-            actions={[{ title: saveTitle ?? t('common.save'), variant, onPress: form.submit }]}
-        >
-            {children}
-            <FormFault form={form} />
-        </Prompt>
+        <>
+            {isOnScreen && isDirty && <BackDismisses form={form} onDismiss={dismiss} />}
+            <Prompt
+                title={title}
+                text={text}
+                onClose={dismiss}
+                actions={[{ title: saveTitle ?? t('common.save'), variant, onPress: form.submit }]}
+            >
+                {children}
+                <FormFault form={form} />
+            </Prompt>
+        </>
     );
+}
+
+// A browser's Back would take the screen, and the typing with it. It acts on the dialog, as Android's does.
+function BackDismisses({ form, onDismiss }) {
+    const navigation = useNavigation();
+    usePreventRemove(true, ({ data }) => (form.work.isSaving() ? navigation.dispatch(data.action) : onDismiss()));
+    return null;
 }

@@ -37,15 +37,14 @@ function namesDeleted(records, value) {
 function restoredValue(records, typed, before, current) {
     if (!Array.isArray(typed) || !Array.isArray(current))
         return isSame(before ?? current, current) && !namesDeleted(records, typed) ? typed : current;
-    const typedKeys = typed.map(keyOf);
-    const merged = mergeLines(before ?? current.filter((line) => typedKeys.includes(keyOf(line))), typed, current);
+    const merged = before ? mergeLines(before, typed, current) : typed;
     return merged.filter((line) => current.includes(line) || !namesDeleted(records, line));
 }
 
 /**
  * What a stored draft still adds to a form that opens on `opening`, as `{ edits, isOutdated }`. A value or a line that
  * has changed since the draft was typed stays as it is now, and `isOutdated` says that some typing gave way to it.
- * Where the draft has no `before`, it may change and add, but drops no line.
+ * A value with no `before` is taken as it was typed.
  */
 export function restoreDraft(records, { id, before = {}, ...typed }, opening) {
     const restored = Object.fromEntries(
@@ -59,6 +58,13 @@ export function restoreDraft(records, { id, before = {}, ...typed }, opening) {
             ? typed[name].some((line) => !restored[name].some((kept) => isSame(kept, line)))
             : !isSame(typed[name], restored[name]);
     return { edits: editsBetween(opening, restored), isOutdated: Object.keys(typed).some(gaveWay) };
+}
+
+/** For an edit's draft that holds no `before`: it may then change and add lines, but erases none. */
+export function withBefore(draft, opening) {
+    const lists = Object.keys(draft).filter((name) => Array.isArray(opening[name]));
+    const known = (name) => opening[name].filter((line) => draft[name].map(keyOf).includes(keyOf(line)));
+    return { before: Object.fromEntries(lists.map((name) => [name, known(name)])), ...draft };
 }
 
 const withoutDays = (key) => key.replace(/"\d{4}-\d\d-\d\d"/g, '');

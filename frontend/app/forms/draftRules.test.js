@@ -2,7 +2,7 @@ import { recordsFrom } from '@catering/domain/records/recordSet.js';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { newId } from '../../../tests/support/newId.js';
-import { mergeLines, restoreDraft, storedKey } from './draftRules.js';
+import { mergeLines, restoreDraft, storedKey, withBefore } from './draftRules.js';
 
 const [KEPT, DELETED] = [newId(), newId()];
 const records = recordsFrom({ menu_item: [{ id: KEPT }, { id: DELETED, deleted_at: '2027-05-01T00:00:00.000Z' }] });
@@ -43,8 +43,18 @@ test('a draft never names a deleted record: as a link, in a list of ids, or in a
 
 test('a draft as 1.1.0 stored it opens, and erases no line', () => {
     const draft = { id: newId(), name: 'Half typed', lines: [line('rice', '13')] };
-    const { edits } = restoreDraft(records, draft, { name: 'Old', lines: [line('rice', '12'), line('oil', '2')] });
+    const opening = { name: 'Old', lines: [line('rice', '12'), line('oil', '2')] };
+    const { edits } = restoreDraft(records, withBefore(draft, opening), opening);
     assert.deepEqual(edits, { name: 'Half typed', lines: [line('rice', '13'), line('oil', '2')] });
+});
+
+test('an unfinished booking’s lists come back as they were left, whatever its form would start with today', () => {
+    const draft = { added_ids: [], lines: [{ id: 'first opening', qty: '2' }], before: {} };
+    const opening = { added_ids: [KEPT], lines: [{ id: 'second opening', qty: '1' }] };
+    assert.deepEqual(restoreDraft(records, draft, opening), {
+        edits: { added_ids: [], lines: draft.lines },
+        isOutdated: false,
+    });
 });
 
 test('at saving, the owner’s change to a line wins and the other phone’s other lines stay', () => {

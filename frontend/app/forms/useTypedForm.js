@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useStore } from 'react-redux';
 import { newId } from '../services/newId.js';
 import { selectRecords } from '../store/selectors.js';
-import { editsBetween, isSame, mergeLines, restoreDraft, storedKey } from './draftRules.js';
+import { editsBetween, isSame, mergeLines, restoreDraft, storedKey, withBefore } from './draftRules.js';
 import createFieldFinder from './fieldFinder.js';
 import createFormWork from './formWork.js';
 import useDraft from './useDraft.js';
@@ -32,7 +32,7 @@ function openForm(state, { fields, record, extras, creates, draftKey, staysUnfin
         key,
         opening,
         wasStored: !!stored,
-        restored: draft && restoreDraft(records, draft, opening),
+        restored: draft && restoreDraft(records, creates ? draft : withBefore(draft, opening), opening),
         // A new entry comes back as it was shown, with the day that it was typed on.
         keptWhole: creates ? Object.keys(staysUnfinished ? opening : fields) : [],
     };

@@ -51,5 +51,4 @@ export default {
     'customers.separated': 'Separated',
     'customers.twin': '{{name}} has this number too. Merge them if they are one person; if not, correct the number.',
     'customers.sameNumber': 'Same number as another customer',
-    'customers.payTogether': 'Record one payment',
 };

@@ -49,5 +49,4 @@ export default {
     'customers.separated': 'वेगळे केले',
     'customers.twin': 'हाच नंबर आणखी एका ग्राहकाचा आहे: {{name}}. एकच व्यक्ती असेल तर एकत्र करा, नसेल तर नंबर दुरुस्त करा.',
     'customers.sameNumber': 'हाच नंबर दुसऱ्या ग्राहकाचाही आहे',
-    'customers.payTogether': 'एकत्र जमा नोंदवा',
 };

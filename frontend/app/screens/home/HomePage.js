@@ -1,3 +1,4 @@
+import { businessIn } from '@catering/domain/rules/business.js';
 import { homeAgenda } from '@catering/domain/rules/schedule.js';
 import { currentSettings } from '@catering/domain/rules/settings.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
@@ -18,14 +19,17 @@ import ToCollect from './ToCollect.js';
 import Unfinished from './Unfinished.js';
 
 export default function HomePage() {
-    const { t } = useLanguage();
+    const { t, language } = useLanguage();
     const records = useRecords();
     const refreshControl = usePullToSync();
     const hasBookings = records.all('booking').length > 0;
     const agenda = homeAgenda(records, useToday());
 
     return (
-        <Page title={currentSettings(records).business_name || t('home.title')} scrollProps={{ refreshControl }}>
+        <Page
+            title={businessIn(currentSettings(records), language).business_name || t('home.title')}
+            scrollProps={{ refreshControl }}
+        >
             <RecoveryCodeCard />
             <QuickAdd
                 links={[
@@ -37,14 +41,14 @@ export default function HomePage() {
                 <DayPanel key={day.day} agenda={day} />
             ))}
             <Unfinished />
-            <CallsDue />
-            {hasBookings ? <ToCollect /> : <FirstSteps />}
             <QuickAdd
                 links={[
                     { screen: 'ChoosePayer', icon: 'download', title: t('dues.recordPayment') },
                     { screen: 'NewExpense', icon: 'upload', title: t('expenses.add') },
                 ]}
             />
+            <CallsDue />
+            {hasBookings ? <ToCollect /> : <FirstSteps />}
             <PassedEventPrompt />
             <BelowTheFold>
                 {hasBookings && <NextEvents agenda={agenda} />}

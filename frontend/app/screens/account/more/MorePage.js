@@ -1,3 +1,4 @@
+import { businessIn } from '@catering/domain/rules/business.js';
 import { currentSettings } from '@catering/domain/rules/settings.js';
 import Glyph from '../../../components/Glyph.js';
 import ListRow from '../../../components/ListRow.js';
@@ -30,9 +31,9 @@ const GROUPS = [
 ];
 
 export default function MorePage({ navigation }) {
-    const { t } = useLanguage();
+    const { t, language } = useLanguage();
     const { email } = useSignIn();
-    const { business_name: businessName } = currentSettings(useRecords());
+    const { business_name: businessName } = businessIn(currentSettings(useRecords()), language);
 
     return (
         <Page title={t('more.title')}>

@@ -13,11 +13,10 @@ export default function BalancePanel({
     const { t, format } = useLanguage();
     const { total, paid, kept, tds, letGo, due, refundDue } = account;
     const navigation = useNavigation();
-    const link = (screen, icon, title) => (
+    const link = (screen, title) => (
         <PillButton
             compact
             variant="outlined"
-            icon={icon}
             title={title}
             className="grow"
             onPress={() => navigation.navigate(screen, { customerId })}
@@ -41,8 +40,8 @@ export default function BalancePanel({
                 )}
                 <FactRow weight="total" tone="brand" label={t('dues.title')} value={format.money(due)} />
                 <ButtonRow>
-                    {due > 0 && link('CustomerPayment', 'download', t('customers.payTogether'))}
-                    {link('CustomerStatement', 'file', t('sender.title.statement'))}
+                    {due > 0 && link('CustomerPayment', t('dues.recordPayment'))}
+                    {link('CustomerStatement', t('sender.title.statement'))}
                 </ButtonRow>
             </View>
         </Panel>

@@ -1,4 +1,4 @@
-import { dayIn } from '../../../pages/linkParameters.js';
+import { customerById } from '@catering/domain/rules/customers.js';
 
 // A new booking's draft is stored as booking/new/<day>/<customer>, booking/copyOf/<id> or booking/functionOf/<id>, with
 // a name of its own after that. The key tells what the form started from, where the draft does not hold it.
@@ -22,8 +22,11 @@ export default function unfinishedBookings(records, drafts) {
             const typed = { ...values, ...draft };
             return {
                 key,
-                name: records.get('customer', typed.customer_id)?.name || typed.customer_name || null,
-                day: dayIn(typed.event_date),
+                name:
+                    (typed.customer_id && customerById(records, typed.customer_id)?.name) ||
+                    typed.customer_name ||
+                    null,
+                day: typed.event_date || null,
                 plates: typed.headcount || null,
                 params: { ...Object.fromEntries(Object.entries(params).filter(([, value]) => value)), draft: key },
             };
