@@ -1,7 +1,8 @@
 import { plainTyping } from './digits.js';
+import { nounUnder } from './food/vocabulary.js';
 import { LIMITS } from './limits.js';
 import { readPhone } from './phone.js';
-import { plainWords } from './plainText.js';
+import { oneSpelling, plainWords } from './plainText.js';
 import { keyReaderFor } from './searchKeys.js';
 import { DOUBTFUL, LOOSE, NONE, STARTS, termScorer, WHOLE } from './searchTerm.js';
 
@@ -79,10 +80,14 @@ export function searchIn(list, query, textsOf) {
     if (words.length === 0 || /^\s*\+\s*(91?)?\s*$/.test(plainTyping(typed))) return list;
 
     const keysOf = keyReaderFor(textsOf);
-    const matching = (isLoose) => {
-        const scoreOf = itemScorer(typed, words, isLoose);
+    function matching(terms, isLoose) {
+        const scoreOf = itemScorer(typed, terms, isLoose);
         return cheapest(list, (item) => scoreOf(keysOf(item)));
-    };
-    const found = matching(false);
-    return found.length > 0 || !/\D{3}/.test(words.join('')) ? found : matching(true);
+    }
+
+    let found = matching(words, false);
+    // बटाट्याची भाजी is Batata Bhaji.
+    const nouns = words.map((word) => nounUnder(oneSpelling(word)) ?? word);
+    if (found.length === 0 && nouns.join() !== words.join()) found = matching(nouns, false);
+    return found.length > 0 || !/\D{3}/.test(words.join('')) ? found : matching(words, true);
 }

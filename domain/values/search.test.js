@@ -58,8 +58,30 @@ test('the nearest loose matches show only when there is no true one', () => {
 });
 
 test('a dish is found by any name that the vocabulary has for its words', () => {
-    const menu = ['गुलाबजाम', 'मूग डाळ हलवा', 'शेजवान राईस', 'Poha', 'कांदा भजी', 'Egg Curry', 'Sugar'];
-    const queries = ['gulab jamun', 'moong dal', 'schezwan', 'पोहे', 'onion', 'अंडा करी', 'साखर'];
+    const menu = [
+        'गुलाबजाम',
+        'मूग डाळ हलवा',
+        'शेजवान राईस',
+        'Poha',
+        'कांदा भजी',
+        'Egg Curry',
+        'Sugar',
+        'बटाट्याची भाजी',
+        'Matki Usal',
+        'दही भात',
+    ];
+    const queries = [
+        'gulab jamun',
+        'moong dal',
+        'schezwan',
+        'पोहे',
+        'onion',
+        'अंडा करी',
+        'साखर',
+        'batata bhaji',
+        'मटकीची उसळ',
+        'curd rice',
+    ];
     assert.deepEqual(
         queries.map((query) => find(menu, query)),
         menu.map((dish) => [dish]),

@@ -1,5 +1,13 @@
 import { cached, remembering } from './caches.js';
-import { entriesUnder, LONGEST_PHRASE, partsUnder, wordKey } from './food/vocabulary.js';
+import {
+    entriesUnder,
+    LONGEST_PHRASE,
+    nounUnder,
+    partsUnder,
+    spellingsIn,
+    wordKey,
+    wordsMeaning,
+} from './food/vocabulary.js';
 import { hasDevanagari, oneSpelling, plainWords } from './plainText.js';
 import { spellingsOfWord } from './spelling/fitOf.js';
 import { latinOf } from './spelling/inLatin.js';
@@ -25,21 +33,20 @@ export const wordOf = remembering((plain) => {
 
 const wordsOf = (text) => plainWords(text).map(wordOf);
 
-const spellingsIn = (entry) => [...entry.en, ...entry.mr];
-
 // Of an ingredient only its usual names count, since Rai is a surname before it is mustard.
-function meaningsOf(key) {
+function ingredientNamesUnder(key) {
     const usualNames = entriesUnder(key, 'ingredient').map(({ en, mr }) => [en[0], mr[0]]);
     return usualNames.find((names) => names.map(wordKey).includes(key)) ?? [];
 }
 
 const aliasesUnder = remembering((key) => {
-    const entries = [...entriesUnder(key), ...entriesUnder(key, 'people')];
-    const parts = partsUnder(key).flatMap((part) => entriesUnder(part).slice(0, 1));
-    return [...new Set([...[...entries, ...parts].flatMap(spellingsIn), ...meaningsOf(key)])].flatMap(wordsOf);
+    const inside = [...partsUnder(key), nounUnder(key)].flatMap((part) => entriesUnder(part).slice(0, 1));
+    const foods = [...entriesUnder(key), ...inside].flatMap(wordsMeaning);
+    const people = entriesUnder(key, 'people').flatMap(spellingsIn);
+    return [...new Set([...foods, ...people, ...ingredientNamesUnder(key)])].flatMap(wordsOf);
 });
 
-/** What the vocabulary also calls each word and phrase of a text, and the halves of a word like मसालेभात. */
+/** What the vocabulary also calls each word and phrase of a text, the halves of मसालेभात and the बटाटा of बटाट्याची. */
 function aliasesOf(words) {
     return words.flatMap((_, from) => {
         let key = '';

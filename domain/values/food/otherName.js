@@ -5,13 +5,10 @@ import { fitOf, spellingsOfWord } from '../spelling/fitOf.js';
 import { inDevanagari } from '../spelling/inDevanagari.js';
 import { inLatin, latinOf } from '../spelling/inLatin.js';
 import { standardText } from '../standardText.js';
-import { entriesOf, entriesUnder, foodWords, LONGEST_PHRASE, partsUnder, wordKey } from './vocabulary.js';
+import { entriesOf, entriesUnder, foodWords, LONGEST_PHRASE, nounUnder, partsUnder, wordKey } from './vocabulary.js';
 
 const LETTER_NAMES = 'ए बी सी डी ई एफ जी एच आय जे के एल एम एन ओ पी क्यू आर एस टी यू व्ही डब्ल्यू एक्स वाय झेड'.split(' ');
 const ABBREVIATION = /^([a-z]|[b-df-hj-np-tv-xz]+|vip|vvip|ac)$/;
-
-// The Marathi "of", as each language writes it: मटकीची, matkichi.
-const OF = { mr: /^(.{3,})(च्या|च[ािें])$/, en: /^(.{3,})(chya|ch[aie])$/ };
 
 const languageOf = (word) => (hasDevanagari(word) ? 'mr' : 'en');
 const otherThan = (language) => (language === 'mr' ? 'en' : 'mr');
@@ -40,8 +37,10 @@ function misspelt(word, most) {
 }
 
 function withEnding(key) {
-    const [, stem, ending] = OF[languageOf(key)].exec(key) ?? [];
-    if (stem && usualUnder(stem)) return usualUnder(stem) + bySound(ending);
+    // English names leave out the Marathi "of", and Marathi ones keep it.
+    if (hasDevanagari(key) && nounUnder(key)) return usualUnder(nounUnder(key));
+    const [, noun, ending] = /^(.{3,})(ch(?:ya|[aie]))$/.exec(key) ?? [];
+    if (noun && usualUnder(noun)) return usualUnder(noun) + inDevanagari(ending);
     const singular = usualUnder(key.replace(/s$|्स$/, '')) ?? usualUnder(key.replace(/es$/, ''));
     return singular && singular + (hasDevanagari(key) ? 's' : '');
 }
@@ -55,7 +54,7 @@ const guessed = remembering((word) => {
         misspelt(word, 0) ||
         withEnding(key) ||
         parts.join(' ') ||
-        (word.length >= 6 && misspelt(word, 1)) ||
+        (word.length >= 7 && misspelt(word, 1)) ||
         bySound(word)
     );
 });

@@ -23,7 +23,8 @@ test('a dish is offered as a menu card spells it, either way', () =>
         ['Puran Poli', 'पुरणपोळी'],
         ['Mango Ice Cream', 'मँगो आईस्क्रीम'],
         ['Chicken 65 (Half)', 'चिकन 65 (हाफ)'],
-        ['Matkichi Usal', 'मटकीची उसळ'],
+        ['Batata Bhaji', 'बटाटा भाजी'],
+        ['Batata Bhajji', 'बटाटा भजी'],
     ]));
 
 test('an ingredient and a heading are translated, where a dish is only spelt', () => {
@@ -44,6 +45,13 @@ test('a word is known however it is cased, spelt, joined or shortened', () => {
             otherName(name),
         ),
         ['स्पेशल पनीर टिक्का', 'दाल फ्राय', 'हॉट अँड सोर', 'व्हीआयपी पॅकेज बी', 'Apple Juice 65', ''],
+    );
+});
+
+test('the Marathi "of" is kept in Marathi, and left out of English', () => {
+    assert.deepEqual(
+        [otherName('Matkichi Usal'), otherName('मटकीची उसळ'), otherName('दोडक्याची भाजी')],
+        ['मटकीची उसळ', 'Matki Usal', 'Dodka Bhaji'],
     );
 });
 

@@ -8,6 +8,7 @@ import ENGLISH from './words/english.js';
 import HEADINGS from './words/headings.js';
 import INDIAN from './words/indian.js';
 import MARATHI from './words/marathi.js';
+import MEANINGS from './words/meanings.js';
 import PEOPLE from './words/people.js';
 
 /** In words. */
@@ -62,6 +63,27 @@ export const isFoodWord = (word) => entriesOf(word).length > 0;
 export const foodWords = remembering((language) => [
     ...new Set([...indexOf('food').values()].flat().flatMap((entry) => entry[language])),
 ]);
+
+export const spellingsIn = (entry) => [...entry.en, ...entry.mr];
+
+const kinOf = remembering(() => {
+    const groups = entriesIn(MEANINGS).map((words) => words.map((word) => entriesOf(word)[0]));
+    return new Map(groups.flatMap((group) => group.map((entry) => [entry, group])));
+});
+
+/** Every word for the food that an entry names, in every spelling: potato, aloo, बटाटा. */
+export const wordsMeaning = (entry) => (kinOf().get(entry) ?? [entry]).flatMap(spellingsIn);
+
+// The Marathi "of", with the form that a noun takes before it, and the endings that the noun has without it.
+const OF = /^(.{2,}?)(?:्?या|[ाे])?ं?च(?:्या|[ािें])$|^(.{3,}?)(?:yan?|[ae])?ch(?:ya|[aie])$/;
+const ENDINGS = { mr: ['', 'ा', 'ि', 'े'], en: ['', 'a', 'i', 'e'] };
+
+/** The key of the food word that a key is the "of" of, if it is: बटाट्याची is of बटाटा, and matkichi of matki. */
+export function nounUnder(key) {
+    const [, marathi, latin] = OF.exec(key) ?? [];
+    const nouns = marathi ? ENDINGS.mr.map((end) => marathi + end) : latin ? ENDINGS.en.map((end) => latin + end) : [];
+    return nouns.find((noun) => indexOf('food').has(noun));
+}
 
 const SHORTEST_PART = 3;
 

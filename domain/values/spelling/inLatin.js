@@ -9,11 +9,14 @@ const LETTERS = Object.fromEntries(
         .map((pair) => [pair[0], pair.slice(1)]),
 );
 
-// In this order. The unwritten a is not spoken at the end, nor between two other syllables: शेगडी is shegdi.
-const AS_SPOKEN = [
-    ['(?<=V.*C)(?<!C[यरव])अ$', ''],
-    ['(?<=Vं?C)अ(?=CV(?!ं)C?$)', ''],
-    ['(?<=Vं?C)अ(?=CV)', ''],
+const LAST_A = soundPattern('(?<=V.*C)(?<!C[यरव])अ$');
+const MIDDLE_A = soundPattern('^(.*Vं?C)अ(?=(?!ह)CV)');
+
+// The unwritten a is not spoken at a word's end, nor, going back from there, between two syllables: शेगडी is shegdi.
+const withoutMiddleA = (sounds) => (MIDDLE_A.test(sounds) ? withoutMiddleA(sounds.replace(MIDDLE_A, '$1')) : sounds);
+const spokenSounds = (word) => withoutMiddleA(soundsOf(word).replace(LAST_A, ''));
+
+const SPELT_TOGETHER = [
     ['जञ', 'dny'],
     ['चछ', 'cch'],
     ['^वह', 'v'],
@@ -25,7 +28,7 @@ const AS_SPOKEN = [
 
 /** One of `plainWords`, from Devanagari into Latin letters by its sound alone. */
 export const inLatin = remembering((word) =>
-    AS_SPOKEN.reduce((sounds, [pattern, letters]) => sounds.replace(pattern, letters), soundsOf(word)).replace(
+    SPELT_TOGETHER.reduce((sounds, [pattern, letters]) => sounds.replace(pattern, letters), spokenSounds(word)).replace(
         /[^a-z\d]/g,
         (sound) => LETTERS[sound] ?? '',
     ),

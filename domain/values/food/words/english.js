@@ -13,7 +13,7 @@ plate प्लेट | platter प्लॅटर प्लेटर | bowl ब
 piece pieces pcs pc पीस नग | slice स्लाईस | scoop स्कूप | cone कोन | stick स्टिक | sticks स्टिक्स | cube क्यूब | dish डिश | item आयटम
 kg किलो | gm gram grams ग्रॅम | ml मिली | litre liter ltr लिटर | dozen डझन | style स्टाईल | choice चॉईस | flavour flavor फ्लेवर
 with विथ | and अँड ॲण्ड | and आणि व | n एन | in इन | of ऑफ | on ऑन | or किंवा | the द | without विदाऊट | only ओन्ली | all ऑल | per प्रति
-hot हॉट | cold कोल्ड | chilled चिल्ड | iced आईस्ड | sweet स्वीट | sour सोर सावर सॉर | spicy स्पायसी | salted सॉल्टेड | salty सॉल्टी
+hot हॉट | cold कोल्ड | chilled चिल्ड | iced आईस्ड | sweet स्वीट | sour सोर सावर सॉर | spicy स्पायसी स्पाईसी | salted सॉल्टेड | salty सॉल्टी
 tangy टँगी | crispy crispi क्रिस्पी | crunchy क्रंची | crunch क्रंच | creamy क्रीमी | cheesy चीजी | juicy ज्यूसी | soft सॉफ्ट | thick थिक
 dry ड्राय | gravy ग्रेव्ही ग्रेवी | semi सेमी | curry kari करी | fry फ्राय फ्राई | fried फ्राईड फ्राइड फ्रायड | fries फ्राईज फ्राइज | deep डीप | stir स्टर
 roast रोस्ट | roasted रोस्टेड | grill ग्रिल | grilled ग्रिल्ड | boiled बॉईल्ड बॉइल्ड | boil बॉईल | baked बेक्ड | bake बेक | toasted टोस्टेड
@@ -31,7 +31,7 @@ rice राईस राइस | noodles नूडल्स नुडल्स |
 maggi maggie मॅगी | oats ओट्स | wheat व्हीट | flour फ्लोअर | multigrain मल्टीग्रेन | millet मिलेट | flakes फ्लेक्स | sprouts स्प्राउट्स | sprout स्प्राउट
 bread ब्रेड | toast टोस्ट | bun बन | sandwich sandwitch सँडविच सॅण्डविच सैंडविच | club क्लब | burger बर्गर | pizza पिझ्झा पिझा पिज्जा | hotdog हॉटडॉग
 roll रोल | rolls रोल्स | wrap रॅप | frankie franky फ्रँकी | shawarma शोरमा शवारमा | momos मोमोज | momo मोमो | dumpling डम्पलिंग | dimsum डिमसम
-puff पफ | pattice patties patis pattis पॅटिस | patty पॅटी | cutlet कटलेट | nuggets नगेट्स | finger फिंगर | fingers फिंगर्स | chips चिप्स
+puff पफ | pattice patties patis pattis पॅटिस पेटीस | patty पॅटी | cutlet कटलेट | nuggets नगेट्स | finger फिंगर | fingers फिंगर्स | chips चिप्स
 wedges वेजेस | wafers वेफर्स | wafer वेफर | nachos नाचोज | tacos taco टाकोज | popcorn पॉपकॉर्न | ball बॉल | balls बॉल्स | bites बाईट्स
 shots शॉट्स | shot शॉट | rings रिंग्स | ring रिंग | coin कॉईन | cigar सिगार | bullet बुलेट | pops पॉप्स | twister ट्विस्टर | burst बर्स्ट | strips स्ट्रिप्स
 soup सूप | clear क्लिअर क्लियर | stew स्ट्यू | salad सॅलड सलाड सलाद सॅलाड | sauce सॉस | dip डिप | ketchup केचप | jam जॅम | pickle लोणचे
@@ -40,11 +40,11 @@ capsicum कॅप्सिकम | mushroom mashroom mashrum मशरूम �
 peas पीस | green-peas green-piece green-peace ग्रीन-पीस | beans बीन्स | bean बीन | carrot कॅरट | cabbage कॅबेज | cauliflower कॉलीफ्लॉवर
 flower फ्लॉवर | broccoli ब्रोकोली | spinach पालक स्पिनॅच | cucumber काकडी कुकुंबर | beet beetroot बीट बीटरूट | pumpkin भोपळा | lettuce लेट्यूस
 brinjal वांगी | okra भेंडी | olive ऑलिव्ह | jalapeno हॅलापिनो | paprika पॅप्रिका | basil बेसिल | oregano ओरेगॅनो | herb हर्ब | herbs हर्ब्स
-coriander कोरिएंडर | mint मिंट | lemon लेमन | lime लाईम | coconut कोकोनट | tender टेंडर | peanut पीनट | sesame सेसमी | mustard मस्टर्ड
+coriander कोरिएंडर कोरिअँडर कोरियंडर | mint मिंट | lemon लेमन | lime लाईम | coconut कोकोनट | tender टेंडर | peanut पीनट | sesame सेसमी | mustard मस्टर्ड
 soya soy सोया | soyabean soybean soyabin सोयाबीन | chunks चंक्स | spring स्प्रिंग | leaf लीफ | powder पावडर | paste पेस्ट | pulp पल्प | seeds सीड्स
 fruit फ्रूट | fruits फ्रूट्स | dryfruit ड्रायफ्रूट | dryfruits ड्रायफ्रूट्स | nut नट | nuts नट्स | almond आल्मंड | cashew काजू | walnut वॉलनट
 hazelnut हेझलनट | pistachio पिस्ता | fig अंजीर | dates खजूर | raisin रेझिन | saffron केशर | cardamom वेलची | cinnamon दालचिनी | jaggery गूळ
-mango मँगो मॅन्गो मैंगो | apple ॲपल | pineapple पायनॅपल पाइनॅपल पायनापल | orange ऑरेंज | banana बनाना | grape ग्रेप | grapes ग्रेप्स | papaya पपई
+mango मँगो मॅन्गो मैंगो | apple ॲपल ॲप्पल | pineapple पायनॅपल पायनॅप्पल पाइनॅपल पायनापल | orange ऑरेंज | banana बनाना | grape ग्रेप | grapes ग्रेप्स | papaya पपई
 watermelon कलिंगड वॉटरमेलन | melon मेलन | muskmelon खरबूज | guava पेरू | pomegranate डाळिंब | strawberry स्ट्रॉबेरी | raspberry रासबेरी
 blueberry ब्लूबेरी | cranberry क्रॅनबेरी | mulberry मलबेरी | berry बेरी | cherry चेरी | currant current करंट | litchi lychee lichi लिची | kiwi किवी
 peach पीच | plum प्लम | apricot ॲप्रिकॉट | avocado ॲव्होकाडो | dragon ड्रॅगन | passion पॅशन | alphonso हापूस | custard-apple सीताफळ | rose रोझ रोज
@@ -68,9 +68,10 @@ hawaiian हवाईयन | arabian अरेबियन | afghan अफग�
 manchurian manchuriyan manchurain मंचुरियन मंच्युरियन | manchow manchaw मंचाव मनचाव मंचाऊ मांचाव मांचो मनचाऊ | hakka हक्का हाक्का
 schezwan shezwan szechuan sezwan schezuan sichuan shejwan शेजवान शेझवान सेजवान सेझवान | singapore सिंगापूर | singapuri singapori सिंगापुरी
 hongkong हाँगकाँग | shanghai शांघाय | hunan हुनान | peking पेकिंग | canton कँटन | malaysian मलेशियन | mongolian मंगोलियन | kung-pao कुंग-पाओ
-chopsuey chopsy chopsui चॉप्सी चॉपसुई | chowmein चाऊमीन | wonton वाँटन | chopper चॉपर | lung-fung लंग-फंग | talumein तालुमीन | tom-yum टॉम-यम
+chopsuey chopsy chopsui चॉप्सी चॉपसुई | chowmein chow-mein चाऊमीन | wonton वाँटन | chopper चॉपर | lung-fung लंग-फंग | talumein तालुमीन | tom-yum टॉम-यम
 peri-peri पेरी-पेरी | satay साते | teriyaki तेरियाकी | alfredo अल्फ्रेडो | arrabbiata arrabiata अराबियाटा | pesto पेस्टो | risotto रिसोटो
 margherita margarita मार्गरिटा | farmhouse फार्महाऊस | bruschetta ब्रुशेटा | minestrone मिनेस्ट्रोन | caesar सीझर | coleslaw कोलस्लॉ
+tamarind चिंच | vermicelli शेवया | blossom ब्लॉसम | shashlik शाश्लिक | artichoke आर्टिचोक | mediterranean मेडिटेरेनियन | sunrise सनराईज | sunset सनसेट
 hummus हमस | falafel फलाफल | salsa साल्सा | gratin ग्रॅटिन | steak स्टेक | cafreal कॅफ्रियल | xacuti शाकुती | vindaloo विंदालू | balchao बालचाव
 green-tea ग्रीन-टी | black-tea ब्लॅक-टी | lemon-tea लेमन-टी | ice-tea iced-tea आईस-टी | set सेट | sponge spunj स्पंज | cut कट | open ओपन | button बटन | nest नेस्ट | tower टॉवर | boat बोट | volcano व्होल्कॅनो | fire फायर
 star स्टार | queen क्वीन | prince प्रिन्स | nylon नायलॉन | table टेबल | chair खुर्ची | service सर्व्हिस | charges चार्जेस | charge चार्ज | waiter वेटर

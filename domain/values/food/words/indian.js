@@ -7,7 +7,7 @@ malai मलाई मलई | kofta कोफ्ता | korma कोरमा 
 angara अंगारा | angari angaar अंगारी अंगार | toofani tufani तुफानी | lajawab lajavab लाजवाब | lazeez laziz lajij लजीज लझीज | jalfrezi jalfrezy jalfrazi जालफ्रेझी जालफ्रेजी
 do-pyaza do-pyaja do-piyaza दो-प्याजा दो-प्याझा | pyaza प्याजा | pyaz pyaaz प्याज | achari अचारी आचारी | achar अचार | lasooni lasuni lehsuni लसूणी लसुनी
 adraki अद्रकी | adrak अद्रक | hariyali haryali हरियाली | hara हरा | hari हरी | bhara भरा | hara-bhara harabhara हराभरा | pahadi पहाडी | banjara बंजारा
-reshmi reshami रेशमी | makhmali मखमली | mughlai moghlai मुघलाई मोगलाई मुगलाई | nawabi नवाबी | nizami निजामी | sultani सुलतानी | badshahi बादशाही
+reshmi reshami रेशमी | makhmali मखमली | mughlai moghlai mughalai मुघलाई मोगलाई मुगलाई | nawabi नवाबी | nizami निजामी | sultani सुलतानी | badshahi बादशाही
 maharaja महाराजा | maharani महाराणी महारानी | raja राजा | rani राणी | rajwadi राजवाडी | darbari दरबारी | diwani deewani दिवाणी दिवानी | bahar बहार
 chatpata चटपटा | chatpati चटपटी | khazana khajana खजाना | dilbahar दिलबहार | dilkhush दिलखुश | dilruba दिलरुबा | mastani मस्तानी | sham-savera शाम-सवेरा
 tiranga तिरंगा | rangila रंगीला | jugalbandi जुगलबंदी | sabnam shabnam शबनम | nargisi नर्गिसी | noorjahani नूरजहानी | mumtaz मुमताज | anarkali अनारकली
@@ -17,7 +17,7 @@ changezi चंगेजी | patiala patiyala पटियाला पति�
 punjabi panjabi पंजाबी | hyderabadi haidrabadi hydrabadi हैदराबादी हैद्राबादी | jaipuri जयपुरी | kashmiri काश्मिरी कश्मिरी | lucknowi lakhnavi लखनवी
 awadhi अवधी | banarasi बनारसी | multani मुलतानी | sindhi सिंधी | gujarati gujrati गुजराती | rajasthani राजस्थानी | marwari marwadi मारवाडी
 kathiyawadi काठियावाडी | jodhpuri जोधपुरी | bikaneri बिकानेरी | indori इंदोरी इंदौरी | surti सुरती | bengali बंगाली | kolkata calcutta कोलकाता कलकत्ता
-delhi dilli दिल्ली | agra आग्रा | madras मद्रास | madrasi मद्रासी | mysore maisur म्हैसूर मैसूर | chettinad चेट्टीनाड | andhra आंध्र | kerala केरळ
+delhi dilli दिल्ली | agra आग्रा | madras मद्रास | madrasi मद्रासी | mysore maisur म्हैसूर मैसूर | chettinad चेट्टीनाड | andhra आंध्र | kerala केरळ केरला
 malabar मलबार | mangalorean mangalori मंगलोरी | udupi उडुपी | davangere dawangiri दावणगिरी | irani इराणी | parsi पारसी | nepali नेपाळी | desi देसी देशी
 dhaba ढाबा | jain जैन | swaminarayan स्वामीनारायण | satvik सात्विक | balti बाल्टी | patra पात्रा | pindi पिंडी | kasturi कस्तुरी | kasuri kasoori कसुरी
 kalimirch kali-mirch काली-मिर्च | kali-miri काळी-मिरी | mirch मिर्च | zafrani जाफरानी | sunheri सुनहरी | gulabi गुलाबी | safed सफेद | khada खडा | khatta खट्टा
@@ -37,7 +37,7 @@ biryani biriyani briyani बिर्याणी बिरयानी बि�
 basmati बासमती | tahri तहरी | mandi मंदी | zarda जर्दा | dalcha दालचा | khuska खुस्का | bagara बगारा | dalia daliya दलिया | panchmel पंचमेल | bukhara बुखारा
 kabab kebab कबाब | seekh sheekh sikh सीख शीग | shami शामी | galouti गलौटी | boti बोटी | kalmi कलमी | tangdi tangadi tangri तंगडी टंगडी | chaap chap चाप
 kheema keema khima खिमा कीमा | murgh murg मुर्ग | murgi मुर्गी | gosht गोश्त | paya पाया | bheja भेजा | raan रान | machli मछली | ghotala घोटाळा | kathi काठी
-idli idly इडली | dosa dosai डोसा दोसा | uttappa uttapa utappa उत्तप्पा उत्तपा उतप्पा | uttapam uthappam uttappam उत्तपम उत्तप्पम | medu मेदू मेंदू
+idli idly इडली | dosa dosai dhosa डोसा दोसा | uttappa uttapa utappa उत्तप्पा उत्तपा उतप्पा | uttapam uthappam uttappam उत्तपम उत्तप्पम | medu मेदू मेंदू
 sambar sambhar सांबार सांबर | rasam रसम रस्सम | appam अप्पम | idiyappam इडियप्पम | pongal पोंगल | payasam पायसम | avial अवियल | poriyal पोरियल
 bisi-bele बिसी-बेळे | puliyogare पुलियोगरे | podi पोडी | thatte थट्टे | neer नीर | benne बेन्ने | pesarattu पेसरट्टू | bonda बोंडा | ragi रागी | gassi गस्सी
 chaat chat चाट | bhel भेळ भेल | pani पाणी पानी | pani-puri पाणीपुरी पानीपुरी | sev-puri shev-puri शेवपुरी | ragda ragada रगडा | golgappa गोलगप्पा
@@ -51,7 +51,11 @@ imarti इमरती | malpua malpuva मालपुवा मालपुआ
 gujiya गुजिया | phirni firni फिरनी | sheer-khurma शीरखुर्मा | seviyan सेवइयां | mithai मिठाई | bhog भोग | chandrakala चंद्रकला | madhur मधुर | mohan मोहन
 kulfi कुल्फी | falooda faluda फालुदा | gola गोळा | gadbad गडबड | thandai थंडाई ठंडाई | jaljeera jaljira जलजीरा | shikanji शिकंजी | aam आम | panna पन्ना
 chai चाय | kadak कडक | kulhad kullad कुल्हड | ukala उकाळा | kadha काढा | paan pan पान | mukhwas मुखवास | maghai मघई | nankhatai नानखटाई | khurchan खुरचन
-badshah बादशाह | zaika jaika झायका जायका | dehati देहाती | khapsa kabsa खपसा खबसा | sherpa शेरपा | shalimar शालिमार | churi चुरी | maramari मारामारी
+sadabahar सदाबहार | albela अलबेला | kohinoor कोहिनूर | ganga गंगा | jamuna जमुना | anar अनार | angare अंगारे | chatpat चटपट | batasha बताशा
+paniyaram पनियारम | chitranna चित्रान्न | kanchipuram कांचीपुरम | bath भात | rajdhani राजधानी | sangam संगम | milan मिलन | mela मेला | jungli जंगली
+sarkar सरकार | sardar सरदार | pathani पठाणी | sikandari सिकंदरी | akbari अकबरी | jahangiri जहांगिरी | begum बेगम | rajputana राजपुताना | khandani खानदानी
+sholay shole शोले | aatishi आतिशी | bemisal बेमिसाल | manpasand मनपसंद | nazakat नजाकत | sabja सब्जा | mewa meva मेवा | moti मोती | chandni चांदणी
+patti पट्टी | badshah बादशाह | zaika jaika झायका जायका | dehati देहाती | khapsa kabsa खपसा खबसा | sherpa शेरपा | shalimar शालिमार | churi चुरी | maramari मारामारी
 ka का | ki की | ke के | da दा | di दी | do दो | e ए | aur और | wala वाला | wali वाली | wale वाले | chota छोटा | bada बडा | ghar घर | amrit amrut अमृत
 annapurna अन्नपूर्णा | shree shri sri श्री | sai साई | swad स्वाद | ruchira रुचिरा | utsav उत्सव | vivah विवाह | shubh शुभ | mangal मंगल | sangeet संगीत
 `;

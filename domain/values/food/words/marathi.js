@@ -1,8 +1,8 @@
 // The words of Maharashtra's own kitchen. The format is described in ../vocabulary.js.
 export default `
-bhaji bhaaji भाजी | bhaji bhajji bhajiya bhajia bhaje भजी भजे भजिया | bhajya भाज्या | bhat bhaat भात | varan waran वरण | amti aamti आमटी
+bhaji bhaaji भाजी | bhajji bhaji bhajiya bhajia bhaje भजी भजे भजिया | bhajya भाज्या | bhat bhaat भात | varan waran वरण | amti aamti आमटी
 kanda-bhaji kanda-bhajji onion-bhaji कांदा-भजी | khekda-bhaji खेकडा-भजी | mirchi-bhaji मिरची-भजी | mix-bhajji मिक्स-भजी | gol-bhaji गोल-भजी
-moong-bhaji mug-bhaji मूग-भजी | kandyachi-bhaji कांद्याची-भजी | bhaji-plate भजी-प्लेट | bhajani भाजणी | bhajnichi भाजणीची | bhajaniche भाजणीचे
+moong-bhaji mug-bhaji मूग-भजी  | kandyachi-bhaji कांद्याची-भजी | bhaji-plate भजी-प्लेट | bhajani भाजणी | bhajnichi भाजणीची | bhajaniche भाजणीचे
 poli पोळी | polya पोळ्या | puran पुरण | puran-poli पुरणपोळी | chapati chapathi चपाती | bhakri bhakari भाकरी | bhakar भाकर | dashmi दशमी
 puri poori पुरी | ghavan ghavne घावन घावणे | amboli आंबोळी | dhirde dhirda धिरडे धिरडं | thalipeeth thalipith थालीपीठ | dhapate धपाटे | mande मांडे
 vada wada वडा | vade wade वडे | vadi wadi वडी | vadya wadya वड्या | pav paav pao पाव | vada-pav wada-pav वडापाव | pav-bhaji पावभाजी | ladi लादी
@@ -24,10 +24,10 @@ batti बट्टी | rodge रोडगे | mutke मुटके | appe आ
 zanzanit jhanjhanit झणझणीत | chamchamit चमचमीत | kurkurit कुरकुरीत | khamang खमंग | tikhat तिखट | god गोड | goda गोडा | gode गोडे | godache गोडाचे
 ambat आंबट | khara खारा | khari खारी | khare खारे | alani alni अळणी आळणी | fodni phodni फोडणी | fodnicha phodnicha फोडणीचा | fodniche phodniche फोडणीचे
 sukka suka sukha सुक्का सुका सुखा | sukke suke सुक्के सुके सुक्कं सुकं | suki sukhi sukki सुकी सुक्की | ola ओला | oli ओली | ole ओले | patal पातळ
-bharli bharali भरली | bharleli भरलेली | bharle भरले भरलं | bharlele भरलेले | bharlela भरलेला | talleli तळलेली | tallele तळलेले | tallela तळलेला
+bharli bharali भरली | bharleli भरलेली | bharle भरले भरलं | bharla भरला | bharlele भरलेले | bharlela भरलेला | talleli तळलेली | tallele तळलेले | tallela तळलेला
 bhajleli भाजलेली | bhajlela भाजलेला | ukadlele उकडलेले | ukadleli उकडलेली | ukkad उक्कड | sadha sada साधा सादा | sadhi sadi साधी | sadhe साधे साधं
 garam गरम | thand थंड | taji ताजी | taje ताजे | kachha kacha kaccha कच्चा | kachi kacchi कच्ची | akkha akha अख्खा आख्खा अक्खा | mod मोड
-tambda tambada तांबडा | pandhra pandhara पांढरा | pandhre पांढरे | kala काळा काला | kali काळी काली | kale काळे काळं | hirva hirwa हिरवा | hirvi हिरवी
+tambda tambada तांबडा | pandhra pandhara पांढरा | pandhre पांढरे | kala काळा काला काळं | kali काळी काली | kale काळे | hirva hirwa हिरवा | hirvi हिरवी
 hirve हिरवे | lal laal लाल | pivli पिवळी | pivla पिवळा | masale मसाले | masale-bhat मसाले-भात | narali नारळी | sakhar साखर
 thali थाळी थाली | tat taat ताट | jevan जेवण | padarth पदार्थ | nashta नाश्ता | pangat पंगत | vati wati वाटी | chul चूल | chulivarche चुलीवरचे
 upvas upwas upavas उपवास | upvasachi upwasachi उपवासाची | upvasache upwasache उपवासाचे | farali फराळी | naivedya नैवेद्य | prasad प्रसाद
@@ -61,6 +61,7 @@ tel तेल | mith meeth मीठ | halad हळद | mohari मोहरी 
 tamalpatra तमालपत्र | badishep बडीशेप | supari सुपारी | vida विडा | pud पूड | vatan वाटण | tuljai तुळजाई | tulas तुळस | gavati गवती
 kombdi kombadi कोंबडी | kombda कोंबडा | bokad बोकड | bolai बोलाई | matnacha मटणाचा | matnache मटणाचे | sagoti सागोती | vajri vajadi wajri वजडी वजरी
 mundi मुंडी | rakti रक्ती | kaleji कलेजी | petha पेठा | pota पोटा | nalli nali नळी नल्ली | egg anda अंडा एग | andi अंडी | ande अंडे | andyachi अंड्याची | baida बैदा
+dahi-bhat curd-rice दही-भात | hirvi-chutney green-chutney हिरवी-चटणी | ghadichi घडीची | butti बुत्ती | takatli ताकातली | paradi परडी
 masa मासा | mase मासे | masali मासळी | macchi machhi machi मच्छी | mashache माशाचे | surmai सुरमई | bangda bangada बांगडा | bombil बोंबील | rawas ravas रावस
 kolambi kolmbi कोळंबी कोलंबी | jhinga zinga झिंगा | khekda khekada खेकडा | chimbori चिंबोरी | tisrya तिसऱ्या | shimple शिंपले | mandeli मांदेली
 jawla javla जवळा | sukat सुकट | sode सोडे | makul माकुळ | mori मोरी | tarli तारली | vam waam वाम | chilapi चिलापी | rohu रोहू | katla कटला | maral मरळ
