@@ -104,7 +104,7 @@ export default {
     'again.retired': 'No longer on the menu, so left out: {{names}}.',
     'again.discount': "Last time's discount of {{amount, money}} is not carried over.",
     'again.useToday': "Use today's prices",
-    'lines.title': 'Other items, parcel, labour only',
+    'lines.title': 'Items, parcel, labour only',
     'lines.hint': 'Anything at its own rate: children, a dish for some guests, food by the kilo, transport.',
     'lines.add': 'Add an item',
     'lines.search': 'A dish, or any name',
@@ -153,4 +153,5 @@ export default {
     'picker.addOn': 'add-on {{price, money}}',
     'errors.line_quantity_needed': 'Enter a quantity above zero.',
     'errors.tax_rate_needed': 'Enter the GST rate, or choose “No GST”.',
+    'picker.perPlate': '{{rate, money}} a plate',
 };

@@ -152,4 +152,5 @@ export default {
     'picker.addOn': 'जादा {{price, money}}',
     'errors.line_quantity_needed': 'शून्यापेक्षा मोठी संख्या लिहा.',
     'errors.tax_rate_needed': 'जीएसटीचा दर लिहा, किंवा “जीएसटी नाही” निवडा.',
+    'picker.perPlate': 'प्रति ताट {{rate, money}}',
 };

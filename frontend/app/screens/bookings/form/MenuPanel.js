@@ -10,6 +10,7 @@ import Glyph from '../../../components/Glyph.js';
 import ListRow from '../../../components/ListRow.js';
 import Panel from '../../../components/Panel.js';
 import PillButton from '../../../components/PillButton.js';
+import Words from '../../../components/Words.js';
 import { choiceCount } from '../../../i18n/billWords.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords } from '../../../store/hooks.js';
@@ -18,7 +19,6 @@ import DishSheet from '../../kitchen/menu/DishSheet.js';
 import NewDishPrompt from '../../kitchen/menu/NewDishPrompt.js';
 import FormField from '../../../forms/FormField.js';
 import { nameTexts } from '../../../pages/names.js';
-import LiveTotal from './LiveTotal.js';
 
 const MOST_PACKAGE_CHIPS = 5;
 
@@ -64,12 +64,30 @@ export default function MenuPanel({ form, draft: { package_id, added_ids, droppe
                     includedIds={includedIds}
                     choices={choices}
                     startsAt={picking.startsAt}
-                    summary={<LiveTotal reading={reading} />}
+                    summary={<MenuTotal reading={reading} />}
                     onToggle={toggle}
                     onClose={() => setPicking(null)}
                 />
             )}
         </Panel>
+    );
+}
+
+// Shorter than the form's own total, to leave the screen to the dishes.
+function MenuTotal({ reading: { price, uncharged } }) {
+    const { t } = useLanguage();
+    const perPlate = price.perPlate !== null && t('picker.perPlate', { rate: price.perPlate });
+    return (
+        <View aria-live="polite" className="shrink grow basis-32">
+            {uncharged && (
+                <Words variant="small" tone="warning">
+                    {t('bookingForm.uncharged', { amount: uncharged.perPlate })}
+                </Words>
+            )}
+            <Words variant="strong" tone="brand">
+                {price.total === null ? perPlate : t('bookingForm.total', { amount: price.total })}
+            </Words>
+        </View>
     );
 }
 

@@ -54,9 +54,10 @@ export default function DishSheet({
                                 <View className="flex-row flex-wrap items-center justify-end gap-x-3 px-4 py-1.5">
                                     {summary}
                                     <PillButton
+                                        compact
                                         title={t('common.done')}
                                         onPress={onClose}
-                                        className={summary ? '' : 'grow'}
+                                        className={summary ? 'min-w-20' : 'grow'}
                                     />
                                 </View>
                             </View>
