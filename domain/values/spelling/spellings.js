@@ -3,7 +3,7 @@
 
 export const DEVANAGARI_LETTERS = `
 अ / a e u o i - | आ a aa / o e u | इ i ee / e y ea ie ei - | ई i ee / e y ea ie ei - | उ u oo / o ou ew ue w | ऊ u oo / o ou ew ue w
-ऋ ru ri / r ra | ए e / a ai ay ei ey ea i | ऐ ai ay ei ae / e a ey i y | ओ o / oa ow oo ou u au | औ au ou ow / o av aw ao
+ऋ ru ri / r ra | ए e / ie a ai ay ei ey ea i | ऐ ai ay ei ae / e a ey i y | ओ o / oa ow oo ou u au | औ au ou ow / o av aw ao
 ॲ a e / ae | ऑ o a au aw / ou oa | ं n / m - | ः h -
 क k q / c ch kh | ख kh / k q ch | ग g / gh gu | घ gh / g | ङ n | च ch / c s | छ chh ch | ज j z / g s jh dg | झ jh z zh / j s | ञ n
 ट t / th | ठ th / t | ड d / r dh | ढ dh / d rh | ण n | त t / th | थ th / t | द d / dh th | ध dh / d | न n
@@ -15,6 +15,10 @@ export const DEVANAGARI_IN_CONTEXT = [
     'अ(?!…?$)|(?<=^C?|[क-हं]C|[यव])अ a',
     '(?<=V.*)अ|अ(?=…) -',
     'अ(?=र(C|अ?$|अ?…)|ह|दअ?[…]?$)|(?<=[यह])अ e',
+    '(?<=V.*)अ(?=[नमल]अ?…?$|…) e o',
+    '(?<=ओर)अ e',
+    '(?<=^व)यअ e',
+    '(?<=^व)य(?=…) -',
     '(?<=VC)रअ ar',
     '(?<=^म)[अउओ](?=ह|…) o u',
     'आ…?$ ah',
@@ -27,9 +31,11 @@ export const DEVANAGARI_IN_CONTEXT = [
     '(?<=V)यअ e',
     '^अ(य(य)?|(?=…)) iy',
     'ए(?=…?$) ey ay',
-    'ए(?=[खन]अ?…?$|…) ai ei',
+    'ए(?=[खगनरल]अ?…?$|…) ai ei',
     'ए(?=ह) a',
     '^ए ye',
+    'ओ oa',
+    '(?<=C)य(?=V) ay',
     '(?<=C)य[उऊ] u ew eu',
     'आ[इईय]अ? / i y igh ie',
     // v, u and o after a vowel: Rao, Gaonkar, Raut.
@@ -55,6 +61,7 @@ export const DEVANAGARI_IN_CONTEXT = [
     '(?<=.)[तट] th',
     'क(?![इईएऐ]) c',
     '(?<=V)क ck',
+    'क(?=[इईए]) qu',
     // English endings.
     'शअन / tion sion',
     'चअरअ / ture',
