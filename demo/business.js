@@ -1,4 +1,5 @@
 import { derivedId } from '#domain/records/derivedId.js';
+import { translationId } from '#domain/rules/translations.js';
 import { CATEGORIES, PACKAGES } from './catalogue/menu.js';
 import { STAFF, VENDORS } from './catalogue/suppliers.js';
 
@@ -49,7 +50,15 @@ export function addBusiness(notebook) {
         business_phone: nextPhone(),
         business_address: '12 Tulsi Lane, Kothrud, Pune 411038',
         terms: 'The date is held once the advance is paid. Please give the final headcount three days ahead.',
+        business_name_mr: 'रुचकर केटरर्स',
+        business_address_mr: '12 तुळशी गल्ली, कोथरूड, पुणे 411038',
+        terms_mr: 'आगाऊ रक्कम मिळाल्यावर तारीख राखून ठेवली जाते. अंतिम संख्या तीन दिवस आधी कळवावी.',
+        // No bank has this handle, so the demo's QR code can pay nobody.
+        upi_id: 'ruchkar@example',
+        fssai: '11500000000001',
     });
+    const typed = 'Shubham Hall, Kothrud';
+    add('translation', { id: translationId(typed), typed, other: 'शुभम हॉल, कोथरूड' });
     const { vendors, ingredients } = addSuppliers(notebook);
     const staff = STAFF.map(([name, role, daily_rate, active]) =>
         add('staff', { name, role, daily_rate, active, phone: nextPhone() }),

@@ -248,6 +248,9 @@ const definitions = {
             receipt_key: name(),
         },
     },
+    translation: {
+        fields: { typed: required(note()), other: required(note()) },
+    },
     // No stored defaults here: a value that the owner never chose must not beat one chosen on another phone.
     settings: {
         fields: {

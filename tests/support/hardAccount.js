@@ -91,6 +91,7 @@ export function hardAccount(today) {
         add('staff_assignment', { booking_id: worked, staff_id, duty: 'स्वयंपाक', pay: 125_000 });
     const expenseCategory = add('expense_category', { name: 'मंडप, भांडी आणि वाहतुकीचे भाडे' });
     add('expense', { category_id: expenseCategory, booking_id, date: today, amount: 23_456_789, note: 'टेम्पो' });
+    add('translation', { typed: 'टेम्पो', other: 'Tempo' });
     add('settings', { business_name: 'श्री स्वामी समर्थ अन्नपूर्णा केटरर्स आणि मंडप डेकोरेटर्स' });
     return rows;
 }

@@ -1,5 +1,6 @@
 import { billOf, dishesOf, platesOf } from '@catering/domain/rules/bill.js';
 import { menuByCategory } from '@catering/domain/rules/bookingMenu.js';
+import { openChoicesOf } from '@catering/domain/rules/packageChoices.js';
 import { groupBy } from '@catering/domain/values/collections.js';
 import { billWords } from '../i18n/billWords.js';
 
@@ -39,7 +40,7 @@ export function menuBlocks({ records, kit }, booking) {
         label: format.name(category),
         items: dishes.map(({ item }) => dishName(kit, item)),
     }));
-    const open = [].map(({ category, left }) => t('papers.choiceLeft', { category: format.name(category), left }));
+    const open = openChoicesOf(records, booking).map(({ category, left }) => t('papers.choiceLeft', { category: format.name(category), left }));
     return [
         { kind: 'groups', rows },
         { kind: 'note', strong: true, label: t('papers.stillToChoose'), text: open.join(', ') },

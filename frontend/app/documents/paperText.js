@@ -9,7 +9,7 @@ export const lines = (list) => list.filter(Boolean).join('\n');
 export const paragraphs = (list) => list.filter(Boolean).join('\n\n');
 
 export function figureLine({ label, detail, value, strong }) {
-    const named = [label, detail && `(${detail})`].filter(Boolean).join(' ');
+    const named = [label, detail && (detail.endsWith(')') ? `· ${detail}` : `(${detail})`)].filter(Boolean).join(' ');
     const line = [named, value].filter(Boolean).join(': ');
     return strong ? bold(line) : line;
 }

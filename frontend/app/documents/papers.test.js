@@ -236,3 +236,13 @@ test('an old balance has a statement and a reminder with no plates, and no quota
     }
     assert.deepEqual([quotationPaper(input), sheetPaper(input)], [null, null]);
 });
+
+test('a quotation and a sheet say what is still to choose', () => {
+    const input = weddingInput({}, (rows) => {
+        rows.package = [{ id: 'gold', name: 'Gold' }];
+        rows.booking[1].package_id = 'gold';
+        const choice = (category_id, count) => ({ id: category_id, booking_id: 'lunch', package_id: 'gold', category_id, count });
+        rows.booking_choice = [choice('mains', 2), choice('sweets', 3)];
+    });
+    for (const paper of [quotationPaper, sheetPaper]) assertSays(paper(input).text, 'Still to choose: Sweets (2)');
+});

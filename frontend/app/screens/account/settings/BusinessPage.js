@@ -20,10 +20,9 @@ import LogoField from './LogoField.js';
 const { fields: stored } = TABLES.settings;
 const FIELDS = {
     ...pick(stored, ['business_name', 'business_phone', 'business_address', 'terms']),
-    ...pick(stored, ['upi_id', 'fssai', 'gstin', 'logo', 'quotation_days']),
+    ...pick(stored, ['upi_id', 'fssai', 'gstin', 'tax_rate', 'tax_included', 'logo', 'quotation_days']),
     business_name_other: stored.business_name,
     business_address_other: stored.business_address,
-    ...pick(TABLES.booking.fields, ['tax_rate', 'tax_included']),
     terms_other: stored.terms,
 };
 
