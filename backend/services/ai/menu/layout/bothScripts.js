@@ -1,27 +1,12 @@
 // Menus in two languages print a dish twice: on one line, side by side, or one under the other.
+import { hasDevanagari, namesIn } from '#domain/rules/menuImport/names.js';
 import { distance } from 'fastest-levenshtein';
 import { soundKey } from '#domain/values/soundKey.js';
 import { lowest } from '../numbers.js';
 import { inOneRow, overlapOf, sameScript } from './look.js';
 import { tidyName } from './readText.js';
-import { hasDevanagari, letterCount } from './words.js';
 
 const unwrapped = (text) => tidyName(text.replace(/^\((.*?)\)?$|\($/, '$1'));
-
-/** `{ name_en, name_mr }`, either or both. A single foreign word inside a name stays in it. */
-export function namesIn(text) {
-    if (!hasDevanagari(text)) return { name_en: text };
-    const [, english, marathi] = text.match(/^([^\u0900-\u097f]+?)[ /|-]*(\(?[\u0900-\u097f][^a-z]*)$/i) ?? [];
-    const [, marathiFirst, englishLast] = text.match(/^([^a-z]+?)[ /|-]*(\(?[a-z][^\u0900-\u097f]*)$/i) ?? [];
-    const names = {
-        name_en: unwrapped(english ?? englishLast ?? ''),
-        name_mr: unwrapped(marathi ?? marathiFirst ?? ''),
-    };
-    const [shorter, longer] = Object.values(names)
-        .map(letterCount)
-        .sort((one, other) => one - other);
-    return shorter >= 3 && shorter > longer * 0.3 ? names : { name_mr: text };
-}
 
 function soundDifference(one, other) {
     const [first, second] = [soundKey(one.text), soundKey(other.text)];

@@ -1,3 +1,4 @@
+import { namesOnlySection, proseScore } from '#domain/rules/menuImport/menuWords.js';
 import { mean } from '../numbers.js';
 import {
     capitalsOver,
@@ -10,7 +11,6 @@ import {
     weightOver,
 } from './look.js';
 import { dishesListedIn } from './readText.js';
-import { namesOnlySection, proseScore } from './words.js';
 
 const isSlighter = (line) =>
     hangsUnder(line) &&

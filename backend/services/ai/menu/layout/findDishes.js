@@ -1,4 +1,6 @@
 // Tells dishes from headings, descriptions and stray words, by how each line reads and how it is printed.
+import { mentionsSection, namesFood, namesOnlySection } from '#domain/rules/menuImport/menuWords.js';
+import { letterCount } from '#domain/rules/menuImport/names.js';
 import { lowest, mean, median, sum } from '../numbers.js';
 import { withoutDescriptions } from './descriptions.js';
 import {
@@ -15,7 +17,6 @@ import {
     weightOver,
 } from './look.js';
 import { dishesListedIn } from './readText.js';
-import { letterCount, mentionsSection, namesFood, namesOnlySection } from './words.js';
 import { joinWrapped } from './wrappedNames.js';
 
 /** A line that is printed the way most dishes are. */

@@ -1,6 +1,7 @@
 // Where pieces of text lie in relation to each other, and how alike they are printed.
+import { isCapitals } from '#domain/rules/menuImport/menuWords.js';
+import { hasDevanagari } from '#domain/rules/menuImport/names.js';
 import { lowest, sum } from '../numbers.js';
-import { hasDevanagari, isCapitals } from './words.js';
 
 export const centreOf = ({ left, right }) => (left + right) / 2;
 

@@ -1,10 +1,12 @@
+import { namesFood, proseScore } from '#domain/rules/menuImport/menuWords.js';
+import { hasDevanagari, letterCount, namesIn } from '#domain/rules/menuImport/names.js';
+import { withVegMarks } from '#domain/rules/menuImport/vegMarks.js';
 import { LIMITS } from '#domain/values/limits.js';
 import { lowest } from '../numbers.js';
-import { namesIn, pairScripts } from './bothScripts.js';
+import { pairScripts } from './bothScripts.js';
 import { findDishes } from './findDishes.js';
 import { centreOf, inOneRow, overlapOf } from './look.js';
 import { pricedLines } from './pricedLines.js';
-import { guessVeg, hasDevanagari, letterCount, namesFood, proseScore } from './words.js';
 
 const finished = (name) =>
     name
@@ -49,12 +51,12 @@ function inReadingOrder(lines) {
     return [...lines].sort((one, other) => columnOf.get(one) - columnOf.get(other) || one.y - other.y);
 }
 
-function itemOf({ text, twinText, price }, heading) {
+function itemOf({ text, twinText, price, mark }) {
     const names = Object.entries({ ...namesIn(text), ...(twinText && namesIn(twinText)) });
     return {
         ...Object.fromEntries(names.map(([key, name]) => [key, finished(name)])),
         ...(price && { price_per_plate: price }),
-        veg: guessVeg(`${text} ${twinText ?? ''}`, heading),
+        mark,
     };
 }
 
@@ -79,8 +81,8 @@ export function menuFrom(pieces) {
     for (const heading of [undefined, ...headings]) {
         const name = heading ? finished(heading.text) : marathi ? 'इतर' : 'Other';
         const own = inReadingOrder(dishes.filter((dish) => dish.heading === heading));
-        const items = own.map((dish) => itemOf(dish, name));
+        const items = own.map(itemOf);
         if (items.length) categories.set(name, [...(categories.get(name) ?? []), ...items]);
     }
-    return [...categories].map(([name, items]) => ({ name, items }));
+    return withVegMarks([...categories].map(([name, items]) => ({ name, items })));
 }

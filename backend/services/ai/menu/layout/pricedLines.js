@@ -1,8 +1,9 @@
 // Turns pieces into lines of words, and gives each price to the line that it stands beside.
+import { isColumnLabel, isNote } from '#domain/rules/menuImport/menuWords.js';
+import { hasDevanagari, letterCount } from '#domain/rules/menuImport/names.js';
 import { lowest, median } from '../numbers.js';
 import { areAligned, centreOf, inOneRow, lookAlike, overlapOf, sameScript } from './look.js';
 import { partsOf } from './readText.js';
-import { hasDevanagari, isColumnLabel, isNote, letterCount } from './words.js';
 
 function isLegible({ text, confidence }) {
     if (hasDevanagari(text)) return confidence > (letterCount(text) > 4 ? 0.25 : 0.6);

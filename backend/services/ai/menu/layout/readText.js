@@ -1,6 +1,7 @@
 // Takes one line's text apart into names and prices.
+import { takesNumber } from '#domain/rules/menuImport/menuWords.js';
+import { letterCount } from '#domain/rules/menuImport/names.js';
 import { latinDigits } from '#domain/values/digits.js';
-import { letterCount } from './words.js';
 
 const DIGIT = '[0-9०-९]';
 const CURRENCY = String.raw`(?:₹|[$£¥?*@]|(?<![\p{L}\p{M}])(?:rs|inr|रु|रू|रुपये)\.?)`;
@@ -9,9 +10,6 @@ const PRICE = String.raw`(?:${CURRENCY} ?)?(?:${AMOUNT})(?!${DIGIT})(?: ?(?:\/ ?
 const PER = String.raw`(?: ?(?:\/|per|प्रति) ?(?:plate|person|head|pc|piece|kg|प्लेट|ताट|किलो|नग)| each)?`;
 const PRICES = new RegExp(String.raw`${PRICE}${PER}(?:[ /|,-]+${PRICE}${PER})*`, 'giu');
 const UNIT = /^ ?(?:pcs?|pieces?|nos?|ml|ltrs?|l|gms?|g|grams?|kg|inch|in|%|"|नग|पीस|ग्रॅम|किलो|मिली)(?![\p{L}\p{M}])/iu;
-// Dishes that end in a number of their own.
-const NUMBERED_DISH =
-    /(?:chicken|paneer|gobi|gobhi|mushroom|veg|aloo|fish|egg|corn|prawns?|चिकन|पनीर|गोबी|मशरूम|व्हेज)[ -]*$/i;
 const SERIAL = /^(?:[0-9०-९]{1,3} ?[.)\]]+(?![0-9०-९])|\([0-9०-९]{1,3}\)|[IVX]{1,4}\.|[a-z]\)) */;
 
 /** A name without bullets, numbering and leaders. */
@@ -53,7 +51,7 @@ export function partsOf(line) {
     };
     for (const match of text.matchAll(PRICES)) {
         const before = text.slice(start, match.index);
-        const own = NUMBERED_DISH.test(before) ? (match[0].match(/^(?:65|६५|555)(?![0-9०-९/]) ?/)?.[0].length ?? 0) : 0;
+        const own = takesNumber(before) ? (match[0].match(/^(?:65|६५|555)(?![0-9०-९/]) ?/)?.[0].length ?? 0) : 0;
         const [prices, end] = [match[0].slice(own), match.index + match[0].length];
         if (!/[0-9०-९]/.test(prices) || !isPrice(prices, before, text.slice(end))) continue;
         addName(match.index + own);

@@ -5,8 +5,9 @@ import { runJob } from '../../../commands/aiJobs.js';
 /**
  * One AI job at a time: `{ start, retry, isRunning, progress, fault }`.
  * `start(requestOf)` takes a function, since a retry must also redo whatever failed while preparing, such as an upload.
+ * `run` is the command that is given the request.
  */
-export default function useAiJob(onResult) {
+export default function useAiJob(onResult, run = runJob) {
     const dispatch = useDispatch();
     const [state, setState] = useState({});
     const running = useRef(null);
@@ -19,7 +20,7 @@ export default function useAiJob(onResult) {
         const onProgress = (progress = 0) => show({ isRunning: true, progress });
         onProgress();
         try {
-            const result = await dispatch(runJob(await requestOf(), { onProgress, signal }));
+            const result = await dispatch(run(await requestOf(), { onProgress, signal }));
             show({});
             if (!signal.aborted) onResult(result);
         } catch (fault) {

@@ -1,49 +1,60 @@
+import { withRemarks } from '@catering/domain/rules/menuImport/candidates.js';
 import { groupBy } from '@catering/domain/values/collections.js';
-import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { addDishes } from '../../../commands/addDishes.js';
 import ButtonRow from '../../../components/ButtonRow.js';
 import { useFeedback } from '../../../components/feedback.js';
-import ListRow from '../../../components/ListRow.js';
 import LongList from '../../../components/LongList.js';
+import Notice from '../../../components/Notice.js';
 import PillButton from '../../../components/PillButton.js';
-import RoundButton from '../../../components/RoundButton.js';
-import Tag from '../../../components/Tag.js';
 import Words from '../../../components/Words.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
-import DishRow from '../menu/DishRow.js';
 import Page from '../../../pages/Page.js';
 import useAction from '../../../pages/useAction.js';
+import { useRecords } from '../../../store/hooks.js';
 import CandidatePrompt from './CandidatePrompt.js';
+import CandidateRow from './CandidateRow.js';
 
-/** Each category's row, which stands for all its `members`, and then a row for each of them. */
-const rowsOf = (candidates) =>
-    [...groupBy(candidates, ({ category }) => category)].flatMap(([category, members]) => [
-        { id: `category ${category}`, category, members },
-        ...members,
-    ]);
+const NAMES_IN_QUESTION = 5;
+
+/** The lines that could not be read; then each category's row, which stands for all its `members`, and theirs. */
+function rowsOf(candidates) {
+    const dishes = candidates.filter(({ unread }) => !unread);
+    return [
+        ...candidates.filter(({ unread }) => unread),
+        ...[...groupBy(dishes, ({ category }) => category)].flatMap(([category, members]) => [
+            { id: `category ${category}`, category, members },
+            ...members,
+        ]),
+    ];
+}
 
 export default function MenuReview({
     candidates, // from menuCandidates
-    onChange, // given the new list, or nothing once the review is over
+    onChange, // given the new list
+    onSaved,
+    onRejected,
 }) {
     const { t, format } = useLanguage();
-    const { ask } = useFeedback();
-    const navigation = useNavigation();
+    const { ask, choose } = useFeedback();
+    const records = useRecords();
     const act = useAction();
     const [editing, setEditing] = useState(null);
-    const rows = useMemo(() => rowsOf(candidates), [candidates]);
     const ticked = candidates.filter(({ isTicked }) => isTicked);
     const count = ticked.length;
+    const unreadCount = candidates.filter(({ unread }) => unread).length;
 
-    function update(row, fields) {
-        const ids = (row.members ?? [row]).map(({ id }) => id);
-        onChange(candidates.map((candidate) => (ids.includes(candidate.id) ? { ...candidate, ...fields } : candidate)));
+    function changed(row, fields) {
+        const ids = new Set((row.members ?? [row]).map(({ id }) => id));
+        // A category's tick leaves out what would be saved twice.
+        const isSkipped = ({ isKnown, isRepeat }) => row.members && fields.isTicked && (isKnown || isRepeat);
+        return candidates.map((one) => (ids.has(one.id) && !isSkipped(one) ? { ...one, ...fields } : one));
     }
 
-    function finish() {
-        navigation.popTo('Tabs', { screen: 'Menu' });
-        onChange(undefined);
+    function correct(fields) {
+        const read = editing.unread && { unread: undefined, isTicked: true };
+        onChange(withRemarks(records, changed(editing, { ...fields, ...read })));
     }
 
     async function rejectAll() {
@@ -53,44 +64,45 @@ export default function MenuReview({
             confirmTitle: t('ai.rejectAll'),
             variant: 'danger',
         };
-        if (count === 0 || (await ask(question))) finish();
+        if (count === 0 || (await ask(question))) onRejected();
+    }
+
+    function askVeg(unsure) {
+        const names = unsure.slice(0, NAMES_IN_QUESTION).map((dish) => format.name(dish));
+        return choose({
+            title: t('ai.unsureTitle', { count: unsure.length }),
+            text: t('ai.unsureText', { names: [...names, ...(unsure.length > names.length ? ['…'] : [])].join(', ') }),
+            options: [
+                { value: 'veg', title: t('ai.allVeg'), variant: 'outlined' },
+                { value: 'nonVeg', title: t('ai.allNonVeg'), variant: 'outlined' },
+            ],
+        });
     }
 
     async function save() {
-        if (await act(addDishes(ticked), t('ai.dishesAdded', { count }))) finish();
+        // The menu may have gained some of these since they were read.
+        const checked = withRemarks(records, candidates);
+        if (checked.filter(({ isTicked }) => isTicked).length < count) {
+            onChange(checked);
+            return ask({ title: t('ai.alreadyOnMenu'), text: t('ai.knownSince') });
+        }
+        const unsure = ticked.filter(({ veg }) => veg === null);
+        const answer = unsure.length > 0 ? await askVeg(unsure) : 'none';
+        if (!answer) return undefined;
+        const dishes = ticked.map((dish) => ({ ...dish, veg: dish.veg ?? answer === 'veg' }));
+        return (await act(addDishes(dishes), t('ai.dishesAdded', { count }))) && onSaved();
     }
 
-    function renderRow({ item: row }) {
-        const checked = (row.members ?? [row]).some(({ isTicked }) => isTicked);
-        const name = row.members ? row.category : format.name(row);
-        const shared = {
-            checked,
-            onPress: () => update(row, { isTicked: !checked }),
-            action: (
-                <RoundButton
-                    variant="bare"
-                    icon="pencil"
-                    label={t('ai.edit', { name })}
-                    onPress={() => setEditing(row)}
-                />
-            ),
-        };
-        if (row.members)
-            return (
-                <ListRow
-                    {...shared}
-                    tinted
-                    title={name}
-                    detail={t('tableCount.menu_item', { count: row.members.length })}
-                />
-            );
-        return (
-            <DishRow {...shared} dish={row}>
-                {row.isKnown && <Tag tone="info" title={t('ai.alreadyOnMenu')} />}
-            </DishRow>
-        );
-    }
+    const renderRow = ({ item: row }) => (
+        <CandidateRow row={row} onChange={(fields) => onChange(changed(row, fields))} onEdit={() => setEditing(row)} />
+    );
 
+    const header = (
+        <View className="gap-3 px-5 pb-3">
+            <Words>{t('ai.reviewHint')}</Words>
+            {unreadCount > 0 && <Notice tone="warning" text={t('ai.unreadLines', { count: unreadCount })} />}
+        </View>
+    );
     const footer = (
         <ButtonRow>
             <PillButton compact variant="danger" title={t('ai.rejectAll')} onPress={rejectAll} className="grow" />
@@ -106,19 +118,8 @@ export default function MenuReview({
 
     return (
         <Page title={t('ai.reviewTitle')} scrolls={false} footer={footer}>
-            <LongList
-                rows={rows}
-                renderItem={renderRow}
-
-                ListHeaderComponent={<Words className="px-5 pb-3">{t('ai.reviewHint')}</Words>}
-            />
-            {editing && (
-                <CandidatePrompt
-                    row={editing}
-                    onSave={(fields) => update(editing, fields)}
-                    onClose={() => setEditing(null)}
-                />
-            )}
+            <LongList rows={rowsOf(candidates)} renderItem={renderRow} ListHeaderComponent={header} />
+            {editing && <CandidatePrompt row={editing} onSave={correct} onClose={() => setEditing(null)} />}
         </Page>
     );
 }

@@ -1,6 +1,8 @@
-// What the words of a line say about it. The lists hold everyday menu words, and never correct a spelling.
-import { plainWords } from '#domain/values/plainText.js';
-import { wordSound } from '#domain/values/soundKey.js';
+// What the words of a line on a menu say about it.
+import { plainWords } from '../../values/plainText.js';
+import { wordSound } from '../../values/soundKey.js';
+import { namesMeat } from '../diet.js';
+import { letterCount } from './names.js';
 
 /** A test for the words of a text, plurals included, compared by `keyOf`. */
 function wordList(text, keyOf = (word) => word) {
@@ -12,15 +14,9 @@ const SECTIONS = `starter appetizer appetiser soup salad bread dessert sweet bev
     course mains curries gravies vegetable accompaniment side extra chinese punjabi maharashtrian continental italian
     mocktail juice shake counter seafood special speciality specialities combo tandoor chaat items dishes
     स्टार्टर स्टार्टर्स सूप सुप स्वीट्स सॅलड पेय पेये नाश्ता न्याहारी जेवण भाज्या पदार्थ प्रकार मिठाई स्वीट डेझर्ट चायनीज पंजाबी
-    महाराष्ट्रीयन कोर्स स्नॅक्स ड्रिंक ड्रिंक्स काउंटर तोंडी लावणे`;
+    महाराष्ट्रीयन कोर्स स्नॅक्स ड्रिंक ड्रिंक्स काउंटर तोंडी लावणे डिशेस डिश आयटम्स डेझर्ट्स ब्रेड्स सूप्स शीतपेये पेयं`;
 const SECTION_QUALIFIERS = `veg non nonveg vegetarian main indian south north hot cold soft welcome our and the of live
     fresh chef s evening morning व्हेज नॉन शाकाहारी मांसाहारी मुख्य मेन गोड थंड गरम इंडियन साऊथ वेलकम स्वागत आणि व`;
-const NON_VEG = `chicken mutton lamb goat beef pork bacon ham meat murgh murg gosht keema kheema egg anda omelette omelet
-    omlet fish prawn shrimp crab lobster squid seafood pomfret surmai bangda bombil rawas kolambi jhinga tisrya
-    tangdi kaleji liver salami pepperoni sausage tuna salmon nonveg wings drumsticks kombdi
-    चिकन मटण मटन खिमा अंडा अंडी अंडे एग ऑम्लेट आम्लेट मासा मासे मच्छी फिश कोळंबी प्रॉन्स खेकडा पापलेट सुरमई बांगडा बोंबील
-    कोंबडी सुकट जवळा कलेजी मांसाहारी नॉनव्हेज`;
-const MEATLESS = `veg vegetable vegetarian veggie eggless paneer soya mushroom aloo gobi व्हेज शाकाहारी पनीर सोया मशरूम`;
 const FOODS = `rice bhat bhaat pulao pulav biryani khichdi dal daal varan amti kadhi sambar rasam roti chapati poli naan
     paratha kulcha puri bhakri phulka bhature pav bun toast sandwich burger pizza pasta noodles manchurian momos roll
     dosa idli vada uttapam upma poha pohe misal usal bhaji bhajiya pakoda pakora samosa kachori dhokla cutlet tikka
@@ -29,16 +25,14 @@ const FOODS = `rice bhat bhaat pulao pulav biryani khichdi dal daal varan amti k
     halwa kheer jamun jalebi rabdi basundi shrikhand ladoo barfi modak kulfi cream cake brownie pudding falooda
     potato batata tomato onion corn palak methi matar chana chole rajma bhindi cheese butter garlic mango fruit
     chocolate fries grilled roast steak pie sauce bhel sev water wine beer cocktail mojito chips wrap
+    soup salad juice shake veg vegetable vegetarian veggie paneer soya mushroom aloo gobi drumstick सूप व्हेज शाकाहारी
     भात राईस पुलाव बिर्याणी खिचडी डाळ वरण आमटी कढी रोटी चपाती पोळी पुरी भाकरी भाजी भजी वडी वडा उसळ मिसळ पोहे उपमा शिरा
     चटणी लोणचे कोशिंबीर ताक मठ्ठा चहा कॉफी सरबत ज्यूस थाळी रस्सा करी फ्राय जिलेबी लाडू श्रीखंड आईस्क्रीम पिठलं वांगी टोमॅटो`;
 
 const isSectionWord = wordList(SECTIONS);
 const isQualifier = wordList(SECTION_QUALIFIERS);
-const isMeatless = wordList(MEATLESS);
 // By sound, so that one spelling stands for its variants in both scripts.
-const isFood = wordList(`${FOODS} ${NON_VEG} ${MEATLESS} soup salad juice shake सूप`, wordSound);
-const isListedMeat = wordList(NON_VEG);
-const isMeat = (word) => isListedMeat(word) || /^(?:ch[aei]c?k[ae]?n|चिकन|मट[णन])/.test(word);
+const isFood = wordList(FOODS, wordSound);
 
 const NOTES = [
     /(?:[\d०-९][ -]?){9,}/,
@@ -51,20 +45,21 @@ const NOTES = [
     /(?:^|[\s(])(?:मो\.|मोबा|फोन|संपर्क|पत्ता ?:|प्रो\.|प्रोप्रा|ता\.|जि\.|रोड|चौक|टीप|सूचना|धन्यवाद|प्रसन्न|नमः|ऑर्डर|कोणत|हॉटेल)/,
     /के?ॅ?टर(?:र्स|िंग)|रेस्टॉरंट|भोजनालय|खानावळ|उपहारगृह|मेन[ूु]|दरपत्रक|मिळेल|मिळतील|जातील|जाईल|राहील|लागेल|आहेत?(?:\W|$)|समोर|शेजारी|जवळ(?:[\s,]|$)/,
 ];
+// Lines that carry a price and are no dish.
+const CHARGE =
+    /^\W*(?:(?:sub|grand) ?)?total\b|\bcharges?\b|^\W*(?:extra |per )?(?:parcel|packing|packaging|container|carry ?bag|take ?away)\b|^(?:पार्स?ल|पासल|पॅकि|कंटेनर|एकूण)|चार्ज|चाजे|चार्जे|शुल्क/i;
 const COLUMN_LABEL =
     /^(?:\P{L}|half|full|qtr|quarter|small|medium|large|regular|pcs?|pieces?|rates?|rs|inr|mrp|qty|per|plate|kg|gms?|ml|sr|no|name|item|particulars|amount|हाफ|फुल|दर|रु|रुपये|किंमत|प्लेट|किलो|नग|तपशील|अ\.|क्र)+$/iu;
+const NUMBERED_DISH =
+    /(?:chicken|mutton|pan+[ei]+r|gobh?i|flower|mush?room|veg|soya|soyabean|aloo|potato|idli|fish|egg|corn|prawns?|चिकन|मटण|पनीर|गोबी|फ्लॉवर|मशर[ूु]म|व्हेज|वेज|सोया|सोयाबीन|आलू|बटाटा|इडली|फिश|अंडा|एग|कॉर्न|प्रॉन्स)[ .-]*$/i;
 const JOINING = /\b(?:with|in|and|of|a|an|the|on|to|for|from|or|our|is|are|its|by)\b/g;
 const COOKING = /\b(?:served|cooked|made|topped|tossed|marinated|simmered|garnished|flavou?red|prepared|blend)\b/;
 const MARATHI_COOKING = /[ेल]ल[ेीा](?:[\s,.]|$)|सोबत|घालून|युक्त|यांचे|ातील |च्या .* /;
 
-export const hasDevanagari = (text) => /[\u0904-\u0939]/.test(text);
-
-export const letterCount = (text) => text.match(/[\p{L}\p{M}]/gu)?.length ?? 0;
-
 export const isCapitals = (text) =>
     /[A-Z]{3}/.test(text) && (text.match(/[a-z]/g)?.length ?? 0) < letterCount(text) / 5;
 
-export const namesFood = (text) => plainWords(text).some(isFood);
+export const namesFood = (text) => plainWords(text).some(isFood) || namesMeat(text);
 
 export const mentionsSection = (text) => plainWords(text).some(isSectionWord);
 
@@ -77,6 +72,12 @@ export function namesOnlySection(text) {
 
 /** An address, a phone number, the business's name or its terms. */
 export const isNote = (text) => NOTES.some((pattern) => pattern.test(text));
+
+/** 'Parcel charges' or 'Total'. */
+export const isCharge = (text) => CHARGE.test(text);
+
+/** Whether a 65 or 555 after these words is part of the dish's name. */
+export const takesNumber = (text) => NUMBERED_DISH.test(text);
 
 /** 'Half', '2 Pcs' or 'दर', above a column of prices. */
 export const isColumnLabel = (text) => COLUMN_LABEL.test(text);
@@ -97,13 +98,4 @@ export function proseScore(text) {
         [words.length > 8, 0.4],
     ];
     return signs.reduce((score, [seen, weight]) => score + (seen ? weight : 0), 0);
-}
-
-const saysMeat = (text) => /non\W*veg|नॉन\W*व्हेज/i.test(text) || plainWords(text).some(isMeat);
-const saysMeatless = (text) => plainWords(text.replace(/non\W*veg\w*|नॉन\W*व्हेज/gi, '')).some(isMeatless);
-
-/** The name decides, and 'Veg Keema' is veg; a name that says neither follows its heading. */
-export function guessVeg(name, heading) {
-    if (saysMeat(name)) return /^(?:veg|soya|व्हेज|सोया) (?:kh?eema|खिमा|omelet)/i.test(name);
-    return saysMeatless(name) || !saysMeat(heading) || saysMeatless(heading);
 }
