@@ -1,4 +1,5 @@
-// Names whose English spelling does not follow their sound. The format is described in ../vocabulary.js.
+// Names whose English spelling does not follow their sound, and words that the app shows translated, so that they are
+// found by either. The format is described in ../vocabulary.js.
 export default `
 john जॉन | george जॉर्ज | michael मायकल मायकेल | peter पीटर | james जेम्स | david डेव्हिड डेविड | mary मेरी | stephen steven स्टीफन स्टीव्हन
 charles चार्ल्स | simon सायमन | xavier झेवियर झेव्हियर | francis फ्रान्सिस | lawrence लॉरेन्स | vincent व्हिन्सेंट विन्सेंट | jacob जेकब | isaac आयझॅक
@@ -10,4 +11,6 @@ dsouza डिसोझा डिसूझा डिसोजा डिसूज�
 fernandes fernandez फर्नांडिस फर्नांडेस | rodrigues रॉड्रिग्ज रॉड्रिक्स रॉड्रिग्स | gonsalves गोन्साल्विस गोन्सालवीस | pereira परेरा पेरेरा | gomes गोम्स
 lopes लोपीस लोपेस | dias डायस | mendes मेंडिस | menezes मिनेझिस | almeida आल्मेडा अल्मेडा | carvalho कार्व्हालो | coutinho कुटिन्हो | sequeira सिक्वेरा
 mohammed mohammad muhammad mohd मोहम्मद महंमद मुहम्मद महम्मद | syed sayyed sayyad saiyed सय्यद सैयद | thackeray ठाकरे | dr doctor डॉ डॉक्टर | adv advocate ॲड
+haldi हळद | wedding-lunch लग्नाचे-जेवण | reception स्वागत-समारंभ | main-course मुख्य-जेवण | cook आचारी | server वाढपी | helper मदतनीस
+transport वाहतूक | rent भाडे | staff-wages कामगारांची-मजुरी
 `;
