@@ -1,5 +1,5 @@
 // Scores the offered names, or search across scripts, on files of "Latin<TAB>Devanagari" lines.
-//     node scripts/score-names.js dishes|people [--misses] FILE...
+//     npm run score:names -- dishes|people [--misses] FILE...
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { otherName } from '#domain/values/food/otherName.js';
