@@ -15,7 +15,7 @@ test("a suggestion is in the owner's own ingredient, however that is spelt and m
     for (const [own, stuff, qty_per_100] of [
         [{ name_en: ' OIL ', unit: 'ml' }, OIL, 2000],
         [{ name_en: 'Oil', unit: 'kg' }, OIL, 1.82],
-        [{ name_en: 'OIL', unit: 'g' }, OIL, 1820],
+        [{ name_en: 'Tel', unit: 'g' }, OIL, 1820],
         [{ name_mr: 'तुप', unit: 'kg' }, GHEE, 2],
         [{ name_en: 'तुप', unit: 'L' }, GHEE, 2.198],
         [{ name_en: 'Gul', unit: 'g' }, JAGGERY, 2000],

@@ -1,5 +1,6 @@
 import { derivedId } from '../records/derivedId.js';
 import { cached } from '../values/caches.js';
+import { groupBy } from '../values/collections.js';
 import { dateOf } from '../values/day.js';
 import { sumQuantity } from '../values/quantity.js';
 import { descending } from './sorting.js';
@@ -7,8 +8,22 @@ import { statusOf } from './status.js';
 
 export const stockUseId = (bookingId, ingredientId) => derivedId('stock_move', bookingId, ingredientId);
 
-/** True for a move that completing its booking posted. */
-export const isStockUse = cached((move) => move.id === stockUseId(move.booking_id, move.ingredient_id));
+/** A use that the owner corrected is another record, which a second phone's late completion cannot overwrite. */
+export const correctedUseId = (bookingId, ingredientId) =>
+    derivedId('stock_move', bookingId, ingredientId, 'corrected');
+
+const hasId = (idOf) => (move) => move.id === idOf(move.booking_id, move.ingredient_id);
+
+/** True for a move that the app posted for a completed booking. */
+export const isStockUse = cached((move) => hasId(stockUseId)(move) || hasId(correctedUseId)(move));
+
+const withoutCorrected = cached((moves) => {
+    const uses = moves.filter((move) => move.booking_id);
+    const overruled = [...groupBy(uses, (move) => move.booking_id + move.ingredient_id).values()]
+        .filter((same) => same.length > 1 && same.some(hasId(correctedUseId)))
+        .flatMap((same) => same.filter(hasId(stockUseId)));
+    return overruled.length > 0 ? moves.filter((move) => !overruled.includes(move)) : moves;
+});
 
 export const isCount = (move) => move.type === 'adjust' && move.counted !== null;
 
@@ -20,7 +35,7 @@ const hasCooked = (records, booking) => statusOf(records, booking) === 'complete
  */
 export function movesInForce(records, moves) {
     const inForce = [];
-    for (const move of moves) {
+    for (const move of withoutCorrected(moves)) {
         const booking = records.get('booking', move.booking_id);
         const stands = !booking || (hasCooked(records, booking) && move.date === booking.event_date);
         if (stands || !isStockUse(move)) inForce.push(move);

@@ -2,6 +2,7 @@ import Refusal from '@catering/domain/records/Refusal.js';
 import { derivedId } from '@catering/domain/records/derivedId.js';
 import { hasUsedStock, stockUseOf, usedMovesOf } from '@catering/domain/rules/requirements.js';
 import {
+    correctedUseId,
     goingNegative,
     isStockUse,
     isUnitFixed,
@@ -25,9 +26,10 @@ function takeWhatIsNeeded(context, bookingId, allowNegative) {
     const { records } = change;
     const booking = liveBooking(records, bookingId);
     const lines = stockUseOf(records, booking);
+    const idOf = hasUsedStock(context.records, booking) ? correctedUseId : stockUseId;
     for (const { id } of usedMovesOf(records, booking)) change.remove('stock_move', id);
     for (const { ingredient, needed } of lines) {
-        change.put('stock_move', stockUseId(bookingId, ingredient.id), {
+        change.put('stock_move', idOf(bookingId, ingredient.id), {
             ingredient_id: ingredient.id,
             type: 'used',
             qty: -needed,

@@ -4,12 +4,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { takenFor, usesStockByDefault } from '@catering/domain/rules/requirements.js';
 import { godownOf, stockHistory, stockOf } from '@catering/domain/rules/stock.js';
 import { save, twoPhones } from '../../../tests/support/family.js';
-import { cancelBooking, completeBooking } from './bookingStatus.js';
-import { command } from './command.js';
+import { cancelBooking, completeBooking, undoCompletion } from './bookingStatus.js';
 import { dish, kitchen, rice, TODAY } from '../../../tests/support/kitchen.js';
 import { recordPurchases } from './purchases.js';
 import { deleteRecord } from './records.js';
-import { removeStockUse, deleteMove, postStockUse, recordMove, saveIngredient, setReorderLevel } from './stock.js';
+import { deleteMove, postStockUse, recordMove, saveIngredient, setReorderLevel } from './stock.js';
 
 const YESTERDAY = '2027-05-09';
 
@@ -124,13 +123,10 @@ test('what was taken stays as it was, until it is brought into line with a corre
 });
 
 test("use follows its booking: undone, redone, moved to another day, or left to the party's kirana", async () => {
-    const { phone, run, id, at, move, inStock } = await kitchen({ stock: 100 });
-    const undo = command((context) => {
-        context.change.put('booking', id, { status: 'confirmed', headcount: 400 });
-        removeStockUse(context, at());
-    });
+    const { phone, run, id, move, inStock } = await kitchen({ stock: 100 });
     await run(completeBooking({ id, usesStock: true }));
-    await run(undo());
+    await run(undoCompletion({ id }));
+    await save(phone, 'booking', { headcount: 400 }, id);
     assert.deepEqual([inStock(), phone.records.all('stock_move').length], [100, 1]);
     await run(completeBooking({ id, usesStock: true }));
     assert.equal(inStock(), 52);
@@ -192,4 +188,16 @@ test('when one phone completes and the other cancels, stock follows the status t
         const stocks = await settled();
         assert.deepEqual(stocks, onBoth('status')[0] === 'completed' ? [25, 25] : [45, 45]);
     }
+});
+
+test("a corrected use outlives another phone's later completion", async (t) => {
+    const { a, b, id, edit, settled } = await sharedGodown(t);
+    await a.run(completeBooking({ id, usesStock: true }));
+    await edit(a, { headcount: 300 });
+    await a.run(postStockUse({ id }));
+    await sleep(5);
+    await b.run(completeBooking({ id, usesStock: true }));
+    assert.deepEqual(await settled(), [15, 15]);
+    await b.run(undoCompletion({ id }));
+    assert.deepEqual([await settled(), a.records.all('stock_move').length], [[45, 45], 1]);
 });

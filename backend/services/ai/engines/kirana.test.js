@@ -52,9 +52,9 @@ test("estimates join the owner's lines once, and the rest are new lines", () => 
 
 test("an estimate goes into the owner's unit by weight, and is a line of its own where that cannot be done", () => {
     const missing = [{ id: 'p', name_en: 'Papad', plates: 100 }];
-    assert.deepEqual(figures(kirana({ missing, lines: [line('Papad', 1, 'kg'), line('OIL', 0, 'kg')] })), [
+    assert.deepEqual(figures(kirana({ missing, lines: [line('Papad', 1, 'kg'), line('Tel', 0, 'kg')] })), [
         ['Papad', 1, 1.1, 2.25],
-        ['OIL', 0, 0.5, 0.5],
+        ['Tel', 0, 0.5, 0.5],
     ]);
     assert.deepEqual(figures(kirana({ missing, lines: [line('Oil', 0, 'pcs')] })), [
         ['Oil', 0, 0, 0],

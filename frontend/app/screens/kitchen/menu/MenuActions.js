@@ -14,6 +14,7 @@ export default function MenuActions() {
     const lacksNames = useMissingNames().length > 0;
     const actions = [
         hasMenu && { route: 'RateCard', icon: 'share-android', title: t('sender.title.rateCard') },
+        { route: 'MenuPaste', icon: 'paste', title: t('ai.pasteList') },
         lacksNames && { route: 'MissingNames', icon: 'globe', title: t('menu.missingNames') },
     ];
 
