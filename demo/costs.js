@@ -68,10 +68,12 @@ function addGodown({ rows, add, today }, served) {
     const opened = addDays(today, -GODOWN_KEPT_FOR_DAYS);
     const recent = served.filter(({ event_date }) => event_date > opened).slice(-8);
     rows.stock_item.forEach(({ ingredient_id, reorder_level }, index) => {
+        const { unit } = rows.ingredient.find(({ id }) => id === ingredient_id);
         const lines = rows.recipe_line.filter((line) => line.ingredient_id === ingredient_id);
         const moves = recent.flatMap(({ id: booking_id, event_date: date, headcount: plates, dishes }) => {
             const cooked = lines.filter((line) => dishes.some((dish) => dish.id === line.menu_item_id));
-            const qty = -neededQuantity(cooked.map((line) => ({ qtyPer100: line.qty_per_100, plates })));
+            const servings = cooked.map((line) => ({ qtyPer100: line.qty_per_100, plates }));
+            const qty = -neededQuantity(servings, unit);
             const id = derivedId('stock_move', booking_id, ingredient_id);
             return qty < 0 ? [{ id, type: 'used', qty, date, booking_id }] : [];
         });

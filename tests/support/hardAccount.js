@@ -38,6 +38,7 @@ export function hardAccount(today) {
     const noRecipe = add('menu_item', { category_id, name_mr: 'मटण रस्सा', veg: false });
     const package_id = add('package', { name_mr: 'शाही पेशवाई लग्नसमारंभ थाळी', price_per_plate: 12_500 });
     add('package_item', { package_id, menu_item_id });
+    add('package_choice', { package_id, category_id, count: 12 });
 
     const occasion_id = randomUUID();
     function book(status, days, fields) {
@@ -85,6 +86,7 @@ export function hardAccount(today) {
     });
     add('recipe_line', { menu_item_id, ingredient_id, qty_per_100: 1234.567 });
     add('stock_item', { ingredient_id, reorder_level: 500 });
+    add('stock_move', { ingredient_id, type: 'adjust', qty: 2345, counted: 2345, date: addDays(today, -9) });
     add('stock_move', { ingredient_id, type: 'wastage', qty: -12_345.5, date: today });
     const staff_id = add('staff', { name: LONG_NAME, role: 'मुख्य आचारी', daily_rate: 125_000, phone: '9100000004' });
     for (const worked of paidFor.slice(0, 2))
