@@ -23,6 +23,7 @@ function tidySection({ blocks, lines, ...section }) {
  *   pay, terms from letterhead.js; they end the paper, with `closing`
  *   about      texts that follow the title in the file's name
  *   reference  stands at the foot of each page
+ *   isLarge    sets it in larger type, to be read from a kitchen wall
  * All of it is plain text. Falsy entries and empty blocks are left out.
  */
 export function makePaper({ records, kit }, { title, about, facts, sections, ...ending }) {

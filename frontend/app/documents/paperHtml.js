@@ -43,7 +43,7 @@ export function paperHtml(paper, { language, format }) {
 <title>${paper.title}</title>
 ${paperStyle(format.digits(1) === '1' ? 'decimal' : 'devanagari', paper.reference)}
 </head>
-<body>
+<body class="${paper.isLarge && 'large'}" data-reference="${paper.reference}" data-digits="${format.digits('0123456789')}">
 ${headerHtml(paper.business, paper.title)}
 <dl>${paper.facts.map(factHtml)}</dl>
 ${bodyHtml(paper.sections, endingHtml(paper))}

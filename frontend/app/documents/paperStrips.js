@@ -6,6 +6,7 @@ import { markup } from './markup.js';
 const DISHES_IN_STRIP = 6;
 const ROWS_OF_A_SUM = 8;
 const STRIPS_UNDER_HEADING = 2;
+const SHORT_SECTION = 10;
 const STRIPS_BEFORE_ENDING = 4;
 
 const inChunks = (list, size) =>
@@ -13,8 +14,13 @@ const inChunks = (list, size) =>
 
 const small = (text) => text && markup` <small>${text}</small>`;
 
-const figure = ({ label, detail, value, strong }) =>
-    markup`<div class="figure ${strong && 'strong'}"><p>${label}${small(detail)}</p><b>${value}</b></div>`;
+// Rows of a bill or an account that add up those above them.
+const SUBTOTALS = ['taxable', 'total', 'allFunctions'];
+
+const weightOf = ({ kind, strong }) => (strong ? 'strong' : SUBTOTALS.includes(kind) && 'subtotal');
+
+const figure = ({ label, detail, value, ...row }) =>
+    markup`<div class="figure ${weightOf(row)}"><p>${label}${small(detail)}</p><b>${value}</b></div>`;
 
 const groupStrips = ({ label, detail, items }) =>
     inChunks(items, DISHES_IN_STRIP).map((dishes, at) => ({
@@ -47,7 +53,8 @@ ${lines.map((line) => markup`<p>${line}</p>`)}</div>`;
         return [{ ...first, html: markup`<div class="opens-${block.kind}">${first.html}</div>` }, ...others];
     });
     if (!heading) return body;
-    return [{ html: head }, ...body.map((strip, at) => ({ ...strip, tied: strip.tied || at < STRIPS_UNDER_HEADING }))];
+    const held = body.length <= SHORT_SECTION ? body.length : STRIPS_UNDER_HEADING;
+    return [{ html: head }, ...body.map((strip, at) => ({ ...strip, tied: strip.tied || at < held }))];
 }
 
 /** The sections and then `ending`, so that no page ends on a heading, splits a sum or holds the ending alone. */

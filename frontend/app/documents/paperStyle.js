@@ -18,6 +18,10 @@ body {
     -webkit-print-color-adjust: exact;
     print-color-adjust: exact;
 }
+body.large { font-size: 12.5pt; }
+.large small { font-size: 11pt; }
+.large h2, .large .heading b { font-size: 16pt; }
+.large .group h3 { width: 25%; }
 p { white-space: pre-line; }
 small, dt, dd p, .quiet { color: #57534e; font-size: 9.5pt; font-weight: 400; }
 .whole { break-inside: avoid; }
@@ -32,6 +36,7 @@ h1 { max-width: 40%; font-size: 16pt; line-height: 1.3; text-align: right; }
 .contacts span { display: inline-block; margin-right: 12pt; }
 
 dl { display: flex; gap: 20pt; margin-top: 9pt; }
+dl:empty { margin: 0; }
 dl div { flex: none; }
 dl div:first-child { flex: 1; }
 
@@ -44,6 +49,8 @@ h2, .heading b { font-size: 12.5pt; color: #7c2d12; }
 .figure { gap: 16pt; justify-content: space-between; }
 .figure b { font-weight: 400; }
 .figure small { margin-left: 4pt; }
+.subtotal { border-top-color: #a8a29e; }
+.subtotal p, .subtotal b { font-weight: 700; }
 .strong { border-top: 1pt solid #1c1917; }
 .strong p, .strong b { font-size: 13.5pt; font-weight: 700; }
 .pair { display: flex; justify-content: space-between; }

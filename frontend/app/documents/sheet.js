@@ -76,6 +76,7 @@ export const sheetPaper = inOneLanguage((context) => {
         title: kit.t('sender.title.sheet'),
         reference: bookingReference(booking),
         about: [kit.format.longDay(booking.event_date), customerOf(records, booking)?.name],
+        isLarge: true,
         sections: [sheetSection(context, booking)],
     });
 });
@@ -94,6 +95,7 @@ export const daySheetPaper = inOneLanguage((context) => {
             { label: t('papers.events'), value: format.number(bookings.length) },
             { label: t('papers.allPlates'), value: plates > 0 && format.number(plates) },
         ],
+        isLarge: true,
         sections: bookings.map((booking) => sheetSection(context, booking)),
     });
 });
