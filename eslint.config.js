@@ -38,11 +38,24 @@ const LAYERS = {
     ...floors(`${APP}/screens`, 'home', 'bookings', 'kitchen', 'books', 'account'),
     ...floors(
         `${APP}/screens/bookings`,
-        ...['calls', 'calendar', 'detail', 'form', 'customers', 'payments', 'dues', 'papers', 'crew', 'list', 'bill'],
+        ...[
+            'calls',
+            'calendar',
+            'detail',
+            'status',
+            'form',
+            'customers',
+            'payments',
+            'dues',
+            'papers',
+            'crew',
+            'list',
+            'bill',
+        ],
     ),
     ...floors(`${APP}/screens/kitchen`, 'menuImport', 'kirana', 'menu', 'godown', 'ingredients', 'ai'),
     ...floors(`${APP}/screens/books`, 'reports', 'expenses', 'staff', 'vendors'),
-    ...floors(`${APP}/screens/account`, 'more', 'settings', 'signIn', 'security', 'changes'),
+    ...floors(`${APP}/screens/account`, 'gates', 'more', 'settings', 'signIn', 'security', 'changes'),
 };
 const PARTS = { domain: [], backend: ['domain'], frontend: ['domain'] };
 

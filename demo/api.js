@@ -1,5 +1,6 @@
 // A small client of the server's API, for the demo, the tests and the benchmark.
 import { randomUUID } from 'node:crypto';
+import { FORMAT } from '#domain/records/format.js';
 import { TABLE_NAMES } from '#domain/records/tables.js';
 import { LIMITS } from '#domain/values/limits.js';
 
@@ -51,9 +52,11 @@ export async function pushRecords({ url, token }, rowsByTable) {
 
 /** The account's live records as the server holds them, `{ booking: [...] }`, with a list for every table. */
 export async function pullRecords({ url, token }) {
-    const pages = [await call(`${url}/sync`, { token })];
+    const pages = [await call(`${url}/sync?format=${FORMAT}`, { token })];
     while (pages.at(-1).more) {
-        pages.push(await call(`${url}/sync?since=${encodeURIComponent(pages.at(-1).next)}`, { token }));
+        pages.push(
+            await call(`${url}/sync?format=${FORMAT}&since=${encodeURIComponent(pages.at(-1).next)}`, { token }),
+        );
     }
     const liveRows = (table) => pages.flatMap(({ records }) => records[table] ?? []).filter((row) => !row.deleted_at);
     return Object.fromEntries(TABLE_NAMES.map((table) => [table, liveRows(table)]));

@@ -34,3 +34,6 @@ export const rememberDeleted = (sql, idHash) =>
         .values({ id_hash: idHash })
         .onConflict((conflict) => conflict.doNothing())
         .execute();
+
+export const wasDeleted = async (sql, idHash) =>
+    !!(await sql.selectFrom('deleted_account').select('id_hash').where('id_hash', '=', idHash).executeTakeFirst());

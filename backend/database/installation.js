@@ -1,9 +1,3 @@
-/** An id that changes when the database is restored from a backup. */
-export async function currentEpoch(sql) {
-    const { epoch } = await sql.selectFrom('installation').select('epoch').executeTakeFirstOrThrow();
-    return epoch;
-}
-
 /** A real write, since SQLite skips one that changes nothing. The row expires like any other attempt. */
 export const writeHeartbeat = (sql, now) =>
     sql

@@ -4,6 +4,7 @@ import * as records from './migrations/002-records.js';
 import * as safeguards from './migrations/003-safeguards.js';
 import * as mediaAndJobs from './migrations/004-media-and-jobs.js';
 import * as holdCounts from './migrations/005-hold-counts.js';
+import * as historyAndFormat from './migrations/006-history-and-format.js';
 
 // The names are stored in the database: add to this list, and change nothing in it.
 const MIGRATIONS = {
@@ -12,6 +13,7 @@ const MIGRATIONS = {
     '003-safeguards': safeguards,
     '004-media-and-jobs': mediaAndJobs,
     '005-hold-counts': holdCounts,
+    '006-history-and-format': historyAndFormat,
 };
 
 /** `beforeUpgrading` is awaited when a schema exists and is about to change. */

@@ -22,12 +22,13 @@ export function recordQueries(sql, ownerId) {
     }
 
     return {
-        /** The first `limit` records after a stamp, as one `{ table_name, bodies, count, last_stamp }` a table. */
-        changedAfter: (stamp, limit) =>
+        /** The first `limit` records between two stamps, as one `{ table_name, bodies, count, last_stamp }` a table. */
+        changedBetween: ({ after, upTo }, limit) =>
             sql
                 .selectFrom(
                     select('record', ['table_name', 'stamp', 'body'])
-                        .where('stamp', '>', stamp)
+                        .where('stamp', '>', after)
+                        .where('stamp', '<=', upTo)
                         .orderBy('stamp')
                         .limit(limit)
                         .as('page'),
@@ -40,6 +41,13 @@ export function recordQueries(sql, ownerId) {
                 ])
                 .groupBy('table_name')
                 .execute(),
+
+        async countAfter(stamp) {
+            const row = await select('record', raw`count(*)`.as('count'))
+                .where('stamp', '>', stamp)
+                .executeTakeFirst();
+            return Number(row.count);
+        },
 
         byKeys: (keys) => lookUp('record', ['key', 'table_name', 'deleted_in', 'body'], keys),
 

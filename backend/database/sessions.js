@@ -1,17 +1,16 @@
-export const addSession = (sql, ownerId, tokenHash) =>
-    sql
+export function addSession(sql, ownerId, tokenHash) {
+    const now = new Date().toISOString();
+    return sql
         .insertInto('session')
-        .values({ token_hash: tokenHash, owner_id: ownerId, created_at: new Date().toISOString() })
+        .values({ token_hash: tokenHash, owner_id: ownerId, created_at: now, used_at: now })
         .execute();
-
-export async function ownerOfSession(sql, tokenHash) {
-    const row = await sql
-        .selectFrom('session')
-        .select('owner_id')
-        .where('token_hash', '=', tokenHash)
-        .executeTakeFirst();
-    return row?.owner_id;
 }
+
+export const sessionOf = (sql, tokenHash) =>
+    sql.selectFrom('session').select(['owner_id', 'used_at']).where('token_hash', '=', tokenHash).executeTakeFirst();
+
+export const markUsed = (sql, tokenHash) =>
+    sql.updateTable('session').set({ used_at: new Date().toISOString() }).where('token_hash', '=', tokenHash).execute();
 
 export const removeSession = (sql, tokenHash) =>
     sql.deleteFrom('session').where('token_hash', '=', tokenHash).execute();

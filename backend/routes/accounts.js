@@ -1,12 +1,14 @@
 import { z } from 'zod';
+import { uuidSchema } from '#domain/records/fields.js';
 import { readInput } from '../services/readInput.js';
 
 const passwordBody = z.object({ password: z.string() });
 const credentialsBody = passwordBody.extend({ email: z.string() });
-const newPasswordBody = passwordBody.extend({ new_password: z.string() });
+const newPasswordBody = passwordBody.extend({ new_password: z.string(), new_recovery_code: z.boolean().optional() });
 const recoveryBody = credentialsBody.extend({ recovery_code: z.string() });
+const standingBody = z.object({ owner_id: uuidSchema });
 
-/** The routes that issue a token, and so need none. */
+/** The routes for a client that has no token. */
 export async function signInRoutes(app, { accounts }) {
     app.post('/auth/signup', async (request, reply) => {
         const session = await accounts.signUp(readInput(credentialsBody, request.body), request.ip);
@@ -16,6 +18,10 @@ export async function signInRoutes(app, { accounts }) {
     app.post('/auth/login', async (request) => accounts.logIn(readInput(credentialsBody, request.body), request.ip));
 
     app.post('/auth/recover', async (request) => accounts.recover(readInput(recoveryBody, request.body)));
+
+    app.post('/auth/standing', async (request) => ({
+        standing: await accounts.standingOf(readInput(standingBody, request.body).owner_id.toLowerCase()),
+    }));
 }
 
 export async function accountRoutes(app, { accounts }) {
@@ -30,8 +36,8 @@ export async function accountRoutes(app, { accounts }) {
     });
 
     app.post('/account/password', async (request, reply) => {
-        await accounts.changePassword(request, readInput(newPasswordBody, request.body));
-        return reply.code(204).send();
+        const code = await accounts.changePassword(request, readInput(newPasswordBody, request.body));
+        return code ? { recovery_code: code } : reply.code(204).send();
     });
 
     app.post('/account/recovery-code', async (request) =>

@@ -2,20 +2,12 @@ import { accountService } from '../services/accounts.js';
 import { healthCheck } from '../services/health.js';
 import { accountRoutes, signInRoutes } from './accounts.js';
 import jobRoutes from './jobs.js';
+import { acceptJsonOrNothing } from './jsonBodies.js';
 import mediaRoutes from './media.js';
 import syncRoutes from './sync.js';
 
 /** Whether a URL belongs to the API rather than to the web app. */
 export const isApiUrl = (url) => /^\/(health|auth|account|sync|media|ai)([/?]|$)/.test(url);
-
-// Many HTTP clients declare JSON on every request, even on one with no body.
-function acceptJsonOrNothing(app) {
-    const parseJson = app.getDefaultJsonParser('error', 'error');
-    app.removeAllContentTypeParsers();
-    app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
-        text ? parseJson(request, text, done) : done(null),
-    );
-}
 
 /** Everything registered here needs a token, which is checked before the body is read. */
 async function privateRoutes(app, { database, accounts, settings }) {

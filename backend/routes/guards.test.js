@@ -10,7 +10,7 @@ import { picture, upload } from '../testing/mediaAndJobs.js';
 import { call, logIn, newOwner, PASSWORD, startTestServer } from '../testing/testServer.js';
 import { isApiUrl } from './api.js';
 
-const PUBLIC = ['GET /health', 'POST /auth/signup', 'POST /auth/login', 'POST /auth/recover'];
+const PUBLIC = ['GET /health', 'POST /auth/signup', 'POST /auth/login', 'POST /auth/recover', 'POST /auth/standing'];
 
 const routes = [];
 let server;

@@ -6,9 +6,19 @@ import { readInput } from '../services/readInput.js';
 import { pullPage } from '../services/sync/pull.js';
 import { pushChanges } from '../services/sync/push.js';
 
+const heard = z.object({ epoch: uuidSchema.optional(), seen: timestampSchema.optional() });
 // Only the id is needed to answer for a change. Any other fault refuses that change alone, so it cannot jam a queue.
-const pushBody = z.object({ changes: z.array(z.looseObject({ id: uuidSchema })), epoch: uuidSchema.optional() });
-const pullQuery = z.object({ since: timestampSchema.optional() });
+const pushBody = heard.extend({ changes: z.array(z.looseObject({ id: uuidSchema })) });
+const pullQuery = heard.extend({
+    since: timestampSchema.optional(),
+    limit: z.coerce.number().int().min(1).max(LIMITS.recordsPerPage).optional(),
+    format: z.coerce.number().int().min(1).optional(),
+});
+
+const PUSH_LIMITS = {
+    bodyLimit: LIMITS.requestBytes,
+    config: { longestList: { most: LIMITS.changesPerPush, error: 'too_many_changes' } },
+};
 
 // A crowd waits here, where a request holds little memory, rather than halfway through its queries.
 const SYNCS_AT_ONCE = 10;
@@ -16,14 +26,14 @@ const SYNCS_AT_ONCE = 10;
 export default async function syncRoutes(app, { database, settings }) {
     const inTurn = pLimit(SYNCS_AT_ONCE);
 
-    app.post('/sync', { bodyLimit: LIMITS.requestBytes }, async (request) => {
+    app.post('/sync', PUSH_LIMITS, async (request) => {
         const push = readInput(pushBody, request.body);
-        return { results: await inTurn(pushChanges, database.sql, request.ownerId, push, settings) };
+        return inTurn(pushChanges, database.sql, request.ownerId, push, settings);
     });
 
     app.get('/sync', async (request, reply) => {
-        const { since } = readInput(pullQuery, request.query);
-        const page = await inTurn(pullPage, database.sql, request.ownerId, since);
+        const query = readInput(pullQuery, request.query);
+        const page = await inTurn(pullPage, database.sql, request.ownerId, query);
         return reply.type('application/json; charset=utf-8').send(page);
     });
 }

@@ -18,6 +18,7 @@ const STATUS_OF = {
     photo_space_full: 413,
     unsupported_type: 415,
     not_a_photo: 415,
+    update_required: 426,
     too_many_attempts: 429,
     ai_limit_reached: 429,
     server_error: 500,

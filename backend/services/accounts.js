@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { LIMITS } from '#domain/values/limits.js';
 import * as accounts from '../database/accounts.js';
 import * as sessions from '../database/sessions.js';
 import ApiError from './ApiError.js';
-import { checkCredentials, checkNewPassword, readEmail } from './credentials.js';
+import { checkCredentials, checkNewPassword, readEmail, spellingsOf } from './credentials.js';
 import { pacingService } from './pacing.js';
 import { hashPassword, hashRecoveryCode, hashToken, matchesPassword, newRecoveryCode, newToken } from './secrets.js';
+
+const DAY_MS = 86_400_000;
 
 async function openSession(transaction, ownerId) {
     const token = newToken();
@@ -28,10 +31,12 @@ export function accountService({ sql, purgeDeleted }, settings) {
         return { code, hashes: { password_hash, recovery_hash: hashRecoveryCode(code) } };
     }
 
-    const findAccount = (typedEmail) => {
-        const email = readEmail(typedEmail);
-        return email && accounts.accountByEmail(sql, email);
-    };
+    async function findAccount(typedEmail) {
+        for (const email of spellingsOf(typedEmail)) {
+            const account = await accounts.accountByEmail(sql, email);
+            if (account) return account;
+        }
+    }
 
     const isPasswordOf = (account, password, address) =>
         pacing.guess(account.id, address, () => matchesPassword(password, account.password_hash));
@@ -87,24 +92,40 @@ export function accountService({ sql, purgeDeleted }, settings) {
         },
 
         async ownerOf(token) {
-            const ownerId = await sessions.ownerOfSession(sql, hashToken(token));
-            if (!ownerId) throw new ApiError('unauthorized');
-            return ownerId;
+            const tokenHash = hashToken(token);
+            const session = await sessions.sessionOf(sql, tokenHash);
+            if (!session) throw new ApiError('unauthorized');
+            const idleDays = (Date.now() - Date.parse(session.used_at)) / DAY_MS;
+            if (idleDays >= LIMITS.idleTokenDays) {
+                await sessions.removeSession(sql, tokenHash);
+                throw new ApiError('unauthorized');
+            }
+            // Once a day, so that a pull is otherwise no write.
+            if (idleDays >= 1) await sessions.markUsed(sql, tokenHash);
+            return session.owner_id;
+        },
+
+        /** Only an owner's own delete gives `deleted`. An account that the server has lost is `unknown`. */
+        async standingOf(ownerId) {
+            if (await accounts.accountById(sql, ownerId)) return 'open';
+            return (await accounts.wasDeleted(sql, hashToken(ownerId))) ? 'deleted' : 'unknown';
         },
 
         logOut: (token) => sessions.removeSession(sql, hashToken(token)),
 
         logOutOthers: ({ ownerId, token }) => sessions.removeSessionsOf(sql, ownerId, hashToken(token)),
 
-        /** Other phones are signed out too, since a lost one is the usual reason. */
-        async changePassword(caller, { password, new_password }) {
+        /** Other phones are signed out too, since a lost one is the usual reason. Resolves to any new recovery code. */
+        async changePassword(caller, { password, new_password, new_recovery_code }) {
             checkNewPassword(new_password, 'new_password');
             const account = await confirmOwner(caller, password);
-            const password_hash = await hashPassword(new_password, passwordCost);
+            const { code, hashes } = await newSecrets(new_password);
+            const replaced = new_recovery_code ? hashes : { password_hash: hashes.password_hash };
             await whilePasswordStands(account, 'wrong_password', async (transaction) => {
-                await accounts.updateAccount(transaction, account.id, { password_hash });
+                await accounts.updateAccount(transaction, account.id, replaced);
                 await sessions.removeSessionsOf(transaction, account.id, hashToken(caller.token));
             });
+            return new_recovery_code && code;
         },
 
         async renewRecoveryCode(caller, password) {

@@ -1,11 +1,17 @@
 import { checkValue } from '#domain/records/checkWrite.js';
 import { EMAIL, NEW_PASSWORD } from '#domain/records/credentials.js';
+import { latinDigits } from '#domain/values/digits.js';
 import ApiError from './ApiError.js';
 
+const asTyped = (typed) => typed.trim().toLowerCase();
+
 export function readEmail(typed) {
-    const email = typed.trim().toLowerCase();
+    const email = latinDigits(asTyped(typed));
     return checkValue(EMAIL, email) ? undefined : email;
 }
+
+/** What an email may be stored as. Two old accounts can differ only in the script of their digits. */
+export const spellingsOf = (typed) => (readEmail(typed) ? new Set([asTyped(typed), readEmail(typed)]) : []);
 
 export function checkNewPassword(password, field) {
     const fault = NEW_PASSWORD.schema.safeParse(password).error?.issues[0].message;

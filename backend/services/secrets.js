@@ -1,7 +1,7 @@
 import { createHash, randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 import pLimit from 'p-limit';
-import { latinDigits } from '#domain/values/digits.js';
+import { devanagariDigits, latinDigits } from '#domain/values/digits.js';
 
 // One of OWASP's equal-strength settings. Its 32 MB go back to the system; a smaller block would stay with each thread.
 const PASSWORD_COST = { N: 2 ** 15, r: 8, p: 3 };
@@ -17,17 +17,24 @@ const CODE_LENGTH = 20;
 const deriveKey = (password, salt, cost) =>
     twoAtATime(promisify(scrypt), password.normalize('NFKC'), salt, KEY_BYTES, { ...cost, maxmem: MOST_BYTES });
 
+// Under this scheme a password's digits are made Latin first. Under plain `scrypt` they were hashed as typed.
+const SCHEME = 'scrypt-latin';
+
 /** A hash that carries its own salt and cost, so that the cost can rise later. */
 export async function hashPassword(password, cost = PASSWORD_COST) {
     const salt = randomBytes(16).toString('base64url');
-    const key = await deriveKey(password, salt, cost);
-    return ['scrypt', cost.N, cost.r, cost.p, salt, key.toString('base64url')].join('$');
+    const key = await deriveKey(latinDigits(password), salt, cost);
+    return [SCHEME, cost.N, cost.r, cost.p, salt, key.toString('base64url')].join('$');
 }
 
 export async function matchesPassword(password, hash) {
-    const [, N, r, p, salt, key] = hash.split('$');
-    const derived = await deriveKey(password, salt, { N: Number(N), r: Number(r), p: Number(p) });
-    return timingSafeEqual(derived, Buffer.from(key, 'base64url'));
+    const [scheme, N, r, p, salt, key] = hash.split('$');
+    const latin = latinDigits(password);
+    for (const spelling of new Set(scheme === SCHEME ? [latin] : [password, latin, devanagariDigits(password)])) {
+        const derived = await deriveKey(spelling, salt, { N: Number(N), r: Number(r), p: Number(p) });
+        if (timingSafeEqual(derived, Buffer.from(key, 'base64url'))) return true;
+    }
+    return false;
 }
 
 export const newToken = () => randomBytes(32).toString('base64url');

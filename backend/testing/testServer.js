@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
+import { FORMAT } from '#domain/records/format.js';
 import { startStandIn } from '../../tests/support/standIn.js';
 
 export const PASSWORD = 'puran poli 21';
@@ -62,7 +63,7 @@ export async function newOwner(server, email = `${randomUUID()}@example.com`) {
 /** An account's calls on a server. */
 export function ownerOn(server, account) {
     const send = (method, route, body) => call(server, method, route, { body, token: account.token });
-    const pull = async (since) => (await send('GET', since ? `/sync?since=${since}` : '/sync')).body;
+    const pull = async (since) => (await send('GET', `/sync?format=${FORMAT}${since ? `&since=${since}` : ''}`)).body;
     const push = async (...changes) => (await send('POST', '/sync', { changes })).body.results;
     return {
         ...account,

@@ -10,6 +10,8 @@ export const LIMITS = {
     passwordMax: 200,
     requestBytes: 5 * 1024 * 1024,
     changesPerPush: 500,
+    recordsPerPage: 5000,
+    idleTokenDays: 180,
     writesPerChange: 2000,
     photoBytes: 2 * 1024 * 1024,
     photoPixels: 1600,

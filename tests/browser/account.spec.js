@@ -6,7 +6,7 @@ const CODE = /^\w{4}(-\w{4}){4}$/;
 const logInStatus = async (request, { email }, password) =>
     (await request.post('/auth/login', { data: { email, password } })).status();
 
-test('the recovery code is shown once, and opens the account when the password is forgotten', async ({
+test('the recovery code stays until it is kept, and opens the account when the password is forgotten', async ({
     page,
     server,
     secondPhone,
@@ -17,6 +17,7 @@ test('the recovery code is shown once, and opens the account when the password i
     await field(page, 'Password').fill('soon forgotten');
     await button(page, 'Sign up').click();
     const code = await page.getByText(CODE).textContent();
+    await page.reload();
     await button(page, 'Copy').click();
     expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(code);
     await button(page, 'I have kept it').click();
@@ -30,7 +31,7 @@ test('the recovery code is shown once, and opens the account when the password i
     await button(secondPhone, 'Set new password').click();
     await expect(secondPhone.getByText(CODE)).not.toHaveText(code);
     await page.reload();
-    await expect(button(page, 'Sign in again')).toBeVisible();
+    await expect(page.getByText('This phone was signed out')).toBeVisible();
 });
 
 test('the password and the recovery code can be changed', async ({ page, request, account, signIn }) => {
@@ -45,10 +46,11 @@ test('the password and the recovery code can be changed', async ({ page, request
     await expect(page.getByText('Password changed')).toBeVisible();
     expect(await logInStatus(request, account, 'masale bhat')).toBe(200);
 
+    const code = await page.getByText(CODE).textContent();
     await page.getByRole('button', { name: 'New recovery code' }).click();
     await field(page, 'Password').fill('masale bhat');
     await button(page, 'Show the code').click();
-    await expect(page.getByText(CODE)).not.toHaveText(account.recovery_code);
+    await expect(page.getByText(CODE)).not.toHaveText(code);
 });
 
 test('other phones can be signed out', async ({ page, secondPhone, signIn }) => {
@@ -58,7 +60,7 @@ test('other phones can be signed out', async ({ page, secondPhone, signIn }) => 
     await button(dialog(page), 'Sign out').click();
     await expect(page.getByText('Other phones are signed out')).toBeVisible();
     await secondPhone.reload();
-    await expect(button(secondPhone, 'Sign in again')).toBeVisible();
+    await expect(secondPhone.getByText('This phone was signed out')).toBeVisible();
 });
 
 test('deleting the account clears the server and the phone', async ({ page, request, account, seed, signIn }) => {
@@ -67,6 +69,7 @@ test('deleting the account clears the server and the phone', async ({ page, requ
     await signIn(page, '/settings');
     await expect.poll(onPhone).toContain('Gaikwad');
     await button(page, 'Delete my data').click();
+    await expect(dialog(page)).toContainText('backups hold them for 14 more days');
     await field(page, 'Password').fill(account.password);
     await button(page, 'Delete for good').click();
     await expect(page.getByText('Your account has been deleted')).toBeVisible();

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { endReview } from '../../frontend/app/commands/outbox.js';
 import { recordPayment } from '../../frontend/app/commands/payments.js';
 import { saveRecord } from '../../frontend/app/commands/records.js';
 import { signIn, signUp } from '../../frontend/app/commands/session.js';
@@ -8,6 +9,9 @@ import { serverOnDisk } from './serverOnDisk.js';
 export const OWNER = { email: 'owner@example.com', password: 'a long password' };
 
 export const save = (phone, table, fields, id) => phone.run(saveRecord({ table, id, fields }));
+
+/** Signs in after a lock-out, and sends whatever was waiting. */
+export const signInAgain = (phone) => phone.run(signIn(OWNER)).then(() => phone.run(endReview()));
 
 /** Two synced phones of one owner, with one booking. A phone's `intercept` starts as `server.send`. */
 export async function twoPhones(t) {
@@ -24,7 +28,7 @@ export async function twoPhones(t) {
     const id = await save(a, 'booking', { customer_id, event_date: '2027-05-09', headcount: 200 });
     async function syncAll() {
         for (const phone of [a, b, a]) {
-            if (!(await phone.sync()) && phone.signIn.expired) await phone.run(signIn(OWNER));
+            if (!(await phone.sync()) && phone.signIn.expired) await signInAgain(phone);
             assert.equal(await phone.sync(), true);
         }
     }
@@ -49,3 +53,5 @@ export const amountsOn = (phone) =>
         .sort((x, y) => x - y);
 
 export const refusalsOn = (phone) => phone.outbox.map(({ refusal }) => refusal?.error);
+
+export const standingsOn = (phone) => Object.values(phone.state.phone.kept).map(({ standing }) => standing);

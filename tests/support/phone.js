@@ -101,6 +101,7 @@ export async function startPhone({ url, today, rows = {}, storage, vault = memor
         outbox: selectors.selectOutbox,
         status: selectors.selectSyncStatus,
         signIn: selectors.selectSignIn,
+        gate: selectors.selectGate,
         preferences: selectors.selectPreferences,
     };
     for (const [name, select] of Object.entries(views))

@@ -22,10 +22,12 @@ function answerWithStatus(response, status) {
  *   fail('dropReply')     lets the server do the work, and cuts the connection in place of its answer
  *   delay(ms)             holds each request that long first
  *
- * `showTime(date)` moves the `Date` header, which phones go by. The server's own clock stays real.
+ * `showTime(date)` moves the `Date` header, which phones go by. The server's own clock stays real. `wipe()` loses the
+ * in-memory database.
  */
 export async function startStandIn({ port = 0, ...options } = {}) {
-    const app = await createApp({ ...readSettings({}), inMemory: true, passwordCost: CHEAP_PASSWORDS, ...options });
+    const newApp = () => createApp({ ...readSettings({}), inMemory: true, passwordCost: CHEAP_PASSWORDS, ...options });
+    let app = await newApp();
     let network = {};
     let aheadMs = 0;
 
@@ -55,6 +57,11 @@ export async function startStandIn({ port = 0, ...options } = {}) {
         },
         showTime(date) {
             aheadMs = date - Date.now();
+        },
+        async wipe() {
+            const lost = app;
+            app = await newApp();
+            await lost.close();
         },
         heal() {
             network = {};

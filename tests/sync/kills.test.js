@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
+import { takeLostRecords } from '../../frontend/app/commands/lostRecords.js';
 import { discardChange } from '../../frontend/app/commands/outbox.js';
-import { signIn, signOut } from '../../frontend/app/commands/session.js';
+import { signIn, signOut, signUp } from '../../frontend/app/commands/session.js';
 import { isCacheKey } from '../../frontend/app/store/diskFormat.js';
-import { amountsOn, OWNER, save, twoPhones } from '../support/family.js';
+import { amountsOn, OWNER, save, signInAgain, twoPhones } from '../support/family.js';
 import { liveValues } from './simulation/checks.js';
 
 /**
@@ -75,11 +76,14 @@ killAtEachWrite('a sign-out', async (family) => {
     const { a, pay } = family;
     await pay(a, 1);
     return {
-        job: () => a.run(signOut()),
+        job: () => a.run(signOut()).then(a.sync),
         async afterKill() {
             if (a.signIn.status === 'signedIn') assert.deepEqual(amountsOn(a), [1]);
-            else assert.deepEqual([...a.storage.values.keys()].filter(isCacheKey), []);
-            await a.run(signIn(OWNER));
+            else {
+                await a.sync();
+                assert.deepEqual([[...a.storage.values.keys()].filter(isCacheKey), await a.vault.read()], [[], null]);
+            }
+            await signInAgain(a);
             await assertAllHold(family, [1]);
         },
     };
@@ -115,6 +119,25 @@ killAtEachWrite('sending back after a restore', async (family) => {
         async afterKill() {
             assert.deepEqual(liveValues(a.records), before);
             await assertAllHold(family, [1, 2]);
+        },
+    };
+});
+
+killAtEachWrite('giving lost records to a new account', async (family) => {
+    const { a, server, pay, newPhone } = family;
+    await pay(a, 1).then(a.sync);
+    await pay(a, 2);
+    await server.wipe();
+    await a.sync();
+    await a.run(signUp(OWNER));
+    return {
+        job: () => a.run(takeLostRecords()),
+        async afterKill() {
+            if (a.gate) await a.run(takeLostRecords());
+            await a.sync();
+            const other = await newPhone();
+            await other.sync();
+            assert.deepEqual([amountsOn(other), a.outbox], [[1, 2], []]);
         },
     };
 });

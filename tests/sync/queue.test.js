@@ -5,6 +5,7 @@ import Refusal from '#domain/records/Refusal.js';
 import { LIMITS } from '#domain/values/limits.js';
 import { discardChange, retryChange } from '../../frontend/app/commands/outbox.js';
 import { deleteRecord } from '../../frontend/app/commands/records.js';
+import { dependentsOf } from '../../frontend/app/store/dependents.js';
 import { amountsOn, refusalsOn, save, twoPhones } from '../support/family.js';
 import { startPhone } from '../support/phone.js';
 
@@ -41,7 +42,8 @@ test('failures back off from a second to a minute, a change wakes the loop, and 
     phone.intercept = async (request) => {
         seconds.push(Date.now() / 1000);
         if (isDown) throw new Refusal('needs_internet');
-        return { status: 200, data: isPush(request) ? { results: [{ status: 200 }] } : { records: {}, next, epoch } };
+        const results = request.data?.changes.map(({ id }) => ({ id, status: 200 }));
+        return { status: 200, data: isPush(request) ? { results, epoch, seen: next } : { records: {}, next, epoch } };
     };
     async function triesIn(duration) {
         for (let second = 0; second < duration; second++) await turn().then(() => t.mock.timers.tick(1000));
@@ -115,15 +117,20 @@ test('refused changes go through when retried in order', async (t) => {
     assert.deepEqual([a.outbox, amountsOn(b)], [[], [700]]);
 });
 
-test('what depends on a discarded change stops showing, and is kept for review', async (t) => {
-    const { a, syncAll } = await twoPhones(t);
+test('what builds on a discarded change is named and goes with it, and nothing else does', async (t) => {
+    const { a, b, id: booking_id, pay, syncAll } = await twoPhones(t);
     const vendor_id = await save(a, 'vendor', { name: 'Gupta' });
-    await save(a, 'vendor_entry', { vendor_id, type: 'bill', date: '2027-05-01', amount: 900 });
+    await pay(a);
+    const bill = await save(a, 'vendor_entry', { vendor_id, booking_id, type: 'bill', date: '2027-01-01', amount: 9 });
     await save(a, 'vendor', { phone: '9100000002' }, vendor_id);
-    await a.run(discardChange(a.outbox[0].id));
-    assert.deepEqual([a.records.all('vendor'), a.records.all('vendor_entry')], [[], []]);
+    await save(a, 'vendor_entry', { amount: 900 }, bill);
+    const [vendor, payment, ...built] = a.outbox;
+    assert.deepEqual(dependentsOf(a.state.replica, vendor.id), built);
+    await a.run(discardChange(vendor.id));
+    await a.restart();
+    assert.deepEqual(a.outbox, [payment]);
     await syncAll();
-    assert.deepEqual(refusalsOn(a), ['unknown_link', 'required']);
+    assert.deepEqual([a.outbox, amountsOn(b), b.records.all('vendor_entry')], [[], [5000], []]);
 });
 
 test('a discarded change that the server had already applied comes back, once', async (t) => {

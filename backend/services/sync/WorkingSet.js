@@ -1,3 +1,4 @@
+import { formatOf } from '#domain/records/format.js';
 import { withDefaults } from '#domain/records/withDefaults.js';
 import { heldBy } from './links.js';
 import { stampAfter } from './stamp.js';
@@ -122,19 +123,21 @@ export default class WorkingSet {
         return [...this.#kept].map(([key, { record }]) => ({ before: this.#stored.get(key)?.record, after: record }));
     }
 
-    /** Writes what was kept, each record under a new stamp, and resolves to the last stamp and the bytes added. */
+    /** Writes what was kept, each record under a new stamp, and resolves to `{ first, last, addedBytes, format }`. */
     async save(lastStamp, now) {
         const rows = [];
         let stamp = lastStamp;
         let addedBytes = 0;
+        let format = 1;
         for (const [key, entry] of this.#kept) {
             stamp = stampAfter(stamp, now);
             const body = asciiJson(entry.record);
             rows.push([key, entry.table, stamp, entry.deletedIn, body]);
             addedBytes += body.length - (this.#stored.get(key)?.bytes ?? 0);
+            format = Math.max(format, formatOf(entry.table, entry.record));
         }
         await this.#queries.save(rows);
         await this.#queries.addHolders([...this.#keptHolds].filter(([, change]) => change !== 0));
-        return { stamp, addedBytes };
+        return { first: rows[0]?.[2], last: stamp, addedBytes, format };
     }
 }

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { LIMITS } from '#domain/values/limits.js';
 import { change, create, remove, vendor } from '../../testing/changes.js';
 import { syncSuite } from '../../testing/syncSuite.js';
-import { PAGE_RECORDS } from './pull.js';
 import { stampAfter, stampFromText, stampToText } from './stamp.js';
 
 const idsIn = (page) => (page.records.vendor ?? []).map(({ id }) => id);
@@ -24,7 +24,7 @@ describe('a pull', () => {
 
     const longRecord = () => create('vendor', { name: 'A', supplies: 'x'.repeat(2000) });
     for (const [kind, make, count] of [
-        ['many', vendor, PAGE_RECORDS + 1000],
+        ['many', vendor, LIMITS.recordsPerPage + 1000],
         ['long', longRecord, 2000],
     ]) {
         it(`pages ${kind} records, each once`, async () => {

@@ -1,11 +1,12 @@
-import { LIMITS } from '#domain/values/limits.js';
 import { lockAccount, updateAccount } from '../../database/accounts.js';
-import { currentEpoch } from '../../database/installation.js';
+import { addIssued } from '../../database/history.js';
 import { recordQueries } from '../../database/records.js';
 import ApiError from '../ApiError.js';
 import { freePhotos } from '../media/photos.js';
 import { applyChange } from './applyChange.js';
+import { hasGoneBack, readHead } from './epoch.js';
 import { readChange } from './readChange.js';
+import { stampToText } from './stamp.js';
 import WorkingSet from './WorkingSet.js';
 
 const ACCEPTED = { status: 200 };
@@ -43,15 +44,16 @@ async function attempt(records, change, context) {
     }
 }
 
-/** Applies a phone's queue in order, in one transaction, and resolves after its commit to one result a change. */
-export async function pushChanges(sql, ownerId, { changes: sent, epoch }, { recordBytesPerAccount }) {
-    if (sent.length > LIMITS.changesPerPush) throw new ApiError('too_many_changes');
+/** Applies a phone's queue in order, in one transaction, and resolves after its commit to the reply. */
+export async function pushChanges(sql, ownerId, { changes: sent, ...heard }, { recordBytesPerAccount }) {
     return sql.transaction().execute(async (transaction) => {
         // The lock makes stamps commit in the order they were issued, so a reader's cursor never passes an unseen row.
         const account = await lockAccount(transaction, ownerId);
         if (!account) throw new ApiError('unauthorized');
+        const head = await readHead(transaction, ownerId);
         // These changes build on records that a restore may have taken away, and that the phone must send back first.
-        if (epoch && epoch !== (await currentEpoch(transaction))) throw new ApiError('epoch_changed');
+        if ((heard.epoch ?? head.epoch) !== head.epoch || (await hasGoneBack(transaction, head, heard)))
+            throw new ApiError('epoch_changed');
         const now = new Date().toISOString();
         const changes = sent.map((change) => readChange(change, now));
 
@@ -72,13 +74,15 @@ export async function pushChanges(sql, ownerId, { changes: sent, epoch }, { reco
             results.push({ id: sent[index].id, ...outcome });
         }
 
-        const { stamp, addedBytes } = await records.save(Number(account.last_stamp), now);
+        const { first, last, addedBytes, format } = await records.save(head.lastStamp, now);
+        if (first) await addIssued(transaction, ownerId, { first, last });
         await freePhotos(transaction, ownerId, records.edits());
         await queries.markApplied([...appliedNow]);
         await updateAccount(transaction, ownerId, {
-            last_stamp: stamp,
+            last_stamp: last,
+            format: Math.max(head.format, format),
             record_bytes: recordBytes + addedBytes + appliedNow.size * BYTES_PER_APPLIED_ID,
         });
-        return results;
+        return { results, epoch: head.epoch, seen: stampToText(last) };
     });
 }

@@ -19,10 +19,13 @@ const isObject = (value) => typeof value === 'object' && value !== null && !Arra
 const changeShape = z.object({
     updated_at: timestampSchema,
     sent_back: z.boolean().optional(),
-    writes: z.array(z.object({ table: z.string(), id: uuidSchema, fields: z.custom(isObject) })),
+    writes: z.custom(Array.isArray),
 });
+// Read one at a time, so that the first bad write ends the work.
+const writeShape = z.object({ table: z.string(), id: uuidSchema, fields: z.custom(isObject) });
 
-function readWrite({ table, id: sentId, fields: sentFields }, deletionOf) {
+function readWrite(sent, deletionOf) {
+    const { table, id: sentId, fields: sentFields } = readInput(writeShape, sent);
     const fields = {};
     for (const name in sentFields) if (!READ_ONLY.has(name)) fields[name] = sentFields[name];
     const fault = checkWrite(table, fields, { isNew: false });

@@ -1,76 +1,96 @@
 import Refusal from '@catering/domain/records/Refusal.js';
-import { replicaClosed, replicaOpened } from '../store/replica.js';
 import { KEYS } from '../store/diskFormat.js';
-import { phoneChanged } from '../store/phone.js';
+import { eraseCopy, leave, setStanding } from '../store/leaving.js';
+import { NO_SESSION, phoneChanged } from '../store/phone.js';
+import { isUnreviewed, replicaOpened } from '../store/replica.js';
+import { changePassword, mayHaveWorked, renewRecoveryCode } from './account.js';
 import { saveSettings } from './settings.js';
 
-const leave =
-    ({ keepOutbox }) =>
+/** Opens the session of a reply with `token`, `owner_id` and perhaps `recovery_code`, on the owner's kept copy if any. */
+const open =
+    ({ token, owner_id: ownerId, recovery_code: recoveryCode = null }, { email, isNew }) =>
     async (dispatch, getState, { credentials, disk, vault }) => {
-        const { ownerId } = getState().replica;
-        if (!ownerId) return;
-        await disk.remove([KEYS.session]);
-        credentials.token = null;
-        dispatch(replicaClosed());
-        dispatch(phoneChanged({ email: null, expired: false, recoveryCode: null }));
-        await Promise.all([disk.eraseReplica(ownerId, { keepOutbox }), vault.clear()]);
+        const { replica: current, phone } = getState();
+        const isOpen = current.ownerId === ownerId;
+        if (isOpen) credentials.ending.push({ ownerId, token: credentials.token });
+        else await dispatch(leave('leaving'));
+        const replica = !isOpen && (await disk.readReplica(ownerId));
+        // Whoever held the phone while the server would not hear it may have made these changes.
+        if (replica && phone.kept[ownerId] && replica.outbox.some(isUnreviewed))
+            await disk.write([[KEYS.review(ownerId), true]]);
+        const needsReview = await disk.needsReview(ownerId);
+        await vault.write({ ownerId, token, recoveryCode, ending: credentials.ending }).catch(() => {
+            throw new Refusal('storage_full');
+        });
+        await disk.write([[KEYS.session, { ownerId, email, isNew }]]);
+        credentials.token = token;
+        dispatch(phoneChanged({ ...NO_SESSION, email, isNew, needsReview, recoveryCode, wasDeleted: false }));
+        if (replica) dispatch(replicaOpened(replica));
+        await dispatch(setStanding(ownerId, null));
+        if (phone.wasDeleted) await disk.remove([KEYS.wasDeleted]);
     };
 
-/** Starts a session from a reply with `token`, `owner_id` and perhaps `recovery_code`. The same owner keeps the cache. */
 const enter =
     (url, { email: typed, ...secrets }) =>
-    async (dispatch, getState, { api, credentials, disk, inTurn, sync, vault }) => {
+    async (dispatch, getState, { api, inTurn, sync }) => {
         if (!getState().phone.opened) throw new Refusal('storage_unreadable');
         const email = typed.trim().toLowerCase();
-        const {
-            token,
-            owner_id: ownerId,
-            recovery_code,
-        } = await api.open({ method: 'post', url, data: { email, ...secrets } });
-        if (!token) throw new Refusal('server_error');
-        await inTurn(async () => {
-            const isNewOwner = getState().replica.ownerId !== ownerId;
-            if (isNewOwner) await dispatch(leave({ keepOutbox: true }));
-            const replica = isNewOwner && (await disk.readReplica(ownerId));
-            await vault.write({ ownerId, token }).catch(() => {
-                throw new Refusal('storage_full');
-            });
-            await disk.write([[KEYS.session, { ownerId, email }]]);
-            credentials.token = token;
-            dispatch(phoneChanged({ email, expired: false, recoveryCode: recovery_code ?? null }));
-            if (replica) dispatch(replicaOpened(replica));
-        });
+        const reply = await api.open({ method: 'post', url, data: { email, ...secrets } });
+        // An earlier sign-out is finished first, which shows whether the phone was locked out since.
+        await sync.tidyUp().catch(() => {});
+        await inTurn(() => dispatch(open(reply, { email, isNew: url === '/auth/signup' })));
         sync.wake();
     };
 
 export const signIn = ({ email, password }) => enter('/auth/login', { email, password });
 
-export const recoverAccount = ({ email, recovery_code, password }) =>
-    enter('/auth/recover', { email, recovery_code, password });
+/** After a call that may have worked though its reply never came: signs in, and gets a code in place of the lost one. */
+const catchUp =
+    ({ email, password }, refusal, getCode) =>
+    async (dispatch) => {
+        await dispatch(signIn({ email, password })).catch(() => Promise.reject(refusal));
+        await dispatch(getCode({ password, new_password: password }));
+    };
+
+export const recoverAccount =
+    ({ email, recovery_code, password }) =>
+    (dispatch) =>
+        dispatch(enter('/auth/recover', { email, recovery_code, password })).catch((refusal) => {
+            if (!mayHaveWorked(refusal) && refusal.code !== 'wrong_recovery_code') throw refusal;
+            return dispatch(catchUp({ email, password }, refusal, changePassword));
+        });
 
 export const signUp =
     ({ email, password }) =>
-    async (dispatch, getState) => {
+    async (dispatch, getState, { credentials }) => {
         const { language } = getState().phone.preferences;
-        await dispatch(enter('/auth/signup', { email, password }));
+        await dispatch(enter('/auth/signup', { email, password })).catch((refusal) => {
+            if (mayHaveWorked(refusal)) credentials.unansweredSignUp = email;
+            if (refusal.code !== 'email_taken' || credentials.unansweredSignUp !== email) throw refusal;
+            return dispatch(catchUp({ email, password }, refusal, renewRecoveryCode));
+        });
+        credentials.unansweredSignUp = null;
         if (language) await dispatch(saveSettings({ language }));
     };
 
-export const forgetRecoveryCode = () => phoneChanged({ recoveryCode: null });
-
-/** Works offline. Queued changes stay on the phone, unseen, until their owner signs in again. */
+/**
+ * Works offline. The token is ended, and the records erased, once the server has confirmed that it holds them.
+ * Waiting changes and drafts stay on the phone, unseen, until their owner signs in again.
+ */
 export const signOut =
     () =>
-    (dispatch, getState, { api, credentials, inTurn }) =>
-        inTurn(async () => {
-            const { token } = credentials;
-            await dispatch(leave({ keepOutbox: true }));
-            if (token) api.open({ method: 'post', url: '/auth/logout', data: {}, token }).catch(() => {});
-        });
+    async (dispatch, getState, { inTurn, sync }) => {
+        await inTurn(() => dispatch(leave('leaving')));
+        sync.wake();
+    };
 
 export const deleteAccount =
     ({ password }) =>
     async (dispatch, getState, { api, inTurn }) => {
+        const { ownerId } = getState().replica;
         await api.delete('/account', { password });
-        await inTurn(() => dispatch(leave({ keepOutbox: false })));
+        await inTurn(async () => {
+            await dispatch(leave('deleted'));
+            await dispatch(eraseCopy(ownerId, { wholly: true }));
+        });
     };

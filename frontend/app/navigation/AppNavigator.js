@@ -17,10 +17,13 @@ if (Platform.OS === 'web') enableScreens();
 const Stack = createNativeStackNavigator();
 const screenFor = ({ name, load }) => <Stack.Screen key={name} name={name} getComponent={load} />;
 
+const SIGN_IN_FIRST = SIGNED_OUT_ROUTES.filter(({ name }) => name !== 'Welcome');
+
 export default function AppNavigator({ onReady }) {
     const { t } = useLanguage();
     const { colors, isDark } = usePalette();
-    const isSignedIn = useSignIn().status === 'signedIn';
+    const { status, expired } = useSignIn();
+    const isSignedIn = status === 'signedIn';
     const [links] = useState(linking);
     const theme = useMemo(
         () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: colors.canvas } }),
@@ -40,7 +43,7 @@ export default function AppNavigator({ onReady }) {
                 UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
             >
                 {isSignedIn && <Stack.Screen name="Tabs" component={Tabs} />}
-                {(isSignedIn ? PUSHED_ROUTES : SIGNED_OUT_ROUTES).map(screenFor)}
+                {(isSignedIn ? PUSHED_ROUTES : expired ? SIGN_IN_FIRST : SIGNED_OUT_ROUTES).map(screenFor)}
             </Stack.Navigator>
         </NavigationContainer>
     );

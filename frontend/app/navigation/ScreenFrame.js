@@ -1,18 +1,30 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { useSelector } from 'react-redux';
 import CrashPage from '../pages/CrashPage.js';
+import Gate from '../screens/account/gates/Gate.js';
 import { RecordsContext, useLatestRecords } from '../store/hooks.js';
+import { selectGate } from '../store/selectors.js';
 
-/** Around every screen: a save redraws only the screen in view, and a screen that throws takes down only itself. */
+/**
+ * Around every screen: a save redraws only the screen in view, and a screen that throws takes down only itself. A gate
+ * takes the screen's place but leaves its link, so the screen opens once the gate has gone.
+ */
 export default function ScreenFrame({ children }) {
     const latest = useLatestRecords();
     const isFocused = useIsFocused();
+    const gate = useSelector(selectGate);
     const [shown, setShown] = useState(latest);
-    if (isFocused && shown !== latest) setShown(latest);
+    // Behind a gate the records keep up, so that a covered screen does not open on none.
+    const [lastGate, setLastGate] = useState(gate);
+    if (gate !== lastGate) setLastGate(gate);
+    if ((isFocused || gate !== lastGate) && shown !== latest) setShown(latest);
     return (
         <RecordsContext value={shown}>
-            <ErrorBoundary FallbackComponent={CrashPage}>{children}</ErrorBoundary>
+            <ErrorBoundary FallbackComponent={CrashPage}>
+                {gate ? isFocused && <Gate name={gate} /> : children}
+            </ErrorBoundary>
         </RecordsContext>
     );
 }

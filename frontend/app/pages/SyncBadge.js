@@ -4,9 +4,8 @@ import Tappable from '../components/Tappable.js';
 import { useLanguage } from '../i18n/useLanguage.js';
 import { useSignIn, useSyncStatus } from '../store/hooks.js';
 
-function badgeFor({ waiting, refused, storageFault, expired }, t) {
+function badgeFor({ waiting, refused, storageFault }, t) {
     if (storageFault) return { tone: 'danger', icon: 'alert', title: t('sync.badge.storage') };
-    if (expired) return { tone: 'danger', icon: 'sign-in', title: t('sync.badge.expired') };
     if (refused) return { tone: 'danger', icon: 'alert', title: t('sync.badge.refused', { count: refused }) };
     if (waiting) return { tone: 'warning', icon: 'sync', title: t('sync.badge.waiting') };
     return null;
@@ -15,11 +14,11 @@ function badgeFor({ waiting, refused, storageFault, expired }, t) {
 export default function SyncBadge() {
     const { t } = useLanguage();
     const navigation = useNavigation();
-    const { status, expired } = useSignIn();
+    const { status } = useSignIn();
     const waiting = useSyncStatus('waiting');
     const refused = useSyncStatus('refused');
     const storageFault = useSyncStatus('storageFault');
-    const badge = badgeFor({ waiting, refused, storageFault, expired }, t);
+    const badge = badgeFor({ waiting, refused, storageFault }, t);
 
     if (!badge || status !== 'signedIn') return null;
     return (

@@ -21,10 +21,11 @@ export default function Shell() {
     const isLoading = status === 'loading';
     const startFault = useSelector((state) => isLoading && state.phone.storageFault);
 
-    // Photos and papers belong to the account, so none stays on a phone that is signed out.
+    // Photos and papers belong to the account, so they go when its records do.
+    const holdsNothing = useSelector(({ phone }) => status === 'signedOut' && Object.keys(phone.kept).length === 0);
     useEffect(() => {
-        if (status === 'signedOut') forgetFiles();
-    }, [status]);
+        if (holdsNothing) forgetFiles();
+    }, [holdsNothing]);
 
     if ((isLoading && !startFault) || !(hasFonts || fontFault)) return null;
     return (

@@ -1,25 +1,41 @@
 import Refusal from '@catering/domain/records/Refusal.js';
 import axios from 'axios';
 
-const TIMEOUT_MS = 60_000;
+const SILENCE_MS = 60_000;
 
 /**
- * `send({ method, url, data?, token?, ... })` resolves with the server's `{ status, data, date }` whatever the status,
- * and rejects with `needs_internet` when there is no answer. `address()` gives the server's origin.
+ * `send({ method, url, data?, token?, ... })` resolves with the server's `{ status, data, date }` whatever the status.
+ * It rejects with `needs_internet` when there is no answer, marked `wentSilent` if no byte moved for a minute: a slow
+ * reply may take as long as it needs. `address()` gives the server's origin.
  */
-export function createSender(address) {
+export function createSender(address, silenceMs = SILENCE_MS) {
     return async ({ token, headers, ...request }) => {
         const baseURL = address();
-        const reply = await axios({
-            baseURL,
-            allowAbsoluteUrls: false,
-            timeout: TIMEOUT_MS,
-            validateStatus: null,
-            headers: token ? { ...headers, Authorization: `Bearer ${token}` } : headers,
-            ...request,
-        }).catch(() => {
-            throw new Refusal('needs_internet');
-        });
-        return { status: reply.status, data: reply.data, date: Date.parse(reply.headers.date) };
+        const silence = new AbortController();
+        let timer;
+        function listenAgain() {
+            clearTimeout(timer);
+            if (timer !== null) timer = setTimeout(() => silence.abort(), silenceMs);
+        }
+        listenAgain();
+        try {
+            const reply = await axios({
+                baseURL,
+                allowAbsoluteUrls: false,
+                signal: silence.signal,
+                onUploadProgress: listenAgain,
+                onDownloadProgress: listenAgain,
+                validateStatus: null,
+                headers: token ? { ...headers, Authorization: `Bearer ${token}` } : headers,
+                ...request,
+            });
+            return { status: reply.status, data: reply.data, date: Date.parse(reply.headers.date) };
+        } catch {
+            throw Object.assign(new Refusal('needs_internet'), { wentSilent: silence.signal.aborted });
+        } finally {
+            clearTimeout(timer);
+            // Axios can report progress after the reply.
+            timer = null;
+        }
     };
 }

@@ -6,7 +6,8 @@ const otherTabs = new BroadcastChannel(NAME);
 
 // Each tab pulls records for itself; telling of those too would have the tabs wake each other for ever.
 function announce(changedKeys) {
-    if (changedKeys.some((key) => /^(session|preferences)$|\/outbox\//.test(key))) otherTabs.postMessage('written');
+    if (changedKeys.some((key) => /^(session|preferences|kept)$|\/outbox\/|\/review$/.test(key)))
+        otherTabs.postMessage('written');
 }
 
 /** Text by key, in IndexedDB: localStorage ends at 5 MB. */

@@ -26,7 +26,7 @@ export function createStore({ storage, vault, clock, newId, defaultLanguage = 'e
         clock,
         newId,
         inTurn: pLimit(1),
-        credentials: { token: null },
+        credentials: { token: null, ending: [] },
         cache: { isDamaged: false },
     };
 

@@ -3,6 +3,7 @@ import { recordSet } from '@catering/domain/records/recordSet.js';
 import pLimit from 'p-limit';
 import { readBuckets, writeBuckets } from './bucketFiles.js';
 import { isCacheKey, KEYS, keysUnder, migrateStorage, parseStored } from './diskFormat.js';
+import { partsOf, readIncoming, writeIncoming } from './incomingFiles.js';
 
 // What it held cannot be known, but the owner must hear that something was lost.
 const damagedChange = (id) => ({
@@ -35,6 +36,24 @@ export function createDisk(storage, { onFault, onDamage }) {
 
     const readValues = async (keys) => (await storage.read(keys)).map(parseStored);
 
+    const readValue = async (key) => (await readValues([key]))[0];
+    const isSignedIn = async (ownerId) => (await readValue(KEYS.session))?.ownerId === ownerId;
+
+    async function update(key, change) {
+        const value = change(await readValue(key));
+        if (value) await storage.write([[key, JSON.stringify(value)]]);
+        return value;
+    }
+
+    async function readCursor(ownerId) {
+        const cursor = await readValue(KEYS.cursor(ownerId));
+        return cursor?.editions ? cursor : null;
+    }
+
+    const storeIncoming = writing(async (ownerId, mark, parts) => {
+        if (await isSignedIn(ownerId)) await writeIncoming(storage, ownerId, mark, parts);
+    });
+
     /** `[name, value]` for each key under a prefix. */
     async function readUnder(prefix) {
         const keys = await keysUnder(storage, prefix);
@@ -43,6 +62,15 @@ export function createDisk(storage, { onFault, onDamage }) {
 
     const readOutbox = async (ownerId) =>
         (await readUnder(KEYS.change(ownerId))).map(([id, change]) => (change?.writes ? change : damagedChange(id)));
+
+    async function readCopy(ownerId, whenDamaged) {
+        const { editions, next, epoch, syncedAt } = (await readCursor(ownerId)) ?? {};
+        const cursor = editions ? { next, epoch, syncedAt } : null;
+        const confirmed = cursor ? await readBuckets(storage, ownerId, editions, whenDamaged) : recordSet();
+        const outbox = await readOutbox(ownerId);
+        const drafts = Object.fromEntries((await readUnder(KEYS.draft(ownerId))).filter(([, value]) => value !== null));
+        return { ownerId, confirmed, cursor, outbox, drafts };
+    }
 
     async function writeConfirmed(replica, onDisk) {
         const { epoch, next } = replica.cursor;
@@ -64,50 +92,71 @@ export function createDisk(storage, { onFault, onDamage }) {
     return {
         readPhone: reading(async () => {
             await migrateStorage(storage);
-            const keys = [KEYS.session, KEYS.preferences, KEYS.clockOffset];
-            const texts = await storage.read(keys);
-            const [session, preferences, clockOffset] = texts.map(parseStored);
-            // Finishes a sign-out that was cut short. If it cannot, the next start will.
-            if (!texts[0]) await erase(isCacheKey).catch(() => {});
-            return { session, preferences: preferences ?? {}, clockOffset: clockOffset ?? 0 };
+            const keys = [KEYS.session, KEYS.preferences, KEYS.clockOffset, KEYS.kept, KEYS.wasDeleted];
+            const [session, preferences, clockOffset, listed, wasDeleted] = await readValues(keys);
+            // A kill can leave a copy listed that has been opened again.
+            const { [session?.ownerId]: _, ...kept } = listed ?? {};
+            return {
+                session,
+                preferences: preferences ?? {},
+                clockOffset: clockOffset ?? 0,
+                kept,
+                wasDeleted: !!wasDeleted,
+            };
         }),
+
+        /** Ends the stored session, and lists its records as a kept copy. */
+        setAside: writing(async (standing) => {
+            const { ownerId, email } = (await readValue(KEYS.session)) ?? {};
+            if (!ownerId) return;
+            await update(KEYS.kept, (kept) => ({ ...kept, [ownerId]: { email, standing } }));
+            await storage.remove([KEYS.session]);
+        }),
+
+        needsReview: reading(async (ownerId) => !!(await readValue(KEYS.review(ownerId)))),
+        readCursor: reading(readCursor),
 
         readOutbox: reading(readOutbox),
 
         readReplica: reading(async (ownerId) => {
-            const [stored] = await readValues([KEYS.cursor(ownerId)]);
-            const { editions, next, epoch, syncedAt } = stored ?? {};
-            const cursor = editions ? { next, epoch, syncedAt } : null;
-            const confirmed = cursor ? await readBuckets(storage, ownerId, editions, onDamage) : recordSet();
-            const outbox = await readOutbox(ownerId);
-            const drafts = Object.fromEntries(
-                (await readUnder(KEYS.draft(ownerId))).filter(([, value]) => value !== null),
-            );
-            saved = { ownerId, confirmed, cursor };
+            const replica = await readCopy(ownerId, onDamage);
+            saved = { ownerId, confirmed: replica.confirmed, cursor: replica.cursor };
             unremoved.clear();
-            return { ...saved, outbox, drafts };
+            return replica;
         }),
+
+        readKeptCopy: reading((ownerId) => readCopy(ownerId, () => {})),
+
+        readIncoming: reading((ownerId) => readIncoming(storage, ownerId).catch(() => null)),
+
+        /** Adds pages to those that `mark` names. Returns the names of all `parts`, and when they are `stored`. */
+        writeIncoming(ownerId, mark, pages) {
+            const added = partsOf(pages, mark.since);
+            const parts = [...mark.parts, ...added.map(([name]) => name)];
+            return { parts, stored: storeIncoming(ownerId, { ...mark, parts }, added).catch(() => {}) };
+        },
 
         write: writing((pairs) => storage.write(pairs.map(([key, value]) => [key, JSON.stringify(value)]))),
         remove: writing((keys) => storage.remove(keys)),
+        update: writing(update),
 
         /** Stores what a pull brought: buckets, then the cursor, and only then the removal of confirmed changes. */
         saveReplica: writing(async (replica) => {
             const { ownerId, cursor, settled } = replica;
             if (!cursor || ownerId !== saved.ownerId || cursor === saved.cursor) return;
             if (settled !== saved.settled) for (const id of settled) unremoved.add(KEYS.change(ownerId, id));
-            const [session, onDisk] = await readValues([KEYS.session, KEYS.cursor(ownerId)]);
-            if (session?.ownerId !== ownerId) return;
-            await writeConfirmed(replica, onDisk?.editions ? onDisk : null);
+            if (!(await isSignedIn(ownerId))) return;
+            await writeConfirmed(replica, await readCursor(ownerId));
             if (unremoved.size > 0) await storage.remove([...unremoved]);
             unremoved.clear();
             saved = { ...saved, cursor, settled };
             onFault(null);
         }),
 
-        eraseReplica: writing((ownerId, { keepOutbox }) => {
-            saved = {};
-            return erase((key) => key.startsWith(KEYS.owner(ownerId)) && (!keepOutbox || isCacheKey(key)));
+        eraseReplica: writing(async (ownerId, { wholly }) => {
+            // Another tab may have opened the copy again.
+            if (await isSignedIn(ownerId)) return;
+            await erase((key) => key.startsWith(KEYS.owner(ownerId)) && (wholly || isCacheKey(key)));
         }),
     };
 }

@@ -6,16 +6,20 @@ export const KEYS = {
     session: 'session',
     preferences: 'preferences',
     clockOffset: 'clockOffset',
+    kept: 'kept',
+    wasDeleted: 'wasDeleted',
     owner: (ownerId) => `owner/${ownerId}/`,
     cursor: (ownerId) => `owner/${ownerId}/cursor`,
     change: (ownerId, id = '') => `owner/${ownerId}/outbox/${id}`,
     draft: (ownerId, key = '') => `owner/${ownerId}/draft/${key}`,
+    review: (ownerId) => `owner/${ownerId}/review`,
+    incoming: (ownerId, name) => `owner/${ownerId}/records/incoming/${name}`,
     buckets: (ownerId) => `owner/${ownerId}/records/`,
     bucket: (ownerId, name, edition) => `owner/${ownerId}/records/${name}/${edition}`,
 };
 
-/** Whether a key holds some owner's data, other than a queued change. */
-export const isCacheKey = (key) => /^owner\/[^/]+\/(?!outbox\/)/.test(key);
+/** Whether a key holds what some owner's server gave, and not what was made on this phone. */
+export const isCacheKey = (key) => /^owner\/[^/]+\/(cursor$|records\/)/.test(key);
 
 export const keysUnder = async (storage, prefix) => (await storage.keys()).filter((key) => key.startsWith(prefix));
 

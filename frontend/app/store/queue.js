@@ -27,10 +27,26 @@ export const putChanges =
         dispatch(outboxReplaced([...byId.values()]));
     };
 
-export const dropChange =
-    (id) =>
+/** Queues `{ updated_at, writes }` that give the server records which it lacks, ahead of all else. */
+export const queueAhead =
+    (built) =>
+    (dispatch, getState, { newId }) => {
+        const first = (getState().replica.outbox[0]?.order ?? 0) - built.length;
+        const sentBack = (change, at) => ({
+            id: newId(),
+            ...change,
+            sent_back: true,
+            order: first + at,
+            refusal: null,
+        });
+        return dispatch(putChanges(built.map(sentBack)));
+    };
+
+export const dropChanges =
+    (ids) =>
     async (dispatch, getState, { disk }) => {
         const { ownerId, outbox } = getState().replica;
-        await disk.remove([KEYS.change(ownerId, id)]);
-        dispatch(outboxReplaced(outbox.filter((change) => change.id !== id)));
+        await disk.remove(ids.map((id) => KEYS.change(ownerId, id)));
+        const dropped = new Set(ids);
+        dispatch(outboxReplaced(outbox.filter(({ id }) => !dropped.has(id))));
     };

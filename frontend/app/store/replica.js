@@ -24,6 +24,8 @@ const CLOSED = {
 };
 
 export const isWaiting = (change) => !change.refusal;
+/** Made by someone's hand, unlike what the phone sends back to a restored server. */
+export const isUnreviewed = (change) => !change.sent_back && isWaiting(change);
 
 // What is sent back after a restore goes first, whatever another tab has queued meanwhile.
 const byOrder = (a, b) => Number(!a.sent_back) - Number(!b.sent_back) || a.order - b.order || (a.id < b.id ? -1 : 1);

@@ -1,25 +1,52 @@
+import { FORMAT } from '@catering/domain/records/format.js';
 import Refusal from '@catering/domain/records/Refusal.js';
+import { pinLanguage } from '../store/language.js';
+import { noteOnSession } from '../store/opening.js';
+import { phoneChanged } from '../store/phone.js';
+import { putChanges, queueAhead } from '../store/queue.js';
 import { isWaiting, pulled } from '../store/replica.js';
-import { createInbox } from '../store/inbox.js';
-import { putChanges } from '../store/queue.js';
+import { changesToSendBack } from '../store/sendBack.js';
 import { checkDay } from '../store/time.js';
-import { firstBatch } from './batches.js';
-import { changesToSendBack } from './sendBack.js';
+import { BATCH_BYTES, firstBatch, FEWEST_BATCH_BYTES } from './batches.js';
+import Pulling from './Pulling.js';
 
-// A whole push refused with one of these will never go through; any other failure only pauses the queue.
-const HOPELESS = [400, 413];
+// A whole push refused so will never go through; any other failure only pauses the queue. A proxy too can answer 413.
+const isHopeless = ({ status, code }) => status === 413 || (status === 400 && code !== 'server_error');
 
 /**
  * One sign-in's talk with the server. `round()` pushes the outbox and pulls; when it fails, the next one carries on
  * from the batch or page where it stopped. It does nothing more once `isCurrent()` is false.
  */
-export function createExchange({ dispatch, getState }, { api, cache, clock, flush, inTurn, newId }, isCurrent) {
+export function createExchange({ dispatch, getState }, { api, cache, clock, disk, flush, inTurn }, isCurrent) {
     // The server's result for each pushed change. It is acted on only after a pull, which brings the change's records
     // and shows that the server has not been restored meanwhile.
     const answers = new Map();
+    let pushed = null; // the `{ epoch, seen }` of the last push
     let pulling = null;
+    let batchBytes = BATCH_BYTES;
 
-    const unanswered = () => getState().replica.outbox.filter((change) => isWaiting(change) && !answers.has(change.id));
+    function unanswered() {
+        const { phone, replica } = getState();
+        return phone.needsReview ? [] : replica.outbox.filter((change) => isWaiting(change) && !answers.has(change.id));
+    }
+
+    function forgetAnswers() {
+        answers.clear();
+        pushed = null;
+    }
+
+    /** The latest of the server's stamps that this phone relies on. A server that never issued it has gone back. */
+    function reliedOn(epoch) {
+        const { cursor } = getState().replica;
+        const heard = [
+            { epoch: cursor?.epoch, seen: cursor?.next },
+            pushed,
+            { epoch: pulling?.epoch, seen: pulling?.since },
+        ].filter((one) => one?.seen);
+        const under = epoch ?? heard[0]?.epoch;
+        const stamps = heard.filter((one) => one.epoch === under).map(({ seen }) => seen);
+        return { epoch: under, seen: stamps.sort().pop() };
+    }
 
     async function call(request) {
         if (!isCurrent()) throw new Refusal('signed_out');
@@ -28,13 +55,17 @@ export function createExchange({ dispatch, getState }, { api, cache, clock, flus
 
     async function push(changes) {
         try {
-            const epoch = getState().replica.cursor?.epoch;
-            const reply = await call(() => api.post('/sync', { changes, epoch }));
-            if (reply?.results?.length !== changes.length) throw new Refusal('server_error');
-            changes.forEach(({ id }, at) => answers.set(id, reply.results[at]));
+            const { results, epoch, seen } = await call(() => api.post('/sync', { changes, ...reliedOn() }));
+            changes.forEach(({ id }, at) => answers.set(id, results[at]));
+            pushed = { epoch, seen };
         } catch (error) {
-            if (!HOPELESS.includes(error.status)) throw error;
-            if (changes.length === 1) return answers.set(changes[0].id, { status: error.status, error: error.code });
+            // A slow link takes a batch into its buffers at once, and then seems silent until it has all gone.
+            if (error.wentSilent) batchBytes = Math.max(FEWEST_BATCH_BYTES, batchBytes / 4);
+            if (!isHopeless(error)) throw error;
+            if (changes.length === 1) {
+                const code = error.code === 'server_error' ? 'request_too_large' : error.code;
+                return answers.set(changes[0].id, { status: error.status, error: code });
+            }
             const half = Math.ceil(changes.length / 2);
             await push(changes.slice(0, half));
             await push(changes.slice(half));
@@ -44,7 +75,8 @@ export function createExchange({ dispatch, getState }, { api, cache, clock, flus
     async function pushAll() {
         try {
             // Each batch is chosen only when its turn comes, since the owner may discard a change meanwhile.
-            for (let batch; (batch = firstBatch(unanswered())).length > 0;) await push(batch);
+            for (let batch; (batch = firstBatch(unanswered(), batchBytes)).length > 0;) await push(batch);
+            batchBytes = BATCH_BYTES;
         } catch (error) {
             // The server was restored. The queue waits behind the records that it builds on, which the pull will find.
             if (error.code !== 'epoch_changed') throw error;
@@ -54,40 +86,41 @@ export function createExchange({ dispatch, getState }, { api, cache, clock, flus
     // A pull is worth nothing once another tab has replaced the records that it began from.
     const isPullOutdated = () => pulling?.from !== getState().replica.cursor || (cache.isDamaged && !pulling.isWhole);
 
-    function startPull(epoch, since) {
-        pulling = { from: getState().replica.cursor, epoch, since, isWhole: !since, inbox: createInbox(!since) };
+    async function startPull(epoch, since) {
+        const { ownerId, cursor } = getState().replica;
+        pulling = await Pulling.start({ clock, disk, ownerId }, { from: cursor, epoch, since });
+    }
+
+    async function nextPage(params) {
+        const noteAge = (tooOldAt) => inTurn(() => isCurrent() && dispatch(noteOnSession({ tooOldAt })));
+        try {
+            const page = await call(() => api.get('/sync', { params }));
+            if (getState().phone.tooOldAt) await noteAge(null);
+            return page;
+        } catch (error) {
+            if (error.code === 'update_required') await noteAge(FORMAT);
+            await pulling.store();
+            throw error;
+        }
     }
 
     async function pull() {
         const { cursor } = getState().replica;
-        if (isPullOutdated()) startPull(cursor?.epoch, cache.isDamaged ? null : cursor?.next);
+        if (isPullOutdated()) await startPull(cursor?.epoch, cache.isDamaged ? null : cursor?.next);
         for (let more = true; more;) {
-            const page = await call(() => api.get('/sync', { params: { since: pulling.since } }));
-            // A Wi-Fi login page also answers 200.
-            if (!page?.records || !page.epoch) throw new Refusal('server_error');
-            if (pulling.epoch && page.epoch !== pulling.epoch) {
-                answers.clear();
-                startPull(page.epoch, null);
+            const { count, total } = pulling;
+            if (!cursor && total && isCurrent()) dispatch(phoneChanged({ fetched: { count, total } }));
+            const askedAt = clock.now();
+            const heard = reliedOn(pulling.epoch);
+            const page = await nextPage({ ...pulling.query, ...heard });
+            if (pushed && page.epoch !== pushed.epoch) forgetAnswers();
+            if (heard.epoch && page.epoch !== heard.epoch) {
+                await startPull(page.epoch, null);
                 continue;
             }
-            pulling.inbox.add(page.records);
-            Object.assign(pulling, { since: page.next, epoch: page.epoch });
+            pulling.add(page, clock.now() - askedAt);
             more = page.more;
         }
-    }
-
-    function sendBack({ confirmed: held, outbox }, restored) {
-        const changes = changesToSendBack(held, restored);
-        const first = (outbox[0]?.order ?? 0) - changes.length;
-        return putChanges(
-            changes.map((change, at) => ({
-                id: newId(),
-                ...change,
-                sent_back: true,
-                order: first + at,
-                refusal: null,
-            })),
-        );
     }
 
     async function settle() {
@@ -98,7 +131,7 @@ export function createExchange({ dispatch, getState }, { api, cache, clock, flus
         const confirmed = inbox.applyTo(replica.confirmed);
         // Asked only now, since merging the rows can be what finds a damaged bucket.
         if (isPullOutdated()) return;
-        if (isRestored) await dispatch(sendBack(replica, confirmed));
+        if (isRestored) await dispatch(queueAhead(changesToSendBack(replica.confirmed, confirmed)));
 
         const settled = [];
         const refused = [];
@@ -112,8 +145,9 @@ export function createExchange({ dispatch, getState }, { api, cache, clock, flus
         if (isWhole) cache.isDamaged = false;
         dispatch(pulled({ confirmed, cursor: { next: since, epoch, syncedAt }, settled }));
         dispatch(checkDay());
-        answers.clear();
+        forgetAnswers();
         pulling = null;
+        await dispatch(pinLanguage());
     }
 
     return {

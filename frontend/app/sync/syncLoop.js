@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { readStorage } from '../store/opening.js';
 import { phoneChanged } from '../store/phone.js';
 import { createExchange } from './exchange.js';
+import { createTidyUp } from './tidyUp.js';
 
 const POLL_MS = 20_000;
 const FIRST_RETRY_MS = 1000;
@@ -16,6 +17,7 @@ const retryDelay = (failures) =>
 export function createSyncLoop(store, extra) {
     const { dispatch, getState } = store;
     const inTurn = pLimit(1);
+    const tidyUp = createTidyUp(store, extra);
     let current = {};
     let upcoming = null;
     let running = false;
@@ -35,13 +37,20 @@ export function createSyncLoop(store, extra) {
         clearTimeout(timer);
         try {
             if (!getState().phone.opened) await dispatch(readStorage());
-            if (!getState().replica.ownerId || getState().phone.expired) return false;
-            dispatch(phoneChanged({ syncing: true }));
-            await exchange().round();
+            const isSignedIn = !!getState().replica.ownerId;
+            if (isSignedIn) {
+                dispatch(phoneChanged({ syncing: true }));
+                await exchange().round();
+            }
+            await tidyUp();
             failures = 0;
-            return true;
+            dispatch(phoneChanged({ syncFault: null }));
+            return isSignedIn;
         } catch (error) {
             failures += 1;
+            // The server is asked at once why it refused this phone.
+            if (error.code === 'session_expired') await tidyUp().catch(() => {});
+            else dispatch(phoneChanged({ syncFault: error.code ?? null }));
             if (error instanceof Refusal) return false;
             throw error;
         } finally {
@@ -59,6 +68,7 @@ export function createSyncLoop(store, extra) {
 
     return {
         now,
+        tidyUp,
         wake,
         start() {
             running = true;

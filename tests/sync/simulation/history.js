@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { mock } from 'node:test';
+import { FORMAT } from '#domain/records/format.js';
 import Refusal from '#domain/records/Refusal.js';
 import { recordSet } from '#domain/records/recordSet.js';
+import { endReview } from '../../../frontend/app/commands/outbox.js';
 import { saveRecord } from '../../../frontend/app/commands/records.js';
 import { signIn, signUp } from '../../../frontend/app/commands/session.js';
 import { startPhone } from '../../support/phone.js';
@@ -23,6 +25,7 @@ function ignoreRefusal(error) {
 class History {
     ledger = { payments: new Map(), bookings: new Set(), deletedVendors: new Set() };
     phones = [];
+    syncing = new Set();
     isCalm = true;
 
     constructor(chance, server, tally) {
@@ -48,7 +51,7 @@ class History {
         const { chance, server } = this;
         mock.timers.tick(1 + chance.below(300));
         if (this.isCalm) return server.send(request);
-        const others = this.phones.filter((other) => other !== phone && !other.status.syncing && !other.isDoomed);
+        const others = this.phones.filter((other) => !this.syncing.has(other) && !other.isDoomed);
         if (others.length > 0 && chance.oneIn(10)) await this.sync(chance.pick(others));
         if (chance.oneIn(12)) return { status: chance.pick([408, 429, 500, 503]), date: NaN };
         if (chance.oneIn(10)) throw this.drop('dropped requests');
@@ -72,9 +75,15 @@ class History {
         await action({ run, records, chance, ledger }, ...chosen).then(() => this.count('actions'), ignoreRefusal);
     }
 
-    async sync(phone) {
+    sync(phone) {
+        this.syncing.add(phone);
+        return this.signInAndSync(phone).finally(() => this.syncing.delete(phone));
+    }
+
+    async signInAndSync(phone) {
         for (let tries = 0; tries < 2; tries++) {
             if (phone.signIn.expired) await phone.run(signIn(OWNER)).catch(ignoreRefusal);
+            await phone.run(endReview());
             if (await phone.sync()) return true;
         }
         return false;
@@ -87,6 +96,7 @@ class History {
         if (!(await phone.killAfter(keys, () => (isActing ? this.act(phone) : this.sync(phone)))))
             await phone.restart();
         phone.isDoomed = false;
+        this.syncing.delete(phone);
         this.count('app kills');
     }
 
@@ -103,7 +113,7 @@ class History {
         this.isCalm = true;
         for (const phone of [...this.phones, ...this.phones]) assert.ok(await this.sync(phone), 'a sync failed');
         const { token } = await this.phones[0].vault.read();
-        const { data } = await this.server.send({ method: 'get', url: '/sync', token });
+        const { data } = await this.server.send({ method: 'get', url: '/sync', params: { format: FORMAT }, token });
         const records = recordSet().withRows(data.records);
         checkWhole(records);
         checkLedger(records, this.ledger);

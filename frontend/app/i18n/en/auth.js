@@ -22,4 +22,12 @@ export default {
     'auth.newPassword': 'New password',
     'auth.setPassword': 'Set new password',
     'errors.session_expired': 'This phone has been signed out. Sign in again, then try once more.',
+    'auth.lockedOut':
+        'This phone was signed out of {{email}}. Sign in to open your records. Changes that were waiting are kept.',
+    'auth.lost':
+        'The server no longer has the account {{email}}, but this phone still holds its records. Ask whoever runs your server to restore it. If they cannot, make a new account and give it the records.',
+    'auth.makeNew': 'Make a new account',
+    'auth.unconfirmed':
+        'The records of {{email}} stay hidden on this phone until the server confirms that it holds them all. Signing in again sends it any that it lacks.',
+    'auth.wasDeleted': 'The account was deleted, so its records have been erased from this phone too.',
 };

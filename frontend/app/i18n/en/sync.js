@@ -3,12 +3,9 @@ export default {
     'sync.badge.waiting': 'Pending sync',
     'sync.badge.refused_one': '{{count, number}} not synced',
     'sync.badge.refused_other': '{{count, number}} not synced',
-    'sync.badge.expired': 'Sign in again',
     'sync.badge.storage': 'Phone storage problem',
     'sync.storageFault':
         'This phone could not read or save your records. Nothing has been wiped. Free some space on the phone, then open the app again.',
-    'sync.expired':
-        'This phone was signed out of {{email}}. Your changes are safe here, and are sent once you sign in.',
     'sync.offline': 'No internet',
     'sync.now': 'Sync now',
     'sync.lastSynced': 'Last synced: {{moment}}',
@@ -16,12 +13,11 @@ export default {
     'sync.allSent': 'Nothing is waiting',
     'sync.allSentHint': 'Every change made on this phone has reached your account.',
     'sync.firstSync': 'Fetching your records',
-    'sync.firstSyncHint': 'This needs internet, only the first time.',
+    'sync.firstSyncHint': 'This needs internet, only the first time. If it breaks off, it carries on from there.',
     'sync.waiting': 'Saved on this phone. It is sent as soon as the server can be reached.',
     'sync.refused': 'The server did not accept this',
     'sync.deletion': 'Deleted: {{kind}}',
     'sync.discardTitle': 'Discard this change?',
-    'sync.discardText': 'It is only on this phone. Once discarded, it is gone.',
     'errors.still_linked': 'This cannot be deleted, because other records depend on it.',
     'errors.too_many_writes': 'This is too much to save at once. Save it in smaller parts.',
     'errors.storage_full': 'Not saved: the phone has no space left. Free some space and try again.',
@@ -34,4 +30,25 @@ export default {
     'errors.change_damaged':
         'The phone’s storage damaged this change. Check your latest entries and add the missing one again.',
     'errors.epoch_changed': 'The server was restored from a backup. Sync again to send it what it lacks.',
+    'sync.fetched': '{{fetched, number}} of {{total, number}} records',
+    'sync.done': 'Synced',
+    'sync.failed': 'Could not sync',
+    'sync.sendingBack': 'Sending your records',
+    'sync.sendingBackHint': 'This phone holds records that the server lacks. Keep the app open until they have gone.',
+    'sync.discardRefused': 'The server did not take it, so once discarded it is gone.',
+    'sync.discardWaiting':
+        'This phone will stop sending it. If it has already reached the server, it will show again after the next sync.',
+    'sync.discardOthers_one': '{{count, number}} change depends on it, and goes with it:',
+    'sync.discardOthers_other': '{{count, number}} changes depend on it, and go with it:',
+    'sync.reviewTitle': 'Did you make these changes?',
+    'sync.reviewText':
+        'They were waiting on this phone when it was signed out. Discard any that are not yours, then send the rest.',
+    'sync.sendReviewed_one': 'Send {{count, number}} change',
+    'sync.sendReviewed_other': 'Send {{count, number}} changes',
+    'sync.discardAll': 'Discard all',
+    'sync.discardAllTitle': 'Discard all these changes?',
+    'sync.discardAllText': 'This phone will not send them. Any that had already reached the server will stay there.',
+    'sync.update': 'Update the app',
+    'errors.update_required':
+        'Your account holds entries that this version would add up wrongly. Update the app, or in a browser reload the page. Changes made here are still sent.',
 };

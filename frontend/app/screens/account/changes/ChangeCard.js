@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useStore } from 'react-redux';
 import { discardChange, retryChange } from '../../../commands/outbox.js';
 import ButtonRow from '../../../components/ButtonRow.js';
 import { useFeedback } from '../../../components/feedback.js';
@@ -7,21 +8,40 @@ import Panel from '../../../components/Panel.js';
 import PillButton from '../../../components/PillButton.js';
 import Words from '../../../components/Words.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
+import { dependentsOf } from '../../../store/dependents.js';
 import { useRecords } from '../../../store/hooks.js';
 import useAction from '../../../pages/useAction.js';
 import describeChange from './describeChange.js';
 
-export default function ChangeCard({ change }) {
+const MOST_NAMED = 5;
+
+export default function ChangeCard({ change, inReview = false }) {
     const language = useLanguage();
     const { t, format, errorText } = language;
     const { ask } = useFeedback();
     const act = useAction();
-    const { title, detail } = describeChange(useRecords(), change, language);
+    const store = useStore();
+    const records = useRecords();
+    const { title, detail } = describeChange(records, change, language);
+
+    function discardText() {
+        // A waiting change may have been sent, and only the reply lost.
+        const known = change.refusal ? t('sync.discardRefused') : t('sync.discardWaiting');
+        const others = dependentsOf(store.getState().replica, change.id);
+        if (others.length === 0) return known;
+        const named = others.slice(0, MOST_NAMED).map((other) =>
+            Object.values(describeChange(records, other, language))
+                .filter(Boolean)
+                .join(' · '),
+        );
+        const more = others.length > MOST_NAMED ? ['…'] : [];
+        return [known, '', t('sync.discardOthers', { count: others.length }), ...named, ...more].join('\n');
+    }
 
     async function askToDiscard() {
         const question = {
             title: t('sync.discardTitle'),
-            text: t('sync.discardText'),
+            text: discardText(),
             confirmTitle: t('common.discard'),
         };
         if (await ask({ ...question, variant: 'danger' })) await act(discardChange(change.id));
@@ -38,19 +58,20 @@ export default function ChangeCard({ change }) {
                     </Words>
                 )}
             </View>
-            {change.refusal ? (
+            {change.refusal && (
                 <Notice tone="danger" title={t('sync.refused')} text={errorText({ code: change.refusal.error })} />
-            ) : (
-                <Notice tone="warning" icon="clock" text={t('sync.waiting')} />
             )}
+            {!change.refusal && !inReview && <Notice tone="warning" icon="clock" text={t('sync.waiting')} />}
             <ButtonRow>
-                <PillButton
-                    compact
-                    variant="outlined"
-                    title={t('common.tryAgain')}
-                    onPress={() => act(retryChange(change.id))}
-                    className="grow"
-                />
+                {!inReview && (
+                    <PillButton
+                        compact
+                        variant="outlined"
+                        title={t('common.tryAgain')}
+                        onPress={() => act(retryChange(change.id))}
+                        className="grow"
+                    />
+                )}
                 <PillButton
                     compact
                     variant="danger"

@@ -1,32 +1,20 @@
+import { LIMITS } from '@catering/domain/values/limits.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { deleteAccount, signOut } from '../../../commands/session.js';
-import { useFeedback } from '../../../components/feedback.js';
+import { deleteAccount } from '../../../commands/session.js';
 import Panel from '../../../components/Panel.js';
 import PillButton from '../../../components/PillButton.js';
 import Words from '../../../components/Words.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
-import { useSignIn, useSyncStatus } from '../../../store/hooks.js';
-import useAction from '../../../pages/useAction.js';
+import { useSignIn } from '../../../store/hooks.js';
 import PasswordPrompt from './PasswordPrompt.js';
+import SignOutButton from './SignOutButton.js';
 
 export default function AccountPanel() {
     const { t } = useLanguage();
-    const { ask } = useFeedback();
     const navigation = useNavigation();
-    const act = useAction();
     const { email } = useSignIn();
-    const waiting = useSyncStatus('waiting');
-    const refused = useSyncStatus('refused');
-
     const [isDeleting, setDeleting] = useState(false);
-
-    async function askToSignOut() {
-        const count = waiting + refused;
-        const text = count ? t('account.signOutUnsynced', { count }) : t('account.signOutText');
-        if (await ask({ title: t('account.signOutTitle'), text, confirmTitle: t('account.signOut') }))
-            await act(signOut());
-    }
 
     return (
         <Panel title={t('account.title')} icon="person">
@@ -37,13 +25,13 @@ export default function AccountPanel() {
                 title={t('account.safety')}
                 onPress={() => navigation.navigate('Account')}
             />
-            <PillButton variant="outlined" icon="sign-out" title={t('account.signOut')} onPress={askToSignOut} />
+            <SignOutButton />
             <PillButton variant="danger" icon="trash" title={t('account.delete')} onPress={() => setDeleting(true)} />
             {isDeleting && (
                 <PasswordPrompt
                     variant="danger"
                     title={t('account.delete')}
-                    text={t('account.deleteText')}
+                    text={t('account.deleteText', { days: LIMITS.backupDays })}
                     command={deleteAccount}
                     saveTitle={t('account.deleteForGood')}
                     doneText={t('account.deleted')}

@@ -1,5 +1,5 @@
 import { useDispatch } from 'react-redux';
-import { forgetRecoveryCode } from '../../../commands/session.js';
+import { forgetRecoveryCode } from '../../../commands/account.js';
 import ButtonRow from '../../../components/ButtonRow.js';
 import Panel from '../../../components/Panel.js';
 import PillButton from '../../../components/PillButton.js';
@@ -9,7 +9,7 @@ import { copyText, shareText } from '../../../services/sharing';
 import { useSignIn } from '../../../store/hooks.js';
 import useHandOver from '../../../pages/useHandOver.js';
 
-/** Shows a new recovery code until the owner has kept it. It is stored nowhere on the phone. */
+/** Shows a new recovery code until the owner has kept it. Until then it lies beside the token. */
 export default function RecoveryCodeCard() {
     const { t } = useLanguage();
     const dispatch = useDispatch();

@@ -6,6 +6,7 @@ import FormFault from '../../../forms/FormFault.js';
 import FormField from '../../../forms/FormField.js';
 import LanguageChips from '../../../parts/LanguageChips.js';
 import Page from '../../../pages/Page.js';
+import KeptNotices from './KeptNotices.js';
 
 /** What the signed-out forms share: a title, the language picker, the email, one button and links. */
 export default function CredentialsPage({
@@ -24,6 +25,7 @@ export default function CredentialsPage({
                 </Words>
                 <LanguageChips />
             </View>
+            <KeptNotices />
             <FormField
                 form={form}
                 name="email"

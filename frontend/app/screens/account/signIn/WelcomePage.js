@@ -4,6 +4,7 @@ import PillButton from '../../../components/PillButton.js';
 import Words from '../../../components/Words.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import LanguageChips from '../../../parts/LanguageChips.js';
+import KeptNotices from './KeptNotices.js';
 
 const LOGO = require('../../../assets/logo.png');
 const LOGO_SIZE = { width: 160, height: 160 };
@@ -27,6 +28,7 @@ export default function WelcomePage({ navigation }) {
                     </View>
                     <LanguageChips />
                     <View className="w-full gap-3">
+                        <KeptNotices />
                         <PillButton title={t('auth.signUp')} onPress={() => navigation.navigate('SignUp')} />
                         <PillButton
                             variant="outlined"

@@ -1,0 +1,131 @@
+import { button, dialog, field } from './support/controls.js';
+import { findFlaws } from './support/findFlaws.js';
+import { expect, test } from './support/fixtures.js';
+
+const CUSTOMER = { customer: [{ name: 'Gaikwad', phone: '9100000001' }] };
+const onDisk = async (page) => JSON.stringify(await page.context().storageState({ indexedDB: true }));
+
+async function submit(page, { email, password }, labels = ['Email', 'Password', 'Sign in']) {
+    await field(page, labels[0]).fill(email);
+    await field(page, labels[1]).fill(password);
+    await button(page, labels[2]).click();
+}
+
+async function addCategory(page, name) {
+    await page.goto('/menu/categories/new');
+    await field(page, 'Name in English').fill(name);
+    await button(page, 'Save').click();
+    await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+}
+
+test('a lost phone shows only sign-in, and its changes wait for a review', async ({
+    page,
+    request,
+    server,
+    account,
+    seed,
+    signIn,
+    stored,
+}) => {
+    await seed(CUSTOMER);
+    await signIn(page);
+    server.fail(503);
+    for (const name of ['Sweets', 'Mischief']) await addCategory(page, name);
+    await page.route('**/sync*', (route) => route.abort());
+    server.heal();
+    await request.post('/auth/logout-others', { headers: { authorization: `Bearer ${account.token}` } });
+    await page.unroute('**/sync*');
+    await page.goto('/customers');
+    await expect(page.getByText('This phone was signed out')).toBeVisible();
+
+    server.fail('dropRequest');
+    await page.goto('/customers');
+    await expect(button(page, 'Forgot password?')).toBeVisible();
+    await expect(page.getByText('Gaikwad')).toHaveCount(0);
+    server.heal();
+    await submit(page, account);
+    await button(page, 'Discard').last().click();
+    await button(dialog(page), 'Discard').click();
+    expect((await stored()).category).toEqual([]);
+    await button(page, 'Send 1 change').click();
+    await expect(page.getByText('Gaikwad')).toBeVisible();
+    await expect.poll(async () => (await stored()).category.map((row) => row.name_en)).toEqual(['Sweets']);
+});
+
+test('an account deleted elsewhere is erased from this phone, which says why', async ({
+    page,
+    request,
+    account,
+    seed,
+    signIn,
+}) => {
+    await seed(CUSTOMER);
+    await signIn(page);
+    await request.delete('/account', { headers: { authorization: `Bearer ${account.token}` }, data: account });
+    await page.reload();
+    await expect(page.getByText('The account was deleted')).toBeVisible();
+    await expect.poll(() => onDisk(page)).not.toMatch(new RegExp(`Gaikwad|${account.owner_id}|${account.email}`));
+});
+
+test('"Sync now" says when the server failed', async ({ page, server, signIn }) => {
+    await signIn(page, '/changes');
+    server.fail(503);
+    await button(page, 'Sync now').click();
+    await expect(page.getByText('The server had a problem')).toBeVisible();
+    await expect(page.getByText('has reached your account')).toBeHidden();
+    server.heal();
+    await button(page, 'Sync now').click();
+    await expect(page.getByText('The server had a problem')).toBeHidden();
+});
+
+test.describe('in Marathi at 320 px', () => {
+    test.use({ locale: 'mr-IN', viewport: { width: 320, height: 640 } });
+    const LABELS = ['ईमेल', 'पासवर्ड', 'साइन इन करा'];
+
+    async function inspect(page, text, name) {
+        await expect(page.getByText(text).filter({ visible: true })).toBeVisible();
+        if (process.env.WALK_PICTURES) await page.screenshot({ path: `${process.env.WALK_PICTURES}/${name}.png` });
+        expect(await page.evaluate(findFlaws), name).toEqual([]);
+    }
+
+    test('a first sync shows its progress and no figure, and a too old app shows none either', async ({
+        page,
+        account,
+        seed,
+    }) => {
+        await seed({ vendor: Array.from({ length: 400 }, () => ({ name: 'गुप्ता' })) });
+        await page.route(/\/sync\?since/, (route) => route.abort());
+        await page.goto('/sign-in');
+        await submit(page, account, LABELS);
+        await inspect(page, '400 पैकी 250 नोंदी', 'first sync');
+        await expect(button(page, 'पुन्हा प्रयत्न करा')).toBeVisible();
+        await page.goto('/reports');
+        await inspect(page, '400 पैकी 250 नोंदी', 'first sync resumed');
+        await expect(page.getByText('₹')).toHaveCount(0);
+        await page.unrouteAll();
+        await expect(page.getByText('₹0').first()).toBeVisible();
+
+        await page.route(/\/sync\?/, (route) => route.fulfill({ status: 426, json: { error: 'update_required' } }));
+        await page.reload();
+        await inspect(page, /^ॲप अपडेट करा$/, 'update');
+        await expect(page.getByText('₹')).toHaveCount(0);
+    });
+
+    test('after the server is lost, a new account takes the records', async ({ page, server, account, seed }) => {
+        await seed({ customer: [{ name: 'गायकवाड', phone: '9100000001' }] });
+        await page.goto('/sign-in');
+        await submit(page, account, LABELS);
+        await expect.poll(() => onDisk(page)).toContain('/cursor');
+        await server.wipe();
+        await page.reload();
+        await inspect(page, 'सर्व्हरवर आता हे खाते नाही', 'lost');
+        await button(page, 'नवीन खाते तयार करा').click();
+        await submit(page, account, ['ईमेल', 'पासवर्ड', 'नवीन खाते उघडा']);
+        await inspect(page, 'तुमच्या आधीच्या नोंदी या फोनवर आहेत', 'gift');
+        await button(page, 'त्या या खात्यात घ्या').click();
+        await expect(button(page, 'लिहून ठेवला')).toBeVisible();
+        await page.goto('/customers');
+        await expect(page.getByText('गायकवाड')).toBeVisible();
+        await expect(button(page, 'सिंक बाकी')).toBeHidden();
+    });
+});
