@@ -3,7 +3,7 @@ import { addDays } from '#domain/values/day.js';
 import { sumMoney } from '#domain/values/money.js';
 import { BOOKING_NOTES, CANCEL_REASONS, EXTRA_NOTES } from './catalogue/people.js';
 import { roundTo } from './chance.js';
-import { priceTerms } from '#domain/rules/pricing.js';
+import { priceTerms } from '#domain/rules/bill.js';
 
 const MODES = ['upi', 'upi', 'upi', 'cash', 'cash', 'bank', 'cheque'];
 

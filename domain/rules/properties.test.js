@@ -7,7 +7,7 @@ import { accountOf } from './customers.js';
 import { duesOf } from './dues.js';
 import { statusChangesOf } from './statusChanges.js';
 import { balanceOf } from './occasion.js';
-import { totalOf } from './pricing.js';
+import { totalOf } from './bill.js';
 import { statusOf } from './status.js';
 
 // The reference works in whole paise, straight from the wording of the rules.

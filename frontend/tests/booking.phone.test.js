@@ -26,6 +26,22 @@ test('a dish at 250 for 200 plates, with 1,000 extra and 2,000 off, is 49,000; 1
     await press('Save');
     await sees('Total ₹50,000');
 
+    await press('Add or drop dishes');
+    await press('Remove: Thali');
+    fireEvent.press(await screen.findByRole('checkbox', { name: /Thali/, checked: false }));
+    await press('Done');
+
+    await press(/Items, parcel/);
+    await press('Add an item');
+    await press(/Children/);
+    await type('Quantity', '9');
+    await type('Rate per guest', '100');
+    await press('Done');
+    await press('More: Children');
+    await sees('Total ₹51,000');
+    await press(/^\W*Children/);
+    await press('Remove');
+
     await openAndType('Extra charges', '1000');
     await openAndType('Discount', '2000');
     await sees('Total ₹49,000');

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { duesOf } from '#domain/rules/dues.js';
 import { balanceOf } from '#domain/rules/occasion.js';
-import { totalOf } from '#domain/rules/pricing.js';
+import { totalOf } from '#domain/rules/bill.js';
 import { monthFigures } from '#domain/rules/reports.js';
 import { statusOf } from '#domain/rules/status.js';
 import { stockOf } from '#domain/rules/stock.js';

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '../i18n/useLanguage.js';
 import { BACKDROP } from '../theme/palette.js';
@@ -7,6 +7,7 @@ import { useKeyboardHeight } from './keyboard';
 import Overlay from './Overlay.js';
 import RoundButton from './RoundButton.js';
 import SheetSlider from './SheetSlider';
+import useHardwareBack from './useHardwareBack.js';
 import Words from './Words.js';
 
 /**
@@ -28,13 +29,7 @@ export default function Sheet({
         return Keyboard.dismiss;
     }, []);
 
-    useEffect(() => {
-        if (Platform.OS !== 'android') return undefined;
-        return BackHandler.addEventListener('hardwareBackPress', () => {
-            onClose();
-            return true;
-        }).remove;
-    }, [onClose]);
+    useHardwareBack(onClose);
 
     return (
         <Overlay>

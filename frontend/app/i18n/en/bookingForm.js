@@ -134,8 +134,6 @@ export default {
     'lines.feeds': 'Enough for how many plates',
     'lines.feedsHint': 'For the kirana list. Left blank, it is not counted there.',
     'lines.amount': 'Amount',
-    'lines.name.en': 'Name in English',
-    'lines.name.mr': 'Name in Marathi',
     'lines.rename': 'Change the name',
     'lines.remove': 'Remove',
     'lines.less': 'Less: {{name}}',

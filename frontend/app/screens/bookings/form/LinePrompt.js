@@ -40,12 +40,12 @@ export default function LinePrompt({
         form.setValue('unit', chosen, { shouldDirty: true });
     }
 
-    const nameField = (language, other) => (
+    const nameField = (language, other, label) => (
         <FormField
             form={form}
             name={`name_${language}`}
             as={NameField}
-            label={t(`lines.name.${language}`)}
+            label={label}
             language={language}
             from={typed[`name_${other}`]}
             table="booking_line"
@@ -60,8 +60,8 @@ export default function LinePrompt({
             saveTitle={t('common.done')}
             onClose={onClose}
         >
-            {isRenaming && nameField('en', 'mr')}
-            {isRenaming && nameField('mr', 'en')}
+            {isRenaming && nameField('en', 'mr', t('common.englishName'))}
+            {isRenaming && nameField('mr', 'en', t('common.marathiName'))}
             <FormField
                 form={form}
                 name="unit"

@@ -1,13 +1,14 @@
 import { useEffect, useState } from 'react';
-import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import SearchField from '../../../components/fields/SearchField.js';
 import Glyph from '../../../components/Glyph.js';
+import { useKeyboardHeight } from '../../../components/keyboard';
 import Overlay from '../../../components/Overlay.js';
 import PillButton from '../../../components/PillButton.js';
 import RoundButton from '../../../components/RoundButton.js';
 import Tappable from '../../../components/Tappable.js';
+import useHardwareBack from '../../../components/useHardwareBack.js';
 import Words from '../../../components/Words.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords } from '../../../store/hooks.js';
@@ -22,7 +23,7 @@ export default function DishSheet({
 }) {
     const { t } = useLanguage();
     const { top, bottom } = useSafeAreaInsets();
-    const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+    const keyboardHeight = useKeyboardHeight();
     const [newName, setNewName] = useState(null);
 
     useEffect(() => {
@@ -31,13 +32,7 @@ export default function DishSheet({
     }, []);
 
     const isAdding = newName !== null;
-    useEffect(() => {
-        if (Platform.OS !== 'android' || isAdding) return undefined;
-        return BackHandler.addEventListener('hardwareBackPress', () => {
-            onClose();
-            return true;
-        }).remove;
-    }, [onClose, isAdding]);
+    useHardwareBack(isAdding ? null : onClose);
 
     return (
         <>
