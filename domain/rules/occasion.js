@@ -1,7 +1,7 @@
 import { subtractMoney, sumMoney } from '../values/money.js';
 import { byEventTime } from './sorting.js';
-import { adjustedOn, paidOn } from './payments.js';
-import { totalOf } from './pricing.js';
+import { adjustedOn, hasReceipt, paidOn } from './payments.js';
+import { totalOf } from './bill.js';
 import { referenceOf } from './reference.js';
 import { hasPassed, isFirm, statusOf } from './status.js';
 
@@ -20,6 +20,12 @@ export const functionsOf = (records, booking) =>
 /** The functions that a payment on this booking offers to confirm. */
 export const otherEnquiries = (records, booking) =>
     functionsOf(records, booking).filter((other) => other.id !== booking.id && statusOf(records, other) === 'enquiry');
+
+/** The ids of the enquiries that a payment leaves out unless asked: those that the owner has kept out of an earlier one. */
+export const leftOutSoFar = (records, booking) =>
+    statusOf(records, booking) !== 'enquiry' && functionsOf(records, booking).some((one) => hasReceipt(records, one))
+        ? otherEnquiries(records, booking).map(({ id }) => id)
+        : [];
 
 const sumTotals = (records, bookings) => sumMoney(bookings, (booking) => totalOf(records, booking));
 

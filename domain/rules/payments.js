@@ -31,12 +31,13 @@ export const paymentsOn = (records, bookings) =>
 export const adjustmentsOn = (records, bookings) =>
     bookings.flatMap((booking) => records.where('booking_adjustment', 'booking_id', booking.id)).sort(newestEntryFirst);
 
-/** `{ tds, letGo }` as entered on these bookings. */
-export function adjustedOn(records, bookings) {
-    const standing = adjustmentsOn(records, bookings).filter((one) => !one.voided_at);
-    const sumOf = (kind) => sumMoney(standing, (one) => (one.kind === kind ? one.amount : 0));
+/** `{ tds, letGo }` of those that are not voided. */
+export function sumsOfAdjustments(adjustments) {
+    const sumOf = (kind) => sumMoney(adjustments, (one) => (one.kind === kind && !one.voided_at ? one.amount : 0));
     return { tds: sumOf('tds'), letGo: sumOf('let_go') };
 }
+
+export const adjustedOn = (records, bookings) => sumsOfAdjustments(adjustmentsOn(records, bookings));
 
 /** The rows of one payment as it was handed over: one, or one for each booking that it covered. */
 export const partsOf = (records, payment) =>

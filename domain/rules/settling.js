@@ -30,8 +30,19 @@ function pour(amount, limits) {
     });
 }
 
+/** What a payment leaves of a balance; nothing, until there is a payment. */
+export const shortfallOf = (due, amount) => (amount > 0 ? Math.max(0, subtractMoney(due, amount)) : 0);
+
+/** The part of a refund that the customer would owe again, unless it is let go. */
+export const owedAgainAfter = ({ stage, refundDue, ahead }, refund) =>
+    stage === 'firm' ? Math.max(0, sumMoney([refund, -refundDue, -ahead])) : 0;
+
+/** Money given back on a settled account is not expected again; part of an advance is. */
+export const isGoodwillByDefault = ({ due }) => due === 0;
+
 /** What a payment most likely falls short by: the rest of the past events, else of the last booking that it reaches. */
 export function likelyShortfall(debts, amount, today) {
+    if (amount === 0) return 0;
     const ofPastEvents = subtractMoney(dueSoFar(debts, today), amount);
     if (ofPastEvents >= 0) return ofPastEvents;
     const dues = debts.map(({ due }) => due);

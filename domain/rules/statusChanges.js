@@ -1,4 +1,3 @@
-import { addDays, daysBetween } from '../values/day.js';
 import { functionsOf } from './occasion.js';
 import { hasPassed, statusOf } from './status.js';
 import { expensesOf } from './wages.js';
@@ -7,7 +6,6 @@ import { expensesOf } from './wages.js';
 const RULED_OUT = {
     confirm: { confirmed: 'already_confirmed', completed: 'already_completed', cancelled: 'reopen_first' },
     complete: { enquiry: 'confirm_first', completed: 'already_completed', cancelled: 'reopen_first' },
-    recount: { enquiry: 'not_completed', confirmed: 'not_completed', cancelled: 'not_completed' },
     undo: { enquiry: 'not_completed', confirmed: 'not_completed', cancelled: 'not_completed' },
     postpone: { completed: 'already_completed', cancelled: 'reopen_first' },
     cancel: { completed: 'completed_not_cancellable', cancelled: 'already_cancelled' },
@@ -40,19 +38,9 @@ export const statusChangesOf = (records, booking, today) =>
         }),
     );
 
-/** The step that the owner most likely makes next, or undefined. */
-export const likelyStep = (records, booking, today) =>
-    ['confirm', 'complete'].find((step) => !whyNot(records, booking, step, today));
-
 /** The functions of a booking's occasion that can make a step now. */
 export const functionsForStep = (records, booking, step, today) =>
     functionsOf(records, booking).filter((one) => !whyNot(records, one, step, today));
-
-/** `[{ booking, day }]` for `functions` when `booking`, one of them, moves to `day` and they keep their spacing. */
-export function movedTogether(functions, booking, day) {
-    const shift = daysBetween(booking.event_date, day);
-    return functions.map((one) => ({ booking: one, day: addDays(one.event_date, shift) }));
-}
 
 /** The error code for giving a booking of this status that day, or null when it may have it. */
 export function whyNotOn(day, status, today) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { silentEngine } from '../support/engines.js';
 import { ENGLISH_MENU, menuPicture } from '../support/menuPictures.js';
 import { fillBooking, saveBooking } from './support/bookingSteps.js';
-import { button, dialog, expectFigure, press, row, shown, type } from './support/controls.js';
+import { button, dialog, expectFigure, press, pressInMenu, row, shown, type } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { pickPhoto } from './support/photoSteps.js';
 import { riceKitchen } from './support/riceKitchen.js';
@@ -129,7 +129,7 @@ test('8. cancellation', async ({ page, seed, signIn }) => {
     await expect(busyDay).toBeVisible();
 
     await page.goto(BOOKING);
-    await press(page, 'Cancel booking');
+    await pressInMenu(page, 'Cancel booking');
     await press(dialog(page), 'Cancel booking');
     await expect(dialog(page).getByRole('alert')).toContainText(/reason/i);
     await type(page, 'Reason for cancelling', 'Called off');

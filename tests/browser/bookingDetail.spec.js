@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
+import { chooseDay } from './support/bookingSteps.js';
 import { expect, test } from './support/fixtures.js';
 import { riceKitchen } from './support/riceKitchen.js';
-import { dialog, expectFigure, press, type } from './support/controls.js';
+import { dialog, expectFigure, press, pressInMenu, shown, type } from './support/controls.js';
 import { BOOKINGS, SEASON, TODAY } from './support/smallSeason.js';
 
 test.use({ today: TODAY });
@@ -9,7 +11,9 @@ test.beforeEach(({ seed }) => seed(SEASON));
 test('an occasion has one balance, and cancelling a function keeps its payment in it', async ({ page, signIn }) => {
     await signIn(page, `/bookings/${BOOKINGS.haldi.id}`);
     await expectFigure(page, 'Balance due', '₹1,30,000');
-    await expect(page.getByText('It can be completed from the day after the event.')).toBeVisible();
+    await expectFigure(page, 'Quoted for all functions', '₹3,10,000');
+    await press(page, 'More actions');
+    await expect(dialog(page)).toContainText('It can be completed from the day after the event.');
     await press(page, 'Cancel booking');
     await type(page, 'Reason for cancelling', 'Done at home');
     await press(page.getByRole('dialog'), 'Cancel booking');
@@ -20,7 +24,7 @@ test('a cancellation with a part refund shows what was kept, and can be reopened
     await signIn(page, `/bookings/${BOOKINGS.dinner.id}/pay`);
     await type(page, 'Amount', '5000');
     await press(page, 'Save');
-    await press(page, 'Cancel booking');
+    await pressInMenu(page, 'Cancel booking');
     const dialog = page.getByRole('dialog');
     await press(dialog, 'Cancel booking');
     await expect(page.getByText('Write the reason.')).toBeVisible();
@@ -41,7 +45,7 @@ test('a cancellation with a part refund shows what was kept, and can be reopened
 test('a booking with payments says why it cannot be deleted', async ({ page, signIn }) => {
     await signIn(page, `/bookings/${BOOKINGS.cancelled.id}`);
     await expectFigure(page, 'Kept on cancelling', '₹20,000');
-    await press(page, 'Delete booking');
+    await pressInMenu(page, 'Delete booking');
     await expect(page.getByText('cannot be deleted, only cancelled')).toBeVisible();
 });
 
@@ -72,10 +76,58 @@ test("a booking is updated to today's prices after showing both totals, and can 
     await expect(dialog(page)).toContainText('from ₹87,500 to ₹1,05,000');
     await press(page, 'Update');
     await expectFigure(page, 'Total', '₹1,05,000');
-    await press(page, 'Delete booking');
+    await pressInMenu(page, 'Delete booking');
     await dialog(page)
         .getByRole('button', { name: /^Delete/ })
         .click();
     await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
     await expect.poll(async () => (await stored()).booking.map(({ id }) => id)).not.toContain(ids.booking);
+});
+
+test('on a small phone, the day, the balance and the next step need no scrolling', async ({ page, signIn }) => {
+    await page.setViewportSize({ width: 360, height: 640 });
+    await signIn(page, `/bookings/${BOOKINGS.lunch.id}`);
+    for (const text of ['Sunday, 9 May 2027', '120 plates', 'Due once confirmed', 'Record payment', 'Confirm booking'])
+        await expect(shown(page, text)).toBeInViewport({ ratio: 1 });
+    await expect(page.getByText('Cancel booking')).toHaveCount(0);
+});
+
+test('postponing a wedding shows what each function meets on its new day', async ({ page, seed, signIn }) => {
+    const staff_id = randomUUID();
+    await seed({
+        staff: [{ id: staff_id, name: 'Ganesh' }],
+        staff_assignment: [BOOKINGS.haldi, BOOKINGS.dinner].map(({ id }) => ({ booking_id: id, staff_id })),
+    });
+    await signIn(page, `/bookings/${BOOKINGS.wedding.id}`);
+    await pressInMenu(page, 'Postpone');
+    await chooseDay(page, '2027-05-10', 'New date');
+    await expect(dialog(page)).toContainText(/Haldi · Sun, 9 May.*Anil Joshi.*working there: Ganesh.*Wedding/s);
+    await press(dialog(page), 'Save');
+    await expect(page.getByRole('button', { name: /^Reception.*21 May/ })).toBeVisible();
+});
+
+test('completing asks for the plates served, and can be undone', async ({ page, seed, signIn }) => {
+    const { id } = BOOKINGS.dinner;
+    await seed({
+        booking: [{ id, event_date: '2027-05-08', headcount: 300, manual_total: null, rate_per_plate: 450 }],
+    });
+    await signIn(page, `/bookings/${id}`);
+    await press(page, 'Mark completed');
+    await type(page, 'Plates served', '340');
+    await expect(dialog(page)).toContainText('from ₹1,35,000 to ₹1,53,000');
+    await press(dialog(page), 'Mark completed');
+    await expect(shown(page, '300 agreed, 340 served')).toBeVisible();
+    await pressInMenu(page, 'Undo completion');
+    await press(dialog(page), 'Undo completion');
+    await expectFigure(page, 'Balance overdue', '₹1,35,000');
+});
+
+test('a payment that two phones entered is raised, and one of them voided', async ({ page, seed, signIn }) => {
+    const twice = { booking_id: BOOKINGS.dinner.id, date: TODAY, amount: 5000 };
+    await seed({ customer_payment: [twice, twice] });
+    await signIn(page, `/bookings/${BOOKINGS.dinner.id}`);
+    await press(page, 'Void one');
+    await press(dialog(page), 'Void entry');
+    await expectFigure(page, 'Balance due', '₹10,000');
+    await expect(page.getByText('Please check this')).toHaveCount(0);
 });

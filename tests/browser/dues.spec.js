@@ -1,3 +1,5 @@
+import { chooseDay } from './support/bookingSteps.js';
+import { expectFigure, press, pressInMenu, shown, type } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { BOOKINGS, SEASON, TODAY } from './support/smallSeason.js';
 
@@ -8,6 +10,22 @@ const duesOn = (page) => page.getByRole('button', { name: /of ₹/ });
 test('with no dues the page says so', async ({ page, signIn }) => {
     await signIn(page, '/dues');
     await expect(page.getByText('Nobody owes you anything')).toBeVisible();
+});
+
+test('an old balance is in the dues, and takes payments', async ({ page, signIn }) => {
+    await signIn(page, '/dues');
+    await press(page, 'Add an old balance');
+    await type(page, 'Name', 'Vasant More');
+    await type(page, 'Phone', '9700000007');
+    await type(page, 'Amount still owed', '12,500');
+    await chooseDay(page, '2027-04-29', 'Owed since');
+    await press(page, 'Save');
+    await expect(duesOn(page)).toHaveText([/^Vasant MoreOld balance.*10 days overdue.*₹12,500/]);
+    await press(page, 'Record payment from Vasant More');
+    await type(page, 'Amount', '2500');
+    await press(page, 'Save');
+    await expectFigure(page, 'Balance overdue', '₹10,000');
+    await expect(shown(page, /plate|Ingredients|Staff/)).toHaveCount(0);
 });
 
 test.describe('with a season of bookings', () => {
@@ -35,6 +53,17 @@ test.describe('with a season of bookings', () => {
         await setToday(page, '2027-05-22');
         await page.reload();
         await expect(duesOn(page).last()).toContainText('1 day overdue');
+    });
+
+    test('an instalment is raised in the dues once its day has come', async ({ page }) => {
+        await duesOn(page).last().click();
+        await pressInMenu(page, 'Next instalment');
+        await type(page, 'Amount', '50000');
+        await chooseDay(page, TODAY, 'Due on');
+        await press(page, 'Save');
+        await expect(shown(page, '₹50,000 is due today')).toBeVisible();
+        await press(page, 'Go back');
+        await expect(duesOn(page).filter({ hasText: 'Haldi' })).toContainText('₹50,000 is due today');
     });
 
     test('a payment that arrives takes its booking off the list', async ({ page, seed }) => {

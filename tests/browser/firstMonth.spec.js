@@ -73,6 +73,7 @@ for (const language of LANGUAGES) {
         });
 
         await test.step('postpone it, hire a cook, and buy for it', async () => {
+            await tap('detail.moreActions');
             await tap('detail.move.postpone');
             await chooseDay(t('detail.newDate'), '2027-05-16');
             await dialog(page).getByRole('button').last().click();

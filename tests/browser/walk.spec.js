@@ -1,7 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { THEMES } from '#domain/records/choices.js';
+import { languageKit } from '../../frontend/app/i18n/languageKit.js';
 import { PUSHED_ROUTES, SIGNED_OUT_ROUTES, TAB_ROUTES } from '../../frontend/app/navigation/routes.js';
 import { hardAccount, linksTo } from '../support/hardAccount.js';
+import { pressInMenu } from './support/controls.js';
 import { findFlaws } from './support/findFlaws.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -84,6 +86,26 @@ test.describe('in Marathi at 320 px with text at 130%', () => {
             await signIn(page);
             for (const [at, link] of linksTo(route, rows).entries()) await walk(page, link, `${route.name}${at || ''}`);
         });
+    });
+
+    test("the dialogs in a booking's menu", async ({ page, seed, signIn, today }) => {
+        const rows = accountIn(today, { language: 'mr' });
+        await seed(rows);
+        await signIn(page);
+        const { t } = languageKit({ language: 'mr' });
+        const keys = [
+            'detail.move.postpone',
+            'detail.move.cancel',
+            'instalment.title',
+            'settling.title',
+            'payments.recordRefund',
+        ];
+        for (const key of keys) {
+            await open(page, `/bookings/${rows.booking[0].id}`);
+            await pressInMenu(page, t(key), t('detail.moreActions'));
+            await page.waitForTimeout(SETTLE_MS);
+            await inspect(page, key);
+        }
     });
 
     test.describe('signed out', () => {

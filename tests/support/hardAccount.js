@@ -61,7 +61,14 @@ export function hardAccount(today) {
         add('booking_log', { booking_id, kind: 'total', from: 100_000_000, to: 124_875_000.5 });
         return booking_id;
     }
-    const booking_id = book('confirmed', 0, { occasion_id, function_name: 'स्वागत समारंभ', notes: 'पंगत आणि बुफे दोन्ही' });
+    const booking_id = book('confirmed', 0, {
+        occasion_id,
+        function_name: 'स्वागत समारंभ',
+        notes: 'पंगत आणि बुफे दोन्ही',
+        kitchen_note: 'वीस जैन ताटे वेगळी ठेवा',
+        next_due_on: today,
+        next_due_amount: 98_765_432.5,
+    });
     book('enquiry', 3, { occasion_id });
     const paidFor = [
         booking_id,
@@ -71,6 +78,20 @@ export function hardAccount(today) {
     ];
     for (const paid of paidFor)
         add('customer_payment', { booking_id: paid, date: today, amount: 12_345_678.5, mode: 'bank' });
+    for (const kind of ['tds', 'let_go'])
+        add('booking_adjustment', { booking_id, kind, date: today, amount: 1_234_567.5 });
+    // What two phones can leave at odds.
+    add('customer_payment', { booking_id: paidFor[3], date: today, amount: 12_345_678.5 });
+    add('booking_log', { booking_id: paidFor[2], kind: 'cancelled', from: 'confirmed', note: 'मुहूर्त बदलला' });
+    const owedSince = addDays(today, -400);
+    add('booking', {
+        customer_id,
+        old_balance: true,
+        status: 'completed',
+        event_date: owedSince,
+        headcount: 1,
+        manual_total: 23_456_789,
+    });
 
     const vendor_id = add('vendor', {
         name: 'श्री महालक्ष्मी किराणा आणि भुसार मालाचे व्यापारी',

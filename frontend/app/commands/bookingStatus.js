@@ -2,7 +2,8 @@ import { planDelete } from '@catering/domain/records/deletePlan.js';
 import Refusal from '@catering/domain/records/Refusal.js';
 import { historyOf } from '@catering/domain/rules/bookingLog.js';
 import { clashesOf, dayItTookPlace } from '@catering/domain/rules/clashes.js';
-import { functionsForStep, movedTogether, whyNot } from '@catering/domain/rules/statusChanges.js';
+import { movedTogether } from '@catering/domain/rules/moving.js';
+import { functionsForStep, whyNot } from '@catering/domain/rules/statusChanges.js';
 import { statusBeforeCancelling } from '@catering/domain/rules/status.js';
 import { needReason } from './adjustments.js';
 import { liveBooking, log, logEdits } from './bookingHistory.js';
@@ -31,24 +32,17 @@ export const confirmBooking = step('confirm', (context, _, { functions }) => {
     }
 });
 
-// The agreed count is not stored a second time, so that it can still be corrected.
-const servedOn = (booking, count) => ({ plates_served: count === booking.headcount ? null : count });
-
 /** `{ id, plates_served?, usesStock?, allowNegative? }`. Wages and stock use are in the same change. */
 export const completeBooking = step('complete', (context, booking, input) => {
     const { id, plates_served = null, usesStock, allowNegative } = input;
-    context.change.put('booking', id, { status: 'completed', ...servedOn(booking, plates_served) });
+    // The agreed count is not stored a second time, so that it can still be corrected.
+    const served = plates_served === booking.headcount ? null : plates_served;
+    context.change.put('booking', id, { status: 'completed', plates_served: served });
     log(context, id, 'completed');
     logEdits(context, id);
     writeWages(context, id);
     if (usesStock) writeStockUse(context, booking, allowNegative);
     else removeStockUse(context, booking);
-});
-
-/** `{ id, plates_served }`, for a count that comes, or is corrected, after completing. */
-export const recountPlates = step('recount', (context, booking, { id, plates_served }) => {
-    context.change.put('booking', id, servedOn(booking, plates_served));
-    logEdits(context, id);
 });
 
 function writeUncompleted(context, booking, fields) {

@@ -11,7 +11,6 @@ import {
     completeBooking,
     confirmBooking,
     postponeBooking,
-    recountPlates,
     reopenBooking,
     undoCompletion,
 } from './bookingStatus.js';
@@ -84,9 +83,11 @@ test('the higher of the agreed and the served count is charged, and the history 
         ask(historyOf, id, 'total').map(({ from, to }) => [from, to]),
         [[135000, 153000]],
     );
-    await run(recountPlates({ id, plates_served: 280 }));
+    await run(undoCompletion({ id }));
+    await run(completeBooking({ id, plates_served: 280 }));
     assert.deepEqual([ask(totalOf), each('plates_served'), each('headcount')], [135000, [280], [300]]);
-    await run(recountPlates({ id, plates_served: 300 }));
+    await run(undoCompletion({ id }));
+    await run(completeBooking({ id, plates_served: 300 }));
     assert.deepEqual(each('plates_served'), [null]);
 });
 

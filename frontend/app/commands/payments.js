@@ -1,9 +1,9 @@
 import Refusal from '@catering/domain/records/Refusal.js';
 import { derivedId } from '@catering/domain/records/derivedId.js';
 import { bookingsOf } from '@catering/domain/rules/customers.js';
-import { balanceOf, functionsOf, otherEnquiries, payableOn } from '@catering/domain/rules/occasion.js';
+import { balanceOf, functionsOf, payableOn } from '@catering/domain/rules/occasion.js';
 import { paymentsLike, whyNotPaidOn } from '@catering/domain/rules/payments.js';
-import { debtsOf, spreadPayment, sumOfDebts } from '@catering/domain/rules/settling.js';
+import { debtsOf, isGoodwillByDefault, spreadPayment, sumOfDebts } from '@catering/domain/rules/settling.js';
 import { isPaidFor } from '@catering/domain/rules/status.js';
 import { subtractMoney } from '@catering/domain/values/money.js';
 import { needAmount, needWithinDue, writeAdjustment } from './adjustments.js';
@@ -92,9 +92,8 @@ function writeSpread(context, { debts, among, leaveOut }, payment) {
 }
 
 /** Adds a payment to the change. It confirms the occasion's other enquiries, but for the ids in `leaveOut`. */
-export function writePayment(context, booking, { confirmOthers = true, ...payment }) {
+export function writePayment(context, booking, { leaveOut = [], ...payment }) {
     const { records } = context.change;
-    const { leaveOut = confirmOthers ? [] : otherEnquiries(records, booking).map(({ id }) => id) } = payment;
     const debts = [{ booking, due: payableOn(records, booking, leaveOut) }];
     return writeSpread(context, { debts, among: functionsOf(records, booking), leaveOut }, payment);
 }
@@ -103,8 +102,9 @@ export function writePayment(context, booking, { confirmOthers = true, ...paymen
 export function writeRefund(context, booking, refund) {
     const { change } = context;
     const entry = checkedEntry(context, refund);
-    const { paid, due } = balanceOf(change.records, booking);
-    const { amount, goodwill = due === 0 } = refund;
+    const balance = balanceOf(change.records, booking);
+    const { paid, due } = balance;
+    const { amount, goodwill = isGoodwillByDefault(balance) } = refund;
     if (amount > paid)
         throw new Refusal('refund_too_large', { field: 'amount', values: { amount: Math.max(0, paid) } });
     const like = { amount: -amount, date: entry.date, repeats: refund.repeats };

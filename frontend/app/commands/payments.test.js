@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { storyOf } from '@catering/domain/rules/bookingLog.js';
 import { duesOf } from '@catering/domain/rules/dues.js';
 import { nextInstalmentOf } from '@catering/domain/rules/instalment.js';
 import { balanceOf } from '@catering/domain/rules/occasion.js';
-import { monthFigures } from '@catering/domain/rules/reports.js';
+import { insightsOf, monthFigures } from '@catering/domain/rules/reports.js';
 import { phoneWith, TODAY } from '../../../tests/support/weddings.js';
 import { settleBalance, voidAdjustment } from './adjustments.js';
 import { cancelBooking } from './bookingStatus.js';
 import { clearInstalment, setInstalment } from './instalment.js';
+import { addOldBalance, correctOldBalance } from './oldBalance.js';
 import { correctPayment, voidPayment } from './paymentCorrections.js';
 import { recordCustomerPayment, recordPayment, recordRefund } from './payments.js';
 import { saveRecord } from './records.js';
@@ -167,4 +169,15 @@ test('the next instalment is raised on its day, and what is paid after it was ag
     assert.equal(ask(nextInstalmentOf).amount, 700);
     await run(clearInstalment({ bookingId }));
     assert.equal(ask(nextInstalmentOf), null);
+});
+
+test("an old balance joins its number's customer, is paid first, and is no event", async () => {
+    const { phone, run, customerId, rows, clashes } = await phoneWith([confirmed(5000)]);
+    const old = { id: randomUUID(), name: 'Patil saheb', phone: '9100000001', amount: 12000, date: TODAY };
+    await assert.rejects(run(addOldBalance({ ...old, date: '2027-05-02' })), { code: 'old_balance_ahead' });
+    const [id] = await Promise.all([run(addOldBalance(old)), run(addOldBalance(old))]);
+    await run(correctOldBalance({ id, amount: 12500 }));
+    await run(recordCustomerPayment({ customerId, amount: 2500 }));
+    assert.deepEqual([rows(id), clashes(id)], [{ total: 12500, received: 2500, due: 10000 }, []]);
+    assert.deepEqual([duesOf(phone.records, TODAY).total, insightsOf(phone.records, '2027-05').count], [15000, 1]);
 });

@@ -25,8 +25,11 @@ export function nameFormats({ t, digits, language }) {
     const name = (record) =>
         offered(record[`name_${language}`] || record.name_en || record.name || record.name_mr || '');
 
-    const eventName = ({ function_name, event_type }) =>
-        function_name ? offered(function_name) : t(event_type === 'other' ? 'papers.event' : `eventType.${event_type}`);
+    function eventName({ function_name, event_type, old_balance }) {
+        if (old_balance) return t('oldBalance.title');
+        if (function_name) return offered(function_name);
+        return t(event_type === 'other' ? 'papers.event' : `eventType.${event_type}`);
+    }
 
     return { offered, name, eventName };
 }

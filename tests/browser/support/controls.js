@@ -9,6 +9,12 @@ export const dialog = (page) => page.getByRole('dialog').last();
 
 export const press = (scope, name) => button(scope, name).click();
 
+/** Picks an action from a booking's menu. */
+export async function pressInMenu(page, name, menu = 'More actions') {
+    await press(page, menu);
+    await press(dialog(page), name);
+}
+
 export const type = (scope, name, text) => field(scope, name).fill(text);
 
 /** The figure that stands beside a label on the screen in view. */

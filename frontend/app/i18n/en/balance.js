@@ -2,7 +2,7 @@ export default {
     'balance.quoted': 'Quoted for all functions',
     'balance.total': 'Total',
     'balance.totalOfAll': 'Total of all functions',
-    'balance.confirmed': 'Confirmed so far',
+    'balance.confirmed': 'Confirmed functions',
     'balance.received': 'Received',
     'balance.receivedSoFar': 'Received so far',
     'balance.tds': 'TDS deducted',

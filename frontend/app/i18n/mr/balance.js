@@ -2,7 +2,7 @@ export default {
     'balance.quoted': 'सर्व कार्यक्रमांचे कोटेशन',
     'balance.total': 'एकूण',
     'balance.totalOfAll': 'सर्व कार्यक्रमांची एकूण रक्कम',
-    'balance.confirmed': 'आतापर्यंत पक्के',
+    'balance.confirmed': 'पक्क्या कार्यक्रमांची रक्कम',
     'balance.received': 'जमा',
     'balance.receivedSoFar': 'आतापर्यंत जमा',
     'balance.tds': 'कापलेला टीडीएस',

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../../store/hooks.js';
-import CancelPrompt from '../detail/CancelPrompt.js';
+import CancelPrompt from '../status/CancelPrompt.js';
 import CallCard from './CallCard.js';
 
 /** An enquiry whose day is near or past: to follow up, or to close. */

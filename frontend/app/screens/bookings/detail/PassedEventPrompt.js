@@ -10,7 +10,7 @@ import PillButton from '../../../components/PillButton.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords, useToday } from '../../../store/hooks.js';
 import { selectDraft } from '../../../store/selectors.js';
-import CompletePrompt from './CompletePrompt.js';
+import CompletePrompt from '../status/CompletePrompt.js';
 
 const DISMISSED = 'passedEvents';
 

@@ -1,35 +1,28 @@
-import { balanceOf, functionsOf } from '@catering/domain/rules/occasion.js';
-import { paymentsOn } from '@catering/domain/rules/payments.js';
-import { useState } from 'react';
+import { functionsOf } from '@catering/domain/rules/occasion.js';
+import { adjustmentsOn, paymentsOn } from '@catering/domain/rules/payments.js';
+import { newestEntryFirst } from '@catering/domain/rules/sorting.js';
 import Panel from '../../../components/Panel.js';
-import PillButton from '../../../components/PillButton.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords } from '../../../store/hooks.js';
 import CustomerPaymentRow from '../bill/CustomerPaymentRow.js';
-import RefundPrompt from '../payments/RefundPrompt.js';
+import AdjustmentRow from '../payments/AdjustmentRow.js';
 
 export default function PaymentsPanel({ booking }) {
     const { t } = useLanguage();
     const records = useRecords();
-    const [isRefunding, setRefunding] = useState(false);
-    const payments = paymentsOn(records, functionsOf(records, booking));
-    const { paid, refundDue } = balanceOf(records, booking);
-    if (payments.length === 0) return null;
+    const functions = functionsOf(records, booking);
+    const entries = [...paymentsOn(records, functions), ...adjustmentsOn(records, functions)].sort(newestEntryFirst);
+    if (entries.length === 0) return null;
 
     return (
-        <Panel flush title={t('papers.payments')} icon="credit-card">
-            {payments.map((payment) => (
-                <CustomerPaymentRow key={payment.id} payment={payment} />
-            ))}
-            {paid > 0 && refundDue === 0 && (
-                <PillButton
-                    compact
-                    variant="link"
-                    title={t('payments.recordRefund')}
-                    onPress={() => setRefunding(true)}
-                />
+        <Panel flush title={t('payments.title')} icon="credit-card">
+            {entries.map((entry) =>
+                entry.kind ? (
+                    <AdjustmentRow key={entry.id} adjustment={entry} />
+                ) : (
+                    <CustomerPaymentRow key={entry.id} payment={entry} />
+                ),
             )}
-            {isRefunding && <RefundPrompt booking={booking} onClose={() => setRefunding(false)} />}
         </Panel>
     );
 }

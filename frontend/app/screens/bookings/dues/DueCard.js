@@ -9,6 +9,7 @@ import Tag from '../../../components/Tag.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useToday } from '../../../store/hooks.js';
 import CallButton from '../../../parts/CallButton.js';
+import InstalmentTag from '../bill/InstalmentTag.js';
 
 function DueCard({
     entry, // one of duesOf's entries
@@ -16,7 +17,7 @@ function DueCard({
     const { t, format } = useLanguage();
     const navigation = useNavigation();
     const today = useToday();
-    const { booking, customer, functions, lastDay, overdue, due, total } = entry;
+    const { booking, customer, functions, lastDay, overdue, due, total, instalment } = entry;
     const name = customer?.name;
     const events = format.list(functions.map(format.eventName));
     const open = (screen, params) => () => navigation.navigate(screen, { bookingId: booking.id, ...params });
@@ -38,6 +39,7 @@ function DueCard({
                         title={t('dues.overdueFor', { count: daysBetween(lastDay, today) })}
                     />
                 )}
+                <InstalmentTag instalment={instalment} />
             </ListRow>
             <View className="flex-row flex-wrap">
                 {customer && (

@@ -1,8 +1,9 @@
-import { bookingTextsIn } from '@catering/domain/rules/findBookings.js';
+import { bookingTextsIn, searchWithReferences } from '@catering/domain/rules/findBookings.js';
 import { useCallback } from 'react';
 import Panel from '../../../components/Panel.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords } from '../../../store/hooks.js';
+import HeaderPill from '../../../pages/HeaderPill.js';
 import ListPage from '../../../pages/ListPage.js';
 import DueCard from './DueCard.js';
 import DuesSum from './DuesSum.js';
@@ -17,11 +18,23 @@ export default function DuesPage({ navigation }) {
     const dues = useDues();
     const textsOf = useCallback((entry) => entry.functions.flatMap(bookingTextsIn(records)), [records]);
     const isOwed = dues.entries.length > 0;
+    const find = useCallback(
+        (query) => searchWithReferences(dues.entries, query, textsOf, (entry) => entry.booking),
+        [dues.entries, textsOf],
+    );
 
     return (
         <ListPage
             spaced
             title={t('dues.title')}
+            actions={
+                <HeaderPill
+                    icon="plus"
+                    title={t('oldBalance.title')}
+                    label={t('oldBalance.add')}
+                    onPress={() => navigation.navigate('OldBalance')}
+                />
+            }
             rows={dues.entries}
             keyOf={keyOf}
             firstRows={4}
@@ -32,7 +45,7 @@ export default function DuesPage({ navigation }) {
                     </Panel>
                 )
             }
-            search={{ textsOf, placeholder: t('bookings.searchHint') }}
+            search={{ textsOf, find, placeholder: t('bookings.searchHint') }}
             empty={nothingDue(t, navigation)}
             renderRow={(entry) => <DueCard entry={entry} />}
         />

@@ -1,5 +1,4 @@
 import { TABLES } from '@catering/domain/records/tables.js';
-import { voidPayment } from '../../../commands/paymentCorrections.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import usePromptForm from '../../../forms/usePromptForm.js';
 import FormField from '../../../forms/FormField.js';
@@ -7,11 +6,17 @@ import FormPrompt from '../../../forms/FormPrompt.js';
 
 const FIELDS = { reason: TABLES.customer_payment.fields.void_reason };
 
-export default function VoidPrompt({ payment, onClose }) {
+export default function VoidPrompt({
+    commandOf, // reason => the command that voids the entry
+    reason = null, // to start with
+    about = null, // a line on what is voided
+    onClose,
+}) {
     const { t } = useLanguage();
     const form = usePromptForm({
         fields: FIELDS,
-        commandOf: ({ reason }) => voidPayment({ id: payment.id, reason }),
+        record: { reason },
+        commandOf: (values) => commandOf(values.reason),
         onClose,
     });
     const title = t('payments.void');
@@ -21,7 +26,7 @@ export default function VoidPrompt({ payment, onClose }) {
             form={form}
             variant="danger"
             title={title}
-            text={t('payments.voidText')}
+            text={[about, t('payments.voidText')].filter(Boolean).join('\n')}
             saveTitle={title}
             onClose={onClose}
         >

@@ -1,9 +1,9 @@
 import { TABLES } from '@catering/domain/records/tables.js';
 import { reopenBooking } from '../../../commands/bookingStatus.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
-import FormField from '../../../forms/FormField.js';
 import FormPrompt from '../../../forms/FormPrompt.js';
 import usePromptForm from '../../../forms/usePromptForm.js';
+import MoveFields from './MoveFields.js';
 
 const { event_date } = TABLES.booking.fields;
 
@@ -12,6 +12,7 @@ export default function ReopenPrompt({ booking, onClose }) {
     const form = usePromptForm({
         fields: { event_date },
         record: booking,
+        extras: { all: false },
         commandOf: (values) => reopenBooking({ id: booking.id, ...values }),
         onClose,
     });
@@ -19,7 +20,7 @@ export default function ReopenPrompt({ booking, onClose }) {
 
     return (
         <FormPrompt form={form} title={title} text={t('detail.reopenText')} saveTitle={title} onClose={onClose}>
-            <FormField form={form} name="event_date" label={t('common.date')} />
+            <MoveFields form={form} booking={booking} step="reopen" dayLabel={t('common.date')} />
         </FormPrompt>
     );
 }
