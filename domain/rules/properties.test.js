@@ -104,7 +104,7 @@ test('only the valid moves are allowed, and the others say why', () =>
         const valid = {
             enquiry: ['confirm', 'postpone', 'cancel'],
             confirmed: [...(event.day < TODAY ? ['complete'] : []), 'postpone', 'cancel'],
-            completed: ['recount', 'undo'],
+            completed: ['undo'],
             cancelled: ['reopen'],
         }[status(event)];
         if (event.payments.length === 0) valid.push('delete');

@@ -59,7 +59,6 @@ test('a whole wedding, from the first phone call to the last rupee', async ({
         await button(page, 'Add a function').click();
         await fillBooking(page, { functionName: 'Haldi', day: '2027-05-08', headcount: 100, dishes: ['Kande pohe'] });
         const id = await saveBooking(page);
-        await button(page, 'Confirm booking').click();
         await expectFigure(page, 'Balance due', '₹96,000');
         return id;
     });

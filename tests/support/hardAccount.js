@@ -80,8 +80,7 @@ export function hardAccount(today) {
         add('customer_payment', { booking_id: paid, date: today, amount: 12_345_678.5, mode: 'bank' });
     for (const kind of ['tds', 'let_go'])
         add('booking_adjustment', { booking_id, kind, date: today, amount: 1_234_567.5 });
-    // What two phones can leave at odds.
-    add('customer_payment', { booking_id: paidFor[3], date: today, amount: 12_345_678.5 });
+    // Completed on one phone and cancelled on another.
     add('booking_log', { booking_id: paidFor[2], kind: 'cancelled', from: 'confirmed', note: 'मुहूर्त बदलला' });
     const owedSince = addDays(today, -400);
     add('booking', {

@@ -2,6 +2,7 @@ import { customerById } from '@catering/domain/rules/customers.js';
 import { PAYMENT_FIELDS } from '@catering/domain/rules/payments.js';
 import { debtsOf, dueSoFar, likelyShortfall, spreadPayment, sumOfDebts } from '@catering/domain/rules/settling.js';
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import { recordCustomerPayment } from '../../../commands/payments.js';
 import ButtonRow from '../../../components/ButtonRow.js';
@@ -38,7 +39,8 @@ function PaymentForm({ customer }) {
     const today = useToday();
     const dispatch = useDispatch();
     const asking = useAskingAboutPayment();
-    const debts = debtsOf(useRecords(), customer.id);
+    const records = useRecords();
+    const debts = useMemo(() => debtsOf(records, customer.id), [records, customer.id]);
     const paymentOf = (values) => {
         const amount = values.amount ?? 0;
         return { ...values, amount, ...settlingOf(values, likelyShortfall(debts, amount, today)) };

@@ -5,6 +5,7 @@ import { PAYMENT_FIELDS } from '@catering/domain/rules/payments.js';
 import { debtsOf, shortfallOf } from '@catering/domain/rules/settling.js';
 import { statusOf } from '@catering/domain/rules/status.js';
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import { recordPayment } from '../../../commands/payments.js';
 import ButtonRow from '../../../components/ButtonRow.js';
@@ -55,7 +56,7 @@ export default function NewPaymentForm({ booking }) {
     const balance = balanceOnPaying(records, booking, leaveOut);
     const instalment = nextInstalmentOf(records, booking)?.amount;
     const isEnquiry = statusOf(records, booking) === 'enquiry';
-    const debtCount = debtsOf(records, booking.customer_id).length;
+    const debtCount = useMemo(() => debtsOf(records, booking.customer_id).length, [records, booking.customer_id]);
 
     return (
         <FormPage form={form} title={t('payments.record')}>
