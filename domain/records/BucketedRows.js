@@ -112,6 +112,10 @@ class PatchedRows {
         return baseRows.filter((row) => !this.patch.has(row.id)).concat(patchRows);
     }
 
+    everyRow() {
+        return this.over(this.base.everyRow(), [...this.patch.values()]);
+    }
+
     livePatch() {
         return [...this.patch.values()].filter(isLive);
     }

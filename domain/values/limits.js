@@ -13,6 +13,7 @@ export const LIMITS = {
     recordsPerPage: 5000,
     idleTokenDays: 180,
     writesPerChange: 2000,
+    fullCopyBytes: 200 * 1024 * 1024,
     photoBytes: 2 * 1024 * 1024,
     photoPixels: 1600,
     aiJobsPerDay: 30,

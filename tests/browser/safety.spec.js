@@ -1,6 +1,8 @@
+import { pullRecords, signUp } from '../../demo/api.js';
 import { button, dialog, field } from './support/controls.js';
 import { findFlaws } from './support/findFlaws.js';
 import { expect, test } from './support/fixtures.js';
+import { signInAs } from './support/signIn.js';
 
 const CUSTOMER = { customer: [{ name: 'Gaikwad', phone: '9100000001' }] };
 const onDisk = async (page) => JSON.stringify(await page.context().storageState({ indexedDB: true }));
@@ -44,6 +46,7 @@ test('a lost phone shows only sign-in, and its changes wait for a review', async
     await expect(page.getByText('Gaikwad')).toHaveCount(0);
     server.heal();
     await submit(page, account);
+    await expect(button(page, 'Send 2 changes')).toBeVisible();
     await button(page, 'Discard').last().click();
     await button(dialog(page), 'Discard').click();
     expect((await stored()).category).toEqual([]);
@@ -76,6 +79,38 @@ test('"Sync now" says when the server failed', async ({ page, server, signIn }) 
     server.heal();
     await button(page, 'Sync now').click();
     await expect(page.getByText('The server had a problem')).toBeHidden();
+});
+
+test('a full copy from one account loads into a new one', async ({ page, secondPhone, server, seed, signIn }) => {
+    await seed(CUSTOMER);
+    await signIn(page, '/settings/export');
+    const download = page.waitForEvent('download');
+    await page.getByRole('button', { name: 'All records' }).click();
+    const other = await signUp(server.url);
+    await signInAs(secondPhone, other, '/settings/export');
+    const chooser = secondPhone.waitForEvent('filechooser');
+    await secondPhone.getByRole('button', { name: 'Load a full copy' }).click();
+    await (await chooser).setFiles(await (await download).path());
+    await expect(secondPhone.getByText('The copy is loaded')).toBeVisible();
+    await expect.poll(async () => (await pullRecords(other)).customer).toMatchObject(CUSTOMER.customer);
+});
+
+test.describe('on plain HTTP, as over a local network', () => {
+    // No such host exists: every request to it is answered by this test's server.
+    const ORIGIN = 'http://catering.test';
+    test.use({ baseURL: ORIGIN, expectedFault: /catering\.test|Cross-Origin-Opener-Policy/ });
+
+    test('a record can be saved', async ({ page, server, account, stored }) => {
+        await page.context().route(`${ORIGIN}/**`, async (route) => {
+            const response = await route.fetch({ url: route.request().url().replace(ORIGIN, server.url) });
+            await route.fulfill({ response });
+        });
+        await signInAs(page, { ...account, url: ORIGIN });
+        expect(await page.evaluate(() => window.isSecureContext)).toBe(false);
+        await addCategory(page, 'Sweets');
+        await expect.poll(async () => (await stored()).category).toHaveLength(1);
+        await page.context().unrouteAll({ behavior: 'ignoreErrors' });
+    });
 });
 
 test.describe('in Marathi at 320 px', () => {

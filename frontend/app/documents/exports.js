@@ -1,4 +1,3 @@
-import { TABLE_NAMES } from '@catering/domain/records/tables.js';
 import { allocationOf } from '@catering/domain/rules/allocation.js';
 import { billOf, dishesOf, linesOf, namesOfLine, platesOf } from '@catering/domain/rules/bill.js';
 import { customerOf } from '@catering/domain/rules/customers.js';
@@ -117,12 +116,4 @@ export function sheetFile({ records, kit, today }, sheet, period = ALL_TIME) {
     const csv = Papa.unparse([fields, ...rowsOf(records, kit, period)], { escapeFormulae: STARTS_LIKE_A_FORMULA });
     const days = period.from || period.to ? `${period.from ?? 'start'}-to-${period.to ?? 'end'}` : today;
     return { name: `${sheet}-${days}.csv`, mimeType: 'text/csv', content: BYTE_ORDER_MARK + latinDigits(csv) };
-}
-
-/** Every live record, unsent changes included, in the API's own shape. */
-export function recordsFile({ records, today }) {
-    const content = JSON.stringify({
-        records: Object.fromEntries(TABLE_NAMES.map((table) => [table, records.all(table)])),
-    });
-    return { name: `records-${today}.json`, mimeType: 'application/json', content };
 }

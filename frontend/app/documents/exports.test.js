@@ -5,7 +5,7 @@ import { financialYearOf, financialYearPeriod, monthPeriod } from '@catering/dom
 import Papa from 'papaparse';
 import { hardAccount } from '../../../tests/support/hardAccount.js';
 import { languageKit } from '../i18n/languageKit.js';
-import { recordsFile, SHEET_NAMES, sheetFile } from './exports.js';
+import { SHEET_NAMES, sheetFile } from './exports.js';
 
 const today = '2027-05-09';
 
@@ -148,10 +148,4 @@ test('no typed text becomes a formula', () => {
         rows.expense[0].note = note;
         assert.equal(sheetOf(rows, 'expenses')[0].Note, `'${note}`);
     }
-});
-
-test('the JSON holds every table', () => {
-    const rows = hardAccount(today);
-    const { records } = JSON.parse(recordsFile({ records: recordsFrom(rows), today }).content);
-    for (const [table, list] of Object.entries(rows)) assert.equal(records[table].length, list.length);
 });

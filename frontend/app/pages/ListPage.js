@@ -7,7 +7,6 @@ import LongList from '../components/LongList.js';
 import PillButton from '../components/PillButton.js';
 import useSearchWarmUp from '../components/useSearchWarmUp.js';
 import { useLanguage } from '../i18n/useLanguage.js';
-import { useSyncStatus } from '../store/hooks.js';
 import Page from './Page.js';
 import usePullToSync from './usePullToSync.js';
 
@@ -34,7 +33,6 @@ export default function ListPage({
     spaced = false, // the rows are cards of their own, not ListRows
 }) {
     const { t } = useLanguage();
-    const firstSyncDone = useSyncStatus('firstSyncDone');
     const refreshControl = usePullToSync();
     const [typed, setTyped] = useState('');
 
@@ -56,7 +54,6 @@ export default function ListPage({
                 hint: t('common.nothingFoundHint'),
                 ...search.empty,
             };
-        if (!firstSyncDone) return { icon: 'sync', title: t('sync.firstSync'), hint: t('sync.firstSyncHint') };
         return empty;
     }
 

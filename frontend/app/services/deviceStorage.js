@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { withSecondCopy } from './secondCopy.js';
 
 /** Text by key. A phone runs one copy of the app, so there is no other tab to wait for or hear from. */
-export const deviceStorage = {
+const asyncStorage = {
     keys: () => AsyncStorage.getAllKeys(),
     async read(keys) {
         const found = new Map(keys.length > 0 ? await AsyncStorage.multiGet(keys) : []);
@@ -12,3 +15,20 @@ export const deviceStorage = {
     exclusively: (job) => job(),
     onOtherTabWrite() {},
 };
+
+function textFile(name) {
+    const file = () => new File(Paths.document, name);
+    return {
+        read: () => (file().exists ? file().textSync() : null),
+        write(text) {
+            if (!file().exists) file().create();
+            file().write(text);
+        },
+    };
+}
+
+// On Android, AsyncStorage deletes its database when it fails to open it.
+export const deviceStorage =
+    Platform.OS === 'android'
+        ? withSecondCopy(asyncStorage, ['outbox-1.json', 'outbox-2.json'].map(textFile))
+        : asyncStorage;

@@ -43,7 +43,7 @@ export function selectPreferences({ phone, replica }) {
 }
 
 export function selectSyncStatus({ phone, replica: { outbox, cursor } }) {
-    const { online, syncing, syncFault, fetched, storageFault, isNew } = phone;
+    const { online, syncing, syncFault, fetched, storageFault } = phone;
     const waiting = outbox.filter(isWaiting).length;
     return {
         waiting,
@@ -53,7 +53,6 @@ export function selectSyncStatus({ phone, replica: { outbox, cursor } }) {
         syncFault,
         fetched,
         lastSyncedAt: cursor?.syncedAt ?? null,
-        firstSyncDone: cursor !== null || isNew,
         storageFault,
     };
 }

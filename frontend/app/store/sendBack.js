@@ -1,5 +1,5 @@
 import { fieldTime } from '@catering/domain/records/merge.js';
-import { TABLE_NAMES } from '@catering/domain/records/tables.js';
+import { TABLE_NAMES, TABLES } from '@catering/domain/records/tables.js';
 
 const NOT_FIELDS = new Set(['id', 'owner_id', 'created_at', 'updated_at', 'stamps', 'deleted_at']);
 
@@ -32,18 +32,20 @@ function writesFor(table, row, theirs) {
         (row[name] !== theirs[name] && !theirs.stamps?.[name]);
 
     const names = Object.keys(row).filter((name) => !NOT_FIELDS.has(name));
+    // A link within the table may be to a record that is made later, so it follows as an edit.
+    const isLate = (name) => TABLES[table]?.fields[name]?.table === table;
     // A deleted record is made deleted: made live, it would bring back whatever it links to.
-    const filled = [...names, ...(theirs ? [] : ['deleted_at'])].filter((name) => row[name] !== null);
-    const edited = names.filter((name) => row.stamps?.[name] && isNews(name));
+    const filled = [...names, ...(theirs ? [] : ['deleted_at'])].filter((name) => row[name] !== null && !isLate(name));
+    const edited = names.filter((name) => (row.stamps?.[name] || (isLate(name) && row[name])) && isNews(name));
     const wasDeleted = row.deleted_at || row.stamps?.deleted_at || theirs?.deleted_at;
     const standingAt = fieldTime(row, 'deleted_at');
     const isStandingNews = wasDeleted && (!theirs || standingAt > fieldTime(theirs, 'deleted_at'));
     return {
         creation: theirs?.created_at === row.created_at ? [] : [write(row.created_at, filled)],
-        edits: [...new Set(edited.map((name) => row.stamps[name]))].map((time) =>
+        edits: [...new Set(edited.map((name) => fieldTime(row, name)))].map((time) =>
             write(
                 time,
-                edited.filter((name) => row.stamps[name] === time),
+                edited.filter((name) => fieldTime(row, name) === time),
             ),
         ),
         standing: isStandingNews ? [write(standingAt, ['deleted_at'])] : [],

@@ -38,7 +38,7 @@ jest.mock('expo-clipboard', () => ({
     },
 }));
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes) }));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true], isLoaded: () => true }));
 jest.mock('expo-linking', () => ({
     ...jest.requireActual('expo-linking'),

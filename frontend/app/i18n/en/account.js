@@ -40,4 +40,13 @@ export default {
     'account.tookLost': 'Your records are back',
     'account.notNow': 'Not now',
     'errors.account_is_back': 'The server has that account again. Sign out, and sign in to it.',
+    'account.copyHint': 'Everything but the photos',
+    'account.loadCopy': 'Load a full copy',
+    'account.loadCopyHint': 'Into an empty account',
+    'account.copyLoaded': 'The copy is loaded',
+    'errors.not_a_copy': 'This file is not a full copy from this app, or it was cut short or saved again by another program. Choose the file as the app made it.',
+    'errors.copy_empty': 'This copy holds no records. Choose another.',
+    'errors.copy_newer': 'This copy holds entries that this version does not know. Update the app, then load it.',
+    'errors.copy_damaged': 'Record {{row, number}} in this file is damaged, so nothing was loaded. Choose the file as the app made it.',
+    'errors.account_not_empty': 'This account already has records of its own, and the copy would mix with them. Load it into a new account.',
 };

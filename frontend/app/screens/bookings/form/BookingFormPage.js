@@ -1,7 +1,7 @@
 import { repeatDraft } from '@catering/domain/rules/bookAgain.js';
 import { callDraft, editDraft, functionDraft, newDraft, startingTax } from '@catering/domain/rules/bookingDraft.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
-import { useRecords, useSyncStatus } from '../../../store/hooks.js';
+import { useRecords } from '../../../store/hooks.js';
 import { dayIn } from '../../../pages/linkParameters.js';
 import MissingPage from '../../../pages/MissingPage.js';
 import BookingForm from './BookingForm.js';
@@ -16,7 +16,6 @@ const STARTS = {
 export default function BookingFormPage({ route: { params = {} } }) {
     const { t } = useLanguage();
     const records = useRecords();
-    const isInFirstSync = useSyncStatus('inFirstSync');
     const start = Object.keys(STARTS).find((name) => params[name]);
     const form = (draftKey, title, open) => <BookingForm key={draftKey} {...{ draftKey, title, open }} />;
 
@@ -31,8 +30,7 @@ export default function BookingFormPage({ route: { params = {} } }) {
         );
     }
     const booking = records.get('booking', params[start]);
-    // During a first sync a booking can be here before its dishes.
-    if (!booking || isInFirstSync) return <MissingPage />;
+    if (!booking) return <MissingPage />;
     const { titleKey, open } = STARTS[start];
     return form(`booking/${start}/${booking.id}`, t(titleKey), (id) => open(records, booking, id));
 }
