@@ -51,7 +51,7 @@ test('a note closes and reopens, and an enquiry whose day has passed is raised u
     await press(page, 'Reopen: Only a name');
     await expect(button(page, 'Book: Only a name')).toBeVisible();
 
-    await expect(page.getByText('Its day has passed')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Its day has passed' })).toBeVisible();
     await press(page, 'Close: Meera Kale');
     await dialog(page).getByRole('textbox').first().fill('Went elsewhere');
     await page.goBack();

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { fillBooking, saveBooking } from './support/bookingSteps.js';
 import { button, dialog, field, press, row, type } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
@@ -132,4 +133,58 @@ test('an expense typed before midnight is still there the next day, on its own d
     await page.reload();
     await expect(field(page, 'Amount')).toHaveValue('750');
     await expect(row(page, /^Date: Sunday, 9 May/)).toBeVisible();
+});
+
+test('drafts that 1.1.0 stored open: a booking from a calendar day, and a recipe that erases no line', async ({
+    page,
+    account,
+    seed,
+    signIn,
+    stored,
+}) => {
+    const [category_id, menu_item_id, rice, oil] = [1, 2, 3, 4].map(() => randomUUID());
+    await seed({
+        category: [{ id: category_id, name_en: 'Rice' }],
+        menu_item: [{ id: menu_item_id, category_id, name_en: 'Pulao', price_per_plate: 100 }],
+        ingredient: [
+            { id: rice, name_en: 'Rice', unit: 'kg' },
+            { id: oil, name_en: 'Oil', unit: 'L' },
+        ],
+        recipe_line: [{ menu_item_id, ingredient_id: oil, qty_per_100: 2 }],
+    });
+    await signIn(page);
+    const drafts = {
+        'booking/new/2027-05-25/': {
+            id: randomUUID(),
+            customer_name: 'Half typed',
+            customer_phone: '9600000006',
+            headcount: '150',
+            added_ids: [menu_item_id],
+        },
+        [`recipe/${menu_item_id}`]: { lines: [{ ingredient_id: rice, qty_per_100: '12' }] },
+    };
+    await page.evaluate(
+        async ([ownerId, byKey]) => {
+            const opening = indexedDB.open('catering-business-manager');
+            await new Promise((resolve) => (opening.onsuccess = resolve));
+            const writing = opening.result.transaction('cache', 'readwrite');
+            for (const [key, draft] of Object.entries(byKey))
+                writing.objectStore('cache').put(JSON.stringify(draft), `owner/${ownerId}/draft/${key}`);
+            await new Promise((resolve) => (writing.oncomplete = resolve));
+        },
+        [account.owner_id, drafts],
+    );
+
+    await page.reload();
+    await row(page, /^Half typed.*25 May · 150 plates/).click();
+    const id = await saveBooking(page);
+    await page.goto(`/menu/items/${menu_item_id}/recipe`);
+    await press(page, 'Save');
+    await expect
+        .poll(async () => (await stored()).recipe_line.map(({ qty_per_100 }) => qty_per_100).sort())
+        .toEqual([12, 2]);
+    expect((await stored()).booking.find((one) => one.id === id)).toMatchObject({
+        event_date: '2027-05-25',
+        headcount: 150,
+    });
 });

@@ -35,7 +35,7 @@ export default function MergePrompt({ customers, onMerged = null, onClose }) {
                 label={t('customers.mergeKeeps')}
                 options={customers.map(({ id, name, phone }) => ({
                     value: id,
-                    title: `${name} · ${format.phone(phone)}`,
+                    title: `${name}\n${format.phone(phone)}`,
                 }))}
                 value={keepId}
                 onChange={setKeepId}

@@ -9,6 +9,7 @@ import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords } from '../../../store/hooks.js';
 import FormField from '../../../forms/FormField.js';
 import FormPrompt from '../../../forms/FormPrompt.js';
+import useNamesakeOffer from '../../../forms/useNamesakeOffer.js';
 import useTypedForm from '../../../forms/useTypedForm.js';
 import { dishInputs, priceInput } from './inputs.js';
 
@@ -29,6 +30,7 @@ export default function NewDishPrompt({
 }) {
     const { t, format } = useLanguage();
     const dispatch = useDispatch();
+    const offerNamesake = useNamesakeOffer();
     const categories = categoriesInOrder(useRecords());
     const isFirst = categories.length === 0;
     const form = useTypedForm({
@@ -37,7 +39,9 @@ export default function NewDishPrompt({
         extras: { category: categories.length > 1 ? '' : (categories[0]?.id ?? NEW_CATEGORY) },
         check: categoryErrors,
         async onSave({ category, ...dish }) {
-            const id = await dispatch(addDish({ ...dish, category_id: category === NEW_CATEGORY ? null : category }));
+            const existing = await offerNamesake('menu_item', dish);
+            const category_id = category === NEW_CATEGORY ? null : category;
+            const id = existing?.id ?? (await dispatch(addDish({ ...dish, category_id })));
             onClose();
             onSaved(id);
         },
