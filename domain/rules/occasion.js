@@ -38,7 +38,9 @@ export function quotationOf(records, booking) {
 const atLeastZero = (amount) => Math.max(0, amount);
 
 // What was deducted or let go only closes a gap: when the total drops later, it never turns into money to give back.
-function closing(gap, { tds, letGo }) {
+function closing(records, functions, gap) {
+    if (gap <= 0) return { tds: 0, letGo: 0, due: 0 };
+    const { tds, letGo } = adjustedOn(records, functions);
     const deducted = Math.min(tds, gap);
     const left = subtractMoney(gap, deducted);
     const waived = Math.min(letGo, left);
@@ -83,6 +85,7 @@ export function balanceOf(records, booking, confirming = []) {
     const paid = paidOn(records, all);
     const isCancelled = standing.length === 0;
     const beyondAll = atLeastZero(subtractMoney(paid, quoted));
+    const { tds, letGo, due } = closing(records, all, isCancelled ? 0 : subtractMoney(total, paid));
     const balance = {
         stage: isCancelled ? 'cancelled' : firm.length > 0 ? 'firm' : 'quoted',
         functions,
@@ -91,7 +94,9 @@ export function balanceOf(records, booking, confirming = []) {
         total,
         paid,
         ahead: atLeastZero(subtractMoney(Math.min(paid, quoted), total)),
-        ...closing(isCancelled ? 0 : atLeastZero(subtractMoney(total, paid)), adjustedOn(records, all)),
+        tds,
+        letGo,
+        due,
         refundDue: isCancelled ? 0 : beyondAll,
         kept: isCancelled ? beyondAll : 0,
     };
