@@ -43,7 +43,7 @@ test('Marathi fields show its digits and रु., and save the same number', asy
     await type(page, 'रक्कम', '5\u00ad0,000');
     await expect(field(page, 'रक्कम')).toHaveValue('५\u00ad०,०००');
     await press(page, 'सेव्ह करा');
-    await expect.poll(async () => (await stored()).customer_payment?.[0].amount).toBe(50000);
+    await expect.poll(async () => (await stored()).customer_payment?.[0]?.amount).toBe(50000);
 });
 
 test('an English screen has no Marathi digit or offered word, and finds only the name that was typed', async ({
@@ -57,6 +57,9 @@ test('an English screen has no Marathi digit or offered word, and finds only the
     await expect(shown(page, /Haldi/)).toBeVisible();
     await expect(shown(page, /2,51,400/)).toBeVisible();
     await expect(page.getByText(/[०-९]|हळद/)).toHaveCount(0);
+
+    await page.goto(`/bookings/${bookingId}/edit`);
+    await expect(field(page, 'Function name')).toHaveValue('Haldi');
 
     await page.goto('/customers');
     await type(page, 'Search', 'patil');

@@ -1,5 +1,6 @@
 import { closest, distance } from 'fastest-levenshtein';
 import { remembering } from '#domain/values/caches.js';
+import { entriesOf, isFoodWord, wordsMeaning } from '#domain/values/food/vocabulary.js';
 import { plainWords } from '#domain/values/plainText.js';
 import { wordOutline, wordSound } from '#domain/values/soundKey.js';
 import { FILLERS, GRAVY_STYLES, MAIN_INGREDIENTS, SAME_WORDS } from './data/words.js';
@@ -25,11 +26,13 @@ function learn(word, meaning) {
     bySound.set(wordSound(word), [...(bySound.get(wordSound(word)) ?? []), word]);
 }
 
-// Within one script a short sound proves little: pizza is not pyaz.
+// A short sound proves little within one script, or of a word that is a food itself: pizza is not pyaz.
 function bySameSound(word) {
     const sound = wordSound(word);
     const isLikely = (known) =>
-        sound.length > 3 || isDevanagari(known) !== isDevanagari(word) || distance(word, known) <= 2;
+        sound.length > 3 ||
+        entriesOf(known).includes(entriesOf(word)[0]) ||
+        (!isFoodWord(word) && (isDevanagari(known) !== isDevanagari(word) || distance(word, known) <= 2));
     const likely = (bySound.get(sound) ?? []).filter(isLikely);
     return likely.length ? byWord.get(closest(word, likely)) : undefined;
 }
@@ -95,6 +98,7 @@ const meaningOf = remembering((word) => knownMeaning(word) ?? splitMeanings(word
 export const meaningsOf = (name) => [...new Set(tellingWords(name).flatMap(meaningOf))];
 
 for (const group of [MAIN_INGREDIENTS.savoury, MAIN_INGREDIENTS.fruit, SAME_WORDS, GRAVY_STYLES].flatMap(groupsIn)) {
-    for (const word of group) learn(plainWords(word).join(''), group[0]);
+    const synonyms = group.flatMap((word) => entriesOf(word).slice(0, 1).flatMap(wordsMeaning));
+    for (const word of [...group, ...synonyms]) learn(plainWords(word).join(''), group[0]);
 }
 for (const word of DISHES.flatMap(namesOf).flatMap(tellingWords)) learn(word, knownMeaning(word) ?? word);

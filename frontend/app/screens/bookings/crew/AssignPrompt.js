@@ -7,6 +7,7 @@ import { assignStaff } from '../../../commands/staff.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords } from '../../../store/hooks.js';
 import { selectRecords } from '../../../store/selectors.js';
+import OfferedField from '../../../components/fields/OfferedField.js';
 import FormField from '../../../forms/FormField.js';
 import FormPrompt from '../../../forms/FormPrompt.js';
 import LinkField from '../../../forms/LinkField.js';
@@ -61,7 +62,7 @@ export default function AssignPrompt({
                 />
             )}
             <ClashNotice staffId={staffId} booking={booking} />
-            <FormField form={form} name="duty" label={t('staff.duty')} />
+            <FormField form={form} name="duty" as={OfferedField} label={t('staff.duty')} />
             <FormField form={form} name="pay" label={t('staff.pay')} hint={t('staff.payHint')} />
         </FormPrompt>
     );

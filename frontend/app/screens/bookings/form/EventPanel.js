@@ -3,6 +3,7 @@ import { searchIn } from '@catering/domain/values/search.js';
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import Notice from '../../../components/Notice.js';
+import OfferedField from '../../../components/fields/OfferedField.js';
 import Panel from '../../../components/Panel.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords } from '../../../store/hooks.js';
@@ -19,7 +20,7 @@ export default function EventPanel({ form, draft, reading }) {
 
     const booking = useRecords().get('booking', draft.id);
     const isFunction = !!(draft.joins || booking?.occasion_id);
-    const functionName = { name: 'function_name', label: t('bookingForm.functionName') };
+    const functionName = { name: 'function_name', as: OfferedField, label: t('bookingForm.functionName') };
     const notes = { name: 'notes', label: t('bookingForm.notes'), multiline: true };
     const isServed = booking?.status === 'completed' || !!draft.opened?.booking.plates_served;
     const count = (name, label) => (
