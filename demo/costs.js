@@ -63,12 +63,12 @@ function addAccounts({ chance, add, today, firstDay }, { vendors }, served) {
     }
 }
 
-// Every fourth ingredient ends below its reorder level.
+// Fresh goods are bought for each event. Of those that are kept, every fourth ends below its reorder level.
 function addGodown({ rows, add, today }, served) {
     const opened = addDays(today, -GODOWN_KEPT_FOR_DAYS);
     const recent = served.filter(({ event_date }) => event_date > opened).slice(-8);
-    rows.stock_item.forEach(({ ingredient_id, reorder_level }, index) => {
-        const { unit } = rows.ingredient.find(({ id }) => id === ingredient_id);
+    rows.ingredient.forEach(({ id: ingredient_id, unit }) => {
+        const index = rows.stock_item.findIndex((item) => item.ingredient_id === ingredient_id);
         const lines = rows.recipe_line.filter((line) => line.ingredient_id === ingredient_id);
         const moves = recent.flatMap(({ id: booking_id, event_date: date, headcount: plates, dishes }) => {
             const cooked = lines.filter((line) => dishes.some((dish) => dish.id === line.menu_item_id));
@@ -77,8 +77,15 @@ function addGodown({ rows, add, today }, served) {
             const id = derivedId('stock_move', booking_id, ingredient_id);
             return qty < 0 ? [{ id, type: 'used', qty, date, booking_id }] : [];
         });
+        if (index < 0) {
+            for (const use of moves) {
+                add('stock_move', { ingredient_id, type: 'purchase', qty: -use.qty, date: use.date });
+                add('stock_move', { ingredient_id, ...use });
+            }
+            return;
+        }
         if (index % 5 === 2) moves.push({ type: 'wastage', qty: -1.5, date: addDays(today, -6) });
-        const left = reorder_level * (index % 4 === 0 ? 0.5 : 2);
+        const left = rows.stock_item[index].reorder_level * (index % 4 === 0 ? 0.5 : 2);
         const bought = Math.ceil(left - sumQuantity(moves, (move) => move.qty));
         for (const move of [{ type: 'purchase', qty: bought, date: opened }, ...moves]) {
             add('stock_move', { ingredient_id, ...move });
