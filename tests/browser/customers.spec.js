@@ -159,3 +159,15 @@ test('an address, a GSTIN and a language are folded away until used', async ({ p
         .poll(async () => (await stored()).customer.find(({ id }) => id === CUSTOMERS.kale.id))
         .toMatchObject({ gstin: '27AAPFU0939F1ZV', language: 'mr' });
 });
+
+test('a customer’s page leads to one payment, the statement and an old balance', async ({ page }) => {
+    await button(page, 'Anil Joshi').click();
+    for (const name of ['Record payment', 'Send statement', 'Add an old balance']) {
+        const home = page.url();
+        await button(page, name).click();
+        await expect(page).not.toHaveURL(home);
+        await expect(page).toHaveURL(new RegExp(CUSTOMERS.joshi.id));
+        await button(page, 'Go back').click();
+        await expect(page).toHaveURL(home);
+    }
+});

@@ -86,3 +86,16 @@ test('deleting a record from its changed form does not ask to save it', async ({
     await expect(page).toHaveURL('/menu');
     await expect.poll(async () => (await stored()).menu_item ?? []).toEqual([]);
 });
+
+test('a dish added in place under a name that the booking has stays on it, once', async ({ page, signIn }) => {
+    await signIn(page, '/bookings/new');
+    await press(page, 'Choose dishes');
+    const dish = page.getByRole('checkbox', { name: 'Puran Poli' });
+    await dish.click();
+    await press(dialog(page), 'Add dish');
+    await type(page, 'Dish name', 'puran poli');
+    await press(dialog(page), 'Save');
+    await press(page, 'Use that one');
+    await expect(field(page, 'Dish name')).toBeHidden();
+    await expect(dish).toBeChecked();
+});

@@ -1,4 +1,5 @@
 import { customerOf } from '@catering/domain/rules/customers.js';
+import { isEvent } from '@catering/domain/rules/schedule.js';
 import { byEventTime } from '@catering/domain/rules/sorting.js';
 import { addDays } from '@catering/domain/values/day.js';
 import { useMemo } from 'react';
@@ -45,7 +46,7 @@ function BookingOptions({ chosenId, onPress }) {
     const records = useRecords();
     const horizon = addDays(useToday(), SHOPPING_DAYS);
     const options = useMemo(() => {
-        const inOrder = [...records.all('booking')].sort(byEventTime);
+        const inOrder = records.all('booking').filter(isEvent).sort(byEventTime);
         const near = inOrder.filter(({ event_date }) => event_date <= horizon);
         return [...[...near].reverse(), ...inOrder.slice(near.length)].map((booking) => ({
             value: booking.id,

@@ -2,6 +2,7 @@ import { accountOf, customerById } from '@catering/domain/rules/customers.js';
 import { useMemo, useState } from 'react';
 import { deleteCustomer } from '../../../commands/customers.js';
 import ChipRow from '../../../components/ChipRow.js';
+import PillButton from '../../../components/PillButton.js';
 import RoundButton from '../../../components/RoundButton.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords } from '../../../store/hooks.js';
@@ -74,6 +75,14 @@ export default function CustomerPage({ navigation, route }) {
             title={t('table.customer')}
             actions={actions}
             header={header}
+            footer={
+                <PillButton
+                    compact
+                    variant="link"
+                    title={t('oldBalance.add')}
+                    onPress={() => navigation.navigate('OldBalance', { customerId })}
+                />
+            }
             filter={shown}
             firstRows={4}
             rows={account[shown]}

@@ -56,7 +56,12 @@ export default function MenuPanel({ form, draft: { package_id, added_ids, droppe
                 title={t(isBlank ? 'menu.addDish' : titleKey)}
                 onPress={() => (isBlank ? setNaming(true) : setPicking({}))}
             />
-            {isNaming && <NewDishPrompt onSaved={toggle} onClose={() => setNaming(false)} />}
+            {isNaming && (
+                <NewDishPrompt
+                    onSaved={(id) => chosenIds.includes(id) || toggle(id)}
+                    onClose={() => setNaming(false)}
+                />
+            )}
             {picking && (
                 <DishSheet
                     chosenIds={chosenIds}

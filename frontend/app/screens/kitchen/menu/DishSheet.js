@@ -61,7 +61,11 @@ export default function DishSheet({
                 </View>
             </Overlay>
             {isAdding && (
-                <NewDishPrompt typedName={newName} onSaved={browsing.onToggle} onClose={() => setNewName(null)} />
+                <NewDishPrompt
+                    typedName={newName}
+                    onSaved={(id) => browsing.chosenIds.includes(id) || browsing.onToggle(id)}
+                    onClose={() => setNewName(null)}
+                />
             )}
         </>
     );
