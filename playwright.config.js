@@ -22,6 +22,8 @@ export default defineConfig({
         hasTouch: true,
         locale: 'en-IN',
         timezoneId: process.env.TZ,
+        // Each test has a new profile, which would store the whole app again. installed.spec.js allows it.
+        serviceWorkers: 'block',
         actionTimeout: 15_000,
         screenshot: 'only-on-failure',
         launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },

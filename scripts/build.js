@@ -37,6 +37,8 @@ delete process.env.EXPO_PUBLIC_API_URL;
 const sources = hashOfSources();
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
     runNode(...expoCommand(['export', '--platform', 'web'], { EXPO_NO_DOTENV: '1' }));
+    // Workbox is slow to load, and most runs build nothing.
+    await (await import('./lib/serviceWorker.js')).writeServiceWorker(DIST);
     compressForServing();
     writeFileSync(STAMP, sources);
 }

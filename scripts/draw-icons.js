@@ -14,6 +14,9 @@ const PICTURES = {
     'splash.png': { size: 768, share: 1, background: CLEAR },
     'logo.png': { size: 384, share: 1, background: CLEAR },
     'favicon.png': { size: 96, share: 1, background: CLEAR },
+    '../../public/icon-192.png': { size: 192, share: 0.82, background: SAFFRON },
+    '../../public/icon-512.png': { size: 512, share: 0.82, background: SAFFRON },
+    '../../public/icon-maskable.png': { size: 512, share: 0.7, background: SAFFRON },
 };
 
 for (const [name, { size, share, background }] of Object.entries(PICTURES)) {

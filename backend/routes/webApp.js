@@ -2,9 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import staticFiles from '@fastify/static';
 import ApiError from '../services/ApiError.js';
-import { isApiUrl } from './api.js';
-
-const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
+import { API_URL, CONTENT_HASH } from './urls.js';
 
 function setCaching(response, file) {
     const isHashed = CONTENT_HASH.test(path.basename(file));
@@ -12,7 +10,7 @@ function setCaching(response, file) {
 }
 
 const isAppLink = ({ method, url }) =>
-    (method === 'GET' || method === 'HEAD') && !isApiUrl(url) && !path.posix.extname(url.split('?')[0]);
+    (method === 'GET' || method === 'HEAD') && !API_URL.test(url) && !path.posix.extname(url.split('?')[0]);
 
 /** Serves the built web app, if there is one, and its page for every link of the app. */
 export default async function webApp(app, { webDir }) {

@@ -9,6 +9,7 @@ import account from './account.js';
 import settings from './settings.js';
 import more from './more.js';
 import home from './home.js';
+import install from './install.js';
 import calendar from './calendar.js';
 import calls from './calls.js';
 import bookings from './bookings.js';
@@ -47,6 +48,7 @@ export default {
     ...settings,
     ...more,
     ...home,
+    ...install,
     ...calendar,
     ...calls,
     ...bookings,

@@ -11,6 +11,7 @@ import PassedEventPrompt from '../bookings/detail/PassedEventPrompt.js';
 import CallsDue from './CallsDue.js';
 import DayPanel from './DayPanel.js';
 import FirstSteps from './FirstSteps.js';
+import InstallOffer from './InstallOffer';
 import LowStock from './LowStock.js';
 import MonthPanel from './MonthPanel.js';
 import NextEvents from './NextEvents.js';
@@ -40,6 +41,7 @@ export default function HomePage() {
             {agenda.days.map((day) => (
                 <DayPanel key={day.day} agenda={day} />
             ))}
+            <InstallOffer />
             <Unfinished />
             <QuickAdd
                 links={[

@@ -1,0 +1,4 @@
+/** Only the web app needs installing. */
+export default function InstallOffer() {
+    return null;
+}
