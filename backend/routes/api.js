@@ -6,9 +6,6 @@ import { acceptJsonOrNothing } from './jsonBodies.js';
 import mediaRoutes from './media.js';
 import syncRoutes from './sync.js';
 
-/** Whether a URL belongs to the API rather than to the web app. */
-export const isApiUrl = (url) => /^\/(health|auth|account|sync|media|ai)([/?]|$)/.test(url);
-
 /** Everything registered here needs a token, which is checked before the body is read. */
 async function privateRoutes(app, { database, accounts, settings }) {
     app.decorateRequest('token', '');

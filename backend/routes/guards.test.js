@@ -8,7 +8,7 @@ import { cannedEngine } from '../../tests/support/engines.js';
 import { change, edit, minute, wedding } from '../testing/changes.js';
 import { picture, upload } from '../testing/mediaAndJobs.js';
 import { call, logIn, newOwner, PASSWORD, startTestServer } from '../testing/testServer.js';
-import { isApiUrl } from './api.js';
+import { API_URL } from './urls.js';
 
 const PUBLIC = ['GET /health', 'POST /auth/signup', 'POST /auth/login', 'POST /auth/recover', 'POST /auth/standing'];
 
@@ -44,7 +44,7 @@ it('refuses a missing, made-up or dead token on every private route', async () =
     const leaver = await newOwner(server);
     await leaver.send('POST', '/auth/logout');
     for (const route of privateRoutes()) {
-        assert.ok(isApiUrl(route.split(' ')[1]), route);
+        assert.ok(API_URL.test(route.split(' ')[1]), route);
         for (const token of [undefined, 'made-up', leaver.token]) {
             assert.deepEqual(
                 await call(server, ...aimed(route), { token }),

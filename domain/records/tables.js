@@ -44,7 +44,7 @@ const definitions = {
             language: choice(choices.LANGUAGES),
             address: note(),
             gstin: gstin(),
-            merged_into: link('customer', { weak: true }),
+            merged_into: uuid(),
         },
     },
     category: bilingual({ sort: defaulted(whole(-1_000_000, 1_000_000), 0) }),

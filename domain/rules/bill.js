@@ -3,16 +3,13 @@ import { multiplyMoney, shareOfMoney, subtractMoney, sumMoney } from '../values/
 import { sumQuantity } from '../values/quantity.js';
 import { ascending, descending } from './sorting.js';
 
-const dishIdOf = (row) => row.menu_item_id;
-
 // Two offline phones can each choose a package. Each one's dishes are then there, and only those in force count.
 const menusIn = cached((rows) =>
     rows.some((row) => row.package_id)
         ? remembering((packageId) => {
-              const brought = new Set(rows.filter((row) => packageId && row.package_id === packageId).map(dishIdOf));
-              return rows.filter((row) =>
-                  row.package_id ? row.package_id === packageId : !brought.has(dishIdOf(row)),
-              );
+              const brought = rows.filter((row) => packageId && row.package_id === packageId);
+              const served = [...rows.filter((row) => !row.package_id), ...brought];
+              return [...new Map(served.map((row) => [row.menu_item_id, row])).values()];
           })
         : () => rows,
 );

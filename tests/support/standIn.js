@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, STATUS_CODES } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createApp } from '../../backend/createApp.js';
-import { isApiUrl } from '../../backend/routes/api.js';
+import { API_URL } from '../../backend/routes/urls.js';
 import { readSettings } from '../../backend/settings.js';
 
 // Tests sign up by the hundred, and their passwords guard nothing.
@@ -32,7 +32,7 @@ export async function startStandIn({ port = 0, ...options } = {}) {
     let aheadMs = 0;
 
     const server = createServer(async (request, response) => {
-        const { failure, delayMs } = isApiUrl(request.url) ? network : {};
+        const { failure, delayMs } = API_URL.test(request.url) ? network : {};
         const { socket } = request;
         if (delayMs) await sleep(delayMs, undefined, { ref: false });
         if (!server.listening || failure === 'dropRequest') return socket.destroy();

@@ -66,8 +66,12 @@ export function changePackage(context, booking_id, package_id, before, { package
     const isBrought = (row) => brought.some((dish) => dish.menu_item_id === row.menu_item_id);
     const picked = (some) => some.filter((dish) => !dish.from_package && !isBrought(dish));
     change.insist('booking', booking_id, { package_id, package_price: packagePrice, repriced_package_id: null });
-    for (const row of rowsOf(records, 'booking_item', booking_id))
+    for (const row of rowsOf(records, 'booking_item', booking_id)) {
+        // It comes back if another phone has deleted the booking meanwhile, and must then be known as the old package's.
+        if (row.from_package && !row.package_id)
+            change.put('booking_item', row.id, { package_id: records.get('booking', booking_id).package_id });
         if (row.from_package || row.package_id || isBrought(row)) change.remove('booking_item', row.id);
+    }
     for (const dish of brought) {
         const id = bookingItemId(booking_id, dish.menu_item_id, package_id);
         change.insist('booking_item', id, { ...dish, booking_id, package_id, deleted_at: null });

@@ -110,7 +110,9 @@ export const saveBooking = command((context, { overpay, repeats, ...draft }) => 
     for (const [field, { code, values }] of Object.entries(errors)) throw new Refusal(code, { field, values });
     const saved = draft.opened ? liveBooking(records, draft.id) : records.get('booking', draft.id);
     const joined = draft.joins && records.get('booking', draft.joins);
-    form.values.customer_id = joined?.customer_id ?? customer?.id ?? writeCustomer(context, form.values);
+    // A merged customer's booking stays with the record that it was made for, so that the merge can be undone.
+    const keptId = form.values.customer_id === draft.opened?.booking.customer_id ? form.values.customer_id : null;
+    form.values.customer_id = joined?.customer_id ?? keptId ?? customer?.id ?? writeCustomer(context, form.values);
     // A new draft that is already saved, by a double tap or before the app was killed, is an edit of itself.
     if (saved) writeEdit(context, saved, { ...draft, opened: draft.opened ?? editDraft(records, saved).opened }, form);
     else writeNew(context, draft, joined, form);

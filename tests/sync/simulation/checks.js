@@ -18,7 +18,9 @@ export function checkWhole(records) {
                 assert.ok(weak || !row[field] || records.get(target, row[field]), `${table}.${field} leads nowhere`);
         }
     }
-    const logged = records.where('booking_log', 'kind', 'payment').map(({ note }) => note);
+    const logged = ['payment', 'refund']
+        .flatMap((kind) => records.where('booking_log', 'kind', kind))
+        .map(({ note }) => note);
     const paid = records.all('customer_payment').map(({ id }) => id);
     assert.deepEqual(logged.sort(), paid.sort(), 'payments and their history differ');
 }
@@ -33,6 +35,9 @@ export function checkLedger(records, { payments, bookings, deletedVendors }) {
         assert.equal(booking_id, entered.bookingId);
         assert.ok(voided_at ? entered.mayBeVoided : !entered.isVoided, `payment ${id} has the wrong standing`);
     }
-    for (const id of bookings) assert.ok(records.stored('booking', id), `booking ${id} is lost`);
+    for (const [id, { customer_id, name }] of bookings) {
+        assert.equal(records.stored('booking', id)?.customer_id, customer_id, `booking ${id} is lost or changed hands`);
+        assert.equal(records.stored('customer', customer_id).name, name, `booking ${id} changed hands`);
+    }
     for (const id of deletedVendors) assert.ok(!records.get('vendor', id), `deleted vendor ${id} is back`);
 }

@@ -4,18 +4,22 @@ import { FORMAT } from '#domain/records/format.js';
 import Refusal from '#domain/records/Refusal.js';
 import { recordSet } from '#domain/records/recordSet.js';
 import { endReview } from '../../../frontend/app/commands/outbox.js';
-import { saveRecord } from '../../../frontend/app/commands/records.js';
 import { signIn, signUp } from '../../../frontend/app/commands/session.js';
 import { startPhone } from '../../support/phone.js';
 import { serverOnDisk } from '../../support/serverOnDisk.js';
+import { openBusiness } from './business.js';
 import { chanceFrom } from './chance.js';
 import { checkLedger, checkWhole, liveRecords, liveValues } from './checks.js';
+import { checkMeaning } from './meaning.js';
 import { OWNER_ACTIONS } from './ownerActions.js';
 
-const STEPS = 120;
+const STEPS = 160;
 const OWNER = { email: 'owner@example.com', password: 'a long password' };
 const DAY_MS = 86_400_000;
 const CLOCK_ERRORS = [0, 0, 1500, -1500, 600_000, -600_000, DAY_MS, -DAY_MS];
+const COUNTED = ['booking', 'customer_payment', 'booking_line', 'booking_adjustment', 'expense', 'stock_move'];
+
+const oldestFirst = (a, b) => (a.created_at + a.id < b.created_at + b.id ? -1 : 1);
 
 function ignoreRefusal(error) {
     if (!(error instanceof Refusal)) throw error;
@@ -23,7 +27,7 @@ function ignoreRefusal(error) {
 
 /** Three phones and a server, and all that can befall them. */
 class History {
-    ledger = { payments: new Map(), bookings: new Set(), deletedVendors: new Set() };
+    ledger = { payments: new Map(), bookings: new Map(), droppedDishes: new Set(), deletedVendors: new Set() };
     phones = [];
     syncing = new Set();
     isCalm = true;
@@ -40,9 +44,7 @@ class History {
             await phone.run(enter(OWNER));
             this.phones.push(phone);
         }
-        const save = (table, fields) => this.phones[0].run(saveRecord({ table, fields }));
-        const category_id = await save('category', { name_en: 'Mains' });
-        for (const name_en of ['Dal', 'Puri']) await save('menu_item', { category_id, name_en, price_per_plate: 40 });
+        await openBusiness(this.phones[0]);
         await this.comeToRest();
     }
 
@@ -71,8 +73,13 @@ class History {
         const { records, run } = phone;
         const [, tables, action] = OWNER_ACTIONS[chance.weighted(OWNER_ACTIONS)];
         if (tables.some((table) => records.all(table).length === 0)) return;
-        const chosen = tables.map((table) => chance.pick(records.all(table)));
-        await action({ run, records, chance, ledger }, ...chosen).then(() => this.count('actions'), ignoreRefusal);
+        // Mostly the first few, so that phones often work on the same record.
+        const among = (rows) => (chance.oneIn(3) ? rows : [...rows].sort(oldestFirst).slice(0, 3));
+        const chosen = tables.map((table) => chance.pick(among(records.all(table))));
+        await action({ phone, run, records, chance, ledger }, ...chosen).then(
+            () => this.count('actions'),
+            ignoreRefusal,
+        );
     }
 
     sync(phone) {
@@ -117,6 +124,7 @@ class History {
         const records = recordSet().withRows(data.records);
         checkWhole(records);
         checkLedger(records, this.ledger);
+        checkMeaning(records, this.ledger);
         for (const phone of this.phones) {
             await phone.restart();
             assert.deepEqual(liveRecords(phone.records), liveRecords(records));
@@ -140,14 +148,14 @@ class History {
         await this.begin();
         for (let step = 0; step < STEPS; step++) {
             mock.timers.tick(chance.pick([0, 40, 5000, 600_000]));
-            if (step === backUpAt) this.restoreBackup = await server.backUp();
+            if (step === backUpAt) this.restoreBackup = await (chance.oneIn(2) ? server.backUp() : server.snapshot());
             if (step === restartAt) await server.restart().then(() => this.count('server restarts'));
             if (restoresAt.includes(step)) await this.restore();
             await events[chance.weighted(events)][1](chance.pick(this.phones));
             for (const phone of this.phones) checkWhole(phone.records);
         }
         const records = await this.comeToRest();
-        this.count('payments', records.all('customer_payment').length);
+        for (const table of COUNTED) this.count(table, records.all(table).length);
     }
 }
 

@@ -1,69 +1,84 @@
-import { editDraft, newDraft, withDish } from '#domain/rules/bookingDraft.js';
-import { saveBooking } from '../../../frontend/app/commands/bookings.js';
-import { cancelBooking, deleteBooking, reopenBooking } from '../../../frontend/app/commands/bookingStatus.js';
+import { voidAdjustment } from '../../../frontend/app/commands/adjustments.js';
+import { deleteCustomer, mergeCustomers, saveCustomer } from '../../../frontend/app/commands/customers.js';
 import { correctPayment, voidPayment } from '../../../frontend/app/commands/paymentCorrections.js';
-import { recordPayment } from '../../../frontend/app/commands/payments.js';
+import { recordPayment, recordRefund } from '../../../frontend/app/commands/payments.js';
 import { deleteRecord, saveRecord } from '../../../frontend/app/commands/records.js';
 import { saveSettings } from '../../../frontend/app/commands/settings.js';
+import { assignStaff, unassignStaff } from '../../../frontend/app/commands/staff.js';
+import { recordMove } from '../../../frontend/app/commands/stock.js';
+import { BOOKING_ACTIONS } from './bookingActions.js';
+import { PACKAGES } from './business.js';
 
 // What an owner does, as `name: [weight, tables, action]`. An action is given one live record of each of its tables,
 // runs the app's own command, and notes in the `ledger` what the app called saved.
 
-const edit = ({ run, records }, booking, alter) => run(saveBooking(alter(editDraft(records, booking))));
 const remove = (table) => [1, [table], ({ run }, { id }) => run(deleteRecord({ table, id }))];
 
+async function pay({ run, chance, ledger }, booking, command, sign, input) {
+    const [id, amount] = [chance.newId(), 1 + chance.below(sign > 0 ? 50_000 : 5000)];
+    const payment = { bookingId: booking.id, amounts: [sign * amount], isSaved: false, isVoided: false };
+    ledger.payments.set(id, payment);
+    await run(command({ id, bookingId: booking.id, amount, note: id, overpay: true, ...input }));
+    payment.isSaved = true;
+}
+
 export const OWNER_ACTIONS = {
-    addBooking: [
-        5,
-        ['menu_item'],
-        async ({ run, chance, ledger }, dish) => {
-            const draft = {
-                ...newDraft(chance.newId()),
-                customer_name: `Patil ${chance.below(100)}`,
-                // So few numbers that two phones often make the same customer.
-                customer_phone: `910000000${chance.below(4)}`,
-                event_date: '2027-11-09',
-                headcount: '200',
-                added_ids: [dish.id],
-            };
-            await run(saveBooking(draft));
-            ledger.bookings.add(draft.id);
-        },
-    ],
-    editBooking: [
-        5,
+    ...BOOKING_ACTIONS,
+    pay: [
+        8,
         ['booking'],
         (context, booking) => {
-            const field = context.chance.pick(['venue', 'headcount', 'rate_per_plate', 'manual_total']);
-            return edit(context, booking, (draft) => ({ ...draft, [field]: String(1 + context.chance.below(999)) }));
+            const { chance } = context;
+            const leaveOut = chance.oneIn(3) ? [chance.pick(context.records.all('booking')).id] : [];
+            const settle = chance.pick([null, null, null, 'let_go', 'tds']);
+            return pay(context, booking, recordPayment, 1, { leaveOut, settle, settled: chance.pick([null, 650]) });
         },
     ],
-    addOrDropDish: [
-        4,
-        ['booking', 'menu_item'],
-        (context, booking, { id }) =>
-            edit(context, booking, (draft) => withDish(context.records, draft, id, !draft.added_ids.includes(id))),
-    ],
-    cancel: [1, ['booking'], ({ run }, { id }) => run(cancelBooking({ id, reason: 'Put off' }))],
-    reopen: [1, ['booking'], ({ run }, { id }) => run(reopenBooking({ id }))],
-    deleteBooking: [5, ['booking'], ({ run }, { id }) => run(deleteBooking({ id }))],
-    pay: [
+    refund: [1, ['booking'], (context, booking) => pay(context, booking, recordRefund, -1)],
+    voidAdjustment: [1, ['booking_adjustment'], ({ run }, { id }) => run(voidAdjustment({ id, reason: 'Mistake' }))],
+    assignStaff: [
         5,
-        ['booking'],
-        async ({ run, chance, ledger }, booking) => {
-            const [id, amount] = [chance.newId(), 1 + chance.below(50_000)];
-            const payment = { bookingId: booking.id, amounts: [amount], isSaved: false, isVoided: false };
-            ledger.payments.set(id, payment);
-            await run(recordPayment({ id, bookingId: booking.id, amount, note: id, overpay: true }));
-            payment.isSaved = true;
+        ['booking', 'staff'],
+        ({ run, chance }, booking, member) =>
+            run(assignStaff({ booking_id: booking.id, staff_id: member.id, pay: 500 * chance.below(5) })),
+    ],
+    unassignStaff: [1, ['staff_assignment'], ({ run }, assignment) => run(unassignStaff(assignment))],
+    moveStock: [
+        3,
+        ['ingredient'],
+        ({ run, chance }, { id }) => {
+            const [type, date] = [chance.pick(['purchase', 'adjust']), chance.pick(['2027-04-15', '2027-04-25'])];
+            return run(recordMove({ ingredient_id: id, type, date, qty: 1 + chance.below(50), allowNegative: true }));
         },
+    ],
+    raisePackagePrice: [
+        1,
+        ['package'],
+        ({ run, chance }, { id, name }) =>
+            run(
+                saveRecord({
+                    table: 'package',
+                    id,
+                    fields: { price_per_plate: PACKAGES[name].price + chance.below(10) },
+                }),
+            ),
+    ],
+    correctNumber: [
+        2,
+        ['customer'],
+        ({ run, chance }, { id }) => run(saveCustomer({ id, fields: { phone: `910000000${chance.below(8)}` } })),
+    ],
+    mergeCustomers: [
+        1,
+        ['customer', 'customer'],
+        ({ run }, kept, dropped) => run(mergeCustomers({ keepId: kept.id, dropId: dropped.id })),
     ],
     correctPayment: [
         1,
         ['customer_payment'],
-        ({ run, chance, ledger }, { id }) => {
+        ({ run, chance, ledger }, { id, amount: before }) => {
             const amount = 1 + chance.below(50_000);
-            ledger.payments.get(id).amounts.push(amount);
+            ledger.payments.get(id).amounts.push(Math.sign(before) * amount);
             return run(correctPayment({ id, amount, overpay: true }));
         },
     ],
@@ -85,7 +100,7 @@ export const OWNER_ACTIONS = {
         },
     ],
     deleteDish: remove('menu_item'),
-    deleteCustomer: remove('customer'),
+    deleteCustomer: [1, ['customer'], ({ run }, { id }) => run(deleteCustomer({ id }))],
     addVendor: [2, [], ({ run }) => run(saveRecord({ table: 'vendor', fields: { name: 'Gupta Kirana' } }))],
     // Nothing links to a vendor here, so nothing may bring one back.
     deleteVendor: [
