@@ -35,6 +35,8 @@ export default {
     web: { output: 'single', favicon: './app/assets/favicon.png', themeColor: canvas },
     plugins: [
         './plugins/withAsyncStorageSize.cjs',
+        './plugins/withNoDeviceTransfer.cjs',
+        './plugins/withReleaseKey.cjs',
         ['expo-splash-screen', { image: './app/assets/splash.png', imageWidth: 180, backgroundColor: canvas }],
         [
             'expo-image-picker',

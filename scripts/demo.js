@@ -16,6 +16,7 @@ console.log(`Sign in as ${DEMO_SIGN_IN.email} with the password ${DEMO_SIGN_IN.p
 
 function startExpo() {
     console.log('It speaks plain HTTP on your local network, so enter no real customers or passwords.');
+    console.log('On an iPhone, log in to Expo Go and, in frontend/, with "npx expo login", as the same user.');
     const [args, options] = expoCommand(['start'], { EXPO_PUBLIC_API_PORT: new URL(server.url).port });
     return spawn(process.execPath, args, { ...options, stdio: 'inherit' }).on('exit', async (code) => {
         await server.close();

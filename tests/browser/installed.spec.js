@@ -25,7 +25,7 @@ const scriptOf = (page) => page.locator('script[src*="/index-"]').getAttribute('
 /** Replaces the served files with NEXT_RELEASE_DIST, or with this build under a changed script of a new name. */
 async function publishNextRelease(webDir) {
     rmSync(webDir, { recursive: true });
-    const { NEXT_RELEASE_DIST } = process.env;
+    const NEXT_RELEASE_DIST = process.env.NEXT_RELEASE_DIST;
     cpSync(NEXT_RELEASE_DIST ?? DIST, webDir, { recursive: true, filter: (file) => !file.endsWith('.br') });
     if (NEXT_RELEASE_DIST) return;
     const page = path.join(webDir, 'index.html');

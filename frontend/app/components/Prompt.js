@@ -1,6 +1,7 @@
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useEffect } from 'react';
 import { Modal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '../i18n/useLanguage.js';
 import { BACKDROP } from '../theme/palette.js';
 import ButtonRow from './ButtonRow.js';
@@ -10,7 +11,7 @@ import PillButton from './PillButton.js';
 import Words from './Words.js';
 
 const PAPER_THEME = { colors: { backdrop: BACKDROP } };
-const FRAME = { marginHorizontal: 16, maxHeight: '92%', boxShadow: 'none' };
+const MARGIN = 16;
 
 /** A dialog, open for as long as it is rendered. Its children cannot use the navigation hooks. */
 export default function Prompt({
@@ -23,6 +24,9 @@ export default function Prompt({
 }) {
     const { t } = useLanguage();
     const keyboardHeight = useKeyboardHeight();
+    const { top, bottom } = useSafeAreaInsets();
+    // In points: on iOS Paper gives this to an inner view, where a percentage would be of the dialog's own height.
+    const maxHeight = useWindowDimensions().height - top - bottom - keyboardHeight - 2 * MARGIN;
     useEffect(() => Keyboard.dismiss, []);
 
     return (
@@ -33,7 +37,7 @@ export default function Prompt({
                 onDismiss={onClose}
                 overlayAccessibilityLabel={t('common.closeDialog')}
                 style={{ paddingBottom: keyboardHeight }}
-                contentContainerStyle={FRAME}
+                contentContainerStyle={{ marginHorizontal: MARGIN, maxHeight, boxShadow: 'none' }}
             >
                 <View
                     role="dialog"

@@ -1,10 +1,12 @@
-import { useState } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 import ButtonRow from '../components/ButtonRow.js';
 import Notice from '../components/Notice.js';
 import PillButton from '../components/PillButton.js';
 import { useLanguage } from '../i18n/useLanguage.js';
-import { choosePhoto } from '../services/camera.js';
+import { choosePhoto, readPhoto } from '../services/camera.js';
+import { takeInterruptedPhoto } from '../services/interruptedPhoto';
 
 const SOURCES = { camera: 'device-camera', gallery: 'image' };
 const AS_IT_IS = (work) => work;
@@ -15,21 +17,25 @@ export default function PhotoButtons({
     during = AS_IT_IS, // given the promise of choosing and handing on a photo, which it returns
 }) {
     const { t, errorText } = useLanguage();
+    const route = useRoute();
     const [fault, setFault] = useState(null);
 
-    async function take(source) {
-        const bytes = await choosePhoto(source);
+    async function take(reading) {
+        const bytes = await reading;
         if (bytes) await onPhoto(bytes);
     }
 
-    async function choose(source) {
+    const handOn = (reading) => during(take(reading)).catch(setFault);
+
+    function choose(source) {
         setFault(null);
-        try {
-            await during(take(source));
-        } catch (error) {
-            setFault(error);
-        }
+        return handOn(choosePhoto(source, route));
     }
+
+    useEffect(() => {
+        const uri = takeInterruptedPhoto(route.name);
+        if (uri) handOn(readPhoto(uri));
+    });
 
     return (
         <>

@@ -2,6 +2,7 @@ import Refusal from '@catering/domain/records/Refusal.js';
 import { LIMITS } from '@catering/domain/values/limits.js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { whileAway } from './interruptedPhoto';
 import { readBytes } from './photoFiles';
 
 const QUALITIES = [0.8, 0.5, 0.25];
@@ -20,15 +21,20 @@ async function compress(uri) {
     throw new Refusal('photo_too_large');
 }
 
-/** A JPEG's bytes from 'camera' or 'gallery', or null if the owner backs out. The system's gallery needs no permission. */
-export async function choosePhoto(source) {
+function asRefusal(fault) {
+    throw fault instanceof Refusal ? fault : new Refusal('not_a_photo');
+}
+
+/** A JPEG's bytes from a picture's address. */
+export const readPhoto = (uri) => compress(uri).catch(asRefusal);
+
+/**
+ * A JPEG's bytes from 'camera' or 'gallery', or null if the owner backs out. `screen` is the route that asks.
+ * The system's gallery needs no permission.
+ */
+export async function choosePhoto(source, screen) {
     if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) throw new Refusal('camera_denied');
-    try {
-        const { assets } = await (source === 'camera' ? launchCameraAsync : launchImageLibraryAsync)({
-            mediaTypes: ['images'],
-        });
-        return assets && (await compress(assets[0].uri));
-    } catch (fault) {
-        throw fault instanceof Refusal ? fault : new Refusal('not_a_photo');
-    }
+    const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+    const { assets } = await whileAway(screen, () => launch({ mediaTypes: ['images'] })).catch(asRefusal);
+    return assets && readPhoto(assets[0].uri);
 }

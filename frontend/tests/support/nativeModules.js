@@ -38,7 +38,9 @@ jest.mock('expo-clipboard', () => ({
     },
 }));
 
-jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes) }));
+jest.mock('expo-crypto', () => ({
+    getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes),
+}));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true], isLoaded: () => true }));
 jest.mock('expo-linking', () => ({
     ...jest.requireActual('expo-linking'),
@@ -51,6 +53,7 @@ jest.mock('expo-print', () => ({
 jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(async () => true), shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-image-picker', () => ({
     requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
+    getPendingResultAsync: jest.fn(async () => null),
     launchCameraAsync: jest.fn(async () => ({ canceled: true, assets: null })),
     launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
 }));

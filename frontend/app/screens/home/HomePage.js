@@ -18,11 +18,13 @@ import NextEvents from './NextEvents.js';
 import QuickAdd from './QuickAdd.js';
 import ToCollect from './ToCollect.js';
 import Unfinished from './Unfinished.js';
+import useInterruptedPhoto from './useInterruptedPhoto.js';
 
 export default function HomePage() {
     const { t, language } = useLanguage();
     const records = useRecords();
     const refreshControl = usePullToSync();
+    useInterruptedPhoto();
     const hasBookings = records.all('booking').length > 0;
     const agenda = homeAgenda(records, useToday());
 
