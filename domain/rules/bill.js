@@ -132,12 +132,12 @@ function priceOf(records, booking) {
 export const totalOf = (records, booking) => priceOf(records, booking).total;
 
 /** The rows that explain a price that has a total. All but `taxable` and a tax that is `included` add up to it. */
-export function rowsOfPrice(records, price, lines, extraNote) {
+export function rowsOfPrice(price, lineRows, extraNote) {
     const { basis, headcount, served, plates, perPlate, extraCharges, discount, taxRate } = price;
     const half = { rate: taxRate / 2, included: price.taxIncluded };
     return [
         basis !== 'lines' && { kind: 'food', amount: price.food, basis, headcount, served, plates, rate: perPlate },
-        ...lines.map((line) => ({ kind: 'line', amount: amountOfLine(line), line, names: namesOfLine(records, line) })),
+        ...lineRows,
         extraCharges > 0 && { kind: 'extra', amount: extraCharges, note: extraNote },
         discount > 0 && { kind: 'discount', amount: -discount },
         taxRate > 0 && { kind: 'taxable', amount: price.taxable },
@@ -149,7 +149,8 @@ export function rowsOfPrice(records, price, lines, extraNote) {
 /** A saved booking's bill: the figures of `priceTerms`, which are always numbers here, and `rows`. */
 export function billOf(records, booking) {
     const price = priceOf(records, booking);
-    return { ...price, rows: rowsOfPrice(records, price, linesOf(records, booking), booking.extra_note) };
+    const rowOf = (line) => ({ kind: 'line', amount: amountOfLine(line), line, names: namesOfLine(records, line) });
+    return { ...price, rows: rowsOfPrice(price, linesOf(records, booking).map(rowOf), booking.extra_note) };
 }
 
 /** The plates to cook or count: those charged, and the guests on lines. An order of lines alone can have none. */

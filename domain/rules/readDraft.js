@@ -23,7 +23,7 @@ export const AMOUNT_FIELDS = [
 ];
 
 // An amount that cannot be read gives no total, where skipping it would show the customer a wrong one.
-function billOfValues(records, values, dishes, lines, errors) {
+function billOfValues(values, dishes, lines, errors) {
     const price = priceTerms({ ...UNREAD, ...values }, dishes, lines);
     if (errors.manual_total || (errors.rate_per_plate && price.basis !== 'manual')) {
         const basis = errors.manual_total ? 'manual' : 'rate';
@@ -31,7 +31,9 @@ function billOfValues(records, values, dishes, lines, errors) {
     }
     const isUnread = AMOUNT_FIELDS.some((name) => name !== 'rate_per_plate' && errors[name]);
     if (isUnread || price.total === null) return { ...price, total: null, rows: [] };
-    return { ...price, rows: rowsOfPrice(records, price, lines, values.extra_note) };
+    // The form lists its lines just above, so here they are one row.
+    const lineRows = lines.length > 0 ? [{ kind: 'lines', amount: price.linesTotal, count: lines.length }] : [];
+    return { ...price, rows: rowsOfPrice(price, lineRows, values.extra_note) };
 }
 
 function unchargedOf(draft, { addOns, extra }, { basis, perPlate: rate }) {
@@ -95,7 +97,7 @@ export function readDraft(records, draft, today) {
     const chosen = values.customer_id && customerById(records, values.customer_id);
     const customer = chosen || customerWithPhone(records, values.customer_phone);
     const saved = records.get('booking', draft.id);
-    const price = billOfValues(records, values, menu.dishes, lines, form.errors);
+    const price = billOfValues(values, menu.dishes, lines, form.errors);
     const hasFoodLine = lines.some(isFood);
     const isParcel = price.basis === 'lines' && hasFoodLine;
     if (isParcel) values.headcount = opened?.booking.headcount ?? NO_HEADCOUNT;

@@ -21,11 +21,12 @@ function categoryMaker({ records, change, newId }) {
     };
 }
 
-/** A dish with one name, in either script, under `category_id` or else the category called `category_name`. → id */
-export const addDish = command((context, { name, price_per_plate, veg, category_id, category_name }) => {
+/** A dish with a `name` in either script and perhaps an `other_name`, under `category_id` or else the category called `category_name`. → id */
+export const addDish = command((context, { name, other_name, price_per_plate, veg, category_id, category_name }) => {
     const id = context.newId();
     const category = category_id ?? categoryMaker(context)(category_name);
-    context.change.put('menu_item', id, { ...inItsScript(name), price_per_plate, veg, category_id: category });
+    const names = { name_en: other_name, name_mr: other_name, ...inItsScript(name) };
+    context.change.put('menu_item', id, { ...names, price_per_plate, veg, category_id: category });
     return id;
 });
 

@@ -22,6 +22,7 @@ const WORDS = {
         label: kit.format.name(names) || kit.t('bill.unnamedLine'),
         detail: lineDetail(kit, line),
     }),
+    lines: ({ t }, { count }) => ({ label: t('bill.lines', { count }), detail: null }),
     extra: ({ t }, { note }) => ({ label: t('bill.extra'), detail: note }),
     discount: ({ t }) => ({ label: t('price.discount'), detail: null }),
     taxable: ({ t }) => ({ label: t('bill.taxable'), detail: null }),
@@ -29,14 +30,9 @@ const WORDS = {
     sgst: taxWords,
 };
 
-export const rowWords = (kit, row) => ({
-    kind: row.kind,
-    ...WORDS[row.kind](kit, row),
-    value: kit.format.money(row.amount),
-});
-
 /** A bill's rows as `[{ kind, label, detail, value }]`, for screens and papers alike. The total is not among them. */
-export const billWords = (kit, { rows }) => rows.map((row) => rowWords(kit, row));
+export const billWords = (kit, { rows }) =>
+    rows.map((row) => ({ kind: row.kind, ...WORDS[row.kind](kit, row), value: kit.format.money(row.amount) }));
 
 /** A bill's sum in one line, as in "300 × ₹450 + ₹24,000 − ₹4,000 + 5% GST". */
 export function billInBrief({ t, format }, bill) {

@@ -7,6 +7,8 @@ export default {
     'bill.guests_other': '{{count, number}} guests × {{rate, money}}',
     'bill.bothCounts': '{{agreed, number}} agreed, {{served, number}} served',
     'bill.unnamedLine': 'Other item',
+    'bill.lines_one': '{{count, number}} item',
+    'bill.lines_other': '{{count, number}} items',
     'bill.extra': 'Extra charges',
     'bill.taxable': 'Taxable value',
     'bill.cgst': 'CGST {{rate, number}}%',

@@ -7,6 +7,8 @@ export default {
     'bill.guests_other': '{{count, number}} पाहुणे × {{rate, money}}',
     'bill.bothCounts': 'ठरलेली {{agreed, number}}, प्रत्यक्ष {{served, number}}',
     'bill.unnamedLine': 'इतर',
+    'bill.lines_one': '{{count, number}} वस्तू',
+    'bill.lines_other': '{{count, number}} वस्तू',
     'bill.extra': 'जादा आकार',
     'bill.taxable': 'करपात्र रक्कम',
     'bill.cgst': 'सीजीएसटी {{rate, number}}%',

@@ -1,20 +1,20 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import FactRow from '../../../components/FactRow.js';
 import Words from '../../../components/Words.js';
-import { rowWords } from '../../../i18n/billWords.js';
+import { billWords } from '../../../i18n/billWords.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 
 /** How a total comes about, and which price is in force. */
 export default function PriceLines({
     bill, // as billOf gives it
 }) {
-    const { t, format } = useLanguage();
+    const kit = useLanguage();
+    const { t, format } = kit;
 
     return (
         <View className="gap-1">
-            {bill.rows.map((row) => (
-                <PriceLine key={row.line?.id ?? row.kind} {...row} />
+            {billWords(kit, bill).map(({ kind, ...words }, at) => (
+                <PriceLine key={at} {...words} basis={kind === 'food' ? t(`price.basis.${bill.basis}`) : null} />
             ))}
             <View className="mt-1 border-t border-highlight pt-1">
                 <FactRow weight="total" tone="brand" label={t('price.total')} value={format.money(bill.total)} />
@@ -23,11 +23,7 @@ export default function PriceLines({
     );
 }
 
-// The form works its bill out afresh at every key, and only a row that differs is worded again.
-const PriceLine = memo(function PriceLine(row) {
-    const kit = useLanguage();
-    const { label, detail, value } = rowWords(kit, row);
-    const basis = row.kind === 'food' && kit.t(`price.basis.${row.basis}`);
+function PriceLine({ label, detail, value, basis }) {
     return (
         <View>
             <FactRow label={label} value={value} />
@@ -38,4 +34,4 @@ const PriceLine = memo(function PriceLine(row) {
             ))}
         </View>
     );
-});
+}

@@ -10,6 +10,9 @@ import Words from '../../../components/Words.js';
 import { lineDetail } from '../../../i18n/billWords.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 
+// A browser would otherwise go over every line out of view again at each key.
+const LAZILY_PAINTED = 'web:[contain-intrinsic-size:auto_7rem] web:[content-visibility:auto]';
+
 // It takes plain values, since the form copies every line whenever one changes.
 function LineRow({
     id,
@@ -45,7 +48,7 @@ function LineRow({
     );
 
     return (
-        <View role="group" aria-label={name} className="gap-1 border-b border-tint pb-3">
+        <View role="group" aria-label={name} className={`gap-1 border-b border-tint pb-3 ${LAZILY_PAINTED}`}>
             <Tappable onPress={() => onEdit(id)}>
                 <FactRow weight="strong" label={name} value={format.money(amountOfLine(line))} />
                 <View className="flex-row items-center gap-2">

@@ -1,10 +1,12 @@
 import { name, required } from '@catering/domain/records/fields.js';
 import { TABLES } from '@catering/domain/records/tables.js';
 import { categoriesInOrder } from '@catering/domain/rules/menu.js';
+import { hasDevanagari } from '@catering/domain/values/plainText.js';
 import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { addDish } from '../../../commands/addDishes.js';
 import ChoiceField from '../../../components/fields/ChoiceField.js';
+import NameField from '../../../components/fields/NameField.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords } from '../../../store/hooks.js';
 import FormField from '../../../forms/FormField.js';
@@ -15,7 +17,7 @@ import { dishInputs, priceInput } from './inputs.js';
 
 const NEW_CATEGORY = 'new';
 const { price_per_plate, veg } = TABLES.menu_item.fields;
-const FIELDS = { name: required(name()), price_per_plate, veg, category_name: name() };
+const FIELDS = { name: required(name()), other_name: name(), price_per_plate, veg, category_name: name() };
 
 const categoryErrors = ({ category, category_name }) => ({
     ...(!category && { category: { code: 'category_needed' } }),
@@ -69,6 +71,15 @@ export default function NewDishPrompt({
                 <FormField form={form} name="category_name" label={t('newDish.categoryName')} autoCapitalize="words" />
             )}
             <FormField form={form} {...dishInputs(t).find((input) => input.name === 'veg')} />
+            <OtherName form={form} />
         </FormPrompt>
     );
+}
+
+function OtherName({ form }) {
+    const { t } = useLanguage();
+    const from = useWatch({ control: form.control, name: 'name' });
+    const language = hasDevanagari(from) ? 'en' : 'mr';
+    const label = t(language === 'en' ? 'common.englishName' : 'common.marathiName');
+    return <FormField form={form} name="other_name" as={NameField} label={label} language={language} from={from} />;
 }

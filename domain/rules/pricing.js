@@ -1,1 +1,0 @@
-export { billOf as priceOf, dishesOf, priceTerms, totalOf } from './bill.js';
