@@ -11,7 +11,15 @@ describe('a push', () => {
     it('stores a record of every table, whole and with its defaults', async () => {
         const { owner } = suite;
         const ids = Object.fromEntries(Object.keys(TABLES).map((table) => [table, randomUUID()]));
-        const samples = { text: 'नाव', phone: '9100000001', day: '2024-05-09', money: 99.99, quantity: 2.2, whole: 1 };
+        const samples = {
+            text: 'नाव',
+            phone: '9100000001',
+            day: '2024-05-09',
+            money: 99.99,
+            quantity: 2.2,
+            whole: 1,
+            uuid: randomUUID(),
+        };
         const writes = Object.entries(TABLES).map(([table, { fields, names }]) => {
             const needed = Object.entries(fields).filter(([name, field]) => field.required || name === names?.[1]);
             const values = needed.map(([name, to]) => [name, samples[to.kind] ?? to.options?.[0] ?? ids[to.table]]);

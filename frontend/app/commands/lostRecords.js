@@ -11,7 +11,7 @@ export const takeLostRecords =
     () =>
     async (dispatch, getState, { api, disk, inTurn, sync }) => {
         const lostId = selectLostOwner(getState());
-        const { standing } = await api.open({ method: 'post', url: '/auth/standing', data: { owner_id: lostId } });
+        const { standing } = await api.post('/auth/standing', { owner_id: lostId });
         await inTurn(async () => {
             if (!getState().replica.ownerId) throw new Refusal('signed_out');
             if (standing !== 'unknown') {

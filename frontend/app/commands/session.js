@@ -8,17 +8,19 @@ import { saveSettings } from './settings.js';
 
 /** Opens the session of a reply with `token`, `owner_id` and perhaps `recovery_code`, on the owner's kept copy if any. */
 const open =
-    ({ token, owner_id: ownerId, recovery_code: recoveryCode = null }, { email, isNew }) =>
+    ({ token, owner_id: ownerId, recovery_code: recoveryCode = null }, { email, server, isNew }) =>
     async (dispatch, getState, { credentials, disk, vault }) => {
         const { replica: current, phone } = getState();
-        const isOpen = current.ownerId === ownerId;
-        if (isOpen) credentials.ending.push({ ownerId, token: credentials.token });
+        const isOpen = current.ownerId === ownerId && phone.server === server;
+        if (isOpen) credentials.ending.push({ ownerId, server, token: credentials.token });
         else await dispatch(leave('leaving'));
         const replica = !isOpen && (await disk.readReplica(ownerId));
         // Whoever held the phone while the server would not hear it may have made these changes.
         if (replica && phone.kept[ownerId] && replica.outbox.some(isUnreviewed))
             await disk.write([[KEYS.review(ownerId), true]]);
         const needsReview = await disk.needsReview(ownerId);
+        if (phone.server !== server) await disk.write([[KEYS.server, server]]);
+        dispatch(phoneChanged({ server }));
         await vault.write({ ownerId, token, recoveryCode, ending: credentials.ending }).catch(() => {
             throw new Refusal('storage_full');
         });
@@ -31,43 +33,43 @@ const open =
     };
 
 const enter =
-    (url, { email: typed, ...secrets }) =>
+    (url, { email: typed, server = null, ...secrets }) =>
     async (dispatch, getState, { api, inTurn, sync }) => {
         if (!getState().phone.opened) throw new Refusal('storage_unreadable');
         const email = typed.trim().toLowerCase();
-        const reply = await api.open({ method: 'post', url, data: { email, ...secrets } });
+        const reply = await api.open({ method: 'post', url, server, data: { email, ...secrets } });
         // An earlier sign-out is finished first, which shows whether the phone was locked out since.
-        await sync.tidyUp().catch(() => {});
-        await inTurn(() => dispatch(open(reply, { email, isNew: url === '/auth/signup' })));
+        if (server === getState().phone.server) await sync.tidyUp().catch(() => {});
+        await inTurn(() => dispatch(open(reply, { email, server, isNew: url === '/auth/signup' })));
         sync.wake();
     };
 
-export const signIn = ({ email, password }) => enter('/auth/login', { email, password });
+export const signIn = ({ email, password, server }) => enter('/auth/login', { email, password, server });
 
 /** After a call that may have worked though its reply never came: signs in, and gets a code in place of the lost one. */
 const catchUp =
-    ({ email, password }, refusal, getCode) =>
+    ({ email, password, server }, refusal, getCode) =>
     async (dispatch) => {
-        await dispatch(signIn({ email, password })).catch(() => Promise.reject(refusal));
+        await dispatch(signIn({ email, password, server })).catch(() => Promise.reject(refusal));
         await dispatch(getCode({ password, new_password: password }));
     };
 
 export const recoverAccount =
-    ({ email, recovery_code, password }) =>
+    ({ email, recovery_code, password, server }) =>
     (dispatch) =>
-        dispatch(enter('/auth/recover', { email, recovery_code, password })).catch((refusal) => {
+        dispatch(enter('/auth/recover', { email, recovery_code, password, server })).catch((refusal) => {
             if (!mayHaveWorked(refusal) && refusal.code !== 'wrong_recovery_code') throw refusal;
-            return dispatch(catchUp({ email, password }, refusal, changePassword));
+            return dispatch(catchUp({ email, password, server }, refusal, changePassword));
         });
 
 export const signUp =
-    ({ email, password }) =>
+    ({ email, password, server }) =>
     async (dispatch, getState, { credentials }) => {
         const { language } = getState().phone.preferences;
-        await dispatch(enter('/auth/signup', { email, password })).catch((refusal) => {
+        await dispatch(enter('/auth/signup', { email, password, server })).catch((refusal) => {
             if (mayHaveWorked(refusal)) credentials.unansweredSignUp = email;
             if (refusal.code !== 'email_taken' || credentials.unansweredSignUp !== email) throw refusal;
-            return dispatch(catchUp({ email, password }, refusal, renewRecoveryCode));
+            return dispatch(catchUp({ email, password, server }, refusal, renewRecoveryCode));
         });
         credentials.unansweredSignUp = null;
         if (language) await dispatch(saveSettings({ language }));

@@ -6,11 +6,19 @@ import { FeedbackContext } from '../components/feedback.js';
 import Prompt from '../components/Prompt.js';
 import Toast from '../components/Toast';
 import { useLanguage } from '../i18n/useLanguage.js';
+import { useSignIn } from '../store/hooks.js';
 
 export default function FeedbackProvider({ children }) {
     const { t } = useLanguage();
     const [toastText, setToastText] = useState(null);
     const [question, setQuestion] = useState(null);
+    // A question can quote the account, so it must not stay over a phone that has been locked out.
+    const { ownerId } = useSignIn();
+    const [askedFor, setAskedFor] = useState(ownerId);
+    if (askedFor !== ownerId) {
+        setAskedFor(ownerId);
+        setQuestion(null);
+    }
     const clearToast = useCallback(() => setToastText(null), []);
     const feedback = useMemo(() => {
         const choose = (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve }));

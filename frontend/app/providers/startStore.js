@@ -5,7 +5,7 @@ import { createSender } from '../services/api.js';
 import { deviceStorage } from '../services/deviceStorage';
 import { watchConnection } from '../services/network';
 import { newId } from '../services/newId.js';
-import { serverAddress } from '../services/serverAddress';
+import { defaultServer } from '../services/serverAddress';
 import { tokenVault } from '../services/tokenVault';
 import { phoneChanged } from '../store/phone.js';
 import { checkDay } from '../store/time.js';
@@ -18,7 +18,7 @@ export function startStore() {
     const { store, opened, sync } = createSyncedStore({
         storage: deviceStorage,
         vault: tokenVault,
-        send: createSender(serverAddress),
+        send: createSender(defaultServer),
         clock: { now: () => Date.now() },
         newId,
         defaultLanguage: getLocales()

@@ -6,11 +6,12 @@ const SILENCE_MS = 60_000;
 /**
  * `send({ method, url, data?, token?, ... })` resolves with the server's `{ status, data, date }` whatever the status.
  * It rejects with `needs_internet` when there is no answer, marked `wentSilent` if no byte moved for a minute: a slow
- * reply may take as long as it needs. `address()` gives the server's origin.
+ * reply may take as long as it needs. It goes to the request's `server`, else to `address()`.
  */
 export function createSender(address, silenceMs = SILENCE_MS) {
-    return async ({ token, headers, ...request }) => {
-        const baseURL = address();
+    return async ({ server, token, headers, ...request }) => {
+        const baseURL = server ?? address();
+        if (!baseURL) throw new Refusal('invalid_server');
         const silence = new AbortController();
         let timer;
         function listenAgain() {

@@ -1,5 +1,5 @@
 // What exists nowhere but on this phone, and what is needed to send it.
-const IS_COPIED = /^(version|session|preferences|kept)$|^owner\/[^/]+\/(outbox\/|review$)/;
+const IS_COPIED = /^(version|session|server|preferences|kept)$|^owner\/[^/]+\/(outbox\/|review$)/;
 
 function parsed(text) {
     try {

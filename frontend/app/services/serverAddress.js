@@ -1,15 +1,15 @@
-import Refusal from '@catering/domain/records/Refusal.js';
 import Constants from 'expo-constants';
+
+export const CAN_CHOOSE_SERVER = true;
 
 function developmentAddress() {
     const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
     return `http://${host}:${process.env.EXPO_PUBLIC_API_PORT || 3000}`;
 }
 
-/** The backend's origin. A release build never sends a password or a record over plain HTTP. */
-export function serverAddress() {
+/** The server that the build names, if any. A release never sends a password or a record over plain HTTP. */
+export function defaultServer() {
     const address = process.env.EXPO_PUBLIC_API_URL?.trim().replace(/\/+$/, '');
     if (__DEV__) return address || developmentAddress();
-    if (!/^https:\/\//i.test(address)) throw new Refusal('insecure_server');
-    return address;
+    return /^https:\/\//i.test(address) ? address : null;
 }

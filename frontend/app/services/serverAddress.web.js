@@ -1,2 +1,3 @@
-/** The backend serves the web app itself. */
-export const serverAddress = () => window.location.origin;
+// The backend serves the web app itself.
+export const CAN_CHOOSE_SERVER = false;
+export const defaultServer = () => window.location.origin;

@@ -92,14 +92,15 @@ export function createDisk(storage, { onFault, onDamage }) {
     return {
         readPhone: reading(async () => {
             await migrateStorage(storage);
-            const keys = [KEYS.session, KEYS.preferences, KEYS.clockOffset, KEYS.kept, KEYS.wasDeleted];
-            const [session, preferences, clockOffset, listed, wasDeleted] = await readValues(keys);
+            const keys = [KEYS.session, KEYS.preferences, KEYS.clockOffset, KEYS.server, KEYS.kept, KEYS.wasDeleted];
+            const [session, preferences, clockOffset, server, listed, wasDeleted] = await readValues(keys);
             // A kill can leave a copy listed that has been opened again.
             const { [session?.ownerId]: _, ...kept } = listed ?? {};
             return {
                 session,
                 preferences: preferences ?? {},
                 clockOffset: clockOffset ?? 0,
+                server,
                 kept,
                 wasDeleted: !!wasDeleted,
             };
@@ -109,7 +110,8 @@ export function createDisk(storage, { onFault, onDamage }) {
         setAside: writing(async (standing) => {
             const { ownerId, email } = (await readValue(KEYS.session)) ?? {};
             if (!ownerId) return;
-            await update(KEYS.kept, (kept) => ({ ...kept, [ownerId]: { email, standing } }));
+            const server = await readValue(KEYS.server);
+            await update(KEYS.kept, (kept) => ({ ...kept, [ownerId]: { email, server, standing } }));
             await storage.remove([KEYS.session]);
         }),
 

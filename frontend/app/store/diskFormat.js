@@ -6,6 +6,7 @@ export const KEYS = {
     session: 'session',
     preferences: 'preferences',
     clockOffset: 'clockOffset',
+    server: 'server',
     kept: 'kept',
     wasDeleted: 'wasDeleted',
     owner: (ownerId) => `owner/${ownerId}/`,

@@ -4,7 +4,7 @@ import { NO_SESSION, phoneChanged } from './phone.js';
 import { replicaClosed } from './replica.js';
 
 // A session that ends leaves its records on the disk, unseen, since they may be the last copy. `phone.kept` lists such
-// copies by owner, each as `{ email, standing }`:
+// copies by owner, each as `{ email, server, standing }`:
 //   leaving      the owner signed out, and the server is being asked whether it holds everything
 //   unconfirmed  it could not be asked, or lacks some
 //   refused      the server refused the token, and is being asked why
@@ -31,9 +31,10 @@ export const leave =
         const { phone, replica } = getState();
         const { ownerId } = replica;
         if (!ownerId) return;
-        if (standing === 'leaving') credentials.ending.push({ ownerId, token: credentials.token });
+        const { email, server } = phone;
+        if (standing === 'leaving') credentials.ending.push({ ownerId, server, token: credentials.token });
         credentials.token = null;
-        dispatch(phoneChanged({ ...NO_SESSION, kept: { ...phone.kept, [ownerId]: { email: phone.email, standing } } }));
+        dispatch(phoneChanged({ ...NO_SESSION, kept: { ...phone.kept, [ownerId]: { email, server, standing } } }));
         dispatch(replicaClosed());
         // Whichever is written first is enough for the next start to find the session ended.
         const writes = [() => disk.setAside(standing), () => dispatch(storeSecrets())];

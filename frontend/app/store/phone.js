@@ -17,6 +17,7 @@ export const phoneSlice = createSlice({
     initialState: {
         opened: false, // its storage has been read
         ...NO_SESSION,
+        server: null, // the origin that was typed at the last sign-in, or null for the build's own
         kept: {}, // see leaving.js
         wasDeleted: false, // the last account was deleted from another phone
         preferences: {}, // this phone's language, once it has one

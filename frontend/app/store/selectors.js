@@ -9,7 +9,8 @@ export const selectToday = (state) => state.phone.today;
 export const selectOutbox = (state) => state.replica.outbox;
 export const selectDraft = (state, key) => state.replica.drafts[key];
 
-const keptAs = ({ kept }, ...standings) => Object.keys(kept).find((id) => standings.includes(kept[id].standing));
+const keptAs = ({ kept, server }, ...standings) =>
+    Object.keys(kept).find((id) => kept[id].server === server && standings.includes(kept[id].standing));
 
 /** `expired` is true while a phone that the server has refused waits for its owner to sign in again. */
 export function selectSignIn({ phone, replica: { ownerId } }) {

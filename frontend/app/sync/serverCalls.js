@@ -10,7 +10,7 @@ const CLOCK_TOLERANCE_MS = 2000;
 
 /**
  * `api.get(url, options?)`, `.post(url, data?, options?)` and `.delete(url, data?)` call the server as the signed-in
- * owner; `.open(request)` calls it with no token, or the one given. Each resolves with the body or rejects with a
+ * owner; `.open(request)` calls the `server` given, with the `token` given or none. Each resolves with the body or rejects with a
  * Refusal. A new route needs its line in replies.js.
  */
 export function createApi(send, { dispatch, getState }, { clock, credentials, disk, inTurn }) {
@@ -43,7 +43,7 @@ export function createApi(send, { dispatch, getState }, { clock, credentials, di
 
     async function authorised(request) {
         const { token } = credentials;
-        return open({ ...request, token }).catch(async (error) => {
+        return open({ ...request, token, server: getState().phone.server }).catch(async (error) => {
             if (error.code !== 'unauthorized') throw error;
             await inTurn(() => token === credentials.token && dispatch(leave('refused'))).catch(() => {});
             throw new Refusal('session_expired');

@@ -3,18 +3,21 @@ import { KEYS } from '../store/diskFormat.js';
 import { eraseCopy, setStanding, storeSecrets } from '../store/leaving.js';
 import { phoneChanged } from '../store/phone.js';
 
-/** `tidyUp()` finishes with the server what ended sessions left behind: their tokens, and their copies of the records. */
+/**
+ * `tidyUp()` finishes with the server what ended sessions left behind: their tokens, and their copies of the records.
+ * Those of another server wait until the phone uses that one again.
+ */
 export function createTidyUp({ dispatch, getState }, { api, credentials, disk, inTurn }) {
     const oneAtATime = pLimit(1);
     const run = (thunk) => inTurn(() => dispatch(thunk));
     const standingOf = (ownerId) => getState().phone.kept[ownerId]?.standing;
     let askedUnder; // the token under which the kept copies were last asked about
 
-    async function eraseIfHeld(ownerId, token) {
+    async function eraseIfHeld({ ownerId, server, token }) {
         const cursor = await disk.readCursor(ownerId);
         try {
             const data = { changes: [], epoch: cursor?.epoch, seen: cursor?.next };
-            await api.open({ method: 'post', url: '/sync', data, token });
+            await api.open({ method: 'post', url: '/sync', data, server, token });
         } catch (error) {
             await run(setStanding(ownerId, 'unconfirmed'));
             if (error.code === 'epoch_changed') return;
@@ -23,10 +26,11 @@ export function createTidyUp({ dispatch, getState }, { api, credentials, disk, i
         await run(eraseCopy(ownerId, { wholly: false }));
     }
 
-    async function endToken({ ownerId, token }) {
+    async function endToken(ending) {
+        const { ownerId, server, token } = ending;
         try {
-            if (['leaving', 'unconfirmed'].includes(standingOf(ownerId))) await eraseIfHeld(ownerId, token);
-            await api.open({ method: 'post', url: '/auth/logout', data: {}, token });
+            if (['leaving', 'unconfirmed'].includes(standingOf(ownerId))) await eraseIfHeld(ending);
+            await api.open({ method: 'post', url: '/auth/logout', data: {}, server, token });
         } catch (error) {
             if (error.code !== 'unauthorized') throw error;
             if (standingOf(ownerId) === 'unconfirmed') await run(setStanding(ownerId, 'refused'));
@@ -35,8 +39,13 @@ export function createTidyUp({ dispatch, getState }, { api, credentials, disk, i
         await run(storeSecrets());
     }
 
-    async function askAbout(ownerId) {
-        const { standing } = await api.open({ method: 'post', url: '/auth/standing', data: { owner_id: ownerId } });
+    async function askAbout(ownerId, server) {
+        const { standing } = await api.open({
+            method: 'post',
+            url: '/auth/standing',
+            data: { owner_id: ownerId },
+            server,
+        });
         if (standing === 'deleted') {
             const isTold = !getState().replica.ownerId;
             if (isTold) await disk.write([[KEYS.wasDeleted, true]]);
@@ -49,10 +58,12 @@ export function createTidyUp({ dispatch, getState }, { api, credentials, disk, i
     }
 
     async function tidyUp() {
-        for (const ending of [...credentials.ending]) await endToken(ending);
+        const { server } = getState().phone;
+        for (const ending of credentials.ending.filter((one) => one.server === server)) await endToken(ending);
         const { token } = credentials;
         if (token && token === askedUnder) return;
-        for (const ownerId in getState().phone.kept) await askAbout(ownerId);
+        for (const [ownerId, copy] of Object.entries(getState().phone.kept))
+            if (copy.server === server) await askAbout(ownerId, server);
         askedUnder = token;
     }
 

@@ -13,7 +13,7 @@ export default {
     'errors.password_too_short': 'This password is too short. Make it longer.',
     'errors.password_too_long': 'This password is too long. Shorten it.',
     'errors.needs_internet': 'This needs internet. Check your connection and try again.',
-    'errors.insecure_server': 'This app was set up with a server address that is not secure. Ask whoever installed it.',
+    'errors.insecure_server': 'This address is not secure. Ask whoever runs your server for its secure one.',
     'errors.signed_out': 'You are signed out. Sign in again.',
     'auth.forgot': 'Forgot password?',
     'auth.recoveryCode': 'Recovery code',
@@ -30,4 +30,9 @@ export default {
     'auth.unconfirmed':
         'The records of {{email}} stay hidden on this phone until the server confirms that it holds them all. Signing in again sends it any that it lacks.',
     'auth.wasDeleted': 'The account was deleted, so its records have been erased from this phone too.',
+    'auth.server': 'Server address',
+    'auth.otherServer': 'Use another server',
+    'auth.serverHint': 'Whoever runs your server can give you this.',
+    'auth.otherServerHint': 'Leave it empty to use the usual server.',
+    'errors.invalid_server': 'This does not look like a server’s address. Check it.',
 };

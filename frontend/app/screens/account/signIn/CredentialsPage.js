@@ -6,11 +6,13 @@ import FormFault from '../../../forms/FormFault.js';
 import FormField from '../../../forms/FormField.js';
 import LanguageChips from '../../../parts/LanguageChips.js';
 import Page from '../../../pages/Page.js';
+import { CAN_CHOOSE_SERVER } from '../../../services/serverAddress';
 import KeptNotices from './KeptNotices.js';
+import ServerField from './ServerField.js';
 
 /** What the signed-out forms share: a title, the language picker, the email, one button and links. */
 export default function CredentialsPage({
-    form, // from useTypedForm
+    form, // from useCredentialsForm
     title,
     submitTitle,
     links, // [{ title, onPress }]
@@ -36,6 +38,7 @@ export default function CredentialsPage({
                 autoCorrect={false}
             />
             {children}
+            {CAN_CHOOSE_SERVER && <ServerField form={form} />}
             <FormFault form={form} />
             <PillButton title={submitTitle} onPress={form.submit} className="mt-2" />
             <View>

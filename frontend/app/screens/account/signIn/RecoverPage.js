@@ -1,18 +1,16 @@
-import { EMAIL, NEW_PASSWORD } from '@catering/domain/records/credentials.js';
+import { NEW_PASSWORD } from '@catering/domain/records/credentials.js';
 import { name, required } from '@catering/domain/records/fields.js';
-import { useDispatch } from 'react-redux';
 import { recoverAccount } from '../../../commands/session.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import FormField from '../../../forms/FormField.js';
-import useTypedForm from '../../../forms/useTypedForm.js';
 import CredentialsPage from './CredentialsPage.js';
+import useCredentialsForm from './useCredentialsForm.js';
 
-const FIELDS = { email: EMAIL, recovery_code: required(name()), password: NEW_PASSWORD };
+const FIELDS = { recovery_code: required(name()), password: NEW_PASSWORD };
 
 export default function RecoverPage() {
     const { t } = useLanguage();
-    const dispatch = useDispatch();
-    const form = useTypedForm({ fields: FIELDS, onSave: (values) => dispatch(recoverAccount(values)) });
+    const form = useCredentialsForm(FIELDS, recoverAccount);
 
     return (
         <CredentialsPage form={form} title={t('auth.forgot')} submitTitle={t('auth.setPassword')} links={[]}>

@@ -1,18 +1,13 @@
-import { useDispatch } from 'react-redux';
 import { signIn } from '../../../commands/session.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
-import { EMAIL, PASSWORD } from '@catering/domain/records/credentials.js';
+import { PASSWORD } from '@catering/domain/records/credentials.js';
 import FormField from '../../../forms/FormField.js';
-import useTypedForm from '../../../forms/useTypedForm.js';
 import CredentialsPage from './CredentialsPage.js';
+import useCredentialsForm from './useCredentialsForm.js';
 
 export default function SignInPage({ navigation }) {
     const { t } = useLanguage();
-    const dispatch = useDispatch();
-    const form = useTypedForm({
-        fields: { email: EMAIL, password: PASSWORD },
-        onSave: (values) => dispatch(signIn(values)),
-    });
+    const form = useCredentialsForm({ password: PASSWORD }, signIn);
     const links = [
         { title: t('auth.forgot'), onPress: () => navigation.navigate('Recover') },
         { title: t('auth.toSignUp'), onPress: () => navigation.replace('SignUp') },

@@ -1,19 +1,14 @@
 import { LIMITS } from '@catering/domain/values/limits.js';
-import { useDispatch } from 'react-redux';
 import { signUp } from '../../../commands/session.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
-import { EMAIL, NEW_PASSWORD } from '@catering/domain/records/credentials.js';
+import { NEW_PASSWORD } from '@catering/domain/records/credentials.js';
 import FormField from '../../../forms/FormField.js';
-import useTypedForm from '../../../forms/useTypedForm.js';
 import CredentialsPage from './CredentialsPage.js';
+import useCredentialsForm from './useCredentialsForm.js';
 
 export default function SignUpPage({ navigation }) {
     const { t } = useLanguage();
-    const dispatch = useDispatch();
-    const form = useTypedForm({
-        fields: { email: EMAIL, password: NEW_PASSWORD },
-        onSave: (values) => dispatch(signUp(values)),
-    });
+    const form = useCredentialsForm({ password: NEW_PASSWORD }, signUp);
     const links = [{ title: t('auth.toSignIn'), onPress: () => navigation.replace('SignIn') }];
 
     return (
