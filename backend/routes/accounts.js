@@ -1,12 +1,16 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { uuidSchema } from '#domain/records/fields.js';
 import { readInput } from '../services/readInput.js';
 
-const passwordBody = z.object({ password: z.string() });
-const credentialsBody = passwordBody.extend({ email: z.string() });
-const newPasswordBody = passwordBody.extend({ new_password: z.string(), new_recovery_code: z.boolean().optional() });
-const recoveryBody = credentialsBody.extend({ recovery_code: z.string() });
-const standingBody = z.object({ owner_id: uuidSchema });
+const passwordBody = v.object({ password: v.string() });
+const credentialsBody = v.object({ ...passwordBody.entries, email: v.string() });
+const newPasswordBody = v.object({
+    ...passwordBody.entries,
+    new_password: v.string(),
+    new_recovery_code: v.optional(v.boolean()),
+});
+const recoveryBody = v.object({ ...credentialsBody.entries, recovery_code: v.string() });
+const standingBody = v.object({ owner_id: uuidSchema });
 
 /** The routes for a client that has no token. */
 export async function signInRoutes(app, { accounts }) {

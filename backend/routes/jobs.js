@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { UNITS } from '#domain/records/choices.js';
-import { name, quantity, uuidSchema } from '#domain/records/fields.js';
+import { isUuid, name, quantity, uuidSchema, whole } from '#domain/records/fields.js';
 import { startJobService } from '../services/ai/jobs/jobService.js';
 import ApiError from '../services/ApiError.js';
 import { readInput } from '../services/readInput.js';
@@ -11,29 +11,32 @@ const MOST_PLATES = 10_000_000;
 // The longest kirana list, with names of a usual length in both scripts.
 const MOST_BYTES = 512 * 1024;
 
-const listOf = (entry, most) => z.array(z.unknown()).max(most).pipe(z.array(entry)).default([]);
+const listOf = (entry, most) => v.optional(v.pipe(v.custom(Array.isArray), v.maxLength(most), v.array(entry)), []);
+
+const hasName = ({ name_en, name_mr }) => Boolean(name_en?.trim() || name_mr?.trim());
 
 const named = (shape) =>
-    z
-        .object({ name_en: name().schema.nullish(), name_mr: name().schema.nullish(), ...shape })
-        .refine(({ name_en, name_mr }) => name_en?.trim() || name_mr?.trim(), { path: ['name_en'] });
+    v.pipe(
+        v.object({ name_en: v.nullish(name().schema), name_mr: v.nullish(name().schema), ...shape }),
+        v.forward(v.check(hasName), ['name_en']),
+    );
 
-const dish = { veg: z.boolean().nullish() };
-const missingDish = named({ ...dish, id: name().schema, plates: z.int().min(0).max(MOST_PLATES) });
+const dish = { veg: v.nullish(v.boolean()) };
+const missingDish = named({ ...dish, id: name().schema, plates: whole(0, MOST_PLATES).schema });
 const kiranaLine = named({
     id: name().schema,
-    unit: z.enum(UNITS),
+    unit: v.picklist(UNITS),
     qty: quantity().schema,
-    spare: quantity().schema.optional(),
+    spare: v.optional(quantity().schema),
 });
 
-const jobBody = z.discriminatedUnion('kind', [
-    z.object({ kind: z.literal('menu_upload'), input_key: uuidSchema }),
-    z.object({ kind: z.literal('ingredients'), input_key: uuidSchema.nullish(), payload: named(dish) }),
-    z.object({
-        kind: z.literal('kirana'),
-        input_key: uuidSchema.nullish(),
-        payload: z.object({
+const jobBody = v.variant('kind', [
+    v.object({ kind: v.literal('menu_upload'), input_key: uuidSchema }),
+    v.object({ kind: v.literal('ingredients'), input_key: v.nullish(uuidSchema), payload: named(dish) }),
+    v.object({
+        kind: v.literal('kirana'),
+        input_key: v.nullish(uuidSchema),
+        payload: v.object({
             missing: listOf(missingDish, MOST_DISHES),
             lines: listOf(kiranaLine, MOST_LINES),
         }),
@@ -52,7 +55,7 @@ export default async function jobRoutes(app, { database, settings }) {
     });
 
     app.get('/ai/jobs/:id', async ({ ownerId, params: { id } }) => {
-        if (!uuidSchema.safeParse(id).success) throw new ApiError('not_found');
+        if (!isUuid(id)) throw new ApiError('not_found');
         return jobs.read(ownerId, id);
     });
 }

@@ -1,4 +1,4 @@
-import { uuidSchema } from '#domain/records/fields.js';
+import { isUuid } from '#domain/records/fields.js';
 import { LIMITS } from '#domain/values/limits.js';
 import ApiError from '../services/ApiError.js';
 import { loadPhoto, savePhoto } from '../services/media/photos.js';
@@ -16,7 +16,7 @@ export default async function mediaRoutes(app, { database, settings }) {
     });
 
     app.get('/media/:key', async ({ ownerId, params: { key } }, reply) => {
-        if (!uuidSchema.safeParse(key).success) throw new ApiError('not_found');
+        if (!isUuid(key)) throw new ApiError('not_found');
         const bytes = await loadPhoto(database.sql, ownerId, key);
         return reply.type('image/jpeg').send(bytes);
     });

@@ -1,18 +1,21 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { timestampSchema, uuidSchema } from '#domain/records/fields.js';
 import { LIMITS } from '#domain/values/limits.js';
 import { readInput } from '../services/readInput.js';
 import { pullPage } from '../services/sync/pull.js';
 import { pushChanges } from '../services/sync/push.js';
 
-const heard = z.object({ epoch: uuidSchema.optional(), seen: timestampSchema.optional() });
+const countUpTo = (most) => v.pipe(v.string(), v.toNumber(), v.integer(), v.minValue(1), v.maxValue(most));
+
+const heard = v.object({ epoch: v.optional(uuidSchema), seen: v.optional(timestampSchema) });
 // Only the id is needed to answer for a change. Any other fault refuses that change alone, so it cannot jam a queue.
-const pushBody = heard.extend({ changes: z.array(z.looseObject({ id: uuidSchema })) });
-const pullQuery = heard.extend({
-    since: timestampSchema.optional(),
-    limit: z.coerce.number().int().min(1).max(LIMITS.recordsPerPage).optional(),
-    format: z.coerce.number().int().min(1).optional(),
+const pushBody = v.object({ ...heard.entries, changes: v.array(v.looseObject({ id: uuidSchema })) });
+const pullQuery = v.object({
+    ...heard.entries,
+    since: v.optional(timestampSchema),
+    limit: v.optional(countUpTo(LIMITS.recordsPerPage)),
+    format: v.optional(countUpTo(Infinity)),
 });
 
 const PUSH_LIMITS = {

@@ -1,4 +1,4 @@
-import { checkValue } from '#domain/records/checkWrite.js';
+import { checkValue, faultIn } from '#domain/records/checkWrite.js';
 import { EMAIL, NEW_PASSWORD } from '#domain/records/credentials.js';
 import { latinDigits } from '#domain/values/digits.js';
 import ApiError from './ApiError.js';
@@ -14,7 +14,7 @@ export function readEmail(typed) {
 export const spellingsOf = (typed) => (readEmail(typed) ? new Set([asTyped(typed), readEmail(typed)]) : []);
 
 export function checkNewPassword(password, field) {
-    const fault = NEW_PASSWORD.schema.safeParse(password).error?.issues[0].message;
+    const fault = faultIn(NEW_PASSWORD.schema, password)?.message;
     if (fault) throw new ApiError(fault, field);
 }
 

@@ -3,7 +3,7 @@ import Refusal from './Refusal.js';
 import { jsonBytes, PUSH_BYTES } from './changeSize.js';
 import { checkWrite } from './checkWrite.js';
 import { linksTo } from './deletePlan.js';
-import { uuidSchema } from './fields.js';
+import { isUuid } from './fields.js';
 import { layOverUnchecked } from './overlay.js';
 import { TABLES } from './tables.js';
 
@@ -20,7 +20,7 @@ function fieldsToWrite(table, before, wanted, insisted) {
 }
 
 function checkFields(before, { table, id, fields }) {
-    if (!before && !uuidSchema.safeParse(id).success) throw new Refusal('invalid_value', { field: 'id' });
+    if (!before && !isUuid(id)) throw new Refusal('invalid_value', { field: 'id' });
     const { names, fields: definitions } = TABLES[table];
     const fault = checkWrite(table, fields, { isNew: !before });
     if (fault) {

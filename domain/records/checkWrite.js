@@ -1,12 +1,17 @@
+import { safeParse } from 'valibot';
 import { TABLES } from './tables.js';
 
 const isBlank = (value) => value === null || value === undefined || (typeof value === 'string' && !value.trim());
+
+const FIRST_FAULT_ONLY = { abortEarly: true };
+
+export const faultIn = (schema, value) => safeParse(schema, value, FIRST_FAULT_ONLY).issues?.[0];
 
 /** The error code for one field's stored value, or null when it is good. */
 export function checkValue(field, value) {
     if (field.required && isBlank(value)) return 'required';
     if (value === null) return null;
-    return field.schema.safeParse(value).error?.issues[0].message ?? null;
+    return faultIn(field.schema, value)?.message ?? null;
 }
 
 /** Checks one write's table, fields, types and ranges. Returns `{ error, field? }`, or null when it is good. */

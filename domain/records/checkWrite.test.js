@@ -14,6 +14,8 @@ const CASES = [
     ['note', 'half \ud83c', 'invalid_value'],
     ['note', 'x'.repeat(2001), 'too_long'],
     ['voided_at', '2027-05-09T07:30:00+05:30', 'invalid_value'],
+    ['voided_at', '2027-04-31T07:30:00Z', 'invalid_value'],
+    ['booking_id', 'ABCDEF00-0000-9000-0000-000000000000', undefined],
     ['constructor', 1, 'unknown_field'],
 ];
 

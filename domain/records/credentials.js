@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { LIMITS } from '../values/limits.js';
 import { required } from './fields.js';
 
@@ -6,12 +6,16 @@ const EMAIL_SHAPE = /^[^\s@\p{C}]+@[^\s@\p{C}]+\.[^\s@\p{C}]+$/u;
 
 export const EMAIL = required({
     kind: 'text',
-    schema: z.string().max(254, 'invalid_email').regex(EMAIL_SHAPE, 'invalid_email'),
+    schema: v.message(v.pipe(v.string(), v.maxLength(254), v.regex(EMAIL_SHAPE)), 'invalid_email'),
 });
 
-export const PASSWORD = required({ kind: 'password', schema: z.string() });
+export const PASSWORD = required({ kind: 'password', schema: v.string() });
 
 export const NEW_PASSWORD = {
     ...PASSWORD,
-    schema: z.string().min(LIMITS.passwordMin, 'password_too_short').max(LIMITS.passwordMax, 'password_too_long'),
+    schema: v.pipe(
+        v.string(),
+        v.minLength(LIMITS.passwordMin, 'password_too_short'),
+        v.maxLength(LIMITS.passwordMax, 'password_too_long'),
+    ),
 };

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { checkWrite } from './checkWrite.js';
 import { timestampSchema, uuidSchema } from './fields.js';
 import { recordSet } from './recordSet.js';
@@ -14,20 +14,23 @@ export const writeFullCopy = (records) =>
         deleted: eachTable((table) => records.tables[table]?.everyRow().filter((row) => row.deleted_at) ?? []),
     });
 
-const rowsByTable = z.record(z.string(), z.custom(Array.isArray));
-const copyShape = z.object({ records: rowsByTable, deleted: rowsByTable.default({}) });
-const time = timestampSchema.transform((text) => new Date(text).toISOString());
-const rowShape = z.looseObject({
+const rowsByTable = v.record(v.string(), v.custom(Array.isArray));
+const copyShape = v.object({ records: rowsByTable, deleted: v.optional(rowsByTable, {}) });
+const time = v.pipe(
+    timestampSchema,
+    v.transform((text) => new Date(text).toISOString()),
+);
+const rowShape = v.looseObject({
     id: uuidSchema,
     created_at: time,
     updated_at: time,
-    stamps: z.record(z.string(), time).optional(),
+    stamps: v.optional(v.record(v.string(), time)),
 });
 
 const damaged = (at) => new Refusal('copy_damaged', { values: { row: at + 1 } });
 
 function readRow(table, sent, at) {
-    const { data: row, success } = rowShape.safeParse(sent);
+    const { output: row, success } = v.safeParse(rowShape, sent);
     if (!success) throw damaged(at);
     const { id, owner_id, created_at, updated_at, stamps, ...fields } = row;
     const fault = checkWrite(table, fields, { isNew: true });
@@ -45,7 +48,7 @@ function withKnownLinks(copy, table, row, at) {
 
 function parse(text) {
     try {
-        return copyShape.parse(JSON.parse(text.replace(/^\uFEFF/, '')));
+        return v.parse(copyShape, JSON.parse(text.replace(/^\uFEFF/, '')));
     } catch {
         throw new Refusal('not_a_copy');
     }

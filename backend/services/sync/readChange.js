@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { checkWrite } from '#domain/records/checkWrite.js';
 import { timestampSchema, uuidSchema } from '#domain/records/fields.js';
 import { TABLES } from '#domain/records/tables.js';
@@ -16,13 +16,13 @@ const STORED_FORM = { link: oneCase, uuid: oneCase, timestamp: isoTime };
 
 const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 
-const changeShape = z.object({
+const changeShape = v.object({
     updated_at: timestampSchema,
-    sent_back: z.boolean().optional(),
-    writes: z.custom(Array.isArray),
+    sent_back: v.optional(v.boolean()),
+    writes: v.custom(Array.isArray),
 });
 // Read one at a time, so that the first bad write ends the work.
-const writeShape = z.object({ table: z.string(), id: uuidSchema, fields: z.custom(isObject) });
+const writeShape = v.object({ table: v.string(), id: uuidSchema, fields: v.custom(isObject) });
 
 function readWrite(sent, deletionOf) {
     const { table, id: sentId, fields: sentFields } = readInput(writeShape, sent);

@@ -1,4 +1,4 @@
-import { uuidSchema } from '@catering/domain/records/fields.js';
+import { isUuid } from '@catering/domain/records/fields.js';
 import { LINKS_TO, TABLE_NAMES } from '@catering/domain/records/tables.js';
 
 // A stored draft is a form's edits, its record's `id`, and `before`: what each edited value was when the form opened.
@@ -29,9 +29,7 @@ export function mergeLines(before, mine, theirs, { mineWins = false } = {}) {
 // Saving a link to a deleted record would bring that record back.
 function namesDeleted(records, value) {
     if (value && typeof value === 'object') return Object.values(value).some((part) => namesDeleted(records, part));
-    return (
-        uuidSchema.safeParse(value).success && LINKED_TABLES.some((table) => records.stored(table, value)?.deleted_at)
-    );
+    return isUuid(value) && LINKED_TABLES.some((table) => records.stored(table, value)?.deleted_at);
 }
 
 function restoredValue(records, typed, before, current) {
