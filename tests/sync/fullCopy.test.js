@@ -3,10 +3,12 @@ import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { writeFullCopy } from '#domain/records/fullCopy.js';
 import { TABLE_NAMES } from '#domain/records/tables.js';
+import { currentSettings } from '#domain/rules/settings.js';
 import { pushRecords, signUp as signUpAt } from '../../demo/api.js';
 import { loadFullCopy } from '../../frontend/app/commands/fullCopy.js';
 import { deleteRecord } from '../../frontend/app/commands/records.js';
 import { signIn, signUp } from '../../frontend/app/commands/session.js';
+import { saveSettings } from '../../frontend/app/commands/settings.js';
 import { amountsOn, OWNER, save, twoPhones } from '../support/family.js';
 import { hardAccount } from '../support/hardAccount.js';
 import { startPhone } from '../support/phone.js';
@@ -58,6 +60,17 @@ test('a copy without its deleted records, as 1.1.0 wrote it, loads with the hist
     const { records } = JSON.parse(writeFullCopy(a.records));
     const phone = await loadedFrom(`\uFEFF${JSON.stringify({ records }, null, 2)}\r\n`, newPhone);
     assert.deepEqual([amountsOn(phone), phone.records.all('booking').length], [[5000], 1]);
+});
+
+test('the business’s details apply in a new account that has already saved its language', async (t) => {
+    const { a, newPhone } = await twoPhones(t);
+    await save(a, 'settings', { business_name: 'Joshi Caterers' });
+    await sleep(5);
+    const phone = await newPhone(() => signUp(NEWCOMER));
+    await phone.run(saveSettings({ language: 'mr' }));
+    await phone.run(loadFullCopy(writeFullCopy(a.records))).then(phone.sync);
+    const { business_name, language } = currentSettings(phone.records);
+    assert.deepEqual([business_name, language], ['Joshi Caterers', 'mr']);
 });
 
 test('a copy loads twice without doubling, and into its own account once that is emptied', async (t) => {

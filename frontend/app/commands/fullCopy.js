@@ -4,6 +4,7 @@ import { TABLE_NAMES, TABLES } from '@catering/domain/records/tables.js';
 import { queueAhead } from '../store/queue.js';
 import { changesToSendBack } from '../store/sendBack.js';
 import { correctedTime } from '../store/time.js';
+import { joinSettings } from './settings.js';
 
 // Signing up saves the language, and a deleted booking leaves its history.
 const BOOKS = TABLE_NAMES.filter((table) => table !== 'settings' && !TABLES[table].appendOnly);
@@ -21,8 +22,8 @@ function revived(copy, records, now) {
 /** Loads a full copy into an account that holds nothing else, so a load that was cut short can be repeated. */
 export const loadFullCopy =
     (text) =>
-    (dispatch, getState, { clock, inTurn, sync }) =>
-        inTurn(async () => {
+    async (dispatch, getState, { clock, inTurn, sync }) => {
+        await inTurn(async () => {
             const { ownerId, confirmed, records } = getState().replica;
             if (!ownerId) throw new Refusal('signed_out');
             const copy = readFullCopy(text);
@@ -30,5 +31,7 @@ export const loadFullCopy =
                 throw new Refusal('account_not_empty');
             const now = new Date(correctedTime(getState(), clock.now()) + 1000).toISOString();
             await dispatch(queueAhead(changesToSendBack(copy.withRows(revived(copy, records, now)), confirmed)));
-            sync.wake();
         });
+        await dispatch(joinSettings());
+        sync.wake();
+    };

@@ -5,6 +5,7 @@ import { putChanges, queueAhead } from '../store/queue.js';
 import { selectLostOwner } from '../store/selectors.js';
 import { changesToSendBack } from '../store/sendBack.js';
 import { keepDraft } from './drafts.js';
+import { joinSettings } from './settings.js';
 
 /** Gives the signed-in account the records, waiting changes and drafts of one that the server has lost. */
 export const takeLostRecords =
@@ -25,6 +26,7 @@ export const takeLostRecords =
             // All of it is now in this account's outbox, which keeps it until the server has it.
             await dispatch(eraseCopy(lostId, { wholly: true }));
         });
+        await dispatch(joinSettings());
         sync.wake();
     };
 
