@@ -25,6 +25,9 @@ test('two offline phones complete one booking, and its wages and stock use post 
         await signIn(phone, BOOKING);
         await press(phone, 'Mark completed');
         await phone.context().setOffline(true);
+        await dialog(phone)
+            .getByRole('button', { name: /1 ingredient/ })
+            .click();
         await expect(dialog(phone)).toContainText(/Ramesh₹1,500.*Rice42.0 kg/);
         await press(dialog(phone), 'Mark completed');
         await press(phone, 'Go on anyway');
@@ -39,7 +42,9 @@ test('two offline phones complete one booking, and its wages and stock use post 
     expect(expense_category).toHaveLength(1);
     expect(stock_move.map(({ qty }) => qty).sort()).toEqual([-42, 30]);
 
-    await seed({ settings: [{ language: 'mr' }] });
+    await page.goto('/settings');
+    await page.getByRole('radio', { name: 'मराठी' }).click();
+    await expect(page.getByRole('heading', { name: 'सेटिंग्ज' })).toBeVisible();
     await page.goto('/expenses');
     await expect(row(page, /कामगारांची मजुरी.*₹1,500/)).toBeVisible();
 });

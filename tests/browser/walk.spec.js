@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { THEMES } from '#domain/records/choices.js';
+import { otherName } from '#domain/values/food/otherName.js';
 import { languageKit } from '../../frontend/app/i18n/languageKit.js';
 import { PUSHED_ROUTES, SIGNED_OUT_ROUTES, TAB_ROUTES } from '../../frontend/app/navigation/routes.js';
 import { hardAccount, linksTo } from '../support/hardAccount.js';
@@ -11,6 +12,11 @@ import { expect, test } from './support/fixtures.js';
 
 const SIGNED_IN_ROUTES = [...TAB_ROUTES, ...PUSHED_ROUTES];
 const SETTLE_MS = 350;
+
+// The English names that the app offers for the account's Marathi ones, longest first.
+const OFFERED_NAMES = Object.entries(hardAccount('2027-01-01'))
+    .flatMap(([table, rows]) => rows.filter((row) => row.name_mr).map((row) => otherName(row.name_mr, table)))
+    .sort((a, b) => b.length - a.length);
 
 function accountIn(today, settings) {
     const rows = hardAccount(today);
@@ -34,7 +40,7 @@ async function accessFaults(page, onlyRule) {
 }
 
 async function inspect(page, place) {
-    const flaws = [...(await page.evaluate(findFlaws)), ...(await accessFaults(page))];
+    const flaws = [...(await page.evaluate(findFlaws, OFFERED_NAMES)), ...(await accessFaults(page))];
     if (process.env.WALK_PICTURES)
         await page.screenshot({ path: `${process.env.WALK_PICTURES}/${place.replaceAll('/', '-')}.png` });
     expect.soft(flaws, place).toEqual([]);

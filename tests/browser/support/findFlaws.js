@@ -1,5 +1,5 @@
 /** Runs in the page, and lists what is wrong with the top dialog, or else the screen, as a Marathi reader sees it. */
-export function findFlaws() {
+export function findFlaws(offeredNames = []) {
     // Names that Marathi writes in Latin letters too, the language picker's own, emails, references and recovery codes.
     const STAYS_LATIN = /UPI|PDF|CSV|English|Rs\.|\S+@\S+|\b[A-Z\d]{3,5}(-[A-Z\d]{4,5})+\b/g;
     const CONTROLS = 'button, input, textarea, select, [role=button], [role=tab], [role=radio], [role=checkbox]';
@@ -10,7 +10,8 @@ export function findFlaws() {
     const shown = (selector) => [...root.querySelectorAll(selector)].filter((element) => element.checkVisibility());
 
     function checkWords(text) {
-        if (/[A-Za-z]{2}/.test(text.replace(STAYS_LATIN, ''))) flaws.add(`English or a raw key: ${text}`);
+        const ownWords = offeredNames.reduce((rest, name) => rest.replaceAll(name, ''), text);
+        if (/[A-Za-z]{2}/.test(ownWords.replace(STAYS_LATIN, ''))) flaws.add(`English or a raw key: ${text}`);
     }
 
     function closestWhere(element, matches) {
