@@ -72,6 +72,7 @@ const PER_PLATE = {
 };
 
 function withTax(amount, rate, isIncluded) {
+    if (rate === 0) return { taxable: amount, cgst: 0, sgst: 0, total: amount };
     const hundredths = Math.round(rate * 100);
     const half = shareOfMoney(amount, hundredths, 2 * (10_000 + (isIncluded ? hundredths : 0)));
     return {
@@ -98,20 +99,16 @@ export function priceTerms(terms, dishes, lines = []) {
     const byPlate = plates && perPlate !== null ? multiplyMoney(perPlate, plates) : null;
     const food = basis === 'lines' ? 0 : (terms.manual_total ?? byPlate);
     const [taxRate, taxIncluded] = [terms.tax_rate ?? 0, terms.tax_rate > 0 && terms.tax_included];
-    const given = { basis, headcount, served, plates, perPlate, food, extraCharges, discount, taxRate, taxIncluded };
-    if (food === null) return { ...given, subtotal: null, total: null };
+    const price = { basis, headcount, served, plates, perPlate, food, extraCharges, discount, taxRate, taxIncluded };
+    // Dues price every booking at start-up, and a spread that gains keys is several times slower than this.
+    if (food === null) return Object.assign(price, { subtotal: null, total: null });
     const linesTotal = sumOfLines(lines);
     const subtotal = sumMoney([food, linesTotal]);
     const charged = sumMoney([subtotal, extraCharges]);
     // One phone can lower the headcount while another gives a discount.
     const taken = Math.min(discount, charged);
-    return {
-        ...given,
-        linesTotal,
-        subtotal,
-        discount: taken,
-        ...withTax(subtractMoney(charged, taken), taxRate, taxIncluded),
-    };
+    const taxed = withTax(subtractMoney(charged, taken), taxRate, taxIncluded);
+    return Object.assign(price, { linesTotal, subtotal, discount: taken }, taxed);
 }
 
 const lastPriced = new WeakMap();
@@ -121,7 +118,8 @@ function priceOf(records, booking) {
     const packagePrice = agreedPackagePrice(records, booking);
     const last = lastPriced.get(booking);
     if (last?.dishes === dishes && last.lines === lines && last.packagePrice === packagePrice) return last.price;
-    let price = priceTerms({ ...booking, package_price: packagePrice }, dishes, lines);
+    const terms = packagePrice === booking.package_price ? booking : { ...booking, package_price: packagePrice };
+    let price = priceTerms(terms, dishes, lines);
     // Two phones can each drop one of its last two dishes.
     if (price.total === null)
         price = { ...priceTerms({ ...booking, rate_per_plate: 0 }, dishes, lines), basis: 'dishes' };

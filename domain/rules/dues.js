@@ -2,7 +2,7 @@ import { sumMoney } from '../values/money.js';
 import { changedOccasions } from './changedOccasions.js';
 import { customerOf } from './customers.js';
 import { nextInstalmentOf } from './instalment.js';
-import { balanceOf, occasionIdOf, onePerOccasion } from './occasion.js';
+import { figuresOf, occasionIdOf, onePerOccasion } from './occasion.js';
 import { ascending } from './sorting.js';
 
 const soonestFirst = ascending(
@@ -13,7 +13,7 @@ const soonestFirst = ascending(
 function unpaidAmong(records, bookings) {
     const entries = [];
     for (const booking of onePerOccasion(bookings)) {
-        const balance = balanceOf(records, booking);
+        const balance = figuresOf(records, booking);
         if (balance.stage !== 'firm' || balance.due === 0) continue;
         const { functions } = balance;
         const instalment = nextInstalmentOf(records, booking, balance);
@@ -46,7 +46,7 @@ function duesAmong(records, unpaid, today) {
 
 /**
  * Who owes what: `{ entries, instalments, total, overdueTotal }`, one entry an occasion, the longest due first.
- * An entry is its `balanceOf`, with `booking` (its first firm function), `customer`, `lastDay`, `overdue` and its
+ * An entry is its `figuresOf`, with `booking` (its first firm function), `customer`, `lastDay`, `overdue` and its
  * next `instalment`. `instalments` are the entries whose instalment's day has come.
  */
 export const duesOf = (records, today) => duesAmong(records, unpaidOccasions(records), today);

@@ -63,7 +63,7 @@ function rowsOf(balance) {
 }
 
 /**
- * The one account of a booking's occasion.
+ * The figures of the one account of a booking's occasion.
  *   stage       'firm' once a function is confirmed, 'quoted' until then (nothing is owed yet), or 'cancelled'
  *   functions   those whose totals make up `total`
  *   undecided   the enquiries beside confirmed functions, which count only in `quoted`
@@ -71,22 +71,21 @@ function rowsOf(balance) {
  *   ahead       the part of `paid` beyond `total` that stands towards the undecided functions
  *   tds, letGo  as far as they close the balance
  *   due, refundDue, kept   never negative, and at most one of them is above zero
- *   rows        `[{ kind, amount }]`, to be drawn in order; the last is the outcome
  * `confirming` lists ids of enquiries to count as confirmed.
  */
-export function balanceOf(records, booking, confirming = []) {
+export function figuresOf(records, booking, confirming = []) {
     const all = functionsOf(records, booking);
     const standing = all.filter(({ status }) => status !== 'cancelled');
     const firm = standing.filter((one) => isFirm(statusOf(records, one)) || confirming.includes(one.id));
     const functions = firm.length > 0 ? firm : standing;
     const undecided = standing.filter((one) => !functions.includes(one));
     const total = sumTotals(records, functions);
-    const quoted = sumMoney([total, sumTotals(records, undecided)]);
+    const quoted = undecided.length > 0 ? sumTotals(records, standing) : total;
     const paid = paidOn(records, all);
     const isCancelled = standing.length === 0;
     const beyondAll = atLeastZero(subtractMoney(paid, quoted));
     const { tds, letGo, due } = closing(records, all, isCancelled ? 0 : subtractMoney(total, paid));
-    const balance = {
+    return {
         stage: isCancelled ? 'cancelled' : firm.length > 0 ? 'firm' : 'quoted',
         functions,
         undecided,
@@ -100,8 +99,12 @@ export function balanceOf(records, booking, confirming = []) {
         refundDue: isCancelled ? 0 : beyondAll,
         kept: isCancelled ? beyondAll : 0,
     };
-    balance.rows = rowsOf(balance);
-    return balance;
+}
+
+/** `figuresOf`, with the `rows` that explain them: `[{ kind, amount }]`, to be drawn in order. The last is the outcome. */
+export function balanceOf(records, booking, confirming) {
+    const figures = figuresOf(records, booking, confirming);
+    return Object.assign(figures, { rows: rowsOf(figures) });
 }
 
 /** Every function with its part in the account: `[{ booking, status, total, isCounted }]`. */

@@ -48,7 +48,7 @@ for (const language of LANGUAGES) {
             await tap('auth.signUp');
             await tap('account.codeKept');
             await row(page, t('home.step.business')).click();
-            await type(page, t('settings.businessName'), names.business);
+            await type(page, t('business.name'), names.business);
             await tap('common.save');
             await expect(page.getByRole('heading', { name: names.business })).toBeVisible();
         });

@@ -12,8 +12,6 @@ import { useLanguage } from '../../../i18n/useLanguage.js';
 import CallButton from '../../../parts/CallButton.js';
 import { useRecords } from '../../../store/hooks.js';
 
-const dotted = (parts) => parts.filter(Boolean).join(' · ');
-
 /** Who, when, how many and where. */
 export default function EventCard({ booking }) {
     const { t, format } = useLanguage();
@@ -26,10 +24,18 @@ export default function EventCard({ booking }) {
             {customer && (
                 <ListRow
                     title={customer.name}
-                    detail={dotted([format.phone(customer.phone), bookingReference(booking)])}
                     onPress={() => navigation.navigate('Customer', { customerId: customer.id })}
                     action={<CallButton phone={customer.phone} label={t('customers.call', { name: customer.name })} />}
-                />
+                >
+                    <View className="flex-row flex-wrap gap-x-3">
+                        <Words variant="small" tone="muted">
+                            {format.phone(customer.phone)}
+                        </Words>
+                        <Words variant="small" tone="muted">
+                            {bookingReference(booking)}
+                        </Words>
+                    </View>
+                </ListRow>
             )}
             <View className="px-4 py-2">
                 {booking.old_balance ? (
@@ -53,7 +59,7 @@ function EventFacts({ booking }) {
         <>
             <Words variant="strong">{format.fullDay(booking.event_date)}</Words>
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-                <Words>{dotted(size)}</Words>
+                <Words>{size.filter(Boolean).join(' · ')}</Words>
                 <StatusTag status={statusOf(records, booking)} />
             </View>
             {served !== null && (
