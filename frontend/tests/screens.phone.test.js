@@ -16,7 +16,7 @@ test('every screen opens by its link', async () => {
         expect(await topTitle()).toBeOnTheScreen();
         expect(screen.UNSAFE_queryAllByType(route.load()).length).toBeGreaterThan(0);
         expect([route.name, screen.queryByText(/could not open|This is not here/)]).toEqual([route.name, null]);
-        if (!route.tab) fireEvent.press(screen.getByLabelText('Go back'));
+        if (!TAB_ROUTES.includes(route)) fireEvent.press(screen.getByLabelText('Go back'));
     }
 }, 600_000);
 

@@ -15,3 +15,18 @@ test.describe('on a chosen day', () => {
         }
     });
 });
+
+test('Home opens before the other screens have loaded, and a tap made meanwhile is not lost', async ({
+    page,
+    signIn,
+}) => {
+    await signIn(page);
+    await page.route('**/afterHome-*.js', (route) => route.abort());
+    await page.reload();
+    await page.getByRole('button', { name: 'Add booking' }).first().click();
+    await page.unroute('**/afterHome-*.js');
+    await expect(page.getByRole('textbox', { name: 'Customer name' })).toBeVisible();
+    await expect(page).toHaveURL(/\/bookings\/new/);
+    await page.goBack();
+    await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
+});

@@ -4,7 +4,7 @@ import { useIsKeyboardOpen } from '../components/keyboard';
 import Tappable from '../components/Tappable.js';
 import Words from '../components/Words.js';
 import { useLanguage } from '../i18n/useLanguage.js';
-import { TAB_ROUTES } from './routes.js';
+import { TABS } from './tabList.js';
 
 /** Grows with the text size, which the stock bar's fixed height does not. */
 export default function TabBar({ state, navigation: { navigate }, insets }) {
@@ -12,21 +12,21 @@ export default function TabBar({ state, navigation: { navigate }, insets }) {
     if (isTyping) return null;
     return (
         <View role="tablist" className="flex-row bg-bar" style={{ paddingBottom: insets.bottom }}>
-            {TAB_ROUTES.map((route, index) => (
-                <TabButton key={route.name} route={route} isCurrent={index === state.index} onOpen={navigate} />
+            {TABS.map((tab, index) => (
+                <TabButton key={tab.name} tab={tab} isCurrent={index === state.index} onOpen={navigate} />
             ))}
         </View>
     );
 }
 
-function TabButton({ route: { name, tab }, isCurrent, onOpen }) {
+function TabButton({ tab, isCurrent, onOpen }) {
     const { t } = useLanguage();
     return (
         <Tappable
             role="tab"
             aria-label={t(tab.titleKey)}
             aria-selected={isCurrent}
-            onPress={() => onOpen(name)}
+            onPress={() => onOpen(tab.name)}
             className="shrink grow basis-14 items-center gap-0.5 pb-1.5 pt-2"
         >
             <View className={`h-8 w-14 items-center justify-center rounded-2xl ${isCurrent ? 'bg-onBar' : 'bg-bar'}`}>

@@ -1,19 +1,26 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { TAB_ROUTES } from './routes.js';
+import { useContext } from 'react';
+import { AfterHomeContext } from '../pages/AfterHome.js';
+import home from '../screens/home/routes.js';
 import { screenLayout } from './ScreenFrame.js';
 import TabBar from './TabBar.js';
+import { TABS } from './tabList.js';
 
 const Tab = createBottomTabNavigator();
 
+const Blank = () => null;
+
 export default function Tabs() {
+    const routes = useContext(AfterHomeContext)?.TAB_ROUTES ?? home;
+    const pageOf = (name) => routes.find((route) => route.name === name)?.load() ?? Blank;
     return (
         <Tab.Navigator
             screenOptions={{ headerShown: false }}
             screenLayout={screenLayout}
             tabBar={(props) => <TabBar {...props} />}
         >
-            {TAB_ROUTES.map(({ name, load }) => (
-                <Tab.Screen key={name} name={name} getComponent={load} />
+            {TABS.map(({ name }) => (
+                <Tab.Screen key={name} name={name} getComponent={() => pageOf(name)} />
             ))}
         </Tab.Navigator>
     );

@@ -1,9 +1,8 @@
 import { createURL } from 'expo-linking';
-import { PUSHED_ROUTES, SIGNED_OUT_ROUTES, TAB_ROUTES } from './routes.js';
 
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
-export default function linking() {
+export default function linking({ TAB_ROUTES, PUSHED_ROUTES, SIGNED_OUT_ROUTES }) {
     return {
         prefixes: [createURL('/')],
         config: {

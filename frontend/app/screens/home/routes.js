@@ -1,8 +1,1 @@
-export default [
-    {
-        name: 'Home',
-        path: '',
-        tab: { icon: 'home', titleKey: 'home.title' },
-        load: () => require('./HomePage.js').default,
-    },
-];
+export default [{ name: 'Home', load: () => require('./HomePage.js').default }];

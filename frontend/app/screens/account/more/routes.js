@@ -1,8 +1,1 @@
-export default [
-    {
-        name: 'More',
-        path: 'more',
-        tab: { icon: 'apps', titleKey: 'more.title' },
-        load: () => require('./MorePage.js').default,
-    },
-];
+export default [{ name: 'More', load: () => require('./MorePage.js').default }];

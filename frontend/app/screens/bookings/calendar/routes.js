@@ -1,8 +1,1 @@
-export default [
-    {
-        name: 'Calendar',
-        path: 'calendar',
-        tab: { icon: 'calendar', titleKey: 'calendar.title' },
-        load: () => require('./CalendarPage.js').default,
-    },
-];
+export default [{ name: 'Calendar', load: () => require('./CalendarPage.js').default }];

@@ -3,8 +3,8 @@ import { hasPassed } from '@catering/domain/rules/status.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useLanguage } from '../../../i18n/useLanguage.js';
+import AfterHome from '../../../pages/AfterHome.js';
 import { useRecords, useToday } from '../../../store/hooks.js';
-import CancelPrompt from '../status/CancelPrompt.js';
 import CallCard from './CallCard.js';
 
 /** An enquiry whose day is near or past: to follow up, or to close. */
@@ -29,7 +29,7 @@ export default function EnquiryCard({ booking }) {
             ]}
             onPress={open}
         >
-            {isClosing && <CancelPrompt booking={booking} onClose={() => setClosing(false)} />}
+            {isClosing && <AfterHome part="CancelPrompt" booking={booking} onClose={() => setClosing(false)} />}
         </CallCard>
     );
 }

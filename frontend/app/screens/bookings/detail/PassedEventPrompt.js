@@ -8,9 +8,9 @@ import ButtonRow from '../../../components/ButtonRow.js';
 import Notice from '../../../components/Notice.js';
 import PillButton from '../../../components/PillButton.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
+import AfterHome from '../../../pages/AfterHome.js';
 import { useRecords, useToday } from '../../../store/hooks.js';
 import { selectDraft } from '../../../store/selectors.js';
-import CompletePrompt from '../status/CompletePrompt.js';
 
 const DISMISSED = 'passedEvents';
 
@@ -53,7 +53,7 @@ export default function PassedEventPrompt() {
                     onPress={() => dispatch(keepDraft(DISMISSED, { day: today, ids: [...dismissed, booking.id] }))}
                 />
             </ButtonRow>
-            {completing && <CompletePrompt booking={completing} onClose={() => setCompleting(null)} />}
+            {completing && <AfterHome part="CompletePrompt" booking={completing} onClose={() => setCompleting(null)} />}
         </Notice>
     );
 }

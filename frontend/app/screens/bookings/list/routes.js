@@ -1,8 +1,1 @@
-export default [
-    {
-        name: 'Bookings',
-        path: 'bookings',
-        tab: { icon: 'list-unordered', titleKey: 'bookings.title' },
-        load: () => require('./BookingsPage.js').default,
-    },
-];
+export default [{ name: 'Bookings', load: () => require('./BookingsPage.js').default }];

@@ -3,12 +3,7 @@ const dish = () => require('./DishPage.js').default;
 const menuPackage = () => require('./PackagePage.js').default;
 
 export default [
-    {
-        name: 'Menu',
-        path: 'menu',
-        tab: { icon: 'book', titleKey: 'menu.title' },
-        load: () => require('./MenuPage.js').default,
-    },
+    { name: 'Menu', load: () => require('./MenuPage.js').default },
     { name: 'MissingNames', path: 'menu/names', load: () => require('./MissingNamesPage.js').default },
     { name: 'NewCategory', path: 'menu/categories/new', load: category },
     { name: 'Category', path: 'menu/categories/:categoryId', load: category },
