@@ -51,7 +51,9 @@ test('a blank account takes its first booking in one go', async ({ page, signIn,
     await button(page, 'Add dish').click();
     await field(page, 'Dish name').fill('श्रीखंड');
     await field(page, 'Price per plate').fill('२५०');
-    await dialog(page).getByRole('button', { name: /Shrikhand/ }).click();
+    await dialog(page)
+        .getByRole('button', { name: /Shrikhand/ })
+        .click();
     await button(dialog(page), 'Save').click();
     await expect(liveTotal(page)).toContainText('Total ₹87,500');
     await expect(dialog(page)).toBeHidden();
@@ -59,7 +61,9 @@ test('a blank account takes its first booking in one go', async ({ page, signIn,
     const { rows, booking, dishIds } = await synced(stored, await saveBooking(page));
     expect(booking).toMatchObject({ headcount: 350, event_date: DAY, status: 'enquiry' });
     expect(rows.category).toMatchObject([{ name_en: 'Main course' }]);
-    expect(rows.menu_item).toMatchObject([{ id: dishIds[0], name_en: 'Shrikhand', name_mr: 'श्रीखंड', price_per_plate: 250 }]);
+    expect(rows.menu_item).toMatchObject([
+        { id: dishIds[0], name_en: 'Shrikhand', name_mr: 'श्रीखंड', price_per_plate: 250 },
+    ]);
     expect(rows.customer).toMatchObject([NEW_CUSTOMER]);
 });
 

@@ -71,8 +71,22 @@ export function hardAccount(today) {
         next_due_amount: 98_765_432.5,
     });
     add('booking_choice', { booking_id, package_id, category_id, count: 12 });
-    add('booking_line', { booking_id, menu_item_id: noRecipe, unit: 'kg', qty: 1234.567, rate: 12_345.5, plates: 9000 });
-    add('booking_line', { booking_id, name_mr: 'वऱ्हाडातील लहान मुले आणि ड्रायव्हर', unit: 'guest', qty: 1200, rate: 9999, sort: 1 });
+    add('booking_line', {
+        booking_id,
+        menu_item_id: noRecipe,
+        unit: 'kg',
+        qty: 1234.567,
+        rate: 12_345.5,
+        plates: 9000,
+    });
+    add('booking_line', {
+        booking_id,
+        name_mr: 'वऱ्हाडातील लहान मुले आणि ड्रायव्हर',
+        unit: 'guest',
+        qty: 1200,
+        rate: 9999,
+        sort: 1,
+    });
     book('enquiry', 3, { occasion_id });
     const paidFor = [
         booking_id,
