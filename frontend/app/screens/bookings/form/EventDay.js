@@ -1,3 +1,4 @@
+import { platesOf } from '@catering/domain/rules/bill.js';
 import { withDay } from '@catering/domain/rules/bookingDraft.js';
 import { customerOf } from '@catering/domain/rules/customers.js';
 import { eventsOn } from '@catering/domain/rules/schedule.js';
@@ -54,11 +55,12 @@ function OtherEvents({ day, exceptId }) {
     const { bookings, plates } = useMemo(() => eventsOn(records, day, { exceptId }), [records, day, exceptId]);
     if (bookings.length === 0) return <Notice tone="success" text={t('bookingForm.freeDay')} />;
 
+    const inPlates = (count) => count > 0 && t('bookings.plates', { count });
     const lineOf = (booking) =>
         [
             customerOf(records, booking)?.name,
             booking.start_time && format.time(booking.start_time),
-            t('bookings.plates', { count: booking.headcount }),
+            inPlates(platesOf(records, booking)),
             t(`status.${statusOf(records, booking)}`),
         ]
             .filter(Boolean)
@@ -69,10 +71,9 @@ function OtherEvents({ day, exceptId }) {
         <Notice
             tone="warning"
             icon="calendar"
-            title={[
-                t('bookingForm.otherEvents', { count: bookings.length }),
-                t('bookings.plates', { count: plates }),
-            ].join(' · ')}
+            title={[t('bookingForm.otherEvents', { count: bookings.length }), inPlates(plates)]
+                .filter(Boolean)
+                .join(' · ')}
             text={lines.join('\n')}
         />
     );

@@ -1,8 +1,11 @@
 import { AMOUNT_FIELDS } from '@catering/domain/rules/readDraft.js';
 import { View } from 'react-native';
+import { useIsKeyboardOpen } from '../../../components/keyboard';
 import Words from '../../../components/Words.js';
 import { billInBrief } from '../../../i18n/billWords.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
+
+const SHORT_SUM = 30;
 
 /** The total with its sum in one line, or what is still needed for one. */
 export default function LiveTotal({
@@ -10,6 +13,7 @@ export default function LiveTotal({
 }) {
     const kit = useLanguage();
     const { t } = kit;
+    const isTyping = useIsKeyboardOpen();
     const { headcount, perPlate, total } = price;
 
     function whatIsNeeded() {
@@ -19,12 +23,17 @@ export default function LiveTotal({
     }
 
     const hasTotal = total !== null && !errors.discount;
+    const caption = hasTotal ? billInBrief(kit, price) : whatIsNeeded();
+    // A sum of several lines would leave the field no room above the keyboard.
+    const showsCaption = !hasTotal || !isTyping || caption.length <= SHORT_SUM;
 
     return (
         <View testID="live-total" aria-live="polite" className="shrink grow basis-40">
-            <Words variant="small" tone="muted">
-                {hasTotal ? billInBrief(kit, price) : whatIsNeeded()}
-            </Words>
+            {showsCaption && (
+                <Words variant="small" tone="muted">
+                    {caption}
+                </Words>
+            )}
             {hasTotal && (
                 <Words variant="title" tone="brand">
                     {t('bookingForm.total', { amount: total })}
