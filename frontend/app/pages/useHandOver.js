@@ -1,8 +1,8 @@
 import { useFeedback } from '../components/feedback.js';
 import { useLanguage } from '../i18n/useLanguage.js';
 
-// The phone's own sheets and dialler show themselves; these two outcomes would otherwise go unseen.
-const SAID_ALOUD = ['copied', 'downloaded'];
+// The phone's own sheets and dialler show themselves; these outcomes would otherwise go unseen.
+const SAID_ALOUD = ['copied', 'downloaded', 'ready'];
 
 /** `handOver(() => shareText(text))` runs a sharing or printing service, and tells the owner how it went. */
 export default function useHandOver() {

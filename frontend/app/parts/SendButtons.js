@@ -7,6 +7,8 @@ import useHandOver from '../pages/useHandOver.js';
 import { sharePdf } from '../services/printing';
 import { copyText, openChat, shareText } from '../services/sharing';
 
+const NOT_SENT = ['dismissed', 'ready'];
+
 export default function SendButtons({
     paperOf, // () => { text, name, html }, called only when a button is pressed
     hasPdf = true,
@@ -18,7 +20,7 @@ export default function SendButtons({
     const sending = (send) => () =>
         handOver(async () => {
             const outcome = await send(paperOf());
-            if (outcome !== 'dismissed') onSent?.();
+            if (!NOT_SENT.includes(outcome)) onSent?.();
             return outcome;
         });
     const share = sending(({ text }) => shareText(text));

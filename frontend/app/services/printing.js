@@ -12,7 +12,7 @@ async function dataUrlOf(asset) {
     return `data:font/ttf;base64,${await new File(localUri).base64()}`;
 }
 
-/** `name` has no extension. The share sheet also prints. Resolves to 'shared'; on the web, 'printed', as the print dialog is what saves a PDF. */
+/** `name` has no extension. The share sheet also prints. Resolves as `shareFile` does; on the web also to 'printed' or 'ready'. */
 export async function sharePdf({ name, html }) {
     const { base64 } = await printToFileAsync({
         ...A4,

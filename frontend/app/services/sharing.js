@@ -14,7 +14,7 @@ export async function shareText(text) {
     return 'shared';
 }
 
-/** `name` has its extension; `content` is text, or a file in base64. Resolves to 'shared'; on the web, 'downloaded'. */
+/** `name` has its extension; `content` is text, or a file in base64. Resolves to 'shared'; on the web also 'dismissed' or 'downloaded'. */
 export async function shareFile({ name, mimeType, content, encoding = 'utf8' }) {
     const file = new File(Paths.cache, 'shared', safeFileName(name));
     file.create({ intermediates: true, overwrite: true });

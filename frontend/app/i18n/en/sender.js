@@ -22,6 +22,7 @@ export default {
     'sender.share': 'Share as text',
     'sender.pdf': 'PDF',
     'sender.copy': 'Copy the text',
+    'common.handedOver.ready': 'The PDF is ready. Tap PDF again to send it.',
     'sender.showAll': 'Show the rest',
     'sender.period': 'Period',
     'sender.period.all': 'All',

@@ -22,6 +22,7 @@ export default {
     'sender.share': 'मेसेज पाठवा',
     'sender.pdf': 'PDF',
     'sender.copy': 'मजकूर कॉपी करा',
+    'common.handedOver.ready': 'PDF तयार आहे. पाठवण्यासाठी पुन्हा PDF दाबा.',
     'sender.showAll': 'उरलेले दाखवा',
     'sender.period': 'कालावधी',
     'sender.period.all': 'सर्व',
