@@ -6,13 +6,13 @@ import { command } from './command.js';
 
 /** Remembers the language that a customer was written to in and, for a booking's quotation, its total as `quoted`. */
 export const notePaperSent = command((context, { customerId, language, bookingId, quoted = null }) => {
-    const { records, change, today } = context;
+    const { records, change, now } = context;
     if (records.get('customer', customerId)) change.put('customer', customerId, { language });
     const booking = quoted !== null && records.get('booking', bookingId);
     if (!booking) return;
     const last = lastQuotationSent(records, booking);
     // A message and then its PDF are one quotation.
-    const isRepeat = last?.to === quoted && dayOf(new Date(last.created_at)) === today;
+    const isRepeat = last?.to === quoted && dayOf(new Date(last.created_at)) === dayOf(new Date(now));
     if (!isRepeat) log(context, bookingId, 'quotation_sent', { to: quoted });
 });
 
