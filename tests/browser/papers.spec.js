@@ -60,7 +60,7 @@ test("the business's details reach a PDF that a phone's browser shares offline",
     await page.getByRole('radio', { name: 'मराठी' }).click();
     server.fail('dropRequest');
     await press(page, 'Business details');
-    await type(page, 'Marathi name', 'अन्नपूर्णा केटरर्स');
+    await press(page, 'Use “अन्नपूर्णा केटरर्स”');
     await press(page, 'Start from the usual terms');
     await press(page, 'UPI, FSSAI and GST');
     await type(page, 'UPI ID', 'Annapurna @bank');

@@ -6,8 +6,8 @@ import { mixedOrder, weddingInput } from './wedding.testData.js';
 
 function withCrew(rows) {
     Object.assign(rows.booking[1], { kitchen_note: 'Less chilli', venue: 'Shubham Hall' });
-    rows.staff = [{ id: 'cook', name: 'Ganpat More', role: 'आचारी', phone: '9100000004', daily_rate: 1234 }];
-    rows.staff_assignment = [{ id: 'duty', booking_id: 'lunch', staff_id: 'cook', pay: 1234 }];
+    rows.staff = [{ id: 'cook', name: 'Ganpat More', role: 'आचारी', phone: '9100000004', daily_rate: 1777 }];
+    rows.staff_assignment = [{ id: 'duty', booking_id: 'lunch', staff_id: 'cook', pay: 1777 }];
 }
 
 test('a function sheet has what the crew needs, and no money or private note', () => {
@@ -21,7 +21,7 @@ test('a function sheet has what the crew needs, and no money or private note', (
         'Mutton: 80 plates\nBiryani: 2.5 kg\nTransport\n',
         'Ganpat More (Cook): 91000 00004',
     );
-    assert.doesNotMatch(text + html, /₹|Rupees|1,?234|Private|Half in advance|annapurna@bank/);
+    assert.doesNotMatch(text + html, /₹|Rupees|1,?777|Private|Half in advance|annapurna@bank/);
 });
 
 test("a day's sheet has its confirmed events in order, an untimed breakfast first", () => {

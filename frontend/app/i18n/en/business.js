@@ -4,8 +4,8 @@ export default {
     'business.address': 'Address',
     'business.both.en': 'Name and address in English',
     'business.both.mr': 'Name and address in Marathi',
-    'business.address.en': 'English address',
-    'business.address.mr': 'Marathi address',
+    'business.address.en': 'Address in English',
+    'business.address.mr': 'Address in Marathi',
 
     'business.terms.en': 'Terms in English',
     'business.terms.mr': 'Terms in Marathi',
