@@ -54,7 +54,23 @@ test("a quotation goes to the customer's number, and its language and total are 
     await expect(shown(page, /said ₹3,10,000. The total is now ₹3,20,000/)).toBeVisible();
 });
 
-test("the business's details reach a PDF that a phone's browser shares offline", async ({ page, signIn, server }) => {
+test("the business's details reach a PDF that a phone's browser shares offline", async ({
+    page,
+    signIn,
+    server,
+    seed,
+}) => {
+    const category_id = crypto.randomUUID();
+    const dishes = Array.from({ length: 108 }, (_, at) => ({
+        id: crypto.randomUUID(),
+        category_id,
+        name_mr: `श्रीखंड ${at}`,
+    }));
+    await seed({
+        category: [{ id: category_id, name_mr: 'गोड पदार्थ' }],
+        menu_item: dishes,
+        booking_item: dishes.map(({ id }) => ({ booking_id: BOOKINGS.wedding.id, menu_item_id: id })),
+    });
     await catchHandOvers(page);
     await signIn(page, `/bookings/${BOOKINGS.haldi.id}/paper`);
     await page.getByRole('radio', { name: 'मराठी' }).click();
@@ -85,6 +101,7 @@ test("the business's details reach a PDF that a phone's browser shares offline",
     const { name, bytes } = await handedOver(page);
     expect(name).toMatch(/^कोटेशन .* सुनीता पाटील\.pdf$/);
     const pdf = await getDocumentProxy(new Uint8Array(bytes));
+    expect(pdf.numPages).toBe(2);
     const [{ data, width, height, channels }] = await extractImages(pdf, pdf.numPages);
     const pixels = await sharp(data, { raw: { width, height, channels } }).ensureAlpha().raw().toBuffer();
     expect(jsQR(new Uint8ClampedArray(pixels), width, height).data).toBe(

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import ButtonRow from '../components/ButtonRow.js';
 import PillButton from '../components/PillButton.js';
 import RoundButton from '../components/RoundButton.js';
@@ -35,12 +36,13 @@ export default function SendButtons({
                 onPress={phone ? sending(({ text }) => openChat('whatsapp', phone, text)) : share}
             />
             {hasPdf && <PillButton compact variant="outlined" title={t('sender.pdf')} onPress={sending(sharePdf)} />}
-            <ButtonRow>
+            <View className={`flex-row items-center gap-2 ${phone ? 'grow' : ''}`}>
                 {phone && (
                     <>
                         <PillButton
                             compact
                             variant="outlined"
+                            className="grow"
                             title={t('sender.sms')}
                             onPress={sending(({ text }) => openChat('sms', phone, withoutBold(text)))}
                         />
@@ -48,7 +50,7 @@ export default function SendButtons({
                     </>
                 )}
                 <RoundButton icon="copy" label={t('sender.copy')} onPress={sending(({ text }) => copyText(text))} />
-            </ButtonRow>
+            </View>
         </ButtonRow>
     );
 }

@@ -1,7 +1,8 @@
 /** Runs in the page, and lists what is wrong with the top dialog, or else the screen, as a Marathi reader sees it. */
 export function findFlaws(offeredNames = []) {
-    // Names that Marathi writes in Latin letters too, the language picker's own, emails, references and recovery codes.
-    const STAYS_LATIN = /UPI|PDF|CSV|English|Rs\.|\S+@\S+|\b[A-Z\d]{3,5}(-[A-Z\d]{4,5})+\b/g;
+    // Names that Marathi writes in Latin letters too, the language picker's own, emails, references, recovery codes
+    // and an English name that is being offered.
+    const STAYS_LATIN = /UPI|PDF|CSV|English|Rs\.|\S+@\S+|\b[A-Z\d]{3,5}(-[A-Z\d]{4,5})+\b|^“.*” वापरा$/g;
     const CONTROLS = 'button, input, textarea, select, [role=button], [role=tab], [role=radio], [role=checkbox]';
     const SLACK = 1.5;
 

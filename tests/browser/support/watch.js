@@ -15,7 +15,7 @@ export function watchForFaults(context, backendUrl) {
     });
     context.on('request', (request) => {
         const { protocol, origin } = new URL(request.url());
-        if (!['data:', 'tel:'].includes(protocol) && origin !== backendUrl)
+        if (!['data:', 'tel:', 'sms:', 'whatsapp:'].includes(protocol) && origin !== backendUrl)
             faults.push(`Request to another host: ${request.url()}`);
     });
     context.on('response', (response) => {
