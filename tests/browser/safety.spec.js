@@ -146,6 +146,24 @@ test.describe('in Marathi at 320 px', () => {
         await expect(page.getByText('₹')).toHaveCount(0);
     });
 
+    test('the review and its question fit', async ({ page, server, account }) => {
+        await page.goto('/sign-in');
+        await submit(page, account, LABELS);
+        await expect.poll(() => onDisk(page)).toContain('/cursor');
+        server.fail(503);
+        await page.goto('/settings');
+        await page.getByRole('radio', { checked: false }).last().click();
+        await expect(button(page, 'सिंक बाकी')).toBeVisible();
+        server.fail(401);
+        await page.reload();
+        await inspect(page, 'हा फोन या खात्यातून साइन आउट झाला आहे', 'locked out');
+        server.heal();
+        await submit(page, account, LABELS);
+        await inspect(page, 'हे बदल तुम्हीच केले का?', 'review');
+        await button(page, 'सगळे सोडून द्या').click();
+        await inspect(page, 'हे सगळे बदल सोडून द्यायचे?', 'discard all');
+    });
+
     test('after the server is lost, a new account takes the records', async ({ page, server, account, seed }) => {
         await seed({ customer: [{ name: 'गायकवाड', phone: '9100000001' }] });
         await page.goto('/sign-in');
