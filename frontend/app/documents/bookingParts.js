@@ -40,7 +40,9 @@ export function menuBlocks({ records, kit }, booking) {
         label: format.name(category),
         items: dishes.map(({ item }) => dishName(kit, item)),
     }));
-    const open = openChoicesOf(records, booking).map(({ category, left }) => t('papers.choiceLeft', { category: format.name(category), left }));
+    const open = openChoicesOf(records, booking).map(({ category, left }) =>
+        t('papers.choiceLeft', { category: format.name(category), left }),
+    );
     return [
         { kind: 'groups', rows },
         { kind: 'note', strong: true, label: t('papers.stillToChoose'), text: open.join(', ') },
@@ -98,12 +100,14 @@ export function occasionSections(context, shares, lastRows, notes) {
         return {
             summary: {
                 heading: format.eventName(first),
-                lines: [whenAndHowMany(context, first), ...venueLines(context.kit, [first])],
+                lines: [
+                    whenAndHowMany(context, first),
+                    ...venueLines(context.kit, [first]),
+                    packageLine(context, first),
+                ],
                 blocks: summed(lone),
             },
-            details: [
-                { heading: joined(t('papers.menu'), packageLine(context, first)), blocks: menuBlocks(context, first) },
-            ],
+            details: [{ heading: t('papers.menu'), blocks: menuBlocks(context, first) }],
         };
     }
     const shareRow = ({ booking, total, word }) => ({

@@ -241,8 +241,23 @@ test('a quotation and a sheet say what is still to choose', () => {
     const input = weddingInput({}, (rows) => {
         rows.package = [{ id: 'gold', name: 'Gold' }];
         rows.booking[1].package_id = 'gold';
-        const choice = (category_id, count) => ({ id: category_id, booking_id: 'lunch', package_id: 'gold', category_id, count });
+        const choice = (category_id, count) => ({
+            id: category_id,
+            booking_id: 'lunch',
+            package_id: 'gold',
+            category_id,
+            count,
+        });
         rows.booking_choice = [choice('mains', 2), choice('sweets', 3)];
     });
     for (const paper of [quotationPaper, sheetPaper]) assertSays(paper(input).text, 'Still to choose: Sweets (2)');
+});
+
+test('a package is named even while none of its dishes is chosen', () => {
+    const input = weddingInput({}, lunchAlone, (rows) => {
+        rows.package = [{ id: 'gold', name: 'Gold' }];
+        rows.booking[0].package_id = 'gold';
+        rows.booking_item = [];
+    });
+    assertSays(quotationPaper(input).text, 'Package: Gold');
 });

@@ -77,6 +77,8 @@ green-tea ग्रीन-टी | black-tea ब्लॅक-टी | lemon-tea 
 star स्टार | queen क्वीन | prince प्रिन्स | nylon नायलॉन | table टेबल | chair खुर्ची | service सर्व्हिस | charges चार्जेस | charge चार्ज | waiter वेटर
 decoration डेकोरेशन | crockery क्रॉकरी | disposable डिस्पोजेबल | tissue टिश्यू | delivery डिलिव्हरी | packing पॅकिंग | cylinder सिलिंडर | gas गॅस
 hotel हॉटेल | restaurant रेस्टॉरंट | cafe कॅफे | kitchen किचन | caterers केटरर्स | catering केटरिंग | bakery बेकरी | dairy डेअरी | traders ट्रेडर्स
+lake लेक | view व्ह्यू | terrace टेरेस | ground ग्राउंड | factory फॅक्टरी | shop शॉप | phase फेज | lane लेन | floor फ्लोअर | near निअर
+colony कॉलनी | apartment अपार्टमेंट | decorators डेकोरेटर्स | events इव्हेंट्स | karyalay karyalaya कार्यालय
 hall हॉल | lawns लॉन्स | lawn लॉन | garden गार्डन | gardens गार्डन्स | palace पॅलेस | banquet बँक्वेट | resort रिसॉर्ट | farm फार्म | park पार्क
 society सोसायटी | centre center सेंटर | road रोड | office ऑफिस | school स्कूल | college कॉलेज | company कंपनी | stores स्टोअर्स | market मार्केट
 wedding लग्न वेडिंग | birthday वाढदिवस बर्थडे | reception रिसेप्शन | engagement साखरपुडा | corporate कॉर्पोरेट | festival फेस्टिव्हल | new न्यू
