@@ -28,7 +28,7 @@ export default {
     'ai.pasteList': 'यादी पेस्ट करा',
     'ai.listOfDishes': 'पदार्थांची यादी',
     'ai.pasteHint':
-        'मेसेजमधून किंवा तक्त्यातून कॉपी करा: एका ओळीत एक पदार्थ, {{max, number}} पर्यंत. सेव्ह करण्याआधी तुम्ही ते तपासाल.',
+        'मेसेजमधून किंवा तक्त्यातून कॉपी करा: एका ओळीत एक पदार्थ, {{max, number}} पर्यंत. सेव्ह करण्याआधी ते तपासता येतील.',
     'ai.pasteExampleTitle': 'उदाहरण',
     'ai.pasteExample': 'गोड पदार्थ\n1) श्रीखंड - 60/-\n2) गुलाबजाम 40',
     'ai.readList': 'यादी वाचा',
@@ -39,7 +39,7 @@ export default {
     'ai.unread.several_prices': 'एकापेक्षा जास्त दर आहेत',
     'ai.unread.several_names': 'एकापेक्षा जास्त नावे आहेत',
     'ai.unread.unclear_price': 'दर स्पष्ट नाही',
-    'ai.unread.not_per_plate': 'हा दर प्लेटचा नाही',
+    'ai.unread.not_per_plate': 'हा दर एका ताटाचा नाही',
     'ai.unread.no_name': 'नाव नाही',
     'ai.unread.too_long': 'नाव खूप मोठे आहे',
     'ai.unread.not_a_dish': 'हा पदार्थ वाटत नाही',

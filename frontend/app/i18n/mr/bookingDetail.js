@@ -53,7 +53,7 @@ export default {
     'detail.moreActions': 'आणखी पर्याय',
     'detail.allFunctions': 'सर्व कार्यक्रम',
     'detail.thisFunction': 'हा कार्यक्रम',
-    'detail.kitchenNote': 'स्वयंपाकासाठी टीप',
+    'detail.kitchenNote': 'स्वयंपाकासाठी सूचना',
     'detail.ownNote': 'तुमची स्वतःची टीप',
     'detail.cancelledFor': 'कारण: {{reason}}',
     'detail.agreedAndServed': 'ठरलेली ताटे {{agreed, number}}, प्रत्यक्ष {{served, number}}',

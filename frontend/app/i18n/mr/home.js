@@ -18,7 +18,7 @@ export default {
     'home.discardNamed': 'सोडून द्या: {{name}}',
     'home.discardUnfinished': 'हे अपूर्ण बुकिंग सोडून द्यायचे?',
     'home.discardUnfinishedText': '{{name}}: भरलेली माहिती जाईल.',
-    'home.sheet': 'यादी',
+    'home.sheet': 'पत्रक',
     'home.instalment': 'हप्ता · {{when}}',
     'home.moreInstalments_one': 'आणखी {{count, number}} हप्ता',
     'home.moreInstalments_other': 'आणखी {{count, number}} हप्ते',
