@@ -105,3 +105,18 @@ test('a second restore in the middle of sending back loses nothing', async (t) =
     await syncAll();
     assert.deepEqual([amountsOn(b), a.outbox], [[1, 2], []]);
 });
+
+test('a delete that is sent back too late leaves the booking its dishes', async (t) => {
+    const { a, b, id, pay, server, syncAll } = await twoPhones(t);
+    await addDish(a, id);
+    await syncAll();
+    const putBack = await server.snapshot();
+    await remove(a, 'booking', id);
+    await a.sync();
+    await putBack();
+    await pay(b);
+    await b.sync();
+    await syncAll();
+    for (const phone of [a, b])
+        assert.deepEqual([amountsOn(phone), phone.records.all('booking_item').length], [[5000], 1]);
+});

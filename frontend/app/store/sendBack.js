@@ -1,5 +1,6 @@
 import { fieldTime } from '@catering/domain/records/merge.js';
 import { TABLE_NAMES, TABLES } from '@catering/domain/records/tables.js';
+import { groupBy } from '@catering/domain/values/collections.js';
 
 const NOT_FIELDS = new Set(['id', 'owner_id', 'created_at', 'updated_at', 'stamps', 'deleted_at']);
 
@@ -32,11 +33,9 @@ function writesFor(table, row, theirs) {
         (row[name] !== theirs[name] && !theirs.stamps?.[name]);
 
     const names = Object.keys(row).filter((name) => !NOT_FIELDS.has(name));
-    // A link within the table may be to a record that is made later, so it follows as an edit.
-    const isLate = (name) => TABLES[table]?.fields[name]?.table === table;
     // A deleted record is made deleted: made live, it would bring back whatever it links to.
-    const filled = [...names, ...(theirs ? [] : ['deleted_at'])].filter((name) => row[name] !== null && !isLate(name));
-    const edited = names.filter((name) => (row.stamps?.[name] || (isLate(name) && row[name])) && isNews(name));
+    const filled = [...names, ...(theirs ? [] : ['deleted_at'])].filter((name) => row[name] !== null);
+    const edited = names.filter((name) => row.stamps?.[name] && isNews(name));
     const wasDeleted = row.deleted_at || row.stamps?.deleted_at || theirs?.deleted_at;
     const standingAt = fieldTime(row, 'deleted_at');
     const isStandingNews = wasDeleted && (!theirs || standingAt > fieldTime(theirs, 'deleted_at'));
@@ -53,9 +52,30 @@ function writesFor(table, row, theirs) {
 }
 
 /**
+ * What was deleted in one action goes back as one change, so that a refusal leaves no booking without its dishes.
+ * Each comes after the deletes of the records that link to it on the server.
+ */
+function asDeletes(restored, timedWrites) {
+    const timeOf = ({ time }) => time;
+    const linksOf = ({ table, id, time }) =>
+        (TABLES[table]?.links ?? []).map(({ field }) => ({ time, target: restored.stored(table, id)?.[field] }));
+    const together = groupBy(timedWrites, timeOf);
+    const holders = groupBy(timedWrites.flatMap(linksOf), ({ target }) => target);
+    const changes = [];
+    function add(time) {
+        const writes = together.get(time);
+        if (!together.delete(time)) return;
+        for (const { id } of writes) holders.get(id)?.map(timeOf).forEach(add);
+        changes.push({ updated_at: time, writes: writes.map(({ table, id, fields }) => ({ table, id, fields })) });
+    }
+    [...together.keys()].sort().forEach(add);
+    return changes;
+}
+
+/**
  * The changes that give a restored server what this phone `held` and the server lacks, each field under its own time.
  * Their order is such that no link is missing, blocks a delete, or brings back a record that should stay deleted:
- * the live records, linked tables first; the deletes, linking tables first; then the edits to deleted records.
+ * the live records, linked tables first; the deletes; then the edits to deleted records.
  */
 export function changesToSendBack(held, restored) {
     const [living, deletes, lastEdits] = [[], [], []];
@@ -65,8 +85,8 @@ export function changesToSendBack(held, restored) {
             (row.deleted_at ? deleted : live).push(writesFor(table, row, restored.stored(table, row.id)));
         const changes = (records, part) => asChanges(records.flatMap((writes) => writes[part]));
         living.push(changes([...live, ...deleted], 'creation'), changes(live, 'edits'), changes(live, 'standing'));
-        deletes.unshift(changes(deleted, 'standing'));
+        deletes.push(deleted.flatMap(({ standing }) => standing));
         lastEdits.push(changes(deleted, 'edits'));
     }
-    return [...living, ...deletes, ...lastEdits].flat();
+    return [...living, asDeletes(restored, deletes.flat()), ...lastEdits].flat();
 }
