@@ -1,4 +1,4 @@
-// Scores the menu reader on a folder of pictures, each beside a NAME.json of `{ items: [{ name, price }] }`.
+// Scores the menu reader on a folder of pictures, each beside a NAME.json of `{ items: [{ name, name_mr?, price?, veg? }] }`.
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join, parse } from 'node:path';
 import sharp from 'sharp';
@@ -33,27 +33,31 @@ async function measure(file) {
         return { categories: [] };
     });
     const seconds = (performance.now() - start) / 1000;
-    const { f1, prices, wrongPrices } = scoreMenu(categories, JSON.parse(readFileSync(answersOf(file), 'utf8')).items);
-    return { f1, prices, right: prices - wrongPrices.length, seconds };
+    return { ...scoreMenu(categories, JSON.parse(readFileSync(answersOf(file), 'utf8')).items), seconds };
 }
 
-const printRow = (name, ...cells) => console.log(name.padEnd(28) + cells.map((cell) => cell.padStart(18)).join(''));
+const printRow = (name, ...cells) => console.log(name.padEnd(28) + cells.map((cell) => cell.padStart(16)).join(''));
 
-function printScore(name, { f1, prices, right, seconds }) {
-    const share = prices ? `${right}/${prices} ${((100 * right) / prices).toFixed(1)}%` : '-';
-    printRow(name, f1.toFixed(1), share, seconds.toFixed(1));
+function printScores(name, scores) {
+    const share = (all, wrong) => {
+        const total = sum(scores, (score) => score[all]);
+        const right = total - sum(scores, (score) => score[wrong].length);
+        return total ? `${right}/${total} ${((100 * right) / total).toFixed(1)}%` : '-';
+    };
+    const shares = [share('prices', 'wrongPrices'), share('marathi', 'wrongMarathi'), share('marks', 'wrongMarks')];
+    printRow(
+        name,
+        mean(scores, ({ f1 }) => f1).toFixed(1),
+        ...shares,
+        mean(scores, ({ seconds }) => seconds).toFixed(1),
+    );
 }
 
-printRow('Menu', 'Item F1', 'Prices right', 'Seconds');
+printRow('Menu', 'Item F1', 'Prices', 'Marathi names', 'Veg marks', 'Seconds');
 const scores = [];
 for (const file of pictures) {
     scores.push(await measure(file));
-    printScore(parse(file).name, scores.at(-1));
+    printScores(parse(file).name, scores.slice(-1));
 }
-printScore('Mean', {
-    f1: mean(scores, ({ f1 }) => f1),
-    prices: sum(scores, ({ prices }) => prices),
-    right: sum(scores, ({ right }) => right),
-    seconds: mean(scores, ({ seconds }) => seconds),
-});
+printScores('All', scores);
 console.log(`Peak memory: ${Math.round(process.resourceUsage().maxRSS / 1024)} MB`);

@@ -74,8 +74,15 @@ async function lettering(words, { font, fontfile }, size, colour) {
     return { input: data, width: info.width, height: info.height };
 }
 
+function foodMark(veg) {
+    const inside = veg ? '<circle cx="12" cy="12" r="6"/>' : '<path d="M12 5 19 18H5Z"/>';
+    const colour = veg ? '#118a2e' : '#8a3a14';
+    const frame = `<rect x="1" y="1" width="22" height="22" fill="none" stroke="${colour}" stroke-width="2"/>`;
+    return Buffer.from(`<svg width="24" height="24" fill="${colour}">${frame}${inside}</svg>`);
+}
+
 /**
- * A JPEG of `{ title?, footer?, sections: [{ heading?, dishes: [[name, price?]] }] }`, whose sections are dealt into
+ * A JPEG of `{ title?, footer?, sections: [{ heading?, dishes: [[name, price?, veg?]] }] }`, whose sections are dealt into
  * `columns`. `turn` is in degrees, clockwise.
  */
 export async function menuPicture({ title, footer, sections }, { columns = 1, turn = 0, dark = false } = {}) {
@@ -95,8 +102,9 @@ export async function menuPicture({ title, footer, sections }, { columns = 1, tu
         const column = at % columns;
         const left = MARGIN + column * columnWidth;
         await write(heading, left, (bottoms[column] += ROW * 1.5), { face: BOLD, size: 40, colour: accent });
-        for (const [name, price] of dishes) {
+        for (const [name, price, veg] of dishes) {
             await write(name, left, (bottoms[column] += ROW));
+            if (veg !== undefined) layers.push({ input: foodMark(veg), left: left - 40, top: bottoms[column] - 14 });
             await write(price, left + columnWidth - MARGIN, bottoms[column], { anchor: 1 });
         }
     }

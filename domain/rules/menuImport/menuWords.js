@@ -73,6 +73,12 @@ export function namesOnlySection(text) {
 /** An address, a phone number, the business's name or its terms. */
 export const isNote = (text) => NOTES.some((pattern) => pattern.test(text));
 
+/** 'Sai Pure Veg' or 'गारवा ढाबा', which at the top of a page is whose menu it is. */
+export const namesBusiness = (text) =>
+    /\b(?:pure veg|dhaba|bh[au][vw]an|house|cent(?:re|er)|corner|cafe|kitchen|garden|palace|point|family|mess|treat|shri|shree|sri)\b|ढाबा|धाबा|भुवन|भवन|हाऊस|सेंटर|कॉर्नर|कॅफे|किचन|गार्डन|पॅलेस|प्युअर|फॅमिली|कट्टा|श्री(?: |$)|शुद्ध/i.test(
+        text,
+    );
+
 /** 'Parcel charges' or 'Total'. */
 export const isCharge = (text) => CHARGE.test(text);
 

@@ -5,8 +5,9 @@ import { markIn } from './pastedRows.js';
 
 const PICTURES = /\d\u20e3|[\p{Extended_Pictographic}\u{1f3fb}-\u{1f3ff}]/gu;
 const BULLET = /^[^\p{L}\p{N}(₹"'“‘]+/u;
+// A capital and a dot is an abbreviation: 'V. Manchurian'.
 const SERIAL =
-    /^(?:\(?(?:\d{1,4}|[a-z]|[ivx]{2,4}|[अबकड]) ?[)\]]\.?|\d{1,4} ?[.:-](?! ?\d+\W*$)(?!\d)|\d{1,4}\. |(?:[a-z]|[ivx]{2,4})\. ) */i;
+    /^(?:\(?(?:\d{1,4}|[a-zA-Z]|[ivxIVX]{2,4}|[अबकड]) ?[)\]]\.?|\d{1,4} ?[.:-](?! ?\d+\W*$)(?!\d)|\d{1,4}\. |(?:[a-z]|[ivx]{2,4})\. ) */;
 const DRESSED = /^(?:#+ .*|([*_=~-]+)[^*_=~]+\1:?|\[.*\]|.*: ?-?)$/;
 
 /** A cell without its pictures, emphasis, bullet and numbering. */

@@ -24,6 +24,9 @@ const SEPARATOR = /(?:[\s:=@|,;>~_*·•…→-]|\.{2,}|\.(?=[ .]))+\.?$/u;
 // A number in a name is a count or a size only where it says of what.
 const LOOSE_NUMBER = /(?:^|[ (/:-])\d{2,}(?: ?[/,]| (?:half|full|हाफ|फुल)|$)|(?:half|full|हाफ|फुल)\W+\d/i;
 
+const INNER_PRICE =
+    /\p{L}\p{M}* (?!65|555)\d{2,} (?!ml|gm?s?\b|gram|pc|piece|inch|in\b|plate|ग्रॅम|मिली|नग|पीस|प्लेट)\p{L}/iu;
+
 const bare = (name) => name.replace(SEPARATOR, '').replace(PRICE_WORD, '').replace(SEPARATOR, '').trim();
 
 function endsInOwnNumber(name) {
@@ -73,7 +76,7 @@ export function readEntry(typed) {
     const isApart = isMarked || /\S/.test(between) || !name;
     const isRate = isMarked || /\/|per|प्रत/i.test(plate ?? weight ?? '');
     if (weight && isRate) return { reason: 'not_per_plate' };
-    const isCount = weight || (plate ? !isRate && Number(amount) < 10 : !isApart && Number(amount) < 5);
+    const isCount = weight || (plate ? !isRate && Number(amount) < 10 : !isApart && /^[0-4]$/.test(amount));
     if (isCount || (!isMarked && between.length <= 1 && endsInOwnNumber(text))) return named(text);
     if (/(?:^|[-:=] +)-$/.test(lead)) return { reason: 'unclear_price' };
 
@@ -81,8 +84,12 @@ export function readEntry(typed) {
     const ownNumberless = endsInOwnNumber(name) ? plainName.replace(/\d+$/, '') : plainName;
     // 'Thali 12 - 250' is a numbered thali, but 'Pulao 70 120' and 'Pulao 70-120' are two prices.
     const isNumbered = /\p{L}[\p{M}.]* \d+$/u.test(ownNumberless) && (Boolean(before) || /^ \S|\S $/.test(between));
-    const rest = isNumbered ? ownNumberless.replace(/ \d+$/, '') : ownNumberless;
-    if (MARKED_PRICE.test(rest) || LOOSE_NUMBER.test(rest.replace(/(?:65|555)(?= ?[/(])/, '')))
+    const rest = isNumbered ? ownNumberless.replaceAll(/ \d+$/.exec(ownNumberless)[0], '') : ownNumberless;
+    if (
+        MARKED_PRICE.test(rest) ||
+        INNER_PRICE.test(rest) ||
+        LOOSE_NUMBER.test(rest.replace(/(?:65|555)(?= ?[/(])/, ''))
+    )
         return { reason: 'several_prices' };
     return priced(name, amount);
 }

@@ -9,6 +9,9 @@ import { namesOnlySection } from './menuWords.js';
 // What a chat puts before each copied message: '[10/1/27, 2:30 pm] Asha: '.
 const CHAT_STAMP = /^\[?(?=[^\]]{0,24}\d:\d\d)\d[\d/.,: apm]{8,26}(?:\]| -) [^:]{1,40}: /i;
 
+// Lines that a chat or a spreadsheet puts around a table.
+const WRAPPING = /^(?:```\w*|sep=.)$/gm;
+
 const tidy = (cell) =>
     visibleText(standardText(cell.normalize('NFC')))
         .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
@@ -59,14 +62,13 @@ function tableIn(text) {
         const priced = filled.filter((cells) => cells.length > 1 && cells.some(isAmount));
         return rows.slice(0, HEADER_WITHIN).some(headerIn) || priced.length > filled.length / 2;
     };
-    if (text.includes('\t')) return cellsBy('\t', text);
-    const mayPart = (delimiter) => text.includes(delimiter);
     const groupsDigits = (delimiter) => delimiter === ',' && /^[^,"\n]*[\d०-९],[\d०-९]{2}[^,\n]*$/m.test(text);
-    const tables = [';', '|', ','].filter(mayPart).map((delimiter) => ({ delimiter, rows: cellsBy(delimiter, text) }));
-    return tables.find(
-        ({ delimiter, rows }) =>
-            isTable(rows) && (!groupsDigits(delimiter) || rows.slice(0, HEADER_WITHIN).some(headerIn)),
-    )?.rows;
+    const tables = ['\t', ';', '|', ',']
+        .filter((delimiter) => text.includes(delimiter))
+        .map((delimiter) => ({ delimiter, rows: cellsBy(delimiter, text) }));
+    const isSafe = ({ delimiter, rows }) => !groupsDigits(delimiter) || rows.slice(0, HEADER_WITHIN).some(headerIn);
+    const best = tables.find((table) => isTable(table.rows) && isSafe(table));
+    return (best ?? tables.find(({ delimiter }) => delimiter === '\t'))?.rows;
 }
 
 /** With no header row, a column of words that repeat or name sections, beside another of words, holds the categories. */
@@ -98,7 +100,7 @@ export function markIn(cell, { isAsked = false } = {}) {
  * 'category', 'veg' or 'other', as far as that is known. A header row is left out, with the titles above it.
  */
 export function rowsIn(pasted) {
-    const text = pasted.replace(/\r\n?|[\u2028\u2029]/g, '\n');
+    const text = pasted.replace(/\r\n?|[\u2028\u2029]/g, '\n').replace(WRAPPING, '');
     const table = tableIn(text) ?? text.split('\n').map((line) => [line]);
     const rows = table.map((cells, at) => ({ line: at + 1, cells: cells.map(tidy) }));
     const headerAt = rows.slice(0, HEADER_WITHIN).findIndex(({ cells }) => headerIn(cells));

@@ -24,7 +24,12 @@ test('a price is read however it is written', () => {
         |Poha (₹30)|Poha (30)|Poha ₹ 30.00|Poha INR 30|Poha 30 per plate|Poha ₹30/plate|Poha रु. ३०|Poha ३० रु.|Poha 30/- each|₹30 Poha
         |Poha\t30|Poha\u00a0-\u200b 30|Poha rate 30|Poha - Rs. 30/- only|Poha 30.|Poha ３０|*Poha* - 30|Poha 🍛 30|Poha;30`;
     eachReads(Object.fromEntries(ways.split(/\s*\|/).map((line) => [line, 'Poha = 30'])));
-    eachReads({ 'Royal thali ₹1,250': 'Royal thali = 1250', 'Thali 1,250.50': 'Thali = 1250.5', 'Poha - 0': 'Poha' });
+    eachReads({
+        'Royal thali ₹1,250': 'Royal thali = 1250',
+        'Thali 1,250.50': 'Thali = 1250.5',
+        'Poha - 0': 'Poha',
+        'Gold ₹2025': 'Gold = 2025',
+    });
 });
 
 test('bullets, numbering and a chat’s stamp are left out', () => {
@@ -64,6 +69,8 @@ test('a number that belongs to the name stays in it', () =>
         'Water 500 ml - 10': 'Water 500 ml = 10',
         'Thali 12 - 250': 'Thali 12 = 250',
         'Thali 2': 'Thali 2',
+        'Thali 12 / थाळी 12 - 250': 'Thali 12 = थाळी 12 = 250',
+        'V. Manchurian 130': 'V. Manchurian = 130',
         'मिसळ पाव (Misal pav) ८०': 'Misal pav = मिसळ पाव = 80',
         '"Special" thali 200': '"Special" thali = 200',
     }));
@@ -85,6 +92,8 @@ test('a line in doubt is shown with its cause, and never guessed', () =>
             'Thali - 2OO': 'unclear_price',
             'Thali ₹200 with sweet': 'unclear_price',
             'Parcel charges 10': 'not_a_dish',
+            'Poha 30 Upma 35': 'several_prices',
+            'Poha Upma Idli Dosa Vada Sheera Misal Samosa Dhokla Kachori Tea': 'not_a_dish',
             '₹120': 'no_name',
             [`Thali${'i'.repeat(200)} 90`]: 'too_long',
         },
@@ -154,6 +163,7 @@ test('a spreadsheet’s cells, in any order and with any delimiter, under titles
 });
 
 test('cells with no header row', () => {
+    assert.deepEqual(read('```csv', 'Diwali 2027', 'Poha\t,30', 'Upma,35', '```'), ['Other: Poha = 30; Upma = 35']);
     assert.deepEqual(read('Sweets\t\t', '1\tJalebi\t30', '2\tBasundi\t50'), ['Sweets: Jalebi = 30; Basundi = 50']);
     assert.deepEqual(read('Sweets\tJalebi\tजिलेबी\t30', 'Sweets\tBasundi\tबासुंदी\t50', 'Snacks\tPoha\tपोहे\t25'), [
         'Sweets: Jalebi = जिलेबी = 30; Basundi = बासुंदी = 50',

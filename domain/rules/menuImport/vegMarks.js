@@ -8,6 +8,10 @@ const namesPlant =
     hara-bhara papad roti naan chapati bhakri paratha kulcha phulka puri salad raita koshimbir solkadhi pithla sabudana
     steam-rice steamed-rice plain-rice jeera-rice curd-rice khichdi khichadi idli dosa uttapam poha pohe upma misal fries
     tomato-soup tea coffee lassi juice soda water buttermilk ice-cream kulfi jamun halwa kheer
+    kothimbir masale-bhat vadi usal bhaji bhajji poli varan amti kadhi zunka bharit thecha thalipeeth vada dhokla sambar
+    chutney pickle curd dahi taak shrikhand basundi jalebi modak ladoo sheera kharvas rabdi rasgulla rasmalai sharbat
+    कोथिंबीर मसाले-भात वडी उसळ भाजी भजी वरण आमटी कढी झुणका भरीत ठेचा थालीपीठ वडा ढोकळा सांबार चटणी लोणचे दही श्रीखंड बासुंदी
+    जिलेबी मोदक लाडू शिरा खरवस रबडी रसगुल्ला रसमलाई सरबत पुरणपोळी
     पनीर सोया* मशरूम गोबी आलू बटाट* कॉर्न डाळ दाल पालक मेथी भेंडी बैंगन वांग* मटार मटर चना छोले राजमा मटकी मसूर काजू शेव* पापड रोटी नान
     चपाती पोळी भाकरी पराठा कुलचा फुलका पुरी सॅलड सलाड रायता कोशिंबीर सोलकढी पिठल* साबुदाण* स्टीम-राईस साधा-भात जिरा-राईस खिचडी इडली
     डोसा पोहे उपमा मिसळ चहा कॉफी लस्सी ज्यूस ताक आईस्क्रीम कुल्फी गुलाबजाम* हलवा खीर`);

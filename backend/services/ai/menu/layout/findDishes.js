@@ -1,5 +1,5 @@
 // Tells dishes from headings, descriptions and stray words, by how each line reads and how it is printed.
-import { mentionsSection, namesFood, namesOnlySection } from '#domain/rules/menuImport/menuWords.js';
+import { mentionsSection, namesBusiness, namesFood, namesOnlySection } from '#domain/rules/menuImport/menuWords.js';
 import { letterCount } from '#domain/rules/menuImport/names.js';
 import { lowest, mean, median, sum } from '../numbers.js';
 import { withoutDescriptions } from './descriptions.js';
@@ -70,6 +70,26 @@ function isStray(line, dishes, usual) {
     return !amongFood && !(company.length && lookAlike(line, usual));
 }
 
+/** The business's name and slogan: a few unpriced lines above the first heading or price, in no list of dishes. */
+function mastheadOf(lines, headings, usual) {
+    const opens = (line) => isPriced(line) || (headings.includes(line) && namesOnlySection(line.text));
+    const top = Math.min(...lines.filter(opens).map(({ y }) => y));
+    const above = lines.filter((line) => line.y < top - line.size);
+    const headsList = (line) =>
+        gapBelow(line) < line.size * 4 && areAligned(line, line.below) && lookAlike(line, line.below);
+    const isFew = above.length <= 4;
+    const isTitle = (line) =>
+        namesBusiness(line.text)
+            ? (isFew || line.y < above[0].y + line.size * 6) && !(headsList(line) && lookAlike(line, usual))
+            : isFew &&
+              !headings.includes(line) &&
+              !headsList(line) &&
+              !(namesFood(line.text) && lookAlike(line, usual));
+    // 'Chaat Corner', straight above its dishes, is a heading.
+    const headsDishes = (line) => headings.includes(line) && line.below && isPriced(line.below) && line.size < usual.size * 1.7;
+    return above.filter((line) => isTitle(line) && !headsDishes(line));
+}
+
 /** Sorts a page's lines into `{ dishes, headings }` and drops the rest. */
 export function findDishes(allLines) {
     const lines = withoutDescriptions(allLines.filter(({ note }) => !note));
@@ -77,8 +97,19 @@ export function findDishes(allLines) {
     const usual = usualLook(lines);
     const pricedShare = mean(kinOf(usual, lines), isPriced);
     linkNeighbours(lines);
-    const headings = lines.filter((line) => isHeading(line, usual, pricedShare));
-    const named = joinWrapped(lines.filter((line) => !headings.includes(line)));
+    const prominent = lines.filter((line) => isHeading(line, usual, pricedShare));
+    const masthead = mastheadOf(lines, prominent, usual);
+    // Where every dish has two names and a price, a line with neither is a picture's caption.
+    const hasPairs = mean(lines, (line) => Boolean(line.twinText) && isPriced(line)) > 0.6;
+    const isCaption = (line) =>
+        hasPairs &&
+        !line.twinText &&
+        !isPriced(line) &&
+        !(line.above && areAligned(line, line.above) && isPriced(line.above));
+    const headings = prominent.filter((line) => !masthead.includes(line));
+    const named = joinWrapped(
+        lines.filter((line) => !prominent.includes(line) && !masthead.includes(line) && !isCaption(line)),
+    );
     const sure = named.filter((line) => isPriced(line) || namesFood(line.text)).map(({ y }) => y);
     const [top, bottom] = [Math.min(...sure), Math.max(...sure)];
     const inList = (line) => pricedShare <= 0.6 && lookAlike(line, usual);

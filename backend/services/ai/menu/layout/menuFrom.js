@@ -2,10 +2,12 @@ import { namesFood, proseScore } from '#domain/rules/menuImport/menuWords.js';
 import { hasDevanagari, letterCount, namesIn } from '#domain/rules/menuImport/names.js';
 import { withVegMarks } from '#domain/rules/menuImport/vegMarks.js';
 import { LIMITS } from '#domain/values/limits.js';
-import { lowest } from '../numbers.js';
-import { pairScripts } from './bothScripts.js';
+import { lowest, mean } from '../numbers.js';
+import { joinTwins } from './bothScripts.js';
 import { findDishes } from './findDishes.js';
 import { centreOf, inOneRow, overlapOf } from './look.js';
+import { mendNames } from './mendNames.js';
+import { placeMarks } from './placeMarks.js';
 import { pricedLines } from './pricedLines.js';
 
 const finished = (name) =>
@@ -51,8 +53,11 @@ function inReadingOrder(lines) {
     return [...lines].sort((one, other) => columnOf.get(one) - columnOf.get(other) || one.y - other.y);
 }
 
-function itemOf({ text, twinText, price, mark }) {
-    const names = Object.entries({ ...namesIn(text), ...(twinText && namesIn(twinText)) });
+const namesOf = ({ text, twinText }) => ({ ...namesIn(text), ...(twinText && namesIn(twinText)) });
+
+function itemOf(dish, hasBoth) {
+    const { price, mark, doubtful } = dish;
+    const names = Object.entries(mendNames(namesOf(dish), doubtful, hasBoth));
     return {
         ...Object.fromEntries(names.map(([key, name]) => [key, finished(name)])),
         ...(price && { price_per_plate: price }),
@@ -69,19 +74,22 @@ function isMenu(dishes, lines) {
     return foods >= (priced ? 1 : 2) && foods >= dishes.length * (priced > dishes.length / 2 ? 0.08 : 0.15);
 }
 
-/** The categories and dishes among a page's pieces of text; none if the page is no menu. */
-export function menuFrom(pieces) {
-    const lines = pairScripts(pricedLines(pieces));
+/** The categories and dishes among what was seen on a page; none if the page is no menu. */
+export function menuFrom({ pieces, marks }) {
+    const single = pricedLines(pieces);
+    placeMarks(marks, single);
+    const lines = joinTwins(single);
     const { dishes, headings } = findDishes(lines);
     if (!isMenu(dishes, lines)) return [];
     for (const dish of dishes) dish.heading = headingOf(dish, headings, dishes);
 
     const marathi = dishes.filter(({ text }) => hasDevanagari(text)).length > dishes.length / 2;
+    const hasBoth = mean(dishes, (dish) => Object.keys(namesOf(dish)).length === 2) >= 0.7;
     const categories = new Map();
     for (const heading of [undefined, ...headings]) {
-        const name = heading ? finished(heading.text) : marathi ? 'इतर' : 'Other';
+        const name = heading ? finished(Object.values(namesOf(heading)).join(' / ')) : marathi ? 'इतर' : 'Other';
         const own = inReadingOrder(dishes.filter((dish) => dish.heading === heading));
-        const items = own.map(itemOf);
+        const items = own.map((dish) => itemOf(dish, hasBoth));
         if (items.length) categories.set(name, [...(categories.get(name) ?? []), ...items]);
     }
     return withVegMarks([...categories].map(([name, items]) => ({ name, items })));

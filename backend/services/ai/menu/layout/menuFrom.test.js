@@ -1,30 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { label, sketched } from '../testing/sketches.js';
 import { menuFrom } from './menuFrom.js';
-
-const LETTER = 12;
-const LOOKS = {
-    '#': { size: 26, stroke: 4, colour: [170, 20, 20] },
-    '~': { size: 15, stroke: 1.5, colour: [70, 70, 70] },
-    plain: { size: 20, stroke: 2.5, colour: [20, 20, 20] },
-};
-
-/** Pieces from a sketch, where two spaces part them, # starts a heading and ~ starts small print. */
-const sketched = (sketch) =>
-    sketch.split('\n').flatMap((row, at) =>
-        [...row.matchAll(/([#~]?)(\S+(?: \S+)*)/g)].map(({ 1: mark, 2: text, index }) => ({
-            text,
-            confidence: 0.99,
-            left: index * LETTER,
-            right: (index + text.length) * LETTER,
-            y: at * 40,
-            ground: [250, 250, 250],
-            ...LOOKS[mark || 'plain'],
-        })),
-    );
-
-const label = ({ name_en, name_mr, price_per_plate }) =>
-    [name_en, name_mr, price_per_plate].filter(Boolean).join(' = ');
 
 function assertMenu(sketch, expected) {
     const categories = menuFrom(sketched(sketch));
@@ -82,6 +59,30 @@ test('takes the first of several prices, and neither serial numbers nor column l
         12    Egg Biryani      90     160      15    Kadhi
         13    Curd Rice               80       16    Pithla       55`,
         { Other: ['Veg Pulao = 70', 'Egg Biryani = 90', 'Curd Rice = 80', 'Dal Fry = 60', 'Kadhi', 'Pithla = 55'] },
+    ));
+
+test('a second price under the first goes to no other dish', () =>
+    assertMenu(
+        `
+        Dal Fry       90      Chicken Curry      299
+        Dal Tadka     110     Chicken Dehati     599/
+        Jeera Rice    100                        349
+        Veg Pulao     140     Murg Musallam      699/
+        Curd Rice     80                         399
+        Khichdi       120     Mutton Curry       359`,
+        {
+            Other: [
+                ...[
+                    'Dal Fry = 90',
+                    'Dal Tadka = 110',
+                    'Jeera Rice = 100',
+                    'Veg Pulao = 140',
+                    'Curd Rice = 80',
+                    'Khichdi = 120',
+                ],
+                ...['Chicken Curry = 299', 'Chicken Dehati = 599', 'Murg Musallam = 699', 'Mutton Curry = 359'],
+            ],
+        },
     ));
 
 test('joins a name that runs over lines, but not a short one to a dish with no price', () =>

@@ -1,9 +1,13 @@
 // Turns pieces into lines of words, and gives each price to the line that it stands beside.
-import { isColumnLabel, isNote } from '#domain/rules/menuImport/menuWords.js';
+import { isCharge, isColumnLabel, isNote } from '#domain/rules/menuImport/menuWords.js';
 import { hasDevanagari, letterCount } from '#domain/rules/menuImport/names.js';
 import { lowest, median } from '../numbers.js';
+import { findTwins } from './bothScripts.js';
 import { areAligned, centreOf, inOneRow, lookAlike, overlapOf, sameScript } from './look.js';
+import { ownersByColumn } from './priceColumns.js';
 import { partsOf } from './readText.js';
+
+const SURE_PRICE = 0.92;
 
 function isLegible({ text, confidence }) {
     if (hasDevanagari(text)) return confidence > (letterCount(text) > 4 ? 0.25 : 0.6);
@@ -17,7 +21,8 @@ function takeApart(piece) {
         parts.length === 2 && parts[1].price && !isNote(parts[0].text ?? '') && !/[\d०-९]{5}/.test(piece.text);
     if (isNote(piece.text) && !isPriceRow && !endsInPrices) return [{ ...piece, note: true }];
     const at = (share) => piece.left + share * (piece.right - piece.left);
-    return parts.map(({ from, to, ...part }) => ({ ...piece, text: '', ...part, left: at(from), right: at(to) }));
+    const placed = ({ from, to, ...part }) => ({ ...piece, text: '', ...part, left: at(from), right: at(to) });
+    return parts.map(placed).map((part) => (isCharge(part.text) ? { ...part, note: true } : part));
 }
 
 /** Numbers that count up a column, just before names. */
@@ -54,6 +59,7 @@ function rejoined(lines, numbers) {
                 text: `${start.text} ${line.text}`,
                 right: line.right,
                 note: start.note || line.note,
+                doubtful: [start, line].flatMap(({ doubtful = [] }) => doubtful),
             });
         else whole.push(line);
     }
@@ -95,7 +101,57 @@ function markUnreadPrices(pieces, numbers, lines) {
     }
 }
 
-/** Lines are pieces with a tidy `text`, and with `price`, `priceLeft` (where it starts) or `note` where those apply. */
+/** The 65 of 'Paneer 65', when it was read apart from its name. A price in a column further on shows that it is none. */
+function giveOwnNumbers(numbers, lines) {
+    const mayBeOwn = ({ price }) => price === 65 || price === 555;
+    const others = numbers.filter((number) => !mayBeOwn(number));
+    return numbers.filter((number) => {
+        const isBefore = (line) => inOneRow(line, number) && Math.abs(number.left - line.right) < line.size * 1.5;
+        const line = mayBeOwn(number) && lines.find(isBefore);
+        const isFollowed = numbers.some((other) => inOneRow(other, number, 1.5) && other.left > number.right);
+        const isOwn = line && isFollowed && !amongNumbers(number, others);
+        if (isOwn) Object.assign(line, { text: `${line.text} ${number.price}`, right: number.right });
+        return !isOwn;
+    });
+}
+
+function ownerOf(number, numbers, lines) {
+    const beside = lineBeside(number, lines, driftAround(number, numbers));
+    const above = lineAbove(number, lines);
+    const inOwnColumn = above && beside && overlapOf(above, beside) < 0;
+    const closesEntry = inOwnColumn && (beside.price || (areAligned(number, above) && !amongNumbers(number, numbers)));
+    return !beside || closesEntry ? { line: above } : { line: beside, priceLeft: number.left };
+}
+
+/** Where prices stand in columns, a number that clings to a name or was hard to read is a picture or part of the name. */
+function givePrices(numbers, lines) {
+    const owners = ownersByColumn(numbers, lines);
+    for (const number of numbers) number.beside = owners.get(number) ?? lineBeside(number, lines);
+    const isSmudge = ({ beside, confidence }) =>
+        beside?.twin && owners.size > numbers.length * 0.6 && confidence < SURE_PRICE;
+    const clings = (number) => !owners.has(number) && number.left - number.beside?.right < number.size * 1.5;
+    const inTurn = numbers
+        .filter((number) => owners.has(number) || !isSmudge(number))
+        .sort((one, other) => clings(one) - clings(other) || one.left - other.left);
+    for (const number of inTurn) {
+        const { line, priceLeft } = owners.has(number)
+            ? { line: owners.get(number), priceLeft: number.left }
+            : ownerOf(number, numbers, lines);
+        const isTaken = line?.price || (line?.twin?.price && !owners.has(number));
+        if (line && !isTaken) Object.assign(line, { price: number.price, priceLeft });
+    }
+}
+
+/** No price is better than ₹1 for ₹110: a lone digit among real prices has lost the rest. */
+function dropBrokenPrices(lines) {
+    const usual = median(lines.map(({ price }) => price).filter(Boolean));
+    for (const line of lines) if (line.price < Math.min(10, usual / 15) && line.price % 5 !== 0) line.price = undefined;
+}
+
+/**
+ * Lines are pieces with a tidy `text`, and with `price`, `priceLeft` (where it starts), `twin` or `note` where those
+ * apply.
+ */
 export function pricedLines(pieces) {
     const parts = pieces.filter(isLegible).flatMap(takeApart);
     const allNumbers = parts.filter((part) => part.price > 0);
@@ -103,19 +159,13 @@ export function pricedLines(pieces) {
         parts.filter(({ text }) => text && !isColumnLabel(text)),
         allNumbers,
     );
-    const numbers = allNumbers.filter((number) => !isSerial(number, allNumbers, lines));
-    for (const number of numbers) number.beside = lineBeside(number, lines);
-    for (const number of numbers.sort((one, other) => one.left - other.left)) {
-        const beside = lineBeside(number, lines, driftAround(number, numbers));
-        const above = lineAbove(number, lines);
-        const inOwnColumn = above && beside && overlapOf(above, beside) < 0;
-        const closesEntry =
-            inOwnColumn && (beside.price || (areAligned(number, above) && !amongNumbers(number, numbers)));
-        const standsAlone = !beside || closesEntry;
-        const owner = standsAlone ? above : beside;
-        if (owner && !owner.price)
-            Object.assign(owner, { price: number.price, priceLeft: standsAlone ? undefined : number.left });
-    }
+    const numbers = giveOwnNumbers(
+        allNumbers.filter((number) => !isSerial(number, allNumbers, lines)),
+        lines,
+    );
+    findTwins(lines);
+    givePrices(numbers, lines);
+    dropBrokenPrices(lines);
     markUnreadPrices(pieces, numbers, lines);
     return lines.sort((one, other) => one.y - other.y);
 }

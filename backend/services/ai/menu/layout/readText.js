@@ -36,12 +36,33 @@ function isPrice(prices, before, after) {
     return marked || letterCount(before) < 3 || amountOf(prices) >= 5;
 }
 
+/** A 1 is so narrow that it is read as a letter, or with a space beside it: '1 10', 'I10' and '11O' are all 110. */
+const withMendedDigits = (line) =>
+    line
+        .replace(/(?<![\p{L}\p{M}\d])[\dIlOo]{2,4}(?![\p{L}\d])/gu, (word) =>
+            /\d/.test(word) ? word.replace(/[Il]/g, '1') : word,
+        )
+        .replace(/(?<=\d)[Oo]+(?![A-Za-z])/g, (letters) => '0'.repeat(letters.length))
+        .replace(
+            /(?<![0-9०-९])(?:[1१] ){1,2}[0-9०-९]{1,2}(?=\P{L}*$)(?![0-9०-९])|(?<![0-9०-९])[1१]{2} [05०५](?![0-9०-९])/gu,
+            (digits) => digits.replaceAll(' ', ''),
+        )
+        .replace(/(?<=\d[05])[17](?=-$)/, '/');
+
+/** The length of the 65 that opens a row of numbers, where it ends the dish's name and is no price. */
+function ownNumberIn(numbers, before, after) {
+    const [own = ''] = /^(?:65|६५|555)(?![0-9०-९]|\/[-=0-9०-९]) ?/.exec(numbers) ?? [];
+    const rest = numbers.slice(own.length) + after;
+    const precedesPrice = /\p{L}\p{M}* $/u.test(before) && /^\.{2}|^[ .]*(?:₹|rs|[0-9०-९]+ ?\/ ?[-=])/i.test(rest);
+    return (takesNumber(before) && rest !== '/') || precedesPrice ? own.length : 0;
+}
+
 /**
  * The parts of a line, left to right: `{ text }` or `{ price }`, each with the share of the line that it lies in
  * (`from`, `to`). Of several prices in a row, the first counts.
  */
 export function partsOf(line) {
-    const text = line.replace(/(?<=\d)[Oo]+(?![A-Za-z])/g, (letters) => '0'.repeat(letters.length));
+    const text = withMendedDigits(line);
     const parts = [];
     const add = (part, from, to) => parts.push({ ...part, from: from / text.length, to: to / text.length });
     let start = 0;
@@ -51,7 +72,7 @@ export function partsOf(line) {
     };
     for (const match of text.matchAll(PRICES)) {
         const before = text.slice(start, match.index);
-        const own = takesNumber(before) ? (match[0].match(/^(?:65|६५|555)(?![0-9०-९/]) ?/)?.[0].length ?? 0) : 0;
+        const own = ownNumberIn(match[0], before, text.slice(match.index + match[0].length));
         const [prices, end] = [match[0].slice(own), match.index + match[0].length];
         if (!/[0-9०-९]/.test(prices) || !isPrice(prices, before, text.slice(end))) continue;
         addName(match.index + own);

@@ -18,6 +18,7 @@ function ranOutOfRoom(line, column) {
 function continuesName(line, start, dishes) {
     const { above } = line;
     if (!hangsUnder(line) || !sameScript(line, above) || (isPriced(line) && isPriced(start))) return false;
+    if (line.twinText && start.twinText && !OPEN_END.test(above.text)) return false;
     if (OPEN_END.test(above.text) || OPEN_START.test(line.text)) return true;
     if (!lookAlike(line, above)) return false;
     const aligned = dishes.filter((other) => areAligned(other, above));
@@ -39,6 +40,7 @@ export function joinWrapped(dishes) {
         startOf.set(line, continues ? start : line);
         if (!continues) continue;
         start.text += ` ${line.text}`;
+        if (line.twinText) start.twinText = `${start.twinText ?? ''} ${line.twinText}`.trim();
         start.price ??= line.price;
     }
     return dishes.filter((line) => startOf.get(line) === line);

@@ -25,6 +25,16 @@ function repeated({ cover, width, height }) {
     return { cover: row, width: width * COPIES, height };
 }
 
+function widened({ cover, width, height }, stretch) {
+    const wider = Math.round(width * stretch);
+    const inkAt = (_, cell) => {
+        const column = Math.min((cell % wider) / stretch, width - 1.001);
+        const at = Math.floor(cell / wider) * width + Math.floor(column);
+        return cover[at] * (1 - (column % 1)) + cover[at + 1] * (column % 1);
+    };
+    return { cover: Float32Array.from({ length: wider * height }, inkAt), width: wider, height };
+}
+
 async function startWorker() {
     const worker = await createWorker(marathi.code, OEM.LSTM_ONLY, { langPath: marathi.langPath, cacheMethod: 'none' });
     await worker.setParameters({
@@ -60,9 +70,13 @@ export function devanagariReader() {
             const sureness = (words) => mean(words, ({ confidence }) => confidence);
             const first = await wordsIn(ink, {});
             if (sureness(first) > 0.8) return first;
+            // Menus are often set in narrow letters, which the model reads better when they are widened.
+            const wide = await wordsIn(widened(ink, 1.25), {});
+            const better = sureness(wide) > sureness(first) + 0.05 ? wide : first;
+            if (sureness(better) > 0.75) return better;
             // Tesseract's own search for the line can drop vowel signs, or the whole line.
-            const second = await wordsIn(ink, { tessedit_pageseg_mode: PSM.RAW_LINE });
-            return sureness(second) > sureness(first) ? second : first;
+            const raw = await wordsIn(ink, { tessedit_pageseg_mode: PSM.RAW_LINE });
+            return sureness(raw) > sureness(better) ? raw : better;
         },
         /** The model misreads a number that stands alone, so it is shown a row of copies, which then vote. */
         async readNumber(ink) {

@@ -101,13 +101,15 @@ function letterSpan(columns, { faint, tall }) {
 }
 
 /** The length of the bars that Devanagari words hang from, in pixels. */
-function headlineOf(cover, width, core) {
+function headlineOf(cover, width, core, tall) {
     const size = core.to - core.from;
     let longest = 0;
-    for (let row = Math.max(1, core.from - 2); row < core.from + size * 0.4; row += 1) {
+    // Beside English words, the bar lies above the band of their small letters.
+    for (let row = Math.max(1, Math.min(core.from - 2, core.to - tall)); row < core.from + size * 0.4; row += 1) {
         const inked = (column) => cover[row * width + column] + cover[(row + 1) * width + column] > 0.9;
         const bars = runsOf(width, inked).map(({ from, to }) => to - from);
-        longest = Math.max(longest, sum(bars.filter((bar) => bar > size * 1.3)));
+        const least = size * (row < core.from - 2 ? 2 : 1.3);
+        longest = Math.max(longest, sum(bars.filter((bar) => bar > least)));
     }
     return longest;
 }
@@ -127,7 +129,7 @@ export function inkOf(picture, box) {
     const usual = quantile(rows.slice(HEIGHT * 0.3, HEIGHT * 0.7), 0.5);
     const core = bandOf(rows, usual * 0.5);
     const tall = Math.max(8, core.to - Math.min(core.from, bandOf(rows, usual * 0.06).from));
-    const hangs = headlineOf(cover, width, core) > width * 0.1;
+    const hangs = headlineOf(cover, width, core, tall) > width * 0.1;
     const faint = Math.max(stroke * 1.8, tall * 0.25);
     const span = letterSpan(columns, { faint, tall });
     for (let row = 0; row < cover.length; row += width)

@@ -24,6 +24,8 @@ export const openPicture = async (file) =>
 
 export const resized = (picture, width, height) => pixelsOf(pipelineOf(picture).resize(width, height, { fit: 'fill' }));
 
+export const blurred = (picture, radius) => pixelsOf(pipelineOf(picture).blur(Math.max(1, radius)));
+
 export const turned = (picture, radians) =>
     pixelsOf(pipelineOf(picture).rotate((radians * 180) / Math.PI, { background: 'grey' }));
 

@@ -7,6 +7,7 @@ import { readLatin } from './readLatin.js';
 const SURE_LATIN = 0.9;
 const CERTAIN_LATIN = 0.97;
 const SURE_DEVANAGARI = 0.8;
+const CERTAIN_DEVANAGARI = 0.9;
 // The longest that a price can be, in heights of its letters.
 const PRICE_LENGTH = 7;
 
@@ -21,6 +22,7 @@ function joined(words) {
     return {
         text: words.map(({ text }) => text).join(' '),
         confidence: sum(words, ({ text, confidence }) => text.length * confidence) / length,
+        doubtful: words.filter(({ confidence }) => confidence < CERTAIN_DEVANAGARI).map(({ text }) => text),
     };
 }
 

@@ -1,7 +1,8 @@
 // From a picture to pieces of text, each with its place and its look, on a page turned upright.
-import { median, sum } from '../numbers.js';
+import { lowest, median, sum } from '../numbers.js';
 import { devanagariReader } from './devanagariReader.js';
 import { commonAngle, findBoxes, isLong } from './findBoxes.js';
+import { findFoodMarks, paintOver } from './foodMarks.js';
 import { inkOf } from './ink.js';
 import { turned } from './picture.js';
 import { hasDevanagariLetter, readLine } from './readLine.js';
@@ -75,25 +76,38 @@ async function readPage(photo, devanagari, onProgress) {
     const heights = glance.filter(isLong).map((box) => box.height);
     const zoom = heights.length ? BEST_LINE_HEIGHT / median(heights) : 1;
     const pixels = Math.min(MOST_PIXELS, Math.max(GLANCE_PIXELS, picture.width * picture.height * zoom ** 2));
+    const marks = await findFoodMarks(picture, BEST_LINE_HEIGHT / zoom);
+    for (const mark of marks) if (mark.shape === 'square') paintOver(picture, mark);
     const boxes = (await findBoxes(picture, pixels)).filter((box) => box.width > box.height * 0.5);
     const lines = splitBoxes(picture, boxes.slice(0, MOST_LINES));
     onProgress(0.35);
 
     const slopeAt = slopeField(boxes);
+    const dropAt = ({ x, y }) => slopeAt(y) * (x - picture.width / 2);
     const pieces = [];
     // Lines that look like Devanagari go first, to learn whether the page is Marathi before its numbers are read.
     for (const line of lines.sort((one, other) => other.ink.hangs - one.ink.hangs)) {
         const marathiPage = pieces.filter((piece) => hasDevanagariLetter(piece) && piece.confidence > 0.8).length >= 2;
         const reading = await readLine(picture, line, devanagari, marathiPage);
-        pieces.push(pieceOf(line, reading, slopeAt(line.box.y) * (line.box.x - picture.width / 2)));
+        pieces.push(pieceOf(line, reading, dropAt(line.box)));
         onProgress(0.35 + (0.6 * pieces.length) / lines.length);
     }
-    return withAgreedDigits(pieces.filter(({ text }) => text));
+    // A line was levelled by its middle, so a mark is levelled by the middle of the line nearest to it.
+    const placed = marks.map(({ x, y, width, height, veg, shape }) => {
+        const away = ({ box, left, right }) =>
+            Math.max(0, left - x, x - right) / 4 + Math.abs(box.y + Math.tan(box.angle) * (x - box.x) - y);
+        const line = lowest(lines, away);
+        const isBeside = line && away({ ...line, left: x, right: x }) < line.box.height * 0.6;
+        const level = isBeside ? pieces[lines.indexOf(line)].y : y - dropAt({ x, y });
+        return { veg, shape, left: x - width / 2, right: x + width / 2, y: level, size: height };
+    });
+    return { pieces: withAgreedDigits(pieces.filter(({ text }) => text)), marks: placed };
 }
 
 /**
- * Pieces are `{ text, confidence, left, right, y, size, stroke, colour, ground }`: `y` is the middle of the letters,
- * `size` their height and `stroke` their thickness, in pixels; the last two are RGB.
+ * `{ pieces, marks }`. Pieces are `{ text, confidence, doubtful?, left, right, y, size, stroke, colour, ground }`: `y` is
+ * the middle of the letters, `size` their height and `stroke` their thickness, in pixels; the last two are RGB.
+ * `doubtful` lists the Marathi words that were hard to read. Marks are `{ veg, shape, left, right, y, size }`.
  */
 export async function seePage(photo, onProgress) {
     const devanagari = devanagariReader();

@@ -1,10 +1,11 @@
 import { distance } from 'fastest-levenshtein';
+import { latinDigits } from '#domain/values/digits.js';
 
 const ALIKE = 0.85;
 const PAIRED = 0.7;
 
 const plain = (name) =>
-    name
+    latinDigits(name)
         .normalize('NFC')
         .toLowerCase()
         .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
