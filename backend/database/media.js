@@ -7,7 +7,9 @@ export const addPhoto = (sql, photo) =>
         .execute();
 
 export async function photoBytes(sql, ownerId, key) {
-    const row = await owned(sql.selectFrom('media').select('bytes'), ownerId, key).executeTakeFirst();
+    const row = await owned(sql.selectFrom('media').select('bytes'), ownerId, key)
+        .where('freed_at', 'is', null)
+        .executeTakeFirst();
     return row?.bytes;
 }
 
@@ -37,7 +39,12 @@ export const photosToReview = (sql, now, limit) =>
 export const removeReviewedPhoto = (sql, ownerId, key, now) =>
     owned(sql.deleteFrom('media'), ownerId, key).where('review_at', '<=', now).execute();
 
-export const removePhoto = (sql, ownerId, key) => owned(sql.deleteFrom('media'), ownerId, key).execute();
+/** `times` are `{ freed_at, review_at }`; a null `freed_at` puts the photo back in use. */
+export const setFreed = (sql, ownerId, key, times) =>
+    owned(sql.updateTable('media').set(times), ownerId, key).execute();
+
+export const removeFreedPhotos = (sql, ownerId) =>
+    sql.deleteFrom('media').where('owner_id', '=', ownerId).where('freed_at', 'is not', null).execute();
 
 /** The keys in the `photo_key`, `receipt_key` and the like of an account's live records. */
 export async function keysInRecords(sql, ownerId) {

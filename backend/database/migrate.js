@@ -5,6 +5,7 @@ import * as safeguards from './migrations/003-safeguards.js';
 import * as mediaAndJobs from './migrations/004-media-and-jobs.js';
 import * as holdCounts from './migrations/005-hold-counts.js';
 import * as historyAndFormat from './migrations/006-history-and-format.js';
+import * as freedPhotos from './migrations/007-freed-photos.js';
 
 // The names are stored in the database: add to this list, and change nothing in it.
 const MIGRATIONS = {
@@ -14,6 +15,7 @@ const MIGRATIONS = {
     '004-media-and-jobs': mediaAndJobs,
     '005-hold-counts': holdCounts,
     '006-history-and-format': historyAndFormat,
+    '007-freed-photos': freedPhotos,
 };
 
 /** `beforeUpgrading` is awaited when a schema exists and is about to change. */

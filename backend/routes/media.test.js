@@ -101,3 +101,16 @@ test('a photo is freed when the last record that names it is deleted or takes an
     await cook.push(change(4, edit(dish, { photo_key: await keyOfUpload() })));
     assert.deepEqual(await statuses(other, (await cook.read(dish)).photo_key), [404, 200]);
 });
+
+test('a deleted dish that another phone has booked comes back with its photo', async (t) => {
+    const server = await startTestServer();
+    t.after(() => server.close());
+    const cook = await newOwner(server);
+    const { key } = await upload(server, cook, await picture().jpeg().toBuffer());
+    const { customer, category, dish, booking, item } = wedding();
+    await cook.push(change(0, customer, category, dish), change(1, edit(dish, { photo_key: key })));
+    await cook.push(change(2, remove(dish)));
+    assert.equal((await download(server, cook, key)).status, 404);
+    await cook.push(change(3, booking, item));
+    assert.equal((await download(server, cook, key)).status, 200);
+});

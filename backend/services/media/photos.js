@@ -9,6 +9,8 @@ import { cleanJpeg } from './cleanJpeg.js';
 const DAYS_UNNAMED = 90;
 // Long enough to try the same menu again after the daily limit has reset.
 const DAYS_AFTER_READING = 2;
+// An offline phone may book a dish that another has deleted, which brings it back.
+const DAYS_FREED = 30;
 const REVIEWED_AT_ONCE = 1000;
 
 const inDays = (days, now = new Date()) => addDays(now, days).toISOString();
@@ -18,8 +20,10 @@ export async function savePhoto(sql, ownerId, upload, { photoBytesPerAccount }) 
     const bytes = await cleanJpeg(upload);
     return sql.transaction().execute(async (transaction) => {
         if (!(await lockAccount(transaction, ownerId))) throw new ApiError('unauthorized');
-        const used = await media.photoBytesUsed(transaction, ownerId);
-        if (used + bytes.length > photoBytesPerAccount) throw new ApiError('photo_space_full');
+        const fits = async () =>
+            (await media.photoBytesUsed(transaction, ownerId)) + bytes.length <= photoBytesPerAccount;
+        if (!(await fits())) await media.removeFreedPhotos(transaction, ownerId);
+        if (!(await fits())) throw new ApiError('photo_space_full');
         const key = randomUUID();
         await media.addPhoto(transaction, { key, owner_id: ownerId, bytes, review_at: inDays(DAYS_UNNAMED) });
         return key;
@@ -41,8 +45,18 @@ export async function claimForJob(sql, ownerId, key) {
 const photoKeysOf = (record) =>
     Object.keys(record).flatMap((field) => (field.endsWith('_key') && record[field] ? [record[field]] : []));
 
-/** Deletes the photos that a push's records, `[{ before, after }]`, have let go of, unless another record names them. */
+const keysInUse = (record) => (record && !record.deleted_at ? photoKeysOf(record) : []);
+
+/**
+ * Frees the photos that a push's records, `[{ before, after }]`, have let go of, unless another record names them.
+ * A freed photo is not served and gives way to any upload, but returns if a record names it again in time.
+ */
 export async function freePhotos(transaction, ownerId, edits) {
+    const taken = edits.flatMap(({ before, after }) =>
+        keysInUse(after).filter((key) => !keysInUse(before).includes(key)),
+    );
+    for (const key of taken)
+        await media.setFreed(transaction, ownerId, key, { freed_at: null, review_at: inDays(DAYS_UNNAMED) });
     const dropped = edits.flatMap(({ before, after }) => {
         if (after.deleted_at) return [...photoKeysOf(before ?? {}), ...photoKeysOf(after)];
         return before ? photoKeysOf(before).filter((key) => !photoKeysOf(after).includes(key)) : [];
@@ -50,7 +64,8 @@ export async function freePhotos(transaction, ownerId, edits) {
     if (dropped.length === 0) return;
     const named = await media.keysInRecords(transaction, ownerId);
     const unused = [...new Set(dropped)].filter((key) => !named.has(key));
-    for (const key of unused) await media.removePhoto(transaction, ownerId, key);
+    const times = { freed_at: new Date().toISOString(), review_at: inDays(DAYS_FREED) };
+    for (const key of unused) await media.setFreed(transaction, ownerId, key, times);
 }
 
 export async function removeUnusedPhotos(sql, now) {
