@@ -60,6 +60,7 @@ const definitions = {
         fields: { package_id: required(link('package')), menu_item_id: required(link('menu_item')) },
     },
     package_choice: {
+        format: 2,
         fields: {
             package_id: required(link('package')),
             category_id: required(link('category')),
@@ -78,7 +79,7 @@ const definitions = {
             package_id: link('package'),
             package_price: money(),
             // The package whose price was last updated, which another phone may since have replaced.
-            repriced_package_id: uuid(),
+            repriced_package_id: inFormat(2, uuid()),
             rate_per_plate: money(),
             manual_total: money(),
             extra_charges: defaulted(money(), 0),
@@ -106,7 +107,7 @@ const definitions = {
             price_per_plate: defaulted(money(), 0),
             from_package: flag(false),
             // If set, the dish counts only while this package is in force.
-            package_id: uuid(),
+            package_id: inFormat(2, uuid()),
             // The category of the package's choice that covers it.
             chosen_for: uuid(),
         },

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { change, create, edit, paymentOn, vendor } from '../../testing/changes.js';
 import { syncSuite } from '../../testing/syncSuite.js';
@@ -12,6 +13,8 @@ describe('sync', () => {
         'a line': ({ id }) => create('booking_line', { booking_id: id, unit: 'lump', qty: 1, rate: 500 }),
         'a tax rate': (booking) => edit(booking, { tax_rate: 5 }),
         'a flag that is set': (booking) => edit(booking, { party_brings_kirana: true }),
+        "a package's updated price": (booking) => edit(booking, { repriced_package_id: randomUUID() }),
+        'a dish that counts under one package only': () => edit(suite.item, { package_id: randomUUID() }),
     };
     for (const [name, write] of Object.entries(FORMAT_2)) {
         it(`refuses a format 1 pull, but no push, once the account holds ${name}`, async () => {
@@ -23,6 +26,13 @@ describe('sync', () => {
             assert.deepEqual([(await pull()).status, (await pull('format=2')).status], [426, 200]);
         });
     }
+
+    it('takes an account to format 2 with a choice, whose dishes format 1 would offer to charge for', async () => {
+        const pick = create('package', { name: 'Pick' });
+        const choice = create('package_choice', { package_id: pick.id, category_id: suite.category.id, count: 2 });
+        assert.deepEqual(await suite.owner.outcomes(change(1, pick, choice)), [200]);
+        assert.equal((await pull()).status, 426);
+    });
 
     it('stays at format 1 for defaults, harmless fields and refused changes', async () => {
         const { owner, booking } = suite;
