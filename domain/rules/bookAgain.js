@@ -6,9 +6,9 @@ import { agreedPackagePrice, dishesOf, linesOf, namesOfLine, priceTerms } from '
 import { askedHeadcount, DRAFT_FIELDS, idsOf, menuOfDraft, newDraft, startingTax } from './bookingDraft.js';
 import { draftLine, menuRateOf, usualRateOf } from './bookingLines.js';
 import { atTodaysPrices, offeredDishIds } from './bookingMenu.js';
+import { customerIdOf } from './customers.js';
 
 const COPIED = [
-    'customer_id',
     'event_type',
     'start_time',
     'venue',
@@ -31,6 +31,7 @@ export function repeatDraft(records, booking, id) {
     const preset = {
         ...pick(booking, COPIED),
         ...startingTax(records, booking),
+        customer_id: customerIdOf(records, booking),
         headcount: askedHeadcount(records, booking),
         package_id: packageId,
     };
@@ -44,7 +45,7 @@ export function repeatDraft(records, booking, id) {
             draftLine({ ...line, id: derivedId('booking_line', id, line.id) }),
         ),
         copied: {
-            booking: { package_id: packageId, package_price: packagePrice, discount: booking.discount },
+            booking: { package_id: packageId, package_price: packageId && packagePrice, discount: booking.discount },
             dishes: dishesOf(records, booking).map((dish) =>
                 pick(dish, ['menu_item_id', 'price_per_plate', 'chosen_for']),
             ),

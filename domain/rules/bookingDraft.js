@@ -6,6 +6,8 @@ import { subtractMoney, sumMoney } from '../values/money.js';
 import { agreedPackagePrice, billOf, dishesOf, linesOf } from './bill.js';
 import { draftLine } from './bookingLines.js';
 import { offeredDishIds, takenOutOf, todaysPrice } from './bookingMenu.js';
+import { customerIdOf } from './customers.js';
+import { leftOutSoFar } from './occasion.js';
 import { agreedChoices, fillChoices, todaysChoices } from './packageChoices.js';
 import { currentSettings } from './settings.js';
 
@@ -97,9 +99,11 @@ export const askedHeadcount = (records, booking) =>
     booking.headcount === NO_HEADCOUNT && billOf(records, booking).basis === 'lines' ? null : booking.headcount;
 
 export function editDraft(records, booking) {
+    const customer_id = customerIdOf(records, booking);
     const opened = {
         booking: {
-            ...pick(booking, ['customer_id', ...EDITED_FIELDS]),
+            ...pick(booking, EDITED_FIELDS),
+            customer_id,
             package_price: agreedPackagePrice(records, booking),
         },
         dishes: dishesOf(records, booking).map((dish) =>
@@ -110,7 +114,7 @@ export function editDraft(records, booking) {
         lines: linesOf(records, booking).map(draftLine),
     };
     return {
-        ...newDraft(booking.id, { ...booking, headcount: askedHeadcount(records, booking) }),
+        ...newDraft(booking.id, { ...booking, customer_id, headcount: askedHeadcount(records, booking) }),
         added_ids: idsOf(opened.dishes.filter((dish) => !dish.from_package || !booking.package_id)),
         lines: opened.lines,
         opened,
@@ -118,12 +122,13 @@ export function editDraft(records, booking) {
 }
 
 /** "Add a function": another booking in the same occasion, on the same terms. */
-export const functionDraft = (booking, id) => ({
-    ...newDraft(
-        id,
-        pick(booking, ['customer_id', 'event_type', 'venue', 'tax_rate', 'tax_included', 'party_brings_kirana']),
-    ),
+export const functionDraft = (records, booking, id) => ({
+    ...newDraft(id, {
+        ...pick(booking, ['event_type', 'venue', 'tax_rate', 'tax_included', 'party_brings_kirana']),
+        customer_id: customerIdOf(records, booking),
+    }),
     joins: booking.id,
+    leave_out: leftOutSoFar(records, booking),
 });
 
 export const callDraft = (records, call, id) => ({

@@ -1,6 +1,8 @@
+import { cached } from '../values/caches.js';
 import { historyOf } from './bookingLog.js';
-import { functionsOf } from './occasion.js';
+import { functionsOf, occasionIdOf } from './occasion.js';
 import { paidOn, paymentsLike, paymentsOn, wholeAmountOf } from './payments.js';
+import { byEventTime } from './sorting.js';
 import { hasPassed, statusOf } from './status.js';
 
 // Each way for a booking to end, with the step that takes it back.
@@ -47,6 +49,39 @@ export function clashesOf(records, booking, today) {
         ...doubledPayments(records, functions, payments),
         ...(paid < 0 ? [{ kind: 'over_refunded', payment: refund, amount: -paid }] : []),
     ];
+}
+
+const endingsIn = cached((log) => log.filter(({ kind }) => Object.hasOwn(ENDINGS, kind)));
+
+// Refunds beyond what came in, and second payments on one day for one occasion.
+function oddPayments(records) {
+    const days = new Map();
+    return records.all('customer_payment').filter(({ booking_id, date, amount, voided_at }) => {
+        const booking = !voided_at && records.get('booking', booking_id);
+        if (!booking) return false;
+        const earlier = days.get(occasionIdOf(booking)) ?? [];
+        days.set(occasionIdOf(booking), [...earlier, date]);
+        return earlier.includes(date) || (amount < 0 && paidOn(records, functionsOf(records, booking)) < 0);
+    });
+}
+
+// Reading each booking's history would be slow in a large account, so one pass over each table rules out nearly all.
+function suspectsIn(records, today) {
+    const bookingOf = (row) => records.get('booking', row.booking_id);
+    const isOverruled = (ending) => bookingOf(ending)?.status !== ending.kind;
+    return new Set([
+        ...records.all('booking').filter((booking) => booking.status === 'completed' && !hasPassed(booking, today)),
+        ...endingsIn(records.all('booking_log')).filter(isOverruled).map(bookingOf),
+        ...oddPayments(records).map(bookingOf),
+    ]);
+}
+
+/** The bookings that have a clash, the latest first. One over money is listed under its payment's function. */
+export function bookingsToCheck(records, today) {
+    const placesOf = (booking) =>
+        clashesOf(records, booking, today).map(({ payment }) => records.get('booking', payment?.booking_id) ?? booking);
+    const found = [...suspectsIn(records, today)].filter(Boolean).flatMap(placesOf);
+    return [...new Set(found)].sort(byEventTime).reverse();
 }
 
 /** The day on which a booking took place, if it did: its own, or the latest past one that it was moved from. */

@@ -4,7 +4,7 @@ import { isWithin } from '../values/period.js';
 import { billOf, totalOf } from './bill.js';
 import { bookingsOf } from './customers.js';
 import { balanceOf, functionsOf, onePerOccasion } from './occasion.js';
-import { adjustmentsOn, adjustmentsWith, paymentsOn } from './payments.js';
+import { adjustmentsOn, paymentsOn } from './payments.js';
 import { ascending } from './sorting.js';
 
 const oldestFirst = ascending((entry) => entry.date);
@@ -76,12 +76,6 @@ export function customerLedger(records, customerId, period) {
         letGo: sumOf(credits, 'letGo'),
         closing: sumMoney([opening, sumOf(charges), -sumOf(credits)]),
     };
-}
-
-/** `{ tds, letGo }` that were entered together with a payment. */
-export function settledWith(records, payment) {
-    const entries = adjustmentsWith(records, payment);
-    return { tds: sumOf(entries, 'tds'), letGo: sumOf(entries, 'let_go') };
 }
 
 /** `{ taxable, cgst, sgst }` of those of these bookings that carry GST, or null if none does. */

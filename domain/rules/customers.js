@@ -1,5 +1,5 @@
 import { sumMoney } from '../values/money.js';
-import { balanceOf, onePerOccasion } from './occasion.js';
+import { balanceOf, functionsOf, onePerOccasion } from './occasion.js';
 import { byEventTime } from './sorting.js';
 import { paymentsOn } from './payments.js';
 
@@ -21,7 +21,16 @@ export function customerById(records, id) {
     return chain.slice(chain.indexOf(customer)).reduce((first, one) => (one.id < first.id ? one : first));
 }
 
-export const customerOf = (records, booking) => customerById(records, booking.customer_id);
+// One phone can give a wedding to another customer while a second adds a function, so its first booking speaks for all.
+function speakerFor(records, booking) {
+    const first = records.get('booking', booking.occasion_id);
+    return first?.occasion_id === booking.occasion_id ? first : booking;
+}
+
+/** The record that a booking was made for, which may since have been merged into another. */
+export const customerIdOf = (records, booking) => speakerFor(records, booking).customer_id;
+
+export const customerOf = (records, booking) => customerById(records, customerIdOf(records, booking));
 
 const standsAlone = (records, customer) => !customer.merged_into || customerById(records, customer.id) === customer;
 
@@ -45,11 +54,14 @@ export function allCustomers(records) {
     return peopleByList.get(all);
 }
 
-/** A customer's bookings, those of merged records too, in no order. */
-export const bookingsOf = (records, customerId) =>
-    [customerId, ...mergedInto(records, customerId).map(({ id }) => id)].flatMap((id) =>
-        records.where('booking', 'customer_id', id),
-    );
+/** The bookings of the customer that a record stands for, those of merged records too, in no order. */
+export function bookingsOf(records, recordId) {
+    const customerId = customerById(records, recordId)?.id ?? recordId;
+    return [customerId, ...mergedInto(records, customerId).map(({ id }) => id)]
+        .flatMap((id) => records.where('booking', 'customer_id', id))
+        .filter((booking) => speakerFor(records, booking).id === booking.id)
+        .flatMap((booking) => (booking.occasion_id === booking.id ? functionsOf(records, booking) : booking));
+}
 
 /** The customer who has these 10 digits as either number, other than `exceptId`. A main number comes first. */
 export function customerWithPhone(records, phone, exceptId) {

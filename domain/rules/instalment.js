@@ -1,4 +1,5 @@
 import { fieldTime } from '../records/merge.js';
+import { dayOf } from '../values/day.js';
 import { subtractMoney, sumMoney } from '../values/money.js';
 import { historyOf } from './bookingLog.js';
 import { balanceOf, functionsOf } from './occasion.js';
@@ -18,7 +19,7 @@ const agreedAt = (records, booking) =>
 
 /**
  * The occasion's next instalment as `{ on, amount }`, or null when none is open. The amount is what is still unpaid
- * of it: money entered since it was agreed counts towards it, and it is never more than the balance.
+ * of it: money that came since it was agreed counts towards it, and it is never more than the balance.
  */
 export function nextInstalmentOf(records, booking, balance = balanceOf(records, booking)) {
     const functions = functionsOf(records, booking);
@@ -26,7 +27,8 @@ export function nextInstalmentOf(records, booking, balance = balanceOf(records, 
     if (!holder) return null;
     const since = agreedAt(records, holder);
     const entries = [...paymentsOn(records, functions), ...adjustmentsOn(records, functions)];
-    const met = sumMoney(entries, (entry) => (isReceipt(entry) && entry.created_at > since ? entry.amount : 0));
+    const isSince = (entry) => entry.created_at > since && entry.date >= dayOf(new Date(since));
+    const met = sumMoney(entries, (entry) => (isReceipt(entry) && isSince(entry) ? entry.amount : 0));
     const unpaid = holder.next_due_amount === null ? balance.due : subtractMoney(holder.next_due_amount, met);
     const amount = Math.min(unpaid, balance.due);
     return amount > 0 ? { on: holder.next_due_on, amount } : null;

@@ -22,10 +22,11 @@ export const otherEnquiries = (records, booking) =>
     functionsOf(records, booking).filter((other) => other.id !== booking.id && statusOf(records, other) === 'enquiry');
 
 /** The ids of the enquiries that a payment leaves out unless asked: those that the owner has kept out of an earlier one. */
-export const leftOutSoFar = (records, booking) =>
-    statusOf(records, booking) !== 'enquiry' && functionsOf(records, booking).some((one) => hasReceipt(records, one))
-        ? otherEnquiries(records, booking).map(({ id }) => id)
-        : [];
+export function leftOutSoFar(records, booking) {
+    const functions = functionsOf(records, booking);
+    if (!functions.some((one) => hasReceipt(records, one))) return [];
+    return functions.filter((one) => statusOf(records, one) === 'enquiry').map(({ id }) => id);
+}
 
 const sumTotals = (records, bookings) => sumMoney(bookings, (booking) => totalOf(records, booking));
 

@@ -7,7 +7,7 @@ import { assignmentsOf } from './staffing.js';
 // or the status. So expenses are read through this module, which takes each wage from its assignment.
 
 /** The name that the wages category is stored with; it is shown in the owner's language. */
-export const WAGES_NAME = 'Staff wages';
+const WAGES_NAME = 'Staff wages';
 const WAGES_NAMES = [WAGES_NAME.toLowerCase(), 'कामगारांची मजुरी'];
 const WAGES_CATEGORY = { id: derivedId('expense_category', 'staff_wages'), name: WAGES_NAME };
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { clashesOf } from '@catering/domain/rules/clashes.js';
+import { bookingsToCheck, clashesOf } from '@catering/domain/rules/clashes.js';
 import { balanceOf } from '@catering/domain/rules/occasion.js';
 import { statusOf } from '@catering/domain/rules/status.js';
 import { addDays, dayOf } from '@catering/domain/values/day.js';
@@ -36,7 +36,14 @@ async function phonesWith(t, fields) {
         await b.run(second);
         await syncAll();
     }
-    return { ...family, ask, apart, kinds: () => ask(clashesOf).map(({ kind }) => kind) };
+    /** The booking's clashes, which Home points to for just as long. */
+    function kinds() {
+        const found = ask(clashesOf).map(({ kind }) => kind);
+        const listed = bookingsToCheck(a.records, TODAY).map((booking) => booking.id);
+        assert.deepEqual(listed, found.length > 0 ? [id] : []);
+        return found;
+    }
+    return { ...family, ask, apart, kinds };
 }
 
 const STEPS = {
@@ -106,7 +113,7 @@ test('two phones that together refund more than was received say by how much', a
     assert.deepEqual(kinds(), []);
 });
 
-test("a wedding stays confirmed when one phone voids its advance while another takes the next payment", async (t) => {
+test('a wedding stays confirmed when one phone voids its advance while another takes the next payment', async (t) => {
     const { a, id, ask, apart, pay, syncAll } = await phonesWith(t, {});
     const { customer_id } = a.records.get('booking', id);
     await save(a, 'booking', { occasion_id: id }, id);

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { newDraft } from '#domain/rules/bookingDraft.js';
+import { editDraft, functionDraft, newDraft } from '#domain/rules/bookingDraft.js';
 import { accountOf, allCustomers, customerOf, customerWithPhone, twinOf } from '#domain/rules/customers.js';
+import { debtsOf } from '#domain/rules/settling.js';
 import { saveBooking } from '../../frontend/app/commands/bookings.js';
 import {
     deleteCustomer,
@@ -117,4 +118,38 @@ test('a mistyped number can be left out of a merge, and a merged record’s book
     await a.run(mergeCustomers({ keepId: right, dropId: asha, keepsNumber: false }));
     assert.equal(customerWithPhone(a.records, '9100000001'), undefined);
     await assert.rejects(a.run(deleteCustomer({ id: right })), { code: 'still_linked' });
+});
+
+test("either record of a merged customer leads to all of the person's debts", async (t) => {
+    const { a, book } = await family(t);
+    const bookings = [
+        await book(a, { customer_name: 'Ramesh', customer_phone: '9200000002' }),
+        await book(a, { customer_name: 'Rameshrao', customer_phone: '9200000003' }),
+    ];
+    const [keepId, dropId] = bookings.map((id) => a.records.get('booking', id).customer_id);
+    await a.run(mergeCustomers({ keepId, dropId }));
+    for (const id of [keepId, dropId])
+        assert.deepEqual(
+            debtsOf(a.records, id).map(({ due }) => due),
+            [10000, 10000],
+        );
+});
+
+test('a function added on one phone follows its wedding to the customer that another phone gave it to', async (t) => {
+    const { a, b, asha, book, holders, syncAll } = await family(t);
+    const wedding = await book(a, { customer_name: 'Ramesh', customer_phone: '9200000002' });
+    await syncAll();
+    const booking = a.records.get('booking', wedding);
+    await a.run(saveBooking({ ...editDraft(a.records, booking), customer_id: asha }));
+    const haldi = await book(b, {
+        ...functionDraft(b.records, booking, randomUUID()),
+        event_date: '2099-05-08',
+        headcount: '50',
+        package_id: booking.package_id,
+    });
+    await syncAll();
+    assert.deepEqual(holders(wedding, haldi), onBoth(['Asha', 'Asha']));
+    const [right, wrong] = [asha, booking.customer_id].map((id) => accountOf(a.records, id));
+    assert.deepEqual([right.due, right.bookings.length, wrong.due, wrong.bookings], [15000, 3, 0, []]);
+    assert.equal(editDraft(a.records, a.records.get('booking', haldi)).customer_id, asha);
 });

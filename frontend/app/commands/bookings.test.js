@@ -121,7 +121,7 @@ test('a cancelled enquiry reopens as an enquiry, and can be deleted', async () =
 
 test('an occasion has one balance, and a payment confirms its enquiries without writing a status', async () => {
     const { phone, id, ask, run } = await book({ manual_total: '30000' });
-    const added = functionDraft(phone.records.get('booking', id), randomUUID());
+    const added = functionDraft(phone.records, phone.records.get('booking', id), randomUUID());
     const second = await run(saveBooking({ ...added, ...FILLED, manual_total: '200000' }));
     await run(recordPayment({ bookingId: id, amount: 100000 }));
     assert.deepEqual([ask(balanceOf).due, ask(balanceOf, second).due], [130000, 130000]);
@@ -183,7 +183,7 @@ test('an enquiry beside confirmed functions changes only the quotation', async (
     const addFunction = (manual_total) =>
         run(
             saveBooking({
-                ...functionDraft(phone.records.get('booking', id), randomUUID()),
+                ...functionDraft(phone.records, phone.records.get('booking', id), randomUUID()),
                 ...FILLED,
                 manual_total,
                 is_undecided: true,

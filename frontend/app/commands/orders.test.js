@@ -6,6 +6,7 @@ import { atListedPrices, repeatDifferences, repeatDraft } from '@catering/domain
 import * as drafts from '@catering/domain/rules/bookingDraft.js';
 import * as lines from '@catering/domain/rules/bookingLines.js';
 import { historyOf } from '@catering/domain/rules/bookingLog.js';
+import { customerOf } from '@catering/domain/rules/customers.js';
 import { balanceOf } from '@catering/domain/rules/occasion.js';
 import { openChoicesOf } from '@catering/domain/rules/packageChoices.js';
 import { readDraft } from '@catering/domain/rules/readDraft.js';
@@ -15,7 +16,7 @@ import { startPhone } from '../../../tests/support/phone.js';
 import { updateToTodaysPrices } from './bookingDishes.js';
 import { saveBooking } from './bookings.js';
 import { voidPayment } from './paymentCorrections.js';
-import { recordPayment } from './payments.js';
+import { recordCustomerPayment, recordPayment } from './payments.js';
 import { deleteRecord, saveRecord } from './records.js';
 
 const TODAY = '2027-05-01';
@@ -34,8 +35,7 @@ async function openShop(rows) {
         save,
         book: (typed) => save(blank(typed)),
         edit: (id, typed) => save({ ...ask(drafts.editDraft, id), ...typed }),
-        join: (id, typed) =>
-            save({ ...drafts.functionDraft(phone.records.get('booking', id), randomUUID()), ...FILLED, ...typed }),
+        join: (id, typed) => save({ ...ask(drafts.functionDraft, id, randomUUID()), ...FILLED, ...typed }),
         read: (draft) => readDraft(phone.records, draft, TODAY),
         set: (table, id, fields) => phone.run(saveRecord({ table, id, fields })),
         toggled: (draft, ...names) =>
@@ -67,6 +67,24 @@ test('an advance on a new function confirms the others, but for those left out',
     await join(wedding, { ...THALI, manual_total: '34000', advance: '50000', leave_out: [wedding], overpay: true });
     const { ahead, refundDue } = ask(balanceOf, wedding);
     assert.deepEqual([ask(statusOf, wedding), ahead, refundDue], ['enquiry', 16000, 0]);
+});
+
+test('a function that was left out stays out of later payments, wherever they are taken, until it is asked in', async () => {
+    const { phone, book, join, ask } = await openShop();
+    const wedding = await book({ ...THALI, advance: '1000' });
+    const [haldi, sangeet] = [
+        await join(wedding, { ...THALI, is_undecided: true }),
+        await join(wedding, { ...THALI, is_undecided: true }),
+    ];
+    const statuses = () => [haldi, sangeet].map((id) => ask(statusOf, id));
+    await join(haldi, { ...THALI, advance: '2000' });
+    await phone.run(recordPayment({ bookingId: wedding, amount: 3000 }));
+    await phone.run(recordCustomerPayment({ customerId: ask(customerOf, wedding).id, amount: 4000 }));
+    assert.deepEqual([statuses(), ask(balanceOf, wedding).due], [['enquiry', 'enquiry'], 110000]);
+    await phone.run(recordPayment({ bookingId: haldi, amount: 5000 }));
+    assert.deepEqual(statuses(), ['confirmed', 'enquiry']);
+    await phone.run(recordPayment({ bookingId: wedding, amount: 6000, leaveOut: [] }));
+    assert.deepEqual(statuses(), ['confirmed', 'confirmed']);
 });
 
 test('a function added to a confirmed wedding is confirmed as the others are, unless it is undecided', async () => {
@@ -259,6 +277,26 @@ test('"Book again" keeps the agreed prices and lines, and says where today diffe
     await set('package', ID.Thali, { archived: true });
     const retired = await save(again(first));
     assert.deepEqual([ask(totalOf, retired), ask(dishNamesOf, retired)], [75000, ['Dal', 'Jalebi']]);
+    assert.equal(phone.records.get('booking', retired).package_price, null);
+});
+
+test('a choice package keeps its chosen dishes through "Book again" and a price update, and follows the allowance', async () => {
+    const { phone, blank, save, toggled, read, ask, set } = await openShop();
+    const first = await save(toggled(blank({ package_id: ID.Pick }), 'Paneer', 'Kofta', 'Basundi'));
+    const mains = MENU.package_choice.find((row) => row.package_id === ID.Pick && row.category_id === ID.Mains);
+    await set('package', ID.Pick, { price_per_plate: 450 });
+    const again = () => ({ ...ask(repeatDraft, first, randomUUID()), event_date: '2027-06-01' });
+    const second = await save(again());
+    const standing = (id) => [ask(totalOf, id), ask(dishNamesOf, id), ask(openChoicesOf, id).map(({ left }) => left)];
+    const menu = ['Basundi', 'Kofta', 'Paneer', 'Rice'];
+    assert.deepEqual([standing(second), read(again()).uncharged], [[80000, menu, []], null]);
+
+    await set('package_choice', mains.id, { count: 3 });
+    assert.deepEqual(standing(second), [80000, menu, []]);
+    await phone.run(updateToTodaysPrices({ id: second }));
+    assert.deepEqual(standing(second), [90000, menu, [1]]);
+    await set('package_choice', mains.id, { count: 1 });
+    assert.equal(read(again()).uncharged.dishes.length, 1);
 });
 
 test('a booking made from a call note closes the note', async () => {

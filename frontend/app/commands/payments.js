@@ -1,7 +1,7 @@
 import Refusal from '@catering/domain/records/Refusal.js';
 import { derivedId } from '@catering/domain/records/derivedId.js';
 import { bookingsOf } from '@catering/domain/rules/customers.js';
-import { balanceOf, functionsOf, payableOn } from '@catering/domain/rules/occasion.js';
+import { balanceOf, functionsOf, leftOutSoFar, payableOn } from '@catering/domain/rules/occasion.js';
 import { paymentsLike, whyNotPaidOn } from '@catering/domain/rules/payments.js';
 import { debtsOf, isGoodwillByDefault, spreadPayment, sumOfDebts } from '@catering/domain/rules/settling.js';
 import { isPaidFor } from '@catering/domain/rules/status.js';
@@ -92,8 +92,9 @@ function writeSpread(context, { debts, among, leaveOut }, payment) {
 }
 
 /** Adds a payment to the change. It confirms the occasion's other enquiries, but for the ids in `leaveOut`. */
-export function writePayment(context, booking, { leaveOut = [], ...payment }) {
+export function writePayment(context, booking, payment) {
     const { records } = context.change;
+    const { leaveOut = leftOutSoFar(records, booking) } = payment;
     const debts = [{ booking, due: payableOn(records, booking, leaveOut) }];
     return writeSpread(context, { debts, among: functionsOf(records, booking), leaveOut }, payment);
 }

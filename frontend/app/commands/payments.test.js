@@ -54,7 +54,7 @@ for (const voided of [0, 1]) {
 test('a function stays confirmed when its payment is voided and an older one, which left it out, stands', async () => {
     const { run, ids, statuses } = await phoneWith([200000, 40000, 120000]);
     await run(recordPayment({ bookingId: ids[0], amount: 1000, leaveOut: ids }));
-    await run(voidPayment({ id: await run(recordPayment({ bookingId: ids[1], amount: 2000 })), reason }));
+    await run(voidPayment({ id: await run(recordPayment({ bookingId: ids[1], amount: 2000, leaveOut: [] })), reason }));
     assert.deepEqual(statuses(), ALL_CONFIRMED);
 });
 
@@ -169,6 +169,21 @@ test('the next instalment is raised on its day, and what is paid after it was ag
     assert.equal(ask(nextInstalmentOf).amount, 700);
     await run(clearInstalment({ bookingId }));
     assert.equal(ask(nextInstalmentOf), null);
+});
+
+test('an instalment is open again once its payment is voided, and an older payment entered late does not meet it', async () => {
+    const { run, ids, ask } = await phoneWith([confirmed(200000)]);
+    const [bookingId] = ids;
+    const advance = { bookingId, amount: 60000, date: '2027-04-10' };
+    const mistyped = await run(recordPayment(advance));
+    await run(setInstalment({ bookingId, on: '2027-05-03', amount: 50000 }));
+    await run(voidPayment({ id: mistyped, reason }));
+    await run(recordPayment(advance));
+    assert.equal(ask(nextInstalmentOf).amount, 50000);
+    const cheque = await run(recordPayment({ bookingId, amount: 49000, settle: 'tds', settled: 1000 }));
+    assert.equal(ask(nextInstalmentOf), null);
+    await run(voidPayment({ id: cheque, reason }));
+    assert.equal(ask(nextInstalmentOf).amount, 50000);
 });
 
 test("an old balance joins its number's customer, is paid first, and is no event", async () => {

@@ -1,7 +1,6 @@
-import { settledWith } from '@catering/domain/rules/customerLedger.js';
 import { accountOf, customerOf } from '@catering/domain/rules/customers.js';
 import { balanceOf, bookingReference, quotationOf } from '@catering/domain/rules/occasion.js';
-import { partsOf, sumUnvoided } from '@catering/domain/rules/payments.js';
+import { adjustmentsWith, partsOf, sumsOfAdjustments, sumUnvoided } from '@catering/domain/rules/payments.js';
 import { referenceOf } from '@catering/domain/rules/reference.js';
 import { byEventTime } from '@catering/domain/rules/sorting.js';
 import { balanceWords } from '../i18n/balanceWords.js';
@@ -53,7 +52,7 @@ function forSeveral({ records, kit: { t, format }, today, payment }, parts, rece
         value: format.money(amount),
     });
     const { due } = accountOf(records, customerOf(records, rows[0].booking)?.id);
-    const { tds, letGo } = settledWith(records, payment);
+    const { tds, letGo } = sumsOfAdjustments(adjustmentsWith(records, payment));
     const account = [
         tds > 0 && { label: t('balance.tds'), value: format.money(tds) },
         letGo > 0 && { label: t('balance.waived'), value: format.money(letGo) },

@@ -57,7 +57,7 @@ export const BOOKING_ACTIONS = {
         ['booking', 'menu_item', 'package'],
         (context, booking, ...menu) => {
             const { chance } = context;
-            const draft = { ...functionDraft(booking, chance.newId()), event_date: comingDay(chance) };
+            const draft = { ...functionDraft(context.records, booking, chance.newId()), event_date: comingDay(chance) };
             return book(context, { ...draft, is_undecided: chance.oneIn(3) }, ...menu);
         },
     ],

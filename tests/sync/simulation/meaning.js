@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { agreedPackagePrice, billOf, dishesOf } from '#domain/rules/bill.js';
-import { clashesOf } from '#domain/rules/clashes.js';
+import { bookingsToCheck, clashesOf } from '#domain/rules/clashes.js';
 import { bookingsOf, customerOf } from '#domain/rules/customers.js';
 import { duesOf } from '#domain/rules/dues.js';
-import { balanceOf } from '#domain/rules/occasion.js';
+import { balanceOf, occasionIdOf } from '#domain/rules/occasion.js';
 import { openChoicesOf } from '#domain/rules/packageChoices.js';
 import { monthFigures } from '#domain/rules/reports.js';
 import { statusOf } from '#domain/rules/status.js';
@@ -108,6 +108,12 @@ export function checkMeaning(records, ledger) {
         due += checkBalance(records, booking);
     }
     assert.equal(paise(duesOf(records, TODAY).total), due, 'the dues are wrong');
+    const occasionsOf = (bookings) => new Set(bookings.map(occasionIdOf));
+    assert.deepEqual(
+        occasionsOf(bookingsToCheck(records, TODAY)),
+        occasionsOf(records.all('booking').filter((booking) => clashesOf(records, booking, TODAY).length > 0)),
+        'Home misses a clash',
+    );
     checkWages(records);
     for (const ingredient of records.all('ingredient')) checkStock(records, ingredient);
 }

@@ -16,6 +16,7 @@ import LowStock from './LowStock.js';
 import MonthPanel from './MonthPanel.js';
 import NextEvents from './NextEvents.js';
 import QuickAdd from './QuickAdd.js';
+import ToCheck from './ToCheck.js';
 import ToCollect from './ToCollect.js';
 import Unfinished from './Unfinished.js';
 import useInterruptedPhoto from './useInterruptedPhoto.js';
@@ -51,6 +52,9 @@ export default function HomePage() {
                     { screen: 'NewExpense', icon: 'upload', title: t('expenses.add') },
                 ]}
             />
+            <BelowTheFold>
+                <ToCheck />
+            </BelowTheFold>
             <CallsDue />
             {hasBookings ? <ToCollect /> : <FirstSteps />}
             <PassedEventPrompt />

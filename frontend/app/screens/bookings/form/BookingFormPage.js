@@ -10,7 +10,7 @@ import BookingForm from './BookingForm.js';
 const STARTS = {
     bookingId: { titleKey: 'bookingForm.title.edit', open: editDraft },
     copyOf: { titleKey: 'bookingForm.title.again', open: repeatDraft },
-    functionOf: { titleKey: 'bookingForm.title.function', open: (records, booking, id) => functionDraft(booking, id) },
+    functionOf: { titleKey: 'bookingForm.title.function', open: functionDraft },
 };
 
 export default function BookingFormPage({ route: { params = {} } }) {

@@ -1,4 +1,5 @@
-import { customerById } from '@catering/domain/rules/customers.js';
+import { askedHeadcount } from '@catering/domain/rules/bookingDraft.js';
+import { customerById, customerIdOf } from '@catering/domain/rules/customers.js';
 
 // A new booking's draft is stored as booking/new/<day>/<customer>, booking/copyOf/<id> or booking/functionOf/<id>, with
 // a name of its own after that. The key tells what the form started from, where the draft does not hold it.
@@ -9,8 +10,8 @@ function startOf(records, [, start, first, second]) {
         return { params: { day: first, customerId: second }, values: { event_date: first, customer_id: second } };
     const source = records.get('booking', first);
     if (!source) return {};
-    const headcount = start === 'copyOf' ? String(source.headcount) : '';
-    return { params: { [start]: first }, values: { customer_id: source.customer_id, headcount } };
+    const headcount = start === 'copyOf' ? String(askedHeadcount(records, source) ?? '') : '';
+    return { params: { [start]: first }, values: { customer_id: customerIdOf(records, source), headcount } };
 }
 
 /** The bookings that were begun and not saved, as `{ key, name, day, plates, params }`; `params` resume the form. */
