@@ -4,9 +4,10 @@ import { LIMITS } from './limits.js';
 import { readPhone } from './phone.js';
 import { oneSpelling, plainWords } from './plainText.js';
 import { keyReaderFor } from './searchKeys.js';
-import { DOUBTFUL, LOOSE, NONE, STARTS, termScorer, WHOLE } from './searchTerm.js';
+import { DOUBTFUL, initialsOfTyped, LOOSE, NONE, STARTS, termScorer, WHOLE } from './searchTerm.js';
 
 const MOST_COST = 3;
+const ANY_INITIAL = -1;
 
 // The longer a word, the more of it may be spelt oddly and still mean one name.
 const costAllowedIn = (word) => Math.min(MOST_COST, Math.floor((word.length - 1) / 2));
@@ -48,20 +49,26 @@ function itemScorer(query, words, isLoose) {
         return cost + rank;
     }
 
-    return (allKeys) =>
-        Math.min(
-            bestScore(whole, allKeys),
-            byWord ? wordByWord(allKeys) : NONE,
-            phone ? bestScore(phone, allKeys) : NONE,
+    // A phone number may follow other words, and one loose word may stand inside another.
+    // Otherwise some word must start as the query does.
+    const initials = phone || (isLoose && !byWord) ? ANY_INITIAL : initialsOfTyped(words[0]);
+
+    return ({ texts, initials: own }) => {
+        if (!(own & initials)) return NONE;
+        return Math.min(
+            bestScore(whole, texts),
+            byWord ? wordByWord(texts) : NONE,
+            phone ? bestScore(phone, texts) : NONE,
         );
+    };
 }
 
 /** The items of the lowest cost, by rank. A doubtful beginning gives way to a whole word: Sane is not half of Saneeka. */
-function cheapest(list, scoreOf) {
+function cheapest(list, keys, scoreOf) {
     const byScore = [];
-    for (const item of list) {
-        const score = scoreOf(item);
-        if (score !== NONE) (byScore[score] ??= []).push(item);
+    for (let at = 0; at < list.length; at++) {
+        const score = scoreOf(keys[at]);
+        if (score !== NONE) (byScore[score] ??= []).push(list[at]);
     }
     const best = byScore.findIndex(Boolean);
     if (best < 0) return [];
@@ -79,11 +86,8 @@ export function searchIn(list, query, textsOf) {
     const words = plainWords(typed);
     if (words.length === 0 || /^\s*\+\s*(91?)?\s*$/.test(plainTyping(typed))) return list;
 
-    const keysOf = keyReaderFor(textsOf);
-    function matching(terms, isLoose) {
-        const scoreOf = itemScorer(typed, terms, isLoose);
-        return cheapest(list, (item) => scoreOf(keysOf(item)));
-    }
+    const keys = list.map(keyReaderFor(textsOf));
+    const matching = (terms, isLoose) => cheapest(list, keys, itemScorer(typed, terms, isLoose));
 
     let found = matching(words, false);
     // बटाट्याची भाजी is Batata Bhaji.

@@ -56,14 +56,18 @@ function aliasesOf(words) {
 
 /** `{ digits }` for a number, and for any other text `{ words, aliases, latin }`. */
 const keysOf = remembering((text) => {
-    if (/^\d+$/.test(text)) return { digits: text, words: [], aliases: [], latin: '', initials: 0, verdicts: [] };
+    if (/^\d+$/.test(text))
+        return { digits: text, words: [], aliases: [], latin: '', initials: initialsOf('0'), verdicts: [] };
     const words = wordsOf(text);
     const aliases = [...new Set(aliasesOf(words))];
     const latin = words.map(({ letters }) => latinOf(letters)).join(' ');
     return { digits: '', words, aliases, latin, initials: initialsIn([...words, ...aliases]), verdicts: [] };
 });
 
-/** `item => keys` of each of its texts. It is remembered, so it can be asked for ahead of a search. */
+/** `item => { texts, initials }`, with the keys of each text. It is remembered, so it can be asked for ahead of a search. */
 export const keyReaderFor = cached((textsOf) =>
-    remembering((item) => [textsOf(item)].flat().filter(Boolean).map(keysOf)),
+    remembering((item) => {
+        const texts = [textsOf(item)].flat().filter(Boolean).map(keysOf);
+        return { texts, initials: initialsIn(texts) };
+    }),
 );

@@ -14,6 +14,9 @@ const termOf = remembering(Symbol);
 const SHORTEST_INSIDE = 3;
 const SHORTEST_ENDING = 4;
 
+export const initialsOfTyped = (typed) =>
+    initialsOf(hasDevanagari(typed) ? spellingsOfStart(typed).firstLetters : typed[0]);
+
 /** `word => fit` (see fitOf) of what was typed, as a spelling of a saved word. */
 function fitter(typed, most) {
     if (!hasDevanagari(typed)) return ({ spellings }) => fitOf(spellings, typed, most);
@@ -42,7 +45,7 @@ export function termScorer(plain, most, slot) {
     const typed = oneSpelling(plain);
     const isNumber = /^\d+$/.test(typed);
     const fitTo = isNumber ? () => NO_FIT : fitter(typed, most);
-    const initials = initialsOf(hasDevanagari(typed) ? spellingsOfStart(typed).firstLetters : typed[0]);
+    const initials = initialsOfTyped(typed);
     const inside = most > 0 && typed.length >= SHORTEST_INSIDE && latinOf(typed);
     const term = termOf(`${typed} ${most}`);
 
