@@ -137,8 +137,9 @@ export default defineConfig([
     { ignores: [`${APP}/**`, 'domain/**'], languageOptions: { globals: globals.node } },
     { files: TESTS, languageOptions: { globals: globals.node } },
     { files: ['**/*.phone.test.js', 'frontend/tests/**'], languageOptions: { globals: globals.jest } },
+    { files: ['bench/browser/**'], languageOptions: { globals: globals.browser } },
     // The benchmark's peers are installed only when it runs.
-    { files: ['bench/peers/**'], rules: { 'import/no-unresolved': 'off' } },
+    { files: ['bench/**'], rules: { 'import/no-unresolved': 'off' } },
     // Playwright's fixtures call a `use` that is not React's.
     { files: ['tests/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
     {
