@@ -6,6 +6,7 @@ import { brotliCompressSync, constants } from 'node:zlib';
 import { expoCommand } from './lib/expo.js';
 import { sourceFiles } from './lib/files.js';
 import { FRONTEND, ROOT, runNode } from './lib/run.js';
+import { step } from './lib/step.js';
 
 const DIST = path.join(FRONTEND, 'dist');
 const STAMP = path.join(DIST, '.sources');
@@ -36,9 +37,12 @@ delete process.env.EXPO_PUBLIC_API_URL;
 
 const sources = hashOfSources();
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
-    runNode(...expoCommand(['export', '--platform', 'web'], { EXPO_NO_DOTENV: '1' }));
-    // Workbox is slow to load, and most runs build nothing.
-    await (await import('./lib/serviceWorker.js')).writeServiceWorker(DIST);
-    compressForServing();
+    const webExport = expoCommand(['export', '--platform', 'web'], { EXPO_NO_DOTENV: '1' });
+    await step('Building the web app', () => runNode(...webExport));
+    await step('Packing it for offline use', async () => {
+        // Workbox is slow to load, and most runs build nothing.
+        await (await import('./lib/serviceWorker.js')).writeServiceWorker(DIST);
+        compressForServing();
+    });
     writeFileSync(STAMP, sources);
 }

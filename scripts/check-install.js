@@ -50,7 +50,7 @@ async function mainJob(browser, url) {
 async function check(browser, folder, source) {
     mkdirSync(folder);
     writeFileSync(path.join(folder, 'package.json'), '{}');
-    runNpm(['install', '--no-audit', '--no-fund', source], { cwd: folder });
+    await runNpm(['install', '--no-audit', '--no-fund', source], { cwd: folder });
     const server = spawn(path.join(folder, 'node_modules/.bin/catering-business-manager'), {
         cwd: folder,
         env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: path.join(folder, 'data') },
@@ -70,7 +70,7 @@ async function check(browser, folder, source) {
 const scratch = mkdtempSync(path.join(tmpdir(), 'catering-install-'));
 const browser = await chromium.launch({ executablePath: findChromium() });
 try {
-    runNpm(['pack', '--silent', '--pack-destination', scratch]);
+    await runNpm(['pack', '--silent', '--pack-destination', scratch]);
     await check(browser, path.join(scratch, 'tarball'), path.join(scratch, readdirSync(scratch)[0]));
     await check(browser, path.join(scratch, 'git'), `git+${pathToFileURL(ROOT)}`);
 } finally {

@@ -15,4 +15,4 @@ if (!findChromium()) {
     );
     process.exit(1);
 }
-runNode([playwright, 'test', ...process.argv.slice(2)]);
+await runNode([playwright, 'test', ...process.argv.slice(2)]);

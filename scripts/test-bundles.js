@@ -13,7 +13,7 @@ const output = mkdtempSync(path.join(tmpdir(), 'catering-bundles-'));
 process.on('exit', () => rmSync(output, { recursive: true, force: true }));
 
 const options = ['--output-dir', output, ...(hasCompiler ? [] : ['--no-bytecode'])];
-runNode(...expoCommand(['export', '--platform', 'android', '--platform', 'ios', ...options]));
+await runNode(...expoCommand(['export', '--platform', 'android', '--platform', 'ios', ...options]));
 
 const { fileMetadata } = JSON.parse(readFileSync(path.join(output, 'metadata.json'), 'utf8'));
 for (const platform of ['android', 'ios']) {

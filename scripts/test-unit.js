@@ -9,4 +9,4 @@ const folders = words.filter((word) => !word.startsWith('-'));
 const files = (folders.length ? folders : ['.'])
     .flatMap((folder) => sourceFiles(folder))
     .filter((file) => /(?<!\.phone)\.test\.js$/.test(file));
-runNode(['--test', '--test-reporter=spec', ...flags, ...files]);
+await runNode(['--test', '--test-reporter=spec', ...flags, ...files]);
