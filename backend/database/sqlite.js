@@ -25,6 +25,19 @@ function makePrivate(file) {
     for (const part of [file, `${file}-wal`, `${file}-shm`].filter(existsSync)) chmodSync(part, 0o600);
 }
 
+// Kysely prepares each query afresh, and a statement's memory is freed only by a full garbage collection.
+// Values travel as parameters, so the texts are few.
+function reusingStatements(database) {
+    const statements = new Map();
+    return {
+        prepare: (text) => statements.get(text) ?? statements.set(text, database.prepare(text)).get(text),
+        close: () => database.close(),
+        get inTransaction() {
+            return database.inTransaction;
+        },
+    };
+}
+
 export function sqliteEngine({ dataDir, inMemory = false, mustExist = false }) {
     if (mustExist && !existsSync(sqliteFileIn(dataDir))) throw new Error(`There is no database in ${dataDir}`);
     if (!inMemory) makePrivate(sqliteFileIn(dataDir));
@@ -35,8 +48,10 @@ export function sqliteEngine({ dataDir, inMemory = false, mustExist = false }) {
     // Random ids make one long push touch more pages than the default of 1,000, which would checkpoint at every commit.
     database.pragma('wal_autocheckpoint = 10000');
     database.pragma('foreign_keys = ON');
+    // Each insert of a long push would otherwise make a temporary file, to be able to undo itself.
+    database.pragma('temp_store = MEMORY');
     return {
-        dialect: new AtomicMigrationDialect({ database }),
+        dialect: new AtomicMigrationDialect({ database: reusingStatements(database) }),
         beginSnapshot: (sql) => sql.transaction(),
         async *batchesOf(transaction, table, size) {
             let batch = [];
@@ -48,7 +63,15 @@ export function sqliteEngine({ dataDir, inMemory = false, mustExist = false }) {
             yield batch;
         },
         async purgeDeleted(sql) {
-            await raw`vacuum`.execute(sql);
+            await sql.connection().execute(async () => {
+                // Its temporary data is a copy of the whole database.
+                database.pragma('temp_store = FILE');
+                try {
+                    database.exec('vacuum');
+                } finally {
+                    database.pragma('temp_store = MEMORY');
+                }
+            });
             await raw`pragma wal_checkpoint(truncate)`.execute(sql);
         },
     };

@@ -9,16 +9,23 @@ const MOST_FIELDS = 200;
 const [QUOTE, BACKSLASH, COMMA, ...BRACKETS] = [...'"\\,[{]}'].map((sign) => sign.charCodeAt(0));
 const [OPEN_LIST, OPEN_OBJECT, CLOSE_LIST, CLOSE_OBJECT] = BRACKETS;
 
+function endOfString(text, start) {
+    for (let end = start; (end = text.indexOf('"', end + 1)) > 0;) {
+        let backslashes = 0;
+        while (text.charCodeAt(end - backslashes - 1) === BACKSLASH) backslashes++;
+        if (backslashes % 2 === 0) return end;
+    }
+    return text.length;
+}
+
 /** Counts what a JSON text holds without building it. `longestList` limits the lists that are fields of the body. */
 function checkCounts(text, longestList) {
     const open = []; // the lists and objects that the text is inside
     let [containers, values] = [0, 0];
     for (let at = 0; at < text.length; at++) {
         const sign = text.charCodeAt(at);
-        if (sign === QUOTE) {
-            for (at++; at < text.length && text.charCodeAt(at) !== QUOTE; at++)
-                if (text.charCodeAt(at) === BACKSLASH) at++;
-        } else if (sign === OPEN_LIST || sign === OPEN_OBJECT) {
+        if (sign === QUOTE) at = endOfString(text, at);
+        else if (sign === OPEN_LIST || sign === OPEN_OBJECT) {
             if (open.push({ isList: sign === OPEN_LIST, entries: 1 }) > MOST_DEPTH) throw new ApiError('bad_request');
             if (++containers > MOST_CONTAINERS) throw new ApiError('request_too_large');
         } else if (sign === CLOSE_LIST || sign === CLOSE_OBJECT) open.pop();

@@ -19,8 +19,7 @@ const addCount = (counts, key, change) => counts.set(key, (counts.get(key) ?? 0)
 
 /** Reads the keys that `known` lacks. One that the account never had stays there as undefined. */
 async function fill(known, keys, read, valueOf) {
-    const unread = [...new Set(keys)].filter((key) => !known.has(key));
-    for (const key of unread) known.set(key, undefined);
+    const unread = keys.filter((key) => !known.has(key) && known.set(key, undefined));
     for (const row of await read(unread)) known.set(row.key, valueOf(row));
 }
 
@@ -126,18 +125,17 @@ export default class WorkingSet {
     /** Writes what was kept, each record under a new stamp, and resolves to `{ first, last, addedBytes, format }`. */
     async save(lastStamp, now) {
         const rows = [];
-        let stamp = lastStamp;
+        const first = stampAfter(lastStamp, now);
         let addedBytes = 0;
         let format = 1;
         for (const [key, entry] of this.#kept) {
-            stamp = stampAfter(stamp, now);
             const body = asciiJson(entry.record);
-            rows.push([key, entry.table, stamp, entry.deletedIn, body]);
+            rows.push([key, entry.table, first + rows.length, entry.deletedIn, body]);
             addedBytes += body.length - (this.#stored.get(key)?.bytes ?? 0);
             format = Math.max(format, formatOf(entry.table, entry.record));
         }
         await this.#queries.save(rows);
         await this.#queries.addHolders([...this.#keptHolds].filter(([, change]) => change !== 0));
-        return { first: rows[0]?.[2], last: stamp, addedBytes, format };
+        return { first: rows[0]?.[2], last: rows.at(-1)?.[2] ?? lastStamp, addedBytes, format };
     }
 }
