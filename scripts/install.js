@@ -1,6 +1,6 @@
 // Does whatever a checkout still lacks of its packages, SQLite and the web app. Runs before anything is installed.
 import { spawnSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { ROOT, runNpm } from './lib/run.js';
 import { step } from './lib/step.js';
@@ -9,6 +9,8 @@ const QUIET = ['--no-audit', '--no-fund', '--no-progress', '--loglevel=error'];
 
 const readJson = (...parts) => JSON.parse(readFileSync(path.join(ROOT, ...parts), 'utf8'));
 const exists = (...parts) => existsSync(path.join(ROOT, ...parts));
+const hasFiles = (folder) => exists(folder) && readdirSync(path.join(ROOT, folder)).length > 0;
+const isUnpacked = (folder) => exists(folder, 'package.json');
 
 function checkNode() {
     const oldest = readJson('package.json').engines.node.replace('>=', '');
@@ -19,7 +21,7 @@ function checkNode() {
 
 function isInstalled([folder, { version, optional, link }]) {
     if (optional) return true;
-    return exists(folder, 'package.json') && (link || readJson(folder, 'package.json').version === version);
+    return isUnpacked(folder) && (link || readJson(folder, 'package.json').version === version);
 }
 
 async function installPackages() {
@@ -27,10 +29,11 @@ async function installPackages() {
     // npm writes node_modules/.package-lock.json last, so an install that was cut short lacks it.
     if (exists('node_modules', '.package-lock.json') && packages.every(isInstalled)) return;
     const needed = packages.filter(([, { optional }]) => !optional);
+    const having = (isThere) => needed.filter(([folder]) => isThere(folder)).length;
     await step(
         'Installing packages',
         () => runNpm(['ci', '--include=dev', '--ignore-scripts', ...QUIET]),
-        () => `${needed.filter(([folder]) => exists(folder, 'package.json')).length} of ${needed.length}`,
+        () => `${having(hasFiles)} of ${needed.length} fetched, ${having(isUnpacked)} unpacked`,
     );
 }
 
