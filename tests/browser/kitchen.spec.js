@@ -149,6 +149,8 @@ test('a dish is offered its other name and shows its photo, and one screen names
     await press(page, 'Save');
     await expect(row(page, /Shev Bhaji/).locator('img')).toBeVisible();
 
+    await page.setViewportSize({ width: 320, height: 568 });
+    await expect(button(page, 'Missing names')).toBeInViewport({ ratio: 1 });
     await press(page, 'Missing names');
     await expect(tick(page, /मसाले भात.*Masale bhat/)).toBeChecked();
     await press(page, 'Correct: Rice');

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView } from 'react-native';
+import ButtonRow from '../../../components/ButtonRow.js';
 import PillButton from '../../../components/PillButton.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords } from '../../../store/hooks.js';
 import useMissingNames from './useMissingNames.js';
 
-/** What can be done with the whole menu, on one sideways line so that the list stays in view. */
+/** What can be done with the whole menu. */
 export default function MenuActions() {
     const { t } = useLanguage();
     const navigation = useNavigation();
@@ -19,22 +19,17 @@ export default function MenuActions() {
     ];
 
     return (
-        <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            className="-mx-5 shrink-0 grow-0"
-            contentContainerClassName="gap-2 px-5"
-        >
+        <ButtonRow>
             {actions.filter(Boolean).map(({ route, ...button }) => (
                 <PillButton
                     key={route}
                     compact
                     variant="outlined"
+                    className="grow"
                     {...button}
                     onPress={() => navigation.navigate(route)}
                 />
             ))}
-        </ScrollView>
+        </ButtonRow>
     );
 }
