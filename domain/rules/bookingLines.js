@@ -28,6 +28,9 @@ export const isByMeasure = (line) => isWeighed(line) || line.unit === 'pcs';
 /** Something to eat, as more guests and transport are not. One such line is enough for an order. */
 export const isFood = (line) => !!line.menu_item_id || line.unit === 'plate' || isByMeasure(line);
 
+/** Such guests are charged on their lines, so counting them among the plates served would charge them twice. */
+export const hasGuestLines = (lines) => lines.some((line) => line.unit === 'guest');
+
 function qtyError(line) {
     if (line.qty === 0) return { code: 'line_quantity_needed' };
     if (line.qty && !isWeighed(line) && !Number.isInteger(line.qty)) return { code: 'not_whole' };

@@ -129,7 +129,7 @@ export function outcomeOf({ stage, functions, total, due, refundDue, kept }, tod
 }
 
 /** The account as a payment on this booking finds it: with its enquiries confirmed, but for the ids in `leaveOut`. */
-export function balanceOnPaying(records, booking, leaveOut = []) {
+export function balanceOnPaying(records, booking, leaveOut = leftOutSoFar(records, booking)) {
     const others = otherEnquiries(records, booking).filter(({ id }) => !leaveOut.includes(id));
     return balanceOf(records, booking, [booking.id, ...others.map(({ id }) => id)]);
 }

@@ -1,5 +1,5 @@
 import { findBookings } from './findBookings.js';
-import { occasionIdOf, onePerOccasion, otherEnquiries } from './occasion.js';
+import { leftOutSoFar, occasionIdOf, onePerOccasion, otherEnquiries } from './occasion.js';
 
 /**
  * Who may be paying, each occasion once, as `{ id, booking, functions, due? }`: those in `dues`, then the enquiries
@@ -14,7 +14,8 @@ export function payersOf(records, dues, today) {
         ...enquiries.map((booking) => ({
             id: booking.id,
             booking,
-            functions: [booking, ...otherEnquiries(records, booking)],
+            functions:
+                leftOutSoFar(records, booking).length > 0 ? [booking] : [booking, ...otherEnquiries(records, booking)],
         })),
     ];
 }

@@ -110,9 +110,11 @@ test('completing asks for the plates served, and can be undone', async ({ page, 
     const { id } = BOOKINGS.dinner;
     await seed({
         booking: [{ id, event_date: '2027-05-08', headcount: 300, manual_total: null, rate_per_plate: 450 }],
+        booking_line: [{ booking_id: id, name_en: 'Drivers', unit: 'guest', qty: 10, rate: 0 }],
     });
     await signIn(page, `/bookings/${id}`);
     await press(page, 'Mark completed');
+    await expect(dialog(page)).toContainText('Do not count guests who have a rate of their own');
     await type(page, 'Plates served', '340');
     await expect(dialog(page)).toContainText('from ₹1,35,000 to ₹1,53,000');
     await press(dialog(page), 'Mark completed');
@@ -122,12 +124,19 @@ test('completing asks for the plates served, and can be undone', async ({ page, 
     await expectFigure(page, 'Balance overdue', '₹1,35,000');
 });
 
-test('a payment that two phones entered is raised, and one of them voided', async ({ page, seed, signIn }) => {
+test('a payment that two phones entered is raised on Home, and one of them voided', async ({ page, seed, signIn }) => {
     const twice = { booking_id: BOOKINGS.dinner.id, date: TODAY, amount: 5000 };
     await seed({ customer_payment: [twice, twice] });
-    await signIn(page, `/bookings/${BOOKINGS.dinner.id}`);
+    await signIn(page);
+    await page
+        .getByRole('heading', { name: 'Please check this' })
+        .locator('xpath=following::*[@role="button"][1]')
+        .click();
     await press(page, 'Void one');
     await press(dialog(page), 'Void entry');
     await expectFigure(page, 'Balance due', '₹10,000');
-    await expect(page.getByText('Please check this')).toHaveCount(0);
+    await expect(shown(page, 'Please check this')).toBeHidden();
+    await page.goBack();
+    await expect(shown(page, 'Total to collect')).toBeVisible();
+    await expect(shown(page, 'Please check this')).toBeHidden();
 });

@@ -32,7 +32,7 @@ async function backupsIn(folder) {
 }
 
 /** Makes a backup unless the last day has one, and then removes those that are too old. */
-export async function renewBackups({ sql }, settings) {
+async function renewBackups({ sql }, settings) {
     const backups = await backupsIn(folderOf(settings));
     if (!backups.some(({ age }) => age >= 0 && age < millisecondsInDay)) await copyToBackups(settings);
     await removeScratchFolders(folderOf(settings), Date.now() - millisecondsInDay);

@@ -4,7 +4,8 @@ import { test } from 'node:test';
 import { storyOf } from '@catering/domain/rules/bookingLog.js';
 import { duesOf } from '@catering/domain/rules/dues.js';
 import { nextInstalmentOf } from '@catering/domain/rules/instalment.js';
-import { balanceOf } from '@catering/domain/rules/occasion.js';
+import { balanceOf, payableOn } from '@catering/domain/rules/occasion.js';
+import { payersOf } from '@catering/domain/rules/payers.js';
 import { insightsOf, monthFigures } from '@catering/domain/rules/reports.js';
 import { phoneWith, TODAY } from '../../../tests/support/weddings.js';
 import { settleBalance, voidAdjustment } from './adjustments.js';
@@ -56,6 +57,20 @@ test('a function stays confirmed when its payment is voided and an older one, wh
     await run(recordPayment({ bookingId: ids[0], amount: 1000, leaveOut: ids }));
     await run(voidPayment({ id: await run(recordPayment({ bookingId: ids[1], amount: 2000, leaveOut: [] })), reason }));
     assert.deepEqual(statuses(), ALL_CONFIRMED);
+});
+
+test('a wedding is one payer, for the amount that its payment form will ask', async () => {
+    const { phone, run, ids, ask } = await phoneWith([34000, 204000, 80000]);
+    const payers = () =>
+        payersOf(phone.records, duesOf(phone.records, TODAY), TODAY).map(({ id, functions }) => [
+            functions.length,
+            ask(payableOn, id),
+        ]);
+    assert.deepEqual(payers(), [[3, 318000]]);
+    await run(recordPayment({ bookingId: ids[0], amount: 30000, leaveOut: ids }));
+    assert.deepEqual(payers(), [[1, 4000]]);
+    await run(recordPayment({ bookingId: ids[0], amount: 4000 }));
+    assert.deepEqual(payers(), [[1, 204000]]);
 });
 
 test('no payment, refund or correction can be dated after today', async () => {

@@ -64,6 +64,7 @@ export default {
     'detail.platesServed': 'Plates served',
     'detail.servedHint': 'Agreed: {{agreed, number}}. The higher count is charged.',
     'detail.servedUnderFixedTotal': 'Agreed: {{agreed, number}}, for a fixed total.',
+    'detail.servedWithoutLines': 'Do not count guests who have a rate of their own, such as children.',
     'detail.servedTotalStays': 'The bill stays at {{total, money}}.',
     'detail.servedTotalChanges': 'The bill goes from {{from, money}} to {{to, money}}.',
     'detail.scope.label': 'Which functions?',

@@ -63,6 +63,7 @@ export default {
     'detail.platesServed': 'प्रत्यक्ष झालेली ताटे',
     'detail.servedHint': 'ठरलेली ताटे: {{agreed, number}}. जी संख्या जास्त, तिचे बिल होते.',
     'detail.servedUnderFixedTotal': 'ठरलेली ताटे: {{agreed, number}}. एकूण रक्कम उक्ती ठरली आहे.',
+    'detail.servedWithoutLines': 'ज्यांचा दर वेगळा ठरला आहे (उदा. लहान मुले), त्यांची ताटे यात धरू नका.',
     'detail.servedTotalStays': 'बिल {{total, money}} हेच राहील.',
     'detail.servedTotalChanges': 'बिल {{from, money}} ऐवजी {{to, money}} होईल.',
     'detail.scope.label': 'कोणते कार्यक्रम?',

@@ -30,7 +30,7 @@ export default function BookingFormPage({ route: { params = {} } }) {
         );
     }
     const booking = records.get('booking', params[start]);
-    if (!booking) return <MissingPage />;
+    if (!booking || booking.old_balance) return <MissingPage />;
     const { titleKey, open } = STARTS[start];
     return form(`booking/${start}/${booking.id}`, t(titleKey), (id) => open(records, booking, id));
 }

@@ -1,3 +1,4 @@
+import { hasGuestLines } from '@catering/domain/rules/bookingLines.js';
 import { earlierVenues } from '@catering/domain/rules/schedule.js';
 import { searchIn } from '@catering/domain/values/search.js';
 import { useMemo, useState } from 'react';
@@ -23,8 +24,9 @@ export default function EventPanel({ form, draft, reading }) {
     const functionName = { name: 'function_name', as: OfferedField, label: t('bookingForm.functionName') };
     const notes = { name: 'notes', label: t('bookingForm.notes'), multiline: true };
     const isServed = booking?.status === 'completed' || !!draft.opened?.booking.plates_served;
-    const count = (name, label) => (
-        <FormField form={form} name={name} label={label} onBlur={form.checkOnLeaving(name)} />
+    const servedHint = hasGuestLines(draft.lines) ? t('detail.servedWithoutLines') : null;
+    const count = (name, label, hint) => (
+        <FormField form={form} name={name} label={label} hint={hint} onBlur={form.checkOnLeaving(name)} />
     );
 
     return (
@@ -38,7 +40,7 @@ export default function EventPanel({ form, draft, reading }) {
             )}
             <EventDay form={form} draft={draft} />
             {!reading.isParcel && count('headcount', t('bookingForm.headcount'))}
-            {!reading.isParcel && isServed && count('plates_served', t('bookingForm.platesServed'))}
+            {!reading.isParcel && isServed && count('plates_served', t('bookingForm.platesServed'), servedHint)}
             <TotalChange reading={reading} />
             <FormField
                 form={form}

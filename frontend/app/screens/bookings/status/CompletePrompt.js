@@ -1,5 +1,6 @@
 import { TABLES } from '@catering/domain/records/tables.js';
-import { billOf } from '@catering/domain/rules/bill.js';
+import { billOf, linesOf } from '@catering/domain/rules/bill.js';
+import { hasGuestLines } from '@catering/domain/rules/bookingLines.js';
 import { balanceOf } from '@catering/domain/rules/occasion.js';
 import { usesStockByDefault } from '@catering/domain/rules/requirements.js';
 import { paidAssignments } from '@catering/domain/rules/wages.js';
@@ -33,7 +34,12 @@ export default function CompletePrompt({ booking, onClose }) {
     const records = useRecords().patched(new Map([['booking', new Map([[booking.id, completed]])]]));
     const [before, after] = [booking, completed].map((one) => billOf(records, one));
     const paidCrew = paidAssignments(records, completed);
-    const hint = before.basis === 'manual' ? 'detail.servedUnderFixedTotal' : 'detail.servedHint';
+    const hints = [
+        t(before.basis === 'manual' ? 'detail.servedUnderFixedTotal' : 'detail.servedHint', {
+            agreed: booking.headcount,
+        }),
+        hasGuestLines(linesOf(records, booking)) && t('detail.servedWithoutLines'),
+    ];
 
     return (
         <FormPrompt
@@ -47,7 +53,7 @@ export default function CompletePrompt({ booking, onClose }) {
                     form={form}
                     name="plates_served"
                     label={t('detail.platesServed')}
-                    hint={t(hint, { agreed: booking.headcount })}
+                    hint={hints.filter(Boolean).join(' ')}
                 />
             )}
             <Words variant="strong" tone="brand">
