@@ -36,16 +36,18 @@ function writesFor(table, row, theirs) {
     // A deleted record is made deleted: made live, it would bring back whatever it links to.
     const filled = [...names, ...(theirs ? [] : ['deleted_at'])].filter((name) => row[name] !== null);
     const edited = names.filter((name) => row.stamps?.[name] && isNews(name));
+    // A value older than its record came with another phone's creation of it, and only as such beats a blank number.
+    const required = names.filter((name) => TABLES[table]?.fields[name]?.required);
     const wasDeleted = row.deleted_at || row.stamps?.deleted_at || theirs?.deleted_at;
     const standingAt = fieldTime(row, 'deleted_at');
     const isStandingNews = wasDeleted && (!theirs || standingAt > fieldTime(theirs, 'deleted_at'));
     return {
         creation: theirs?.created_at === row.created_at ? [] : [write(row.created_at, filled)],
         edits: [...new Set(edited.map((name) => fieldTime(row, name)))].map((time) =>
-            write(
-                time,
-                edited.filter((name) => fieldTime(row, name) === time),
-            ),
+            write(time, [
+                ...edited.filter((name) => fieldTime(row, name) === time),
+                ...(time < row.created_at ? required : []),
+            ]),
         ),
         standing: isStandingNews ? [write(standingAt, ['deleted_at'])] : [],
     };

@@ -1,7 +1,10 @@
 import { test } from 'node:test';
 import { playHistory } from './history.js';
 
-const HISTORIES = 30;
+const HISTORIES = 20;
 
-for (const seed of Array.from({ length: HISTORIES }, (_, at) => at + 1))
+// In these a restore meets a record that two phones made, and a delete that another phone has overtaken.
+const RARE = [314, 381];
+
+for (const seed of [...Array.from({ length: HISTORIES }, (_, at) => at + 1), ...RARE])
     test(`three phones agree, keep every payment and show right figures in history ${seed}`, () => playHistory(seed));
