@@ -16,6 +16,15 @@ const CHAT = `Sahyadri Caterers - Menu
 १) श्रीखंड - ₹६०/-
 २) Basundi ₹400/kg`;
 
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+async function paste(page, text) {
+    await page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
+    await field(page, 'List of dishes').press('ControlOrMeta+A');
+    await field(page, 'List of dishes').press('ControlOrMeta+V');
+    await expect(field(page, 'List of dishes')).toHaveValue(text);
+}
+
 test('a pasted list is read offline, asks about what is in doubt, and saves each dish once', async ({
     page,
     context,
@@ -26,7 +35,7 @@ test('a pasted list is read offline, asks about what is in doubt, and saves each
     await press(page, 'Read list');
     await expect(page.getByText('There is no dish here')).toBeVisible();
     await context.setOffline(true);
-    await field(page, 'List of dishes').fill(CHAT);
+    await paste(page, CHAT);
     await press(page, 'Read list');
     await expect(page.getByText('Line 11: the price is not for a plate')).toBeVisible();
     await press(page, 'Correct: २) Basundi ₹400/kg');
@@ -68,10 +77,10 @@ test('1,000 pasted dishes are saved, and a list past the limit is refused', asyn
             ...Array.from({ length: count }, (_, at) => `Group ${at % 25}\tDish ${at}\t${at + 1}`),
         ].join('\n');
     await signIn(page, '/menu/paste');
-    await field(page, 'List of dishes').fill(cells(1501));
+    await paste(page, cells(1501));
     await press(page, 'Read list');
     await expect(page.getByText('Paste up to 1,500 dishes at a time')).toBeVisible();
-    await field(page, 'List of dishes').fill(cells(1000));
+    await paste(page, cells(1000));
     await press(page, 'Read list');
     await press(page, 'Save 1,000 dishes');
     await expect.poll(async () => (await stored()).menu_item?.length).toBe(1000);

@@ -15,7 +15,8 @@ export const hasDevanagariLetter = ({ text }) => /[\u0904-\u0939]/.test(text);
 const isWord = (word) => hasDevanagariLetter(word) && !/[\d०-९]/.test(word.text);
 const isSureWord = (word) => isWord(word) && word.confidence > SURE_DEVANAGARI;
 const isLikelyWord = (word) => isWord(word) && word.confidence > 0.6;
-const isEnglish = ({ text, confidence }) => /[a-z]{4}/i.test(text) && confidence > SURE_LATIN;
+const hasEnglishWords = (text) => /[a-z]{4}|[a-z]{3} [a-z]{3}/i.test(text);
+const isEnglish = ({ text, confidence }) => hasEnglishWords(text) && confidence > SURE_LATIN;
 
 function joined(words) {
     const length = sum(words, ({ text }) => text.length) || 1;
@@ -70,7 +71,7 @@ export async function readLine(picture, line, devanagari, marathiPage) {
     let latin;
     if (!line.ink.hangs) {
         latin = await readLatin(picture, line);
-        const hasWords = /[a-z]{4}/i.test(latin.text);
+        const hasWords = hasEnglishWords(latin.text);
         const enough = marathiPage ? (hasWords ? CERTAIN_LATIN : 1) : hasWords ? 0.75 : SURE_LATIN;
         if (latin.confidence > enough) return latin;
     }
