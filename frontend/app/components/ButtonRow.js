@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { Box } from './elements';
 
 /** Buttons side by side that wrap when they do not fit. Give each `className="grow"` to fill the line. */
 export default function ButtonRow({ children }) {
-    return <View className="flex-row flex-wrap items-center gap-2">{children}</View>;
+    return <Box className="flex-row flex-wrap items-center gap-2">{children}</Box>;
 }

@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { Box } from './elements';
 import Glyph from './Glyph.js';
 import Tappable from './Tappable.js';
 import Words from './Words.js';
@@ -34,13 +35,9 @@ export default function ChipRow({
         );
     });
     const group = (
-        <View
-            role={GROUP_ROLES[role]}
-            aria-label={label}
-            className={`flex-row gap-2 ${scrolls ? 'px-5' : 'flex-wrap'}`}
-        >
+        <Box role={GROUP_ROLES[role]} aria-label={label} className={`flex-row gap-2 ${scrolls ? 'px-5' : 'flex-wrap'}`}>
             {chips}
-        </View>
+        </Box>
     );
 
     if (!scrolls) return group;

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from './elements';
 import Glyph from './Glyph.js';
 import PillButton from './PillButton.js';
 import Words from './Words.js';
@@ -10,10 +10,10 @@ export default function EmptyState({
     action = null, // PillButton props
 }) {
     return (
-        <View className="items-center gap-2 px-2 py-8">
-            <View className="h-16 w-16 items-center justify-center rounded-full bg-tint">
+        <Box className="items-center gap-2 px-2 py-8">
+            <Box className="h-16 w-16 items-center justify-center rounded-full bg-tint">
                 <Glyph name={icon} size={28} />
-            </View>
+            </Box>
             <Words variant="heading" className="text-center">
                 {title}
             </Words>
@@ -23,6 +23,6 @@ export default function EmptyState({
                 </Words>
             )}
             {action && <PillButton icon="plus" className="mt-2" {...action} />}
-        </View>
+        </Box>
     );
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from './elements';
 import Words from './Words.js';
 
 const WEIGHTS = {
@@ -15,13 +15,13 @@ export default function FactRow({
     tone = 'ink',
 }) {
     return (
-        <View className="flex-row flex-wrap items-center justify-end gap-x-3">
+        <Box className="flex-row flex-wrap items-center justify-end gap-x-3">
             <Words variant={WEIGHTS[weight].label} tone={tone} className="grow basis-28">
                 {label}
             </Words>
             <Words variant={WEIGHTS[weight].value} tone={tone} className="text-right">
                 {value}
             </Words>
-        </View>
+        </Box>
     );
 }

@@ -1,6 +1,6 @@
 import Octicons from '@expo/vector-icons/Octicons';
-import { Text } from 'react-native';
 import { usePalette } from '../theme/palette.js';
+import { TextBox } from './elements';
 
 // One plain Text: a screen has dozens of icons, and the library's component checks its font each time. Shell loads it once.
 export default function Glyph({
@@ -11,8 +11,8 @@ export default function Glyph({
     const { colors } = usePalette();
     const look = { fontFamily: Octicons.getFontFamily(), fontSize: size, color: colors[tone] };
     return (
-        <Text cssInterop={false} aria-hidden selectable={false} allowFontScaling={false} style={look}>
+        <TextBox cssInterop={false} aria-hidden selectable={false} allowFontScaling={false} style={look}>
             {String.fromCodePoint(Octicons.glyphMap[name])}
-        </Text>
+        </TextBox>
     );
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from './elements';
 import Words from './Words.js';
 
 /** Stands above a run of cards. */
@@ -7,7 +7,7 @@ export default function ListHeading({
     detail = null, // a count or a sum, at the line's end
 }) {
     return (
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Box className="flex-row flex-wrap items-center justify-between gap-x-3">
             <Words role="heading" variant="heading" tone="brand">
                 {title}
             </Words>
@@ -16,6 +16,6 @@ export default function ListHeading({
                     {detail}
                 </Words>
             )}
-        </View>
+        </Box>
     );
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from './elements';
 import Glyph from './Glyph.js';
 import Tappable from './Tappable.js';
 import Words from './Words.js';
@@ -17,7 +17,7 @@ export default function ListRow({
     children = null, // badges and the like, below the detail
 }) {
     const isCheckbox = checked !== undefined;
-    const Body = onPress ? Tappable : View;
+    const Body = onPress ? Tappable : Box;
     const pressProps = onPress && { onPress, ...(isCheckbox && { role: 'checkbox', 'aria-checked': checked }) };
 
     const ground = `border-b border-tint ${tinted ? 'bg-tint' : 'bg-surface'}`;
@@ -25,7 +25,7 @@ export default function ListRow({
     // Rows come by the dozen, so a part has a box of its own only when it holds more than one thing.
     const name = (layout) =>
         detail || children ? (
-            <View className={layout}>
+            <Box className={layout}>
                 <Words variant="strong">{title}</Words>
                 {!!detail && (
                     <Words variant="small" tone="muted">
@@ -33,7 +33,7 @@ export default function ListRow({
                     </Words>
                 )}
                 {children}
-            </View>
+            </Box>
         ) : (
             <Words variant="strong" className={layout}>
                 {title}
@@ -54,28 +54,28 @@ export default function ListRow({
             {value === null ? (
                 name('min-w-0 flex-1')
             ) : (
-                <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
+                <Box className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
                     {name('min-w-0 shrink grow basis-28')}
                     {valueDetail ? (
-                        <View className="max-w-full items-end">
+                        <Box className="max-w-full items-end">
                             {figure}
                             <Words variant="small" tone="muted">
                                 {valueDetail}
                             </Words>
-                        </View>
+                        </Box>
                     ) : (
                         figure
                     )}
-                </View>
+                </Box>
             )}
             {onPress && !isCheckbox && !action && value === null && <Glyph name="chevron-right" tone="muted" />}
         </Body>
     );
     if (!action) return body;
     return (
-        <View className={`flex-row items-center pr-2 ${ground}`}>
+        <Box className={`flex-row items-center pr-2 ${ground}`}>
             {body}
             {action}
-        </View>
+        </Box>
     );
 }

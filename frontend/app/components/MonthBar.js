@@ -1,6 +1,6 @@
 import { addMonths, monthOf } from '@catering/domain/values/day.js';
-import { View } from 'react-native';
 import { useLanguage } from '../i18n/useLanguage.js';
+import { Box } from './elements';
 import PillButton from './PillButton.js';
 import RoundButton from './RoundButton.js';
 import Words from './Words.js';
@@ -14,11 +14,11 @@ export default function MonthBar({
 }) {
     const { t, format } = useLanguage();
     return (
-        <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <Box className="flex-row flex-wrap items-center justify-end gap-2">
             <Words role="heading" aria-live="polite" variant="heading" tone="brand" className="grow">
                 {format.month(month)}
             </Words>
-            <View className="flex-row items-center gap-1.5">
+            <Box className="flex-row items-center gap-1.5">
                 <RoundButton
                     icon="chevron-left"
                     label={t('common.previousMonth')}
@@ -35,7 +35,7 @@ export default function MonthBar({
                     label={t('common.nextMonth')}
                     onPress={() => onChange(addMonths(month, 1))}
                 />
-            </View>
-        </View>
+            </Box>
+        </Box>
     );
 }

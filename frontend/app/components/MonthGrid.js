@@ -1,7 +1,7 @@
 import { monthGrid } from '@catering/domain/values/day.js';
-import { View } from 'react-native';
 import { useLanguage } from '../i18n/useLanguage.js';
 import { STATUS_LOOKS } from '../theme/tones.js';
+import { Box } from './elements';
 import Glyph from './Glyph.js';
 import Tappable from './Tappable.js';
 import Words from './Words.js';
@@ -22,16 +22,16 @@ export default function MonthGrid({
 }) {
     const { format } = useLanguage();
     return (
-        <View className="rounded-xl bg-surface py-2">
-            <View aria-hidden className="flex-row pb-1">
+        <Box className="rounded-xl bg-surface py-2">
+            <Box aria-hidden className="flex-row pb-1">
                 {WEEKDAYS.map((weekday) => (
                     <Words key={weekday} variant="label" tone="muted" className="flex-1 text-center">
                         {format.weekday(weekday)}
                     </Words>
                 ))}
-            </View>
+            </Box>
             {monthGrid(month).map((week, row) => (
-                <View key={row} className="flex-row">
+                <Box key={row} className="flex-row">
                     {week.map((day, column) =>
                         day ? (
                             <DayCell
@@ -44,12 +44,12 @@ export default function MonthGrid({
                                 onChoose={onChoose}
                             />
                         ) : (
-                            <View key={column} className="flex-1 border-2 border-transparent" />
+                            <Box key={column} className="flex-1 border-2 border-transparent" />
                         ),
                     )}
-                </View>
+                </Box>
             ))}
-        </View>
+        </Box>
     );
 }
 
@@ -81,10 +81,10 @@ function DayCell({ day, isToday, isChosen, statuses = [], plates = 0, onChoose }
         >
             {plates > 0 ? (
                 <>
-                    <View className="flex-row items-center gap-px">
+                    <Box className="flex-row items-center gap-px">
                         {date}
-                        <View>{marks(9)}</View>
-                    </View>
+                        <Box>{marks(9)}</Box>
+                    </Box>
                     <Words
                         variant="tiny"
 
@@ -98,7 +98,7 @@ function DayCell({ day, isToday, isChosen, statuses = [], plates = 0, onChoose }
             ) : (
                 <>
                     {date}
-                    {isBusy && <View className="h-4 flex-row items-center gap-px">{marks(12)}</View>}
+                    {isBusy && <Box className="h-4 flex-row items-center gap-px">{marks(12)}</Box>}
                 </>
             )}
         </Tappable>

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { SOFT_GROUNDS } from '../theme/tones.js';
+import { Box } from './elements';
 import Glyph from './Glyph.js';
 import Words from './Words.js';
 
@@ -14,21 +14,21 @@ export default function Notice({
     children = null,
 }) {
     return (
-        <View role={tone === 'danger' ? 'alert' : undefined} className={`gap-2 rounded-lg p-3 ${SOFT_GROUNDS[tone]}`}>
-            <View className="flex-row gap-2">
-                <View className="pt-1">
+        <Box role={tone === 'danger' ? 'alert' : undefined} className={`gap-2 rounded-lg p-3 ${SOFT_GROUNDS[tone]}`}>
+            <Box className="flex-row gap-2">
+                <Box className="pt-1">
                     <Glyph name={icon} tone={tone} size={18} />
-                </View>
-                <View className="flex-1">
+                </Box>
+                <Box className="flex-1">
                     {title && (
                         <Words variant="strong" tone={tone}>
                             {title}
                         </Words>
                     )}
                     <Words>{text}</Words>
-                </View>
-            </View>
+                </Box>
+            </Box>
             {children}
-        </View>
+        </Box>
     );
 }

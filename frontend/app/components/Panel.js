@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { usePalette } from '../theme/palette.js';
+import { Box } from './elements';
 import Glyph from './Glyph.js';
 import Tappable from './Tappable.js';
 import Words from './Words.js';
@@ -27,21 +27,21 @@ export default function Panel({
     const headingBox = 'min-h-12 flex-1 flex-row items-center gap-2 px-4 py-1.5';
 
     return (
-        <View style={shadow} className="overflow-hidden rounded-xl bg-surface">
+        <Box style={shadow} className="overflow-hidden rounded-xl bg-surface">
             {title && (
-                <View className="flex-row items-center bg-tint">
+                <Box className="flex-row items-center bg-tint">
                     {folds ? (
                         <Tappable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} className={headingBox}>
                             {heading}
                             <Glyph name={isOpen ? 'chevron-up' : 'chevron-down'} />
                         </Tappable>
                     ) : (
-                        <View className={headingBox}>{heading}</View>
+                        <Box className={headingBox}>{heading}</Box>
                     )}
-                    {action && <View className="flex-row items-center pr-2">{action}</View>}
-                </View>
+                    {action && <Box className="flex-row items-center pr-2">{action}</Box>}
+                </Box>
             )}
-            {isOpen && (flush ? children : <View className="gap-3 p-4">{children}</View>)}
-        </View>
+            {isOpen && (flush ? children : <Box className="gap-3 p-4">{children}</Box>)}
+        </Box>
     );
 }

@@ -1,9 +1,9 @@
-import { View } from 'react-native';
+import { Box } from './elements';
 
 export default function SheetHandle() {
     return (
-        <View className="items-center rounded-t-2xl bg-tint py-2">
-            <View className="h-1 w-10 rounded-full bg-outline" />
-        </View>
+        <Box className="items-center rounded-t-2xl bg-tint py-2">
+            <Box className="h-1 w-10 rounded-full bg-outline" />
+        </Box>
     );
 }

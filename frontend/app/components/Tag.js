@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { SOFT_GROUNDS } from '../theme/tones.js';
+import { Box } from './elements';
 import Glyph from './Glyph.js';
 import Words from './Words.js';
 
@@ -9,13 +9,13 @@ export default function Tag({
     icon = null, // an Octicons name
 }) {
     return (
-        <View
+        <Box
             className={`max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-0.5 ${SOFT_GROUNDS[tone]}`}
         >
             {icon && <Glyph name={icon} tone={tone} size={14} />}
             <Words variant="label" tone={tone}>
                 {title}
             </Words>
-        </View>
+        </Box>
     );
 }

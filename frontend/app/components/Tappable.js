@@ -1,8 +1,8 @@
-import { Pressable } from 'react-native';
+import { PressBox } from './elements';
 
 export default function Tappable({ role = 'button', className = '', disabled = false, ...pressableProps }) {
     return (
-        <Pressable
+        <PressBox
             role={role}
             disabled={disabled}
             className={`min-h-11 min-w-11 active:opacity-60 ${disabled ? 'opacity-50' : 'opacity-100'} ${className}`}

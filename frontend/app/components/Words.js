@@ -1,6 +1,6 @@
 import { standardText } from '@catering/domain/values/standardText.js';
-import { Text } from 'react-native';
 import { TEXT_TONES } from '../theme/tones.js';
+import { TextBox } from './elements';
 
 const VARIANTS = {
     hero: 'font-heavy text-hero',
@@ -24,12 +24,12 @@ export default function Words({
 }) {
     const level = textProps.role === 'heading' ? 2 : undefined;
     return (
-        <Text
+        <TextBox
             aria-level={level}
             className={`shrink ${VARIANTS[variant]} ${TEXT_TONES[tone]} ${className}`}
             {...textProps}
         >
             {Array.isArray(children) ? children.map(standard) : standard(children)}
-        </Text>
+        </TextBox>
     );
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from '../components/elements';
 import Glyph from '../components/Glyph.js';
 import { useIsKeyboardOpen } from '../components/keyboard';
 import Tappable from '../components/Tappable.js';
@@ -11,11 +11,11 @@ export default function TabBar({ state, navigation: { navigate }, insets }) {
     const isTyping = useIsKeyboardOpen();
     if (isTyping) return null;
     return (
-        <View role="tablist" className="flex-row bg-bar" style={{ paddingBottom: insets.bottom }}>
+        <Box role="tablist" className="flex-row bg-bar" style={{ paddingBottom: insets.bottom }}>
             {TABS.map((tab, index) => (
                 <TabButton key={tab.name} tab={tab} isCurrent={index === state.index} onOpen={navigate} />
             ))}
-        </View>
+        </Box>
     );
 }
 
@@ -29,9 +29,9 @@ function TabButton({ tab, isCurrent, onOpen }) {
             onPress={() => onOpen(tab.name)}
             className="shrink grow basis-14 items-center gap-0.5 pb-1.5 pt-2"
         >
-            <View className={`h-8 w-14 items-center justify-center rounded-2xl ${isCurrent ? 'bg-onBar' : 'bg-bar'}`}>
+            <Box className={`h-8 w-14 items-center justify-center rounded-2xl ${isCurrent ? 'bg-onBar' : 'bg-bar'}`}>
                 <Glyph name={tab.icon} size={24} tone={isCurrent ? 'bar' : 'onBar'} />
-            </View>
+            </Box>
             <Words variant="tiny" tone="onBar" className="text-center">
                 {t(tab.titleKey)}
             </Words>

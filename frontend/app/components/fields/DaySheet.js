@@ -1,8 +1,9 @@
 import { addMonths, monthOf } from '@catering/domain/values/day.js';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import ButtonRow from '../ButtonRow.js';
+import { Box } from '../elements';
 import MonthBar from '../MonthBar.js';
 import MonthGrid from '../MonthGrid.js';
 import PillButton from '../PillButton.js';
@@ -33,9 +34,9 @@ export default function DaySheet({
     return (
         <Sheet title={title} onClose={onClose}>
             <ScrollView contentContainerClassName="gap-3 px-1.5 py-4">
-                <View className="px-3">
+                <Box className="px-3">
                     <MonthBar month={month} today={today} onChange={setMonth} onToday={() => onChoose(today)} />
-                </View>
+                </Box>
                 <MonthGrid month={month} today={today} chosen={value} onChoose={onChoose} statusesOn={statusesOn} />
                 <ButtonRow>
                     {yearButton(t('common.previousYear'), -12)}

@@ -1,10 +1,10 @@
-import { View } from 'react-native';
+import { Box } from '../elements';
 import Words from '../Words.js';
 
 /** The label above a field and its error, or else its hint, below. */
 export default function FieldFrame({ label = null, error = null, hint = null, children }) {
     return (
-        <View className="gap-1">
+        <Box className="gap-1">
             {label && (
                 <Words variant="label" tone="brand" className="px-1">
                     {label}
@@ -22,6 +22,6 @@ export default function FieldFrame({ label = null, error = null, hint = null, ch
                     {error || hint}
                 </Words>
             )}
-        </View>
+        </Box>
     );
 }

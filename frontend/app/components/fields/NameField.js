@@ -1,8 +1,8 @@
 import { otherName } from '@catering/domain/values/food/otherName.js';
 import { hasDevanagari } from '@catering/domain/values/plainText.js';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useLanguage } from '../../i18n/useLanguage.js';
+import { Box } from '../elements';
 import PillButton from '../PillButton.js';
 import TextField from './TextField.js';
 
@@ -27,7 +27,7 @@ export default function NameField({
     }
 
     return (
-        <View className="gap-2">
+        <Box className="gap-2">
             <TextField value={value} onChange={onChange} {...fieldProps} />
             {!!offer && offer !== value && (
                 <PillButton
@@ -39,6 +39,6 @@ export default function NameField({
                     className="self-start"
                 />
             )}
-        </View>
+        </Box>
     );
 }

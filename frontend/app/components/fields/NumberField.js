@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { useLanguage } from '../../i18n/useLanguage.js';
+import { Box } from '../elements';
 import Words from '../Words.js';
 import DigitsField from './DigitsField.js';
 
@@ -17,9 +17,9 @@ export default function NumberField({
             lead={prefix && <Words tone="muted">{format.currency(prefix)}</Words>}
             trail={
                 suffix && (
-                    <View className="pr-4">
+                    <Box className="pr-4">
                         <Words tone="muted">{suffix}</Words>
-                    </View>
+                    </Box>
                 )
             }
             {...fieldProps}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useLanguage } from '../../i18n/useLanguage.js';
+import { Box } from '../elements';
 import Glyph from '../Glyph.js';
 import RoundButton from '../RoundButton.js';
 import Tappable from '../Tappable.js';
@@ -23,7 +23,7 @@ export default function OpenerField({
 
     return (
         <FieldFrame label={label} error={error} hint={hint}>
-            <View
+            <Box
                 className={`flex-row items-center rounded-3xl bg-surface ${error ? 'border-2 border-danger' : 'border border-outline p-px'}`}
             >
                 <Tappable
@@ -37,7 +37,7 @@ export default function OpenerField({
                 {onClear && !!text && (
                     <RoundButton variant="bare" icon="x" label={t('common.clearField', { label })} onPress={onClear} />
                 )}
-            </View>
+            </Box>
             {isOpen && renderChooser(() => setOpen(false))}
         </FieldFrame>
     );

@@ -1,7 +1,7 @@
 import { searchIn } from '@catering/domain/values/search.js';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { useLanguage } from '../../i18n/useLanguage.js';
+import { Box } from '../elements';
 import EmptyState from '../EmptyState.js';
 import ListRow from '../ListRow.js';
 import LongList from '../LongList.js';
@@ -23,9 +23,9 @@ export default function OptionList({
     return (
         <>
             {options.length > FITS_WITHOUT_SEARCH && (
-                <View className="px-5 py-3">
+                <Box className="px-5 py-3">
                     <SearchField value={query} onChange={setQuery} />
-                </View>
+                </Box>
             )}
             <LongList
                 rows={found}

@@ -1,7 +1,8 @@
 import { standardText } from '@catering/domain/values/standardText.js';
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { usePalette } from '../../theme/palette.js';
+import { Box } from '../elements';
 import FieldFrame from './FieldFrame.js';
 
 export default function TextField({
@@ -33,10 +34,10 @@ export default function TextField({
 
     return (
         <FieldFrame label={hidesLabel ? null : label} error={error} hint={hint}>
-            <View
+            <Box
                 className={`flex-row items-center bg-surface ${multiline ? 'rounded-xl' : 'rounded-full'} ${ring} ${border}`}
             >
-                {lead && <View className="pl-4">{lead}</View>}
+                {lead && <Box className="pl-4">{lead}</Box>}
                 <TextInput
                     aria-label={label}
                     aria-invalid={!!error}
@@ -53,7 +54,7 @@ export default function TextField({
                     {...inputProps}
                 />
                 {trail}
-            </View>
+            </Box>
         </FieldFrame>
     );
 }

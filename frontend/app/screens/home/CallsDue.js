@@ -1,7 +1,7 @@
 import { openCalls } from '@catering/domain/rules/calls.js';
 import { enquiriesToFollowUp } from '@catering/domain/rules/schedule.js';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { Box } from '../../components/elements';
 import ListHeading from '../../components/ListHeading.js';
 import PillButton from '../../components/PillButton.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
@@ -26,8 +26,8 @@ export default function CallsDue() {
     if (number === 0) return null;
 
     return (
-        <View className="gap-3">
-            <View className="flex-row flex-wrap items-center justify-between">
+        <Box className="gap-3">
+            <Box className="flex-row flex-wrap items-center justify-between">
                 <ListHeading title={cards.length > 0 ? t('calls.group.due') : t('calls.title')} />
                 <PillButton
                     compact
@@ -35,8 +35,8 @@ export default function CallsDue() {
                     title={t('calls.all', { number })}
                     onPress={() => navigation.navigate('Calls')}
                 />
-            </View>
+            </Box>
             {cards}
-        </View>
+        </Box>
     );
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from '../../components/elements';
 import ListHeading from '../../components/ListHeading.js';
 import Notice from '../../components/Notice.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
@@ -14,11 +14,11 @@ export default function NextEvents({
     const today = useToday();
     if (next.length === 0) return days.length === 0 && <Notice icon="calendar" text={t('home.noNextEvents')} />;
     return (
-        <View className="gap-3">
+        <Box className="gap-3">
             <ListHeading title={t('home.nextEvents')} />
             {next.map(({ booking, later }) => (
                 <BookingCard key={booking.id} booking={booking} footnote={laterWords(kit, later, today)} />
             ))}
-        </View>
+        </Box>
     );
 }

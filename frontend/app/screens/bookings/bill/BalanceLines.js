@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from '../../../components/elements';
 import FactRow from '../../../components/FactRow.js';
 import Words from '../../../components/Words.js';
 import { balanceWords } from '../../../i18n/balanceWords.js';
@@ -15,7 +15,7 @@ export default function BalanceLines({
     const rows = balanceWords(kit, balance, useToday());
 
     return (
-        <View className="gap-1">
+        <Box className="gap-1">
             {rows.map(({ kind, label, value, strong }) => (
                 <FactRow
                     key={kind}
@@ -30,6 +30,6 @@ export default function BalanceLines({
                     {kit.t('detail.nothingOwed')}
                 </Words>
             )}
-        </View>
+        </Box>
     );
 }

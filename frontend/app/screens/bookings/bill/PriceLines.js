@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from '../../../components/elements';
 import FactRow from '../../../components/FactRow.js';
 import Words from '../../../components/Words.js';
 import { billWords } from '../../../i18n/billWords.js';
@@ -12,26 +12,26 @@ export default function PriceLines({
     const { t, format } = kit;
 
     return (
-        <View className="gap-1">
+        <Box className="gap-1">
             {billWords(kit, bill).map(({ kind, ...words }, at) => (
                 <PriceLine key={at} {...words} basis={kind === 'food' ? t(`price.basis.${bill.basis}`) : null} />
             ))}
-            <View className="mt-1 border-t border-highlight pt-1">
+            <Box className="mt-1 border-t border-highlight pt-1">
                 <FactRow weight="total" tone="brand" label={t('price.total')} value={format.money(bill.total)} />
-            </View>
-        </View>
+            </Box>
+        </Box>
     );
 }
 
 function PriceLine({ label, detail, value, basis }) {
     return (
-        <View>
+        <Box>
             <FactRow label={label} value={value} />
             {[detail, basis].filter(Boolean).map((text) => (
                 <Words key={text} variant="small" tone="muted">
                     {text}
                 </Words>
             ))}
-        </View>
+        </Box>
     );
 }

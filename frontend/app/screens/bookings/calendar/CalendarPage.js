@@ -1,7 +1,8 @@
 import { busyDays, STANDING_STATUSES } from '@catering/domain/rules/schedule.js';
 import { monthOf } from '@catering/domain/values/day.js';
 import { useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { Box } from '../../../components/elements';
 import ListHeading from '../../../components/ListHeading.js';
 import MonthBar from '../../../components/MonthBar.js';
 import MonthGrid from '../../../components/MonthGrid.js';
@@ -62,7 +63,7 @@ export default function CalendarPage({ navigation }) {
         <>
             <MonthBar month={month} today={today} onChange={choose} onToday={() => choose(null)} />
             <StatusChips value={status} onChange={setStatus} allTitle={t('calendar.notCancelled')} />
-            <View className={isNarrow ? '-mx-4' : ''}>
+            <Box className={isNarrow ? '-mx-4' : ''}>
                 <MonthGrid
                     month={month}
                     today={today}
@@ -71,23 +72,23 @@ export default function CalendarPage({ navigation }) {
                     statusesOn={(date) => busy[date]?.statuses}
                     platesOn={(date) => busy[date]?.plates}
                 />
-            </View>
-            <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-                <View className="shrink">
+            </Box>
+            <Box className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+                <Box className="shrink">
                     <ListHeading title={day ? format.shortDay(day) : t('calendar.wholeMonth')} />
                     {agenda.bookings.length > 0 && (
                         <Words variant="label" tone="muted">
                             {loadWords(t, agenda)}
                         </Words>
                     )}
-                </View>
+                </Box>
                 <PillButton
                     compact
                     icon="plus"
                     title={addTitle()}
                     onPress={() => navigation.navigate('NewBooking', day ? { day } : {})}
                 />
-            </View>
+            </Box>
         </>
     );
     const sheetButton =

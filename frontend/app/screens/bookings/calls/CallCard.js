@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import ButtonRow from '../../../components/ButtonRow.js';
+import { Box } from '../../../components/elements';
 import Panel from '../../../components/Panel.js';
 import PillButton from '../../../components/PillButton.js';
 import Tag from '../../../components/Tag.js';
@@ -22,13 +22,13 @@ export default function CallCard({
     return (
         <Panel flush>
             <Tappable onPress={onPress} className="px-4 pb-1 pt-3">
-                <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+                <Box className="flex-row flex-wrap items-center justify-between gap-x-2">
                     <Words variant="strong">{name}</Words>
                     {tag && <Tag {...tag} />}
-                </View>
+                </Box>
                 {!!text && <Words variant="small">{text}</Words>}
             </Tappable>
-            <View className="px-4 pb-3">
+            <Box className="px-4 pb-3">
                 <ButtonRow>
                     {!!phone && <CallButton phone={phone} label={t('customers.call', { name })} className="grow" />}
                     {buttons.map(({ title, ...button }) => (
@@ -43,7 +43,7 @@ export default function CallCard({
                         />
                     ))}
                 </ButtonRow>
-            </View>
+            </Box>
             {children}
         </Panel>
     );

@@ -1,6 +1,6 @@
 import { addDays } from '@catering/domain/values/day.js';
-import { View } from 'react-native';
 import ChipRow from '../../../components/ChipRow.js';
+import { Box } from '../../../components/elements';
 import DayField from '../../../components/fields/DayField.js';
 import RecordFormPage from '../../../forms/RecordFormPage.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
@@ -35,9 +35,9 @@ function CallBackField({ definition, ...dayProps }) {
         { value: addDays(today, 7), title: t('calls.inAWeek') },
     ];
     return (
-        <View className="gap-2">
+        <Box className="gap-2">
             <DayField optional today={today} {...dayProps} />
             <ChipRow label={label} options={usual} value={value} onChange={onChange} />
-        </View>
+        </Box>
     );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import ButtonRow from '../../../components/ButtonRow.js';
+import { Box } from '../../../components/elements';
 import FactRow from '../../../components/FactRow.js';
 import Panel from '../../../components/Panel.js';
 import PillButton from '../../../components/PillButton.js';
@@ -24,7 +24,7 @@ export default function BalancePanel({
     );
     return (
         <Panel flush>
-            <View className="gap-1 px-4 py-3">
+            <Box className="gap-1 px-4 py-3">
                 <FactRow label={t('customers.business')} value={format.money(total)} />
                 <FactRow label={t('customers.received')} value={format.money(paid)} />
                 {kept > 0 && <FactRow tone="muted" label={t('customers.kept')} value={format.money(kept)} />}
@@ -43,7 +43,7 @@ export default function BalancePanel({
                     {due > 0 && link('CustomerPayment', t('dues.recordPayment'))}
                     {link('CustomerStatement', t('sender.title.statement'))}
                 </ButtonRow>
-            </View>
+            </Box>
         </Panel>
     );
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from '../../../components/elements';
 import ListRow from '../../../components/ListRow.js';
 import Notice from '../../../components/Notice.js';
 import Panel from '../../../components/Panel.js';
@@ -29,9 +29,9 @@ export default function ContactPanel({ customer }) {
                 </Words>
             )}
             {!!customer.notes && (
-                <View className="p-3">
+                <Box className="p-3">
                     <Notice icon="note" text={customer.notes} />
-                </View>
+                </Box>
             )}
         </Panel>
     );

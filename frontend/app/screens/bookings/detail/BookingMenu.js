@@ -1,5 +1,5 @@
 import { whyNot } from '@catering/domain/rules/statusChanges.js';
-import { View } from 'react-native';
+import { Box } from '../../../components/elements';
 import Glyph from '../../../components/Glyph.js';
 import Prompt from '../../../components/Prompt.js';
 import Tappable from '../../../components/Tappable.js';
@@ -18,7 +18,7 @@ export default function BookingMenu({
 
     return (
         <Prompt title={t('detail.moreActions')} onClose={onClose}>
-            <View>
+            <Box>
                 {actions.map(({ title, icon, isRisky, onPress }) => (
                     <Tappable
                         key={title}
@@ -34,7 +34,7 @@ export default function BookingMenu({
                         </Words>
                     </Tappable>
                 ))}
-            </View>
+            </Box>
             {code === 'not_passed_yet' && (
                 <Words variant="small" tone="muted">
                     {errorText({ code })}

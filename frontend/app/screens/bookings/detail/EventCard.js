@@ -3,7 +3,7 @@ import { customerOf } from '@catering/domain/rules/customers.js';
 import { bookingReference } from '@catering/domain/rules/occasion.js';
 import { statusOf } from '@catering/domain/rules/status.js';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { Box } from '../../../components/elements';
 import ListRow from '../../../components/ListRow.js';
 import Panel from '../../../components/Panel.js';
 import StatusTag from '../../../components/StatusTag.js';
@@ -27,23 +27,23 @@ export default function EventCard({ booking }) {
                     onPress={() => navigation.navigate('Customer', { customerId: customer.id })}
                     action={<CallButton phone={customer.phone} label={t('customers.call', { name: customer.name })} />}
                 >
-                    <View className="flex-row flex-wrap gap-x-3">
+                    <Box className="flex-row flex-wrap gap-x-3">
                         <Words variant="small" tone="muted">
                             {format.phone(customer.phone)}
                         </Words>
                         <Words variant="small" tone="muted">
                             {bookingReference(booking)}
                         </Words>
-                    </View>
+                    </Box>
                 </ListRow>
             )}
-            <View className="px-4 py-2">
+            <Box className="px-4 py-2">
                 {booking.old_balance ? (
                     <Words>{t('oldBalance.since', { day: booking.event_date })}</Words>
                 ) : (
                     <EventFacts booking={booking} />
                 )}
-            </View>
+            </Box>
         </Panel>
     );
 }
@@ -58,10 +58,10 @@ function EventFacts({ booking }) {
     return (
         <>
             <Words variant="strong">{format.fullDay(booking.event_date)}</Words>
-            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Box className="flex-row flex-wrap items-center justify-between gap-x-2">
                 <Words>{size.filter(Boolean).join(' · ')}</Words>
                 <StatusTag status={statusOf(records, booking)} />
-            </View>
+            </Box>
             {served !== null && (
                 <Words variant="small" tone="muted">
                     {t('detail.agreedAndServed', { agreed: headcount, served })}

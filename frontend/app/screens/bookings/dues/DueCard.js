@@ -1,7 +1,7 @@
 import { daysBetween } from '@catering/domain/values/day.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../../components/elements';
 import ListRow from '../../../components/ListRow.js';
 import Panel from '../../../components/Panel.js';
 import PillButton from '../../../components/PillButton.js';
@@ -41,7 +41,7 @@ function DueCard({
                 )}
                 <InstalmentTag instalment={instalment} />
             </ListRow>
-            <View className="flex-row flex-wrap">
+            <Box className="flex-row flex-wrap">
                 {customer && (
                     <CallButton
                         variant="link"
@@ -66,7 +66,7 @@ function DueCard({
                     onPress={open('NewPayment')}
                     className="grow"
                 />
-            </View>
+            </Box>
         </Panel>
     );
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from '../../../components/elements';
 import Tag from '../../../components/Tag.js';
 import Words from '../../../components/Words.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
@@ -13,19 +13,19 @@ export default function DuesSum({
     const { entries, total, overdueTotal } = dues;
     const figure = format.money(total);
     return (
-        <View className="shrink grow px-4 py-3">
+        <Box className="shrink grow px-4 py-3">
             <Words variant="label" tone="brand">
                 {t('dues.total')}
             </Words>
             <Words variant={figure.length > LONGEST_HERO ? 'title' : 'hero'}>{figure}</Words>
-            <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+            <Box className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
                 <Words variant="small" tone="muted">
                     {entries.length ? t('dues.onBookings', { count: entries.length }) : t('dues.none')}
                 </Words>
                 {overdueTotal > 0 && (
                     <Tag tone="danger" icon="alert" title={t('bookings.single.overdue', { amount: overdueTotal })} />
                 )}
-            </View>
-        </View>
+            </Box>
+        </Box>
     );
 }

@@ -3,8 +3,9 @@ import { customerTexts } from '@catering/domain/rules/findBookings.js';
 import { isSameName } from '@catering/domain/values/sameName.js';
 import { searchIn } from '@catering/domain/values/search.js';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { saveCustomer } from '../../../commands/customers.js';
+import { Box } from '../../../components/elements';
 import Glyph from '../../../components/Glyph.js';
 import ListRow from '../../../components/ListRow.js';
 import Notice from '../../../components/Notice.js';
@@ -148,7 +149,7 @@ function Offers({ customers, onChoose }) {
     const [showsAll, setShowsAll] = useState(false);
     const count = customers.length;
     return (
-        <View className="overflow-hidden rounded-lg border border-highlight">
+        <Box className="overflow-hidden rounded-lg border border-highlight">
             {customers.slice(0, MOST_SUGGESTIONS).map((customer) => (
                 <KnownCustomer
                     key={customer.id}
@@ -168,7 +169,7 @@ function Offers({ customers, onChoose }) {
                     onClose={() => setShowsAll(false)}
                 />
             )}
-        </View>
+        </Box>
     );
 }
 

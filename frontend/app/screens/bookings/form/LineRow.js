@@ -1,7 +1,7 @@
 import { amountOfLine } from '@catering/domain/rules/bill.js';
 import { steppedQty, withLineMoved, withLineStepped } from '@catering/domain/rules/bookingLines.js';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../../components/elements';
 import FactRow from '../../../components/FactRow.js';
 import Glyph from '../../../components/Glyph.js';
 import RoundButton from '../../../components/RoundButton.js';
@@ -48,32 +48,32 @@ function LineRow({
     );
 
     return (
-        <View role="group" aria-label={name} className={`gap-1 border-b border-tint pb-3 ${LAZILY_PAINTED}`}>
+        <Box role="group" aria-label={name} className={`gap-1 border-b border-tint pb-3 ${LAZILY_PAINTED}`}>
             <Tappable onPress={() => onEdit(id)}>
                 <FactRow weight="strong" label={name} value={format.money(amountOfLine(line))} />
-                <View className="flex-row items-center gap-2">
+                <Box className="flex-row items-center gap-2">
                     <Glyph name="pencil" size={14} />
                     <Words variant="small" tone="muted">
                         {lineDetail(kit, line) ?? t('lines.unit.lump')}
                     </Words>
-                </View>
+                </Box>
             </Tappable>
-            <View className="flex-row flex-wrap items-center justify-between">
-                <View className="flex-row items-center gap-1">
+            <Box className="flex-row flex-wrap items-center justify-between">
+                <Box className="flex-row items-center gap-1">
                     {stepper(-1, 'dash', t('lines.less', { name }))}
                     <Words variant="strong" className="min-w-11 text-center">
                         {format.number(qty)}
                     </Words>
                     {stepper(1, 'plus', t('lines.more', { name }))}
-                </View>
+                </Box>
                 {!(isFirst && isLast) && (
-                    <View className="flex-row">
+                    <Box className="flex-row">
                         {mover(-1, 'arrow-up', t('lines.moveUp', { name }), isFirst)}
                         {mover(1, 'arrow-down', t('lines.moveDown', { name }), isLast)}
-                    </View>
+                    </Box>
                 )}
-            </View>
-        </View>
+            </Box>
+        </Box>
     );
 }
 

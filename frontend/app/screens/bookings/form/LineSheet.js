@@ -5,7 +5,7 @@ import { hasDevanagari } from '@catering/domain/values/plainText.js';
 import { nameFinder } from '@catering/domain/values/sameName.js';
 import { searchIn } from '@catering/domain/values/search.js';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../../components/elements';
 import SearchField from '../../../components/fields/SearchField.js';
 import Glyph from '../../../components/Glyph.js';
 import ListRow from '../../../components/ListRow.js';
@@ -70,9 +70,9 @@ function Offers({ onPick }) {
 
     return (
         <>
-            <View className="px-5 py-3">
+            <Box className="px-5 py-3">
                 <SearchField value={query} onChange={setQuery} placeholder={t('lines.search')} />
-            </View>
+            </Box>
             {typedRow}
             <LongList
                 rows={typed ? searchIn(offers, typed, nameTexts) : offers}

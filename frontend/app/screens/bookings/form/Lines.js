@@ -1,7 +1,7 @@
 import { namesOfLine } from '@catering/domain/rules/bill.js';
 import { startLine, withLine, withoutLine } from '@catering/domain/rules/bookingLines.js';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../../components/elements';
 import PillButton from '../../../components/PillButton.js';
 import Words from '../../../components/Words.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
@@ -31,7 +31,7 @@ export default function Lines({ form, lines }) {
     }
 
     return (
-        <View className="gap-3 border-b border-highlight pb-4">
+        <Box className="gap-3 border-b border-highlight pb-4">
             {lines.length === 0 && (
                 <Words variant="small" tone="muted">
                     {t('lines.hint')}
@@ -63,6 +63,6 @@ export default function Lines({ form, lines }) {
                     onClose={() => setOpen(null)}
                 />
             )}
-        </View>
+        </Box>
     );
 }

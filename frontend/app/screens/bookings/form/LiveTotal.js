@@ -1,5 +1,5 @@
 import { AMOUNT_FIELDS } from '@catering/domain/rules/readDraft.js';
-import { View } from 'react-native';
+import { Box } from '../../../components/elements';
 import { useIsKeyboardOpen } from '../../../components/keyboard';
 import Words from '../../../components/Words.js';
 import { billInBrief } from '../../../i18n/billWords.js';
@@ -28,7 +28,7 @@ export default function LiveTotal({
     const showsCaption = !hasTotal || !isTyping || caption.length <= SHORT_SUM;
 
     return (
-        <View testID="live-total" aria-live="polite" className="shrink grow basis-40">
+        <Box testID="live-total" aria-live="polite" className="shrink grow basis-40">
             {showsCaption && (
                 <Words variant="small" tone="muted">
                     {caption}
@@ -39,6 +39,6 @@ export default function LiveTotal({
                     {t('bookingForm.total', { amount: total })}
                 </Words>
             )}
-        </View>
+        </Box>
     );
 }

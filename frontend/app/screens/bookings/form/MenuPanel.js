@@ -2,7 +2,7 @@ import { menuOfDraft, withDishToggled, withPackage } from '@catering/domain/rule
 import { sortByText } from '@catering/domain/values/sortByText.js';
 import { useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../../components/elements';
 import ChoiceField from '../../../components/fields/ChoiceField.js';
 import FieldFrame from '../../../components/fields/FieldFrame.js';
 import PickField from '../../../components/fields/PickField.js';
@@ -83,7 +83,7 @@ function MenuTotal({ reading: { price, uncharged } }) {
     const { t } = useLanguage();
     const perPlate = price.perPlate !== null && t('picker.perPlate', { rate: price.perPlate });
     return (
-        <View aria-live="polite" className="shrink grow basis-32">
+        <Box aria-live="polite" className="shrink grow basis-32">
             {uncharged && (
                 <Words variant="small" tone="warning">
                     {t('bookingForm.uncharged', { amount: uncharged.perPlate })}
@@ -92,7 +92,7 @@ function MenuTotal({ reading: { price, uncharged } }) {
             <Words variant="strong" tone="brand">
                 {price.total === null ? perPlate : t('bookingForm.total', { amount: price.total })}
             </Words>
-        </View>
+        </Box>
     );
 }
 
@@ -100,7 +100,7 @@ function Choices({ choices, onChoose }) {
     const kit = useLanguage();
     return (
         <FieldFrame hint={choices.some(({ left }) => left > 0) ? kit.t('bookingForm.choicesCanWait') : null}>
-            <View className="overflow-hidden rounded-lg border border-highlight">
+            <Box className="overflow-hidden rounded-lg border border-highlight">
                 {choices.map((choice) => (
                     <ListRow
                         key={choice.category.id}
@@ -110,7 +110,7 @@ function Choices({ choices, onChoose }) {
                         onPress={() => onChoose(choice.category.id)}
                     />
                 ))}
-            </View>
+            </Box>
         </FieldFrame>
     );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../../components/elements';
 import Glyph from '../../../components/Glyph.js';
 import Panel from '../../../components/Panel.js';
 import StatusTag from '../../../components/StatusTag.js';
@@ -28,14 +28,14 @@ function BookingCardFace({
     return (
         <Panel flush>
             <Tappable onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}>
-                <View className="flex-row flex-wrap items-center justify-between gap-x-2 bg-tint py-1.5 pl-4 pr-2">
+                <Box className="flex-row flex-wrap items-center justify-between gap-x-2 bg-tint py-1.5 pl-4 pr-2">
                     <Words variant="strong" tone="brand">
                         {when.filter(Boolean).join(' · ')}
                     </Words>
                     {!booking.old_balance && <StatusTag status={status} />}
-                </View>
-                <View className="px-4 pb-3 pt-2">
-                    <View className="flex-row flex-wrap justify-end gap-x-3">
+                </Box>
+                <Box className="px-4 pb-3 pt-2">
+                    <Box className="flex-row flex-wrap justify-end gap-x-3">
                         <Words variant="strong" className="min-w-0 grow basis-32">
                             {customerName}
                         </Words>
@@ -46,8 +46,8 @@ function BookingCardFace({
                         >
                             {format.money(total)}
                         </Words>
-                    </View>
-                    <View className="flex-row flex-wrap justify-end gap-x-3">
+                    </Box>
+                    <Box className="flex-row flex-wrap justify-end gap-x-3">
                         <Words variant="small" className="grow">
                             {what.filter(Boolean).join(' · ')}
                         </Words>
@@ -56,19 +56,19 @@ function BookingCardFace({
                                 {t(noteKey, { amount: noteAmount })}
                             </Words>
                         )}
-                    </View>
+                    </Box>
                     {!!booking.venue && (
-                        <View className="flex-row gap-1">
-                            <View className="pt-0.5">
+                        <Box className="flex-row gap-1">
+                            <Box className="pt-0.5">
                                 <Glyph name="location" tone="muted" size={14} />
-                            </View>
+                            </Box>
                             <Words variant="small" tone="muted" className="min-w-0">
                                 {booking.venue}
                             </Words>
-                        </View>
+                        </Box>
                     )}
                     {!!footnote && <Words variant="small">{footnote}</Words>}
-                </View>
+                </Box>
             </Tappable>
         </Panel>
     );

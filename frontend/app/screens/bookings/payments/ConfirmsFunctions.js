@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from '../../../components/elements';
 import TickField from '../../../components/fields/TickField.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 
@@ -10,7 +10,7 @@ export default function ConfirmsFunctions({
 }) {
     const { t, format } = useLanguage();
     return (
-        <View>
+        <Box>
             {enquiries.map((one) => (
                 <TickField
                     key={one.id}
@@ -21,6 +21,6 @@ export default function ConfirmsFunctions({
                     }
                 />
             ))}
-        </View>
+        </Box>
     );
 }

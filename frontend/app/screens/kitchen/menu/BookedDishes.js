@@ -1,5 +1,5 @@
 import { menuByCategory } from '@catering/domain/rules/bookingMenu.js';
-import { View } from 'react-native';
+import { Box } from '../../../components/elements';
 import VegMark from '../../../components/VegMark.js';
 import Words from '../../../components/Words.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
@@ -12,13 +12,13 @@ export default function BookedDishes({
     const { t, format } = useLanguage();
     const isAddOn = (id) => addOns?.some((dish) => dish.menu_item_id === id);
     return menuByCategory(useRecords(), dishes).map((group) => (
-        <View key={group.category.id} className="gap-1">
+        <Box key={group.category.id} className="gap-1">
             <Words variant="label" tone="brand">
                 {format.name(group.category)}
             </Words>
-            <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+            <Box className="flex-row flex-wrap gap-x-4 gap-y-1">
                 {group.dishes.map(({ item, price_per_plate: price }) => (
-                    <View key={item.id} className="max-w-full flex-row items-center gap-2">
+                    <Box key={item.id} className="max-w-full flex-row items-center gap-2">
                         <VegMark veg={item.veg} />
                         <Words>{format.name(item)}</Words>
                         {isAddOn(item.id) && (
@@ -26,9 +26,9 @@ export default function BookedDishes({
                                 {t('picker.addOn', { price })}
                             </Words>
                         )}
-                    </View>
+                    </Box>
                 ))}
-            </View>
-        </View>
+            </Box>
+        </Box>
     ));
 }

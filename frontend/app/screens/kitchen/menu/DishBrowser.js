@@ -1,7 +1,8 @@
 import { sectionsToPick } from '@catering/domain/rules/dishPicking.js';
 import { searchIn } from '@catering/domain/values/search.js';
 import { memo, useMemo, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { Box } from '../../../components/elements';
 import EmptyState from '../../../components/EmptyState.js';
 import Glyph from '../../../components/Glyph.js';
 import ListRow from '../../../components/ListRow.js';
@@ -87,7 +88,7 @@ export default function DishBrowser({
     const filter = [categoryId, veg, !!onlyIds, typed].join();
 
     return (
-        <View className="flex-1">
+        <Box className="flex-1">
             <ScrollView
                 horizontal
                 showsHorizontalScrollIndicator={false}
@@ -144,7 +145,7 @@ export default function DishBrowser({
                     />
                 </>
             )}
-        </View>
+        </Box>
     );
 }
 
@@ -169,8 +170,8 @@ function Filter({ title, icon = null, isOn, onPress }) {
 function Heading({ category, choice, children = null }) {
     const kit = useLanguage();
     return (
-        <View className="flex-row flex-wrap items-center justify-end gap-x-2 bg-tint px-4 py-1">
-            <View className="grow basis-24">
+        <Box className="flex-row flex-wrap items-center justify-end gap-x-2 bg-tint px-4 py-1">
+            <Box className="grow basis-24">
                 <Words role="heading" variant="strong" tone="brand">
                     {category ? kit.format.name(category) : kit.t('picker.mostUsed')}
                 </Words>
@@ -179,9 +180,9 @@ function Heading({ category, choice, children = null }) {
                         {choiceCount(kit, choice)}
                     </Words>
                 )}
-            </View>
+            </Box>
             {children}
-        </View>
+        </Box>
     );
 }
 

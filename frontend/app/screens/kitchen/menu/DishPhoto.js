@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { View } from 'react-native';
+import { Box } from '../../../components/elements';
 import Glyph from '../../../components/Glyph.js';
 import usePhoto from '../../../parts/usePhoto.js';
 
@@ -7,12 +7,12 @@ import usePhoto from '../../../parts/usePhoto.js';
 export default function DishPhoto({ photoKey }) {
     const { uri } = usePhoto(photoKey);
     return (
-        <View aria-hidden className="h-12 w-12 items-center justify-center overflow-hidden rounded-lg bg-tint">
+        <Box aria-hidden className="h-12 w-12 items-center justify-center overflow-hidden rounded-lg bg-tint">
             {uri ? (
                 <Image source={{ uri }} alt="" cachePolicy="none" style={{ width: '100%', height: '100%' }} />
             ) : (
                 <Glyph name="image" tone="muted" />
             )}
-        </View>
+        </Box>
     );
 }

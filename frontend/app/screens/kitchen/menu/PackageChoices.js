@@ -2,7 +2,7 @@ import { categoriesInOrder } from '@catering/domain/rules/menu.js';
 import { ascending } from '@catering/domain/rules/sorting.js';
 import { LIMITS } from '@catering/domain/values/limits.js';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../../components/elements';
 import OptionList from '../../../components/fields/OptionList.js';
 import ListRow from '../../../components/ListRow.js';
 import Panel from '../../../components/Panel.js';
@@ -43,7 +43,7 @@ export default function PackageChoices({
                 title={t('menu.anyOf', { category, number: count })}
                 detail={t('menu.toChooseFrom', { count: offered })}
                 action={
-                    <View className="flex-row gap-2">
+                    <Box className="flex-row gap-2">
                         <RoundButton
                             icon={count > 1 ? 'dash' : 'trash'}
                             label={count > 1 ? t('menu.oneFewer', { name }) : t('menu.dropDish', { name })}
@@ -55,7 +55,7 @@ export default function PackageChoices({
                             disabled={count >= LIMITS.choicesInCategory}
                             onPress={() => setCount(category.id, count + 1)}
                         />
-                    </View>
+                    </Box>
                 }
             />
         );
@@ -64,7 +64,7 @@ export default function PackageChoices({
     return (
         <Panel flush title={t('menu.choices')} icon="checklist">
             {categories.filter(({ id }) => countOf(id) > 0).map(choiceRow)}
-            <View className="gap-3 p-4">
+            <Box className="gap-3 p-4">
                 {value.length === 0 && <Words tone="muted">{t('menu.choicesHint')}</Words>}
                 <PillButton
                     variant="outlined"
@@ -72,7 +72,7 @@ export default function PackageChoices({
                     title={t('menu.addChoice')}
                     onPress={() => setAdding(true)}
                 />
-            </View>
+            </Box>
             {isAdding && (
                 <Sheet
                     title={t('menu.addChoice')}

@@ -1,7 +1,7 @@
 import { dishesByCategory } from '@catering/domain/rules/menu.js';
 import { sumMoney } from '@catering/domain/values/money.js';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../../components/elements';
 import FactRow from '../../../components/FactRow.js';
 import FieldFrame from '../../../components/fields/FieldFrame.js';
 import Panel from '../../../components/Panel.js';
@@ -43,7 +43,7 @@ export default function PackageDishes({
                         }
                     />
                 ))}
-            <View className="gap-3 p-4">
+            <Box className="gap-3 p-4">
                 {offered.length > 0 && (
                     <FactRow
                         label={t('menu.sumOfDishes')}
@@ -58,7 +58,7 @@ export default function PackageDishes({
                         onPress={() => setChoosing(true)}
                     />
                 </FieldFrame>
-            </View>
+            </Box>
             {isChoosing && <DishSheet chosenIds={value} onToggle={toggle} onClose={() => setChoosing(false)} />}
         </Panel>
     );
