@@ -58,8 +58,9 @@ export class BucketedRows {
     lookUp(name, keyOf, key) {
         // All empty tables are one object, whose index would be handed to whichever of them is filled first.
         if (this.buckets.length === 0) return NONE;
-        if (!this.indexes.has(name)) this.indexes.set(name, { keyOf, groups: groupBy(this.all(), keyOf) });
-        return this.indexes.get(name).groups.get(key) ?? NONE;
+        let index = this.indexes.get(name);
+        if (!index) this.indexes.set(name, (index = { keyOf, groups: groupBy(this.all(), keyOf) }));
+        return index.groups.get(key) ?? NONE;
     }
 
     withRows(rows) {

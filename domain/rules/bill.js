@@ -98,23 +98,41 @@ export function priceTerms(terms, dishes, lines = []) {
     const plates = basis === 'lines' ? 0 : headcount && Math.max(headcount, served ?? 0);
     const byPlate = plates && perPlate !== null ? multiplyMoney(perPlate, plates) : null;
     const food = basis === 'lines' ? 0 : (terms.manual_total ?? byPlate);
-    const [taxRate, taxIncluded] = [terms.tax_rate ?? 0, terms.tax_rate > 0 && terms.tax_included];
-    const price = { basis, headcount, served, plates, perPlate, food, extraCharges, discount, taxRate, taxIncluded };
-    // Dues price every booking at start-up, and a spread that gains keys is several times slower than this.
-    if (food === null) return Object.assign(price, { subtotal: null, total: null });
+    const taxRate = terms.tax_rate ?? 0;
+    const taxIncluded = taxRate > 0 && terms.tax_included;
     const linesTotal = sumOfLines(lines);
-    const subtotal = sumMoney([food, linesTotal]);
-    const charged = sumMoney([subtotal, extraCharges]);
+    const subtotal = food === null ? null : sumMoney([food, linesTotal]);
+    const charged = food === null ? null : sumMoney([subtotal, extraCharges]);
     // One phone can lower the headcount while another gives a discount.
-    const taken = Math.min(discount, charged);
-    const taxed = withTax(subtractMoney(charged, taken), taxRate, taxIncluded);
-    return Object.assign(price, { linesTotal, subtotal, discount: taken }, taxed);
+    const taken = food === null ? discount : Math.min(discount, charged);
+    const { taxable, cgst, sgst, total } =
+        food === null ? { total: null } : withTax(subtractMoney(charged, taken), taxRate, taxIncluded);
+    // Dues price every booking at start-up, and an object that gains keys is several times slower than this.
+    return {
+        basis,
+        headcount,
+        served,
+        plates,
+        perPlate,
+        food,
+        extraCharges,
+        discount: taken,
+        taxRate,
+        taxIncluded,
+        linesTotal,
+        subtotal,
+        taxable,
+        cgst,
+        sgst,
+        total,
+    };
 }
 
 const lastPriced = new WeakMap();
 
 function priceOf(records, booking) {
-    const [dishes, lines] = [dishesOf(records, booking), linesOf(records, booking)];
+    const dishes = dishesOf(records, booking);
+    const lines = linesOf(records, booking);
     const packagePrice = agreedPackagePrice(records, booking);
     const last = lastPriced.get(booking);
     if (last?.dishes === dishes && last.lines === lines && last.packagePrice === packagePrice) return last.price;

@@ -1,8 +1,10 @@
 import { sumMoney } from '../values/money.js';
+import { totalOf } from './bill.js';
 import { changedOccasions } from './changedOccasions.js';
 import { customerOf } from './customers.js';
 import { nextInstalmentOf } from './instalment.js';
 import { figuresOf, occasionIdOf, onePerOccasion } from './occasion.js';
+import { paidOn } from './payments.js';
 import { ascending } from './sorting.js';
 
 const soonestFirst = ascending(
@@ -10,9 +12,13 @@ const soonestFirst = ascending(
     (entry) => entry.booking.id,
 );
 
+// As nearly all of an old account is, which then needs no more working out.
+const isPaidUp = (records, booking) => !booking.occasion_id && paidOn(records, [booking]) >= totalOf(records, booking);
+
 function unpaidAmong(records, bookings) {
     const entries = [];
     for (const booking of onePerOccasion(bookings)) {
+        if (isPaidUp(records, booking)) continue;
         const balance = figuresOf(records, booking);
         if (balance.stage !== 'firm' || balance.due === 0) continue;
         const { functions } = balance;

@@ -2,8 +2,9 @@
 export function cached(compute) {
     const results = new WeakMap();
     return (key) => {
-        if (!results.has(key)) results.set(key, compute(key));
-        return results.get(key);
+        let value = results.get(key);
+        if (value === undefined) results.set(key, (value = compute(key)));
+        return value;
     };
 }
 

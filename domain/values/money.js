@@ -4,8 +4,11 @@ const toPaise = (rupees) => Math.round(rupees * 100);
 // Adding zero turns -0 into 0.
 const toRupees = (paise) => Math.round(paise) / 100 + 0;
 
-export const sumMoney = (list, pick = (amount) => amount) =>
-    toRupees(list.reduce((paise, entry) => paise + toPaise(pick(entry)), 0));
+export function sumMoney(list, pick) {
+    let paise = 0;
+    for (let at = 0; at < list.length; at++) paise += toPaise(pick ? pick(list[at]) : list[at]);
+    return toRupees(paise);
+}
 
 export const subtractMoney = (amount, less) => toRupees(toPaise(amount) - toPaise(less));
 
