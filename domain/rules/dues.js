@@ -62,6 +62,7 @@ export function followDues() {
     let last = null;
     return (records, today) => {
         if (last?.records !== records) last = { records, unpaid: unpaidOccasions(records, last) };
-        return duesAmong(records, last.unpaid, today);
+        if (last.today !== today) last = { ...last, today, dues: duesAmong(records, last.unpaid, today) };
+        return last.dues;
     };
 }

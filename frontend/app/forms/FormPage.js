@@ -1,8 +1,10 @@
+import { useContext } from 'react';
 import { View } from 'react-native';
 import ButtonRow from '../components/ButtonRow.js';
 import PillButton from '../components/PillButton.js';
 import { useLanguage } from '../i18n/useLanguage.js';
 import Page from '../pages/Page.js';
+import { HoldRecordsContext } from '../store/hooks.js';
 import FormFault from './FormFault.js';
 import { FormWorkContext } from './formWork.js';
 import LeaveGuard from './LeaveGuard.js';
@@ -19,8 +21,16 @@ export default function FormPage({
 }) {
     const { t } = useLanguage();
     const { keepScroller, keepContent } = form.finder;
+    const holdRecords = useContext(HoldRecordsContext);
+
+    // A form is about to close, and need not be redrawn with what it has saved.
+    function save() {
+        holdRecords(true);
+        return form.submit().finally(() => holdRecords(false));
+    }
+
     const saveButton = (className) => (
-        <PillButton title={saveTitle ?? t('common.save')} onPress={form.submit} className={className} />
+        <PillButton title={saveTitle ?? t('common.save')} onPress={save} className={className} />
     );
     const anotherButton = offersAnother && (
         <PillButton

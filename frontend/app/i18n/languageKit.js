@@ -15,10 +15,7 @@ const blankWhenAbsent =
 
 function buildKit(language, digits, currencySymbol) {
     const { strings, pluralForm, spellNumber } = LANGUAGE_PACKS[language];
-    const i18n = createInstance().use({
-        type: 'i18nFormat',
-        parse: (sentence, options) => fillPlaceholders(sentence, options.values ?? {}, format),
-    });
+    const i18n = createInstance();
     i18n.init({
         lng: language,
         fallbackLng: 'en',
@@ -30,8 +27,11 @@ function buildKit(language, digits, currencySymbol) {
     });
 
     // The plural form goes in as i18next's context, since its `count` would ask Intl.
-    const optionsFor = (values) => ({ values, context: values?.count === undefined ? '' : pluralForm(values.count) });
-    const translate = (key, values) => i18n.t(key, optionsFor(values));
+    const sentencesIn = remembering((context) =>
+        remembering((key) => i18n.t(key, { context, skipInterpolation: true })),
+    );
+    const sentence = (key, { count }) => sentencesIn(count === undefined ? '' : pluralForm(count))(key);
+    const translate = (key, values = {}) => fillPlaceholders(sentence(key, values), values, format);
     const fixedText = remembering(translate);
     const t = (key, values) => (values ? translate(key, values) : fixedText(key));
 
@@ -42,7 +42,8 @@ function buildKit(language, digits, currencySymbol) {
 
     function errorText(error) {
         if (!error) return '';
-        return translate([`errors.${error.code}`, 'format.unknownError'], error.values);
+        const [key, values] = [`errors.${error.code}`, error.values ?? {}];
+        return translate(sentence(key, values) === key ? 'format.unknownError' : key, values);
     }
 
     const kit = { t, format, errorText, language, i18n };

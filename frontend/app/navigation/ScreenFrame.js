@@ -4,7 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useSelector } from 'react-redux';
 import CrashPage from '../pages/CrashPage.js';
 import Gate from '../screens/account/gates/Gate.js';
-import { RecordsContext, useLatestRecords } from '../store/hooks.js';
+import { HoldRecordsContext, RecordsContext, useLatestRecords } from '../store/hooks.js';
 import { selectGate } from '../store/selectors.js';
 
 /**
@@ -16,15 +16,18 @@ export default function ScreenFrame({ children }) {
     const isFocused = useIsFocused();
     const gate = useSelector(selectGate);
     const [shown, setShown] = useState(latest);
+    const [isHeld, setHeld] = useState(false);
     // Behind a gate the records keep up, so that a covered screen does not open on none.
     const [lastGate, setLastGate] = useState(gate);
     if (gate !== lastGate) setLastGate(gate);
-    if ((isFocused || gate !== lastGate) && shown !== latest) setShown(latest);
+    if (((isFocused && !isHeld) || gate !== lastGate) && shown !== latest) setShown(latest);
     return (
         <RecordsContext value={shown}>
-            <ErrorBoundary FallbackComponent={CrashPage}>
-                {gate ? isFocused && <Gate name={gate} /> : children}
-            </ErrorBoundary>
+            <HoldRecordsContext value={setHeld}>
+                <ErrorBoundary FallbackComponent={CrashPage}>
+                    {gate ? isFocused && <Gate name={gate} /> : children}
+                </ErrorBoundary>
+            </HoldRecordsContext>
         </RecordsContext>
     );
 }

@@ -1,6 +1,7 @@
 import { searchIn } from '@catering/domain/values/search.js';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { Box } from '../components/elements';
 import EmptyState from '../components/EmptyState.js';
 import SearchField from '../components/fields/SearchField.js';
 import LongList from '../components/LongList.js';
@@ -77,13 +78,13 @@ export default function ListPage({
                 keyboardDismissMode="on-drag"
                 contentContainerClassName="px-5 pb-24"
                 ListHeaderComponent={
-                    <View className="gap-3 pb-3 pt-1">
+                    <Box className="gap-3 pb-3 pt-1">
                         {tabs}
                         {isSearchable && (
                             <SearchField value={typed} onChange={setTyped} placeholder={search.placeholder} />
                         )}
                         {header}
-                    </View>
+                    </Box>
                 }
                 ListFooterComponent={footer}
                 ListEmptyComponent={<EmptyState action={addStays ? null : add} {...emptyState()} />}
@@ -99,5 +100,5 @@ export default function ListPage({
 
 const RowFrame = memo(function RowFrame({ row, index, isLast, spaced, renderRow }) {
     const corners = `overflow-hidden ${index === 0 ? 'rounded-t-xl' : ''} ${isLast ? 'rounded-b-xl' : ''}`;
-    return <View className={spaced ? 'pb-3' : corners}>{renderRow(row, index)}</View>;
+    return <Box className={spaced ? 'pb-3' : corners}>{renderRow(row, index)}</Box>;
 });

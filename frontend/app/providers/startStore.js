@@ -13,6 +13,9 @@ import { createSyncedStore } from '../sync/createSyncedStore.js';
 
 const DAY_CHECK_MS = 15_000;
 
+// An app that is out of sight paints nothing.
+const afterPaint = (job) => (AppState.currentState === 'active' ? requestAnimationFrame(() => setTimeout(job)) : job());
+
 /** The app's Redux store on the real phone, with its sync loop running while the app is in front. */
 export function startStore() {
     const { store, opened, sync } = createSyncedStore({
@@ -21,6 +24,7 @@ export function startStore() {
         send: createSender(defaultServer),
         clock: { now: () => Date.now() },
         newId,
+        afterPaint,
         defaultLanguage: getLocales()
             .map((locale) => locale.languageCode)
             .find((code) => LANGUAGES.includes(code)),

@@ -1,4 +1,4 @@
-import { createStore, delMany, getMany, keys, setMany } from 'idb-keyval';
+import { createStore, delMany, entries as allEntries, getMany, keys, setMany } from 'idb-keyval';
 
 const NAME = 'catering-business-manager';
 const database = createStore(NAME, 'cache');
@@ -10,10 +10,19 @@ function announce(changedKeys) {
         otherTabs.postMessage('written');
 }
 
+const MOST_ONE_BY_ONE = 200;
+
+// Opening a large account wants nearly all of a thousand keys, and each is otherwise a request of its own.
+async function read(wanted) {
+    if (wanted.length <= MOST_ONE_BY_ONE) return getMany(wanted, database);
+    const texts = new Map(await allEntries(database));
+    return wanted.map((key) => texts.get(key));
+}
+
 /** Text by key, in IndexedDB: localStorage ends at 5 MB. */
 export const deviceStorage = {
     keys: () => keys(database),
-    read: (wanted) => getMany(wanted, database),
+    read,
     write: (entries) => setMany(entries, database).then(() => announce(entries.map(([key]) => key))),
     remove: (unwanted) => delMany(unwanted, database).then(() => announce(unwanted)),
     // Browsers withhold locks from plain-HTTP pages, which the demo on a local network is.

@@ -10,6 +10,8 @@ import {
 } from './selectors.js';
 
 export const RecordsContext = createContext(null);
+/** Takes true to keep the screen on the records that it shows, and false to let it follow them again. */
+export const HoldRecordsContext = createContext(() => {});
 
 /** The records that this part of the screen is drawn from. They lag while it is out of sight. */
 export const useRecords = () => useContext(RecordsContext);

@@ -14,7 +14,7 @@ const retryDelay = (failures) =>
     Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LAST_RETRY_MS) * (1 + Math.random() / 4);
 
 /** Runs one round at a time. Between `start()` and `stop()` it does so by itself; `now()` works at any time. */
-export function createSyncLoop(store, extra) {
+export function createSyncLoop(store, extra, afterPaint = (job) => job()) {
     const { dispatch, getState } = store;
     const inTurn = pLimit(1);
     const tidyUp = createTidyUp(store, extra);
@@ -62,8 +62,9 @@ export function createSyncLoop(store, extra) {
     /** Resolves, with whether it got through, when a round that began after this call has ended. */
     const now = () => (upcoming ??= inTurn(round));
 
+    // What woke it, a save or the app's opening, is shown first.
     function wake() {
-        if (running) now();
+        if (running) afterPaint(now);
     }
 
     return {
