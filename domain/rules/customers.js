@@ -24,7 +24,7 @@ export function customerById(records, id) {
 // One phone can give a wedding to another customer while a second adds a function, so its first booking speaks for all.
 function speakerFor(records, booking) {
     const first = records.get('booking', booking.occasion_id);
-    return first?.occasion_id === booking.occasion_id ? first : booking;
+    return first && first.occasion_id === booking.occasion_id ? first : booking;
 }
 
 /** The record that a booking was made for, which may since have been merged into another. */
