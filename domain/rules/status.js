@@ -2,9 +2,10 @@ import { historyOf } from './bookingLog.js';
 import { hasReceipt, isReceipt } from './payments.js';
 
 // A payment leaves a log row on each other function that it confirms, and writes no status, which from a phone that
-// was offline would undo a cancellation or completion made meanwhile.
+// was offline would undo a cancellation or completion made meanwhile. The log is long, so it is asked last.
 const isPaidForElsewhere = (records, booking) =>
     booking.occasion_id !== null &&
+    records.where('booking', 'occasion_id', booking.occasion_id).some((one) => hasReceipt(records, one)) &&
     historyOf(records, booking, 'confirmed_by_payment').some((row) => {
         const payment = records.get('customer_payment', row.to);
         const paidOn = payment && isReceipt(payment) && records.get('booking', payment.booking_id);

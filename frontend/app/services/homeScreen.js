@@ -23,9 +23,9 @@ export function onInstallWayChange(listener) {
 
 /** 'button' where the browser installs on request, 'steps' on an iPhone, and null once it is installed or declined. */
 export function installWay() {
+    if (!browserOffer && navigator.standalone !== false) return null;
     if (localStorage.getItem(OFFERED)) return null;
-    if (browserOffer) return 'button';
-    return navigator.standalone === false ? 'steps' : null;
+    return browserOffer ? 'button' : 'steps';
 }
 
 export function closeInstallOffer() {
