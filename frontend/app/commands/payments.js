@@ -75,7 +75,7 @@ function writeSpread(context, { debts, among, leaveOut }, payment) {
 
     const shares = spreadPayment(debts, { amount, settle, settled });
     const paidShares = shares.filter(({ paid }) => paid > 0);
-    const batch_id = paidShares.length > 1 ? id : null;
+    const batch_id = shares.filter((one) => one.paid > 0 || one.settled > 0).length > 1 ? id : null;
     paidShares.forEach(({ booking, paid }, at) => {
         const partId = at === 0 ? id : derivedId('customer_payment', id, booking.id);
         putEntry(context, { ...entry, id: partId, booking_id: booking.id, amount: paid, batch_id }, isRepeated);

@@ -154,6 +154,15 @@ test("one payment covers a customer's bookings oldest first, and is corrected an
     assert.deepEqual(dues(), [6000, 4000, 5000, 9000]);
 });
 
+test("a payment that lets another booking's balance go is spread, and no correction moves that between them", async () => {
+    const { run, customerId, dues } = await phoneWith([6000, 500].map(confirmed), { isOneOccasion: false });
+    const id = await run(recordCustomerPayment({ customerId, amount: 6000, settle: 'let_go' }));
+    await assert.rejects(run(correctPayment({ id, amount: 6200 })), { code: 'amount_is_spread' });
+    assert.deepEqual(dues(), [0, 0]);
+    await run(voidPayment({ id, reason }));
+    assert.deepEqual(dues(), [6000, 500]);
+});
+
 test('TDS on a payment for several bookings is the same share of each', async () => {
     const { run, ids, ask, customerId, dues } = await phoneWith([6000, 4000, 5000].map(confirmed), {
         isOneOccasion: false,
