@@ -89,6 +89,8 @@ const definitions = {
             cancel_reason: note(),
             occasion_id: uuid(),
             function_name: name(),
+            // It joined an occasion of enquiries, and nothing has left it out since. See rules/status.js.
+            follows_others: flag(false),
             notes: note(),
             kitchen_note: note(),
             plates_served: inFormat(2, whole(1, LIMITS.headcount)),

@@ -12,7 +12,15 @@ const isPaidForElsewhere = (records, booking) =>
         return paidOn?.occasion_id === booking.occasion_id;
     });
 
-export const isPaidFor = (records, booking) => hasReceipt(records, booking) || isPaidForElsewhere(records, booking);
+// Whatever confirms another function on a phone that knows this one ends `follows_others`, so this is another phone's doing.
+const followsConfirmed = (records, booking) =>
+    booking.follows_others &&
+    records
+        .where('booking', 'occasion_id', booking.occasion_id)
+        .some((one) => isFirm(one.status) || hasReceipt(records, one));
+
+export const isPaidFor = (records, booking) =>
+    hasReceipt(records, booking) || followsConfirmed(records, booking) || isPaidForElsewhere(records, booking);
 
 /** The status to show and act on everywhere: an enquiry that has been paid for is confirmed. */
 export const statusOf = (records, booking) =>

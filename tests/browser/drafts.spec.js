@@ -113,7 +113,7 @@ test('an edit that outlived a kill gives way to what has changed since', async (
     await seed({ booking: [{ id, event_date: '2027-05-25' }] });
     await page.goto(`/bookings/${id}`);
     await expect(page.getByText('25 May').first()).toBeVisible();
-    await page.goto(`/bookings/${id}/edit`);
+    await page.getByRole('button', { name: 'Edit booking' }).click();
     await expect(page.getByText('has been changed or deleted since')).toBeVisible();
     await saveBooking(page);
     await expect

@@ -8,7 +8,7 @@ import { statusBeforeCancelling } from '@catering/domain/rules/status.js';
 import { needReason } from './adjustments.js';
 import { liveBooking, log, logEdits } from './bookingHistory.js';
 import { command } from './command.js';
-import { writeRefund } from './payments.js';
+import { stopFollowing, writeRefund } from './payments.js';
 import { writeWages } from './staff.js';
 import { removeStockUse, writeStockUse } from './stock.js';
 
@@ -25,7 +25,8 @@ const step = (name, write) =>
         return booking.id;
     });
 
-export const confirmBooking = step('confirm', (context, _, { functions }) => {
+export const confirmBooking = step('confirm', (context, booking, { functions }) => {
+    stopFollowing(context, context.records, booking);
     for (const { id } of functions) {
         context.change.put('booking', id, { status: 'confirmed' });
         log(context, id, 'confirmed');

@@ -11,7 +11,7 @@ import { changePackage, writeDishes, writeFirstMenu } from './bookingDishes.js';
 import { liveBooking, log, logEdits } from './bookingHistory.js';
 import { command } from './command.js';
 import { writeCustomer } from './customers.js';
-import { logPaidFor, writePayment } from './payments.js';
+import { logPaidFor, stopFollowing, writePayment } from './payments.js';
 import { writeWages } from './staff.js';
 
 const SAVED_FIELDS = ['customer_id', ...EDITED_FIELDS];
@@ -46,6 +46,8 @@ function confirmWithOthers(context, id, joined) {
     } else if (others.some((other) => isFirm(statusOf(records, other)))) {
         for (const receipt of paymentsOn(records, others).filter(isReceipt))
             logPaidFor(context, change.records, change.records.get('booking', id), receipt.id);
+    } else if (others.every((other) => other.status === 'enquiry')) {
+        change.put('booking', id, { follows_others: true });
     }
 }
 
@@ -60,6 +62,7 @@ function writeNew(context, draft, joined, { values, menu, price }) {
     writeLines(context, id, [], draft.lines);
     log(context, id, 'created', { to: status, note: cancel_reason });
     log(context, id, 'quoted', { to: price.total ?? 0 });
+    if (joined && status !== 'enquiry') stopFollowing(context, records, joined);
     if (joined && status === 'enquiry' && !draft.is_undecided) confirmWithOthers(context, id, joined);
     if (records.get('call_note', callId)) change.put('call_note', callId, { closed_at: now, booking_id: id });
 }

@@ -54,7 +54,14 @@ export const logPaidFor = (context, records, booking, paymentId) =>
         to: paymentId,
     });
 
+/** From now on, each enquiry that this phone knows in the occasion is confirmed only by name. */
+export function stopFollowing({ change }, records, booking) {
+    for (const one of functionsOf(records, booking))
+        if (one.follows_others && !isPaidFor(records, one)) change.put('booking', one.id, { follows_others: false });
+}
+
 function confirmFunctions(context, records, booking, paymentId, leaveOut) {
+    stopFollowing(context, records, booking);
     for (const other of functionsOf(records, booking)) {
         const isWanted = !leaveOut.includes(other.id) || isPaidFor(records, other);
         if (other.id !== booking.id && other.status === 'enquiry' && isWanted)
