@@ -5,13 +5,16 @@ import home from '../screens/home/routes.js';
 import { screenLayout } from './ScreenFrame.js';
 import TabBar from './TabBar.js';
 import { TABS } from './tabList.js';
+import useWarmUps from './useWarmUps.js';
 
 const Tab = createBottomTabNavigator();
 
 const Blank = () => null;
 
 export default function Tabs() {
-    const routes = useContext(AfterHomeContext)?.TAB_ROUTES ?? home;
+    const afterHome = useContext(AfterHomeContext);
+    const routes = afterHome?.TAB_ROUTES ?? home;
+    useWarmUps(afterHome?.WARM_UPS);
     const pageOf = (name) => routes.find((route) => route.name === name)?.load() ?? Blank;
     return (
         <Tab.Navigator

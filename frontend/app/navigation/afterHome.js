@@ -2,5 +2,6 @@
 // the first one.
 
 export * from './routes.js';
+export { default as WARM_UPS } from './warmUps.js';
 export { default as CancelPrompt } from '../screens/bookings/status/CancelPrompt.js';
 export { default as CompletePrompt } from '../screens/bookings/status/CompletePrompt.js';
