@@ -4,7 +4,7 @@ import Words from '../../../components/Words.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 
 // A longer figure would break in two on a small phone with large text.
-const LONGEST_HERO = 10;
+const variantFor = ({ length }) => (length <= 10 ? 'hero' : length <= 13 ? 'title' : 'heading');
 
 export default function DuesSum({
     dues, // from duesOf
@@ -17,7 +17,7 @@ export default function DuesSum({
             <Words variant="label" tone="brand">
                 {t('dues.total')}
             </Words>
-            <Words variant={figure.length > LONGEST_HERO ? 'title' : 'hero'}>{figure}</Words>
+            <Words variant={variantFor(figure)}>{figure}</Words>
             <Box className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
                 <Words variant="small" tone="muted">
                     {entries.length ? t('dues.onBookings', { count: entries.length }) : t('dues.none')}
