@@ -174,3 +174,10 @@ export function platesOf(records, booking) {
     const guests = linesOf(records, booking).filter((line) => line.unit === 'guest');
     return priceOf(records, booking).plates + Math.ceil(sumQuantity(guests, (line) => line.qty));
 }
+
+/** Every booking stores a headcount. An order of lines alone stores this one, which counts nowhere. */
+export const NO_HEADCOUNT = 1;
+
+/** A saved booking's headcount as the form shows it. */
+export const askedHeadcount = (records, booking) =>
+    booking.headcount === NO_HEADCOUNT && billOf(records, booking).basis === 'lines' ? null : booking.headcount;

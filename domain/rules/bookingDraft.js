@@ -3,7 +3,7 @@ import { typedFrom } from '../records/readForm.js';
 import { TABLES } from '../records/tables.js';
 import { pick } from '../values/collections.js';
 import { subtractMoney, sumMoney } from '../values/money.js';
-import { agreedPackagePrice, billOf, dishesOf, linesOf } from './bill.js';
+import { agreedPackagePrice, askedHeadcount, dishesOf, linesOf } from './bill.js';
 import { draftLine } from './bookingLines.js';
 import { offeredDishIds, takenOutOf, todaysPrice } from './bookingMenu.js';
 import { customerIdOf } from './customers.js';
@@ -67,9 +67,6 @@ export const DRAFT_FIELDS = {
     advance_mode: PAYMENT.mode,
 };
 
-/** Every booking stores a headcount. An order of lines alone stores this one, which counts nowhere. */
-export const NO_HEADCOUNT = 1;
-
 /** A blank form. `preset` holds stored values to start from, such as `event_date` or `customer_id`. */
 export const newDraft = (id, preset) => ({
     ...typedFrom(DRAFT_FIELDS, preset),
@@ -93,10 +90,6 @@ export function startingTax(records, source = currentSettings(records)) {
 }
 
 export const idsOf = (dishes) => dishes.map((dish) => dish.menu_item_id);
-
-/** A saved booking's headcount as the form shows it. */
-export const askedHeadcount = (records, booking) =>
-    booking.headcount === NO_HEADCOUNT && billOf(records, booking).basis === 'lines' ? null : booking.headcount;
 
 export function editDraft(records, booking) {
     const customer_id = customerIdOf(records, booking);

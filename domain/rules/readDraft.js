@@ -1,8 +1,8 @@
 import { readForm } from '../records/readForm.js';
 import { LIMITS } from '../values/limits.js';
 import { subtractMoney, sumMoney } from '../values/money.js';
-import { priceTerms, rowsOfPrice } from './bill.js';
-import { DRAFT_FIELDS, menuOfDraft, NO_HEADCOUNT, taxModeOf } from './bookingDraft.js';
+import { NO_HEADCOUNT, priceTerms, rowsOfPrice } from './bill.js';
+import { DRAFT_FIELDS, menuOfDraft, taxModeOf } from './bookingDraft.js';
 import { isFood } from './bookingLines.js';
 import { customerById, customerWithPhone } from './customers.js';
 import { functionsOf } from './occasion.js';

@@ -1,4 +1,4 @@
-import { askedHeadcount } from '@catering/domain/rules/bookingDraft.js';
+import { askedHeadcount } from '@catering/domain/rules/bill.js';
 import { customerById, customerIdOf } from '@catering/domain/rules/customers.js';
 
 // A new booking's draft is stored as booking/new/<day>/<customer>, booking/copyOf/<id> or booking/functionOf/<id>, with
