@@ -7,7 +7,7 @@ const APP_ID = 'app.catering.manager';
 export default {
     name: 'Catering Business Manager',
     slug: 'catering-business-manager',
-    version: '1.1.0',
+    version: '2.0.0',
     scheme: 'catering',
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
