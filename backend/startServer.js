@@ -14,7 +14,8 @@ function refusePlainHttp({ host, tls, trustProxy, holdsOnlyDemo }) {
 export async function startServer(options = {}) {
     const settings = { ...readSettings({}), ...options };
     refusePlainHttp(settings);
-    const app = await createApp({ ...settings, backsUpDaily: !settings.databaseUrl && !settings.holdsOnlyDemo });
+    const backsUpDaily = !settings.databaseUrl && !settings.inMemory && !settings.holdsOnlyDemo;
+    const app = await createApp({ ...settings, backsUpDaily });
     try {
         const url = await app.listen({ port: settings.port, host: settings.host });
         return { url, close: () => app.close() };
