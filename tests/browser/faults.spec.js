@@ -21,7 +21,8 @@ test('a failed read at start is told, wipes nothing and can be retried', async (
     await page.addInitScript(breakStorage, 'get');
     await page.reload();
     await expect(page.getByText('Nothing has been wiped')).toBeVisible();
-    await mend(page);
+    // Only with the tap, since the app also tries again by itself.
+    await page.evaluate(() => addEventListener('click', () => (window.isMended = true), { capture: true }));
     await button(page, 'Try again').click();
     await expect(page.getByText('Gaikwad')).toBeVisible();
 });

@@ -54,7 +54,10 @@ test('with the server gone, the app opens at every link, with its fonts', async 
     await server.close();
 
     const failed = [];
-    page.on('requestfailed', (request) => failed.push(new URL(request.url()).pathname));
+    page.on('requestfailed', (request) => {
+        // Leaving a page cuts short what it was loading.
+        if (request.failure().errorText !== 'net::ERR_ABORTED') failed.push(new URL(request.url()).pathname);
+    });
     // One screen of each area and a paper: they all come from the same stored files.
     const names = ['Home', 'NewBooking', 'Paper', 'Menu', 'Reports', 'Settings'];
     for (const route of [...TAB_ROUTES, ...PUSHED_ROUTES].filter(({ name }) => names.includes(name))) {
