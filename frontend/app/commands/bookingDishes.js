@@ -8,11 +8,19 @@ const DISH_TERMS = ['price_per_plate', 'from_package', 'chosen_for'];
 
 const rowsOf = (records, table, bookingId) => records.where(table, 'booking_id', bookingId);
 
+// The row comes back if another phone has deleted the booking meanwhile, and must then be known as its package's.
+function removeDish({ records, change }, { id, booking_id, from_package, package_id }) {
+    if (from_package && !package_id)
+        change.put('booking_item', id, { package_id: records.get('booking', booking_id)?.package_id });
+    change.remove('booking_item', id);
+}
+
 /**
  * Writes how `after` differs from `before`, both menus under `packageId`, and so leaves alone the dishes that another
  * phone added or dropped meanwhile.
  */
-export function writeDishes({ change }, booking_id, packageId, before, after) {
+export function writeDishes(context, booking_id, packageId, before, after) {
+    const { change } = context;
     const { records } = change;
     const byDish = (dishes) => new Map(dishes.map((dish) => [dish.menu_item_id, dish]));
     const [had, wanted] = [byDish(before), byDish(after)];
@@ -30,7 +38,7 @@ export function writeDishes({ change }, booking_id, packageId, before, after) {
             change.put('booking_item', row.id, dish);
     }
     for (const row of rowsOf(records, 'booking_item', booking_id))
-        if (had.has(row.menu_item_id) && !wanted.has(row.menu_item_id)) change.remove('booking_item', row.id);
+        if (had.has(row.menu_item_id) && !wanted.has(row.menu_item_id)) removeDish(context, row);
 }
 
 function writeChoices({ records, change }, booking_id, package_id, choices) {
@@ -66,12 +74,8 @@ export function changePackage(context, booking_id, package_id, before, { package
     const isBrought = (row) => brought.some((dish) => dish.menu_item_id === row.menu_item_id);
     const picked = (some) => some.filter((dish) => !dish.from_package && !isBrought(dish));
     change.insist('booking', booking_id, { package_id, package_price: packagePrice, repriced_package_id: null });
-    for (const row of rowsOf(records, 'booking_item', booking_id)) {
-        // It comes back if another phone has deleted the booking meanwhile, and must then be known as the old package's.
-        if (row.from_package && !row.package_id)
-            change.put('booking_item', row.id, { package_id: records.get('booking', booking_id).package_id });
-        if (row.from_package || row.package_id || isBrought(row)) change.remove('booking_item', row.id);
-    }
+    for (const row of rowsOf(records, 'booking_item', booking_id))
+        if (row.from_package || row.package_id || isBrought(row)) removeDish(context, row);
     for (const dish of brought) {
         const id = bookingItemId(booking_id, dish.menu_item_id, package_id);
         change.insist('booking_item', id, { ...dish, booking_id, package_id, deleted_at: null });
