@@ -110,7 +110,7 @@ export function balanceOf(records, booking, confirming) {
 
 /** Every function with its part in the account: `[{ booking, status, total, isCounted }]`. */
 export function sharesOf(records, booking) {
-    const counted = balanceOf(records, booking).functions.map(({ id }) => id);
+    const counted = figuresOf(records, booking).functions.map(({ id }) => id);
     return functionsOf(records, booking).map((one) => ({
         booking: one,
         status: statusOf(records, one),

@@ -53,7 +53,8 @@ function dishesOrdered(records, booking) {
     const onLines = linesOf(records, booking)
         .filter((line) => line.menu_item_id)
         .map((line) => [line.menu_item_id, line.unit === 'plate' ? line.qty : (line.plates ?? 0)]);
-    const onMenu = dishesOf(records, booking).map((dish) => [dish.menu_item_id, platesOf(records, booking)]);
+    const toCook = platesOf(records, booking);
+    const onMenu = dishesOf(records, booking).map((dish) => [dish.menu_item_id, toCook]);
     return [...new Map([...onLines, ...onMenu])].map(([dishId, plates]) => ({ dishId, plates }));
 }
 
