@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import { otherName } from '#domain/values/food/otherName.js';
 import { entriesOf } from '#domain/values/food/vocabulary.js';
 import { hasDevanagari, oneSpelling, plainLetters, plainWords } from '#domain/values/plainText.js';
-import { searchIn } from '#domain/values/search.js';
+import { searchIn, similarIn } from '#domain/values/search.js';
 
 const SHORT_VOWELS = { aa: 'a', ee: 'i', oo: 'u' };
 
@@ -41,8 +41,11 @@ const CHECKS = {
                 .filter((name) => !kin.includes(name))
                 .join();
         },
-        'found at every key': (from, to, all) =>
-            [...from].map((_, at) => from.slice(0, at + 1)).find((start) => !searchIn(all, start, String).includes(to)),
+        'nothing under "Similar names"': (from, to, all) => similarIn(all, from, String).join(),
+        'listed at every key': (from, to, all) =>
+            [...from]
+                .map((_, at) => from.slice(0, at + 1))
+                .find((start) => ![searchIn, similarIn].some((find) => find(all, start, String).includes(to))),
     },
 };
 

@@ -1,6 +1,6 @@
 import { plainLetters } from '../values/plainText.js';
-import { searchIn } from '../values/search.js';
-import { cached } from '../values/caches.js';
+import { searchIn, similarIn } from '../values/search.js';
+import { cached, remembering } from '../values/caches.js';
 import { customerOf } from './customers.js';
 import { bookingReference } from './occasion.js';
 import { isEvent } from './schedule.js';
@@ -42,25 +42,41 @@ export function searchWithReferences(list, query, textsOf, bookingOf = ITSELF) {
 }
 
 function inGroups(bookings, today) {
-    const groups = { upcoming: [], past: [], cancelled: [] };
-    for (const booking of bookings) {
-        if (booking.status === 'cancelled') groups.cancelled.push(booking);
-        else groups[booking.status === 'completed' || hasPassed(booking, today) ? 'past' : 'upcoming'].push(booking);
+    const [upcoming, past, cancelled] = [[], [], []];
+    for (let at = 0; at < bookings.length; at++) {
+        const booking = bookings[at];
+        if (booking.status === 'cancelled') cancelled.push(booking);
+        else (booking.status === 'completed' || hasPassed(booking, today) ? past : upcoming).push(booking);
     }
-    return groups;
+    return { upcoming, past, cancelled };
 }
+
+const listedIn = cached((records) =>
+    remembering((filters) => {
+        const [today, status, from, to] = JSON.parse(filters);
+        const fits = (booking) =>
+            !(from && booking.event_date < from) &&
+            !(to && booking.event_date > to) &&
+            (!status || statusOf(records, booking) === status);
+        const { upcoming, past, cancelled } = inGroups(inTimeOrder(records.all('booking')).filter(fits), today);
+        return upcoming.concat(past.reverse(), cancelled.reverse());
+    }),
+);
+
+/** The bookings that pass the filters, in the order shown. It is the same list at each key of a search. */
+export const listedBookings = (records, today, { status, from, to } = {}) =>
+    listedIn(records)(JSON.stringify([today, status, from, to]));
 
 /**
  * `{ upcoming, past, cancelled }`: what is still to happen, soonest first, and the other two latest first.
  * With a `query`, the better matches lead each list. `from` and `to` are days, and both are included.
  */
-export function findBookings(records, today, { query = '', status = null, from = null, to = null } = {}) {
-    const fits = (booking) =>
-        !(from && booking.event_date < from) &&
-        !(to && booking.event_date > to) &&
-        (!status || statusOf(records, booking) === status);
-    const { upcoming, past, cancelled } = inGroups(inTimeOrder(records.all('booking')).filter(fits), today);
+export function findBookings(records, today, { query = '', ...filters } = {}) {
     // One search over all three, so that a true match in one keeps loose ones out of the others.
-    const all = upcoming.concat(past.reverse(), cancelled.reverse());
-    return inGroups(searchWithReferences(all, query, bookingTextsIn(records)), today);
+    const found = searchWithReferences(listedBookings(records, today, filters), query, bookingTextsIn(records));
+    return inGroups(found, today);
 }
+
+/** The bookings with a name like the query, which `findBookings` leaves out. */
+export const similarBookings = (records, today, { query, ...filters }) =>
+    similarIn(listedBookings(records, today, filters), query, bookingTextsIn(records));

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { recordsFrom } from '../records/recordSet.js';
-import { findBookings, searchWithReferences } from './findBookings.js';
+import { findBookings, searchWithReferences, similarBookings } from './findBookings.js';
 import { referenceOf } from './reference.js';
 
 const TODAY = '2027-05-09';
@@ -101,6 +101,12 @@ test('a true match in one list keeps loose ones out of the others', () => {
     });
     const { upcoming, past } = findBookings(onlyPast, TODAY, { query: 'पाटील' });
     assert.deepEqual([upcoming.length, past.length], [0, 1]);
+});
+
+test('similar names stay out of the groups, and keep to the filters', () => {
+    const similar = (filters) => similarBookings(records, TODAY, filters).map(({ id }) => id);
+    assert.deepEqual(similar({ query: 'पाटील' }), ['patel']);
+    assert.deepEqual(similar({ query: 'पाटील', to: '2027-07-31' }), []);
 });
 
 test('a reference is found among things that hold a booking, as dues do', () => {

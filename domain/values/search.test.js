@@ -1,11 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { searchIn } from './search.js';
+import { searchIn, similarIn } from './search.js';
+import { initialsOf } from './searchKeys.js';
 import { sortByText } from './sortByText.js';
 import { soundKey } from './soundKey.js';
+import { spellingsOfWord } from './spelling/fitOf.js';
 import { SPELLINGS } from './spellings.testData.js';
 
-const find = (list, query) => searchIn(list, query, (text) => text);
+const find = (list, query) => searchIn(list, query, String);
+
+const similar = (list, query) => similarIn(list, query, String);
 
 const MARATHI = [...new Set(SPELLINGS.map(([marathi]) => marathi))];
 const LATIN = SPELLINGS.map(([, latin]) => latin);
@@ -103,6 +107,60 @@ test('a name is found at every key of its typing, among all the others', () => {
     ]);
     assert.deepEqual(gaps, []);
     assert.deepEqual(vanishing(['सुनील कुलकर्णी', 'सुनीता'], 'सुनील कुलकर्णी', 'sunil kulkarni'), []);
+});
+
+test('an oddly spelt name waits apart while other names match its beginning truly', () => {
+    const pairs = [
+        ['Sivakumar Chettiar', 'शिवकुमार चेट्टियार', 'Siddharth', 'सिद्धार्थ', 'Shirke', 'शिर्के'],
+        ['Easwaran Kutty', 'ईश्वरन कुट्टी', 'Eknath', 'एकनाथ', 'Imran', 'इम्रान'],
+        ['Shamsuddin Quadri', 'शमसुद्दीन कादरी', 'Shamsuddin Qureshi', 'शमसुद्दीन कुरेशी', 'Shamsuddin Kazi'],
+        ['Brinda Karat', 'वृंदा करात', 'Bapat', 'बापट', 'Vrushali', 'वृषाली'],
+        ['Saneeka', 'सानिका', 'Sane', 'साने'],
+    ];
+    for (const [latin, marathi, ...others] of pairs) {
+        for (const [typed, saved] of [
+            [latin, marathi],
+            [marathi, latin],
+        ]) {
+            const list = [...others, saved];
+            assert.deepEqual(find(list, typed), [saved]);
+            for (let length = 1; length < typed.length; length++) {
+                const start = typed.slice(0, length);
+                const listed = [...find(list, start), ...similar(list, start)];
+                assert.equal(listed.filter((name) => name === saved).length, 1, `${start} ${saved}`);
+            }
+        }
+    }
+    assert.deepEqual(find(['सिद्धार्थ', 'शिवकुमार'], 'si'), ['सिद्धार्थ']);
+});
+
+test('only a name that is nearly the same is called similar, and no number is', () => {
+    const names = ['Patil', 'Patel', 'Pawar', 'साने', 'संजय', 'Ranjit', 'Kulkarni', 'सरबत', 'जाधव', '9822012345'];
+    assert.deepEqual(similar(names, 'पाटील'), ['Patel']);
+    for (const query of ['sane', 'rani', 'bhat', 's', '0123', '']) assert.deepEqual(similar(names, query), [], query);
+});
+
+test('an initial is found in either script', () => {
+    const pairs = [
+        ['K. R. Patil', 'के. आर. पाटील'],
+        ['S.M. Patil', 'एस्. एम्. पाटील'],
+        ['Sunil V Patil', 'सुनील व्ही. पाटील'],
+    ];
+    const [latin, marathi] = [0, 1].map((side) => pairs.map((pair) => pair[side]));
+    for (const [one, other] of pairs) assert.deepEqual([find(marathi, one), find(latin, other)], [[other], [one]]);
+});
+
+test('a whole first name does not bring the longer ones that begin with it', () => {
+    const names = ['वीरेंद्र सिंह', 'वीर सिंह'];
+    assert.deepEqual([find(names, 'veer singh'), similar(names, 'veer singh')], [['वीर सिंह'], ['वीरेंद्र सिंह']]);
+    assert.deepEqual(find(names, 'vi sin'), names);
+});
+
+test("a word's first two letters tell every letter that its spellings may begin with", () => {
+    for (const word of SPELLINGS.flat().flatMap((text) => text.split(' '))) {
+        const lost = [...spellingsOfWord(word).firstLetters].filter((first) => !(initialsOf(word) & initialsOf(first)));
+        assert.deepEqual(lost, [], word);
+    }
 });
 
 test('spaces inside a dish do not matter, and its last part finds it', () => {

@@ -9,29 +9,29 @@ import {
     wordsMeaning,
 } from './food/vocabulary.js';
 import { hasDevanagari, oneSpelling, plainWords } from './plainText.js';
-import { spellingsOfWord } from './spelling/fitOf.js';
-import { latinOf } from './spelling/inLatin.js';
+import { spellingsOfStart } from './spelling/fitOf.js';
+import { otherNamesOfLetter } from './spelling/letterNames.js';
 
 const OTHER_INITIAL = 26;
+const NO_ALIASES = [];
 
-/** One bit for each of some letters. Where two words' initials share none, they cannot match: that rules out most. */
-export const initialsOf = (letters) =>
-    [...letters].reduce(
-        (bits, letter) => bits | (1 << (/[a-z]/.test(letter) ? parseInt(letter, 36) - 10 : OTHER_INITIAL)),
-        0,
-    );
+const bitOf = (letter) => 1 << (letter >= 'a' && letter <= 'z' ? parseInt(letter, 36) - 10 : OTHER_INITIAL);
 
-const initialsIn = (list) => list.reduce((bits, { initials }) => bits | initials, 0);
+const initialsOfStart = remembering((start) =>
+    [...spellingsOfStart(start).firstLetters].reduce((bits, letter) => bits | bitOf(letter), 0),
+);
 
-/** One of `plainWords`, ready to be compared. A search keeps its last verdict on the word in `verdicts`. */
+/** One bit for each Latin letter that may begin a word. Two words that share none cannot match: that rules out most. */
+export const initialsOf = (letters) => initialsOfStart(letters.slice(0, 2));
+
+/** One of `plainWords`, ready to be compared. */
 export const wordOf = remembering((plain) => {
     const letters = oneSpelling(plain);
-    const spellings = spellingsOfWord(letters);
-    const initials = initialsOf(spellings.firstLetters);
-    return { letters, isDevanagari: hasDevanagari(plain), spellings, initials, verdicts: [] };
+    return { letters, isDevanagari: hasDevanagari(plain), initials: initialsOf(letters) };
 });
 
-const wordsOf = (text) => plainWords(text).map(wordOf);
+// Few names are new, so a text is read a piece at a time.
+const wordsOfPiece = remembering((piece) => plainWords(piece).map(wordOf));
 
 // Of an ingredient only its usual names count, since Rai is a surname before it is mustard.
 function ingredientNamesUnder(key) {
@@ -39,35 +39,58 @@ function ingredientNamesUnder(key) {
     return usualNames.find((names) => names.map(wordKey).includes(key)) ?? [];
 }
 
-const aliasesUnder = remembering((key) => {
-    const inside = [...partsUnder(key), nounUnder(key)].flatMap((part) => entriesUnder(part).slice(0, 1));
-    const foods = [...entriesUnder(key), ...inside].flatMap(wordsMeaning);
-    const people = entriesUnder(key, 'people').flatMap(spellingsIn);
-    return [...new Set([...foods, ...people, ...ingredientNamesUnder(key)])].flatMap(wordsOf);
+const lettersIn = (names) => [...new Set(names)].flatMap(plainWords).map(oneSpelling);
+
+const isListed = (key) =>
+    entriesUnder(key).length + entriesUnder(key, 'people').length + entriesUnder(key, 'ingredient').length > 0;
+
+const listedAliases = remembering((key) =>
+    lettersIn([
+        ...entriesUnder(key).flatMap(wordsMeaning),
+        ...entriesUnder(key, 'people').flatMap(spellingsIn),
+        ...ingredientNamesUnder(key),
+    ]),
+);
+
+// The halves of मसालेभात, the बटाटा of बटाट्याची, and the R of आर.
+const aliasesWithin = remembering((key) => {
+    const noun = nounUnder(key);
+    const parts = noun ? [...partsUnder(key), noun] : partsUnder(key);
+    if (parts.length === 0) return otherNamesOfLetter(key) ?? NO_ALIASES;
+    return lettersIn(parts.flatMap((part) => wordsMeaning(entriesUnder(part)[0])));
 });
 
-/** What the vocabulary also calls each word and phrase of a text, the halves of मसालेभात and the बटाटा of बटाट्याची. */
+/** What the vocabulary also calls each word and phrase of a text. */
 function aliasesOf(words) {
-    return words.flatMap((_, from) => {
-        let key = '';
-        return words.slice(from, from + LONGEST_PHRASE).flatMap(({ letters }) => aliasesUnder((key += letters)));
-    });
+    const aliases = [];
+    for (let from = 0; from < words.length; from++) {
+        aliases.push(...aliasesWithin(words[from].letters));
+        for (let to = from, key = ''; to < words.length && to < from + LONGEST_PHRASE; to++) {
+            key += words[to].letters;
+            if (isListed(key)) aliases.push(...listedAliases(key));
+        }
+    }
+    return aliases;
 }
 
-/** `{ digits }` for a number, and for any other text `{ words, aliases, latin }`. */
-const keysOf = remembering((text) => {
-    if (/^\d+$/.test(text))
-        return { digits: text, words: [], aliases: [], latin: '', initials: initialsOf('0'), verdicts: [] };
-    const words = wordsOf(text);
-    const aliases = [...new Set(aliasesOf(words))];
-    const latin = words.map(({ letters }) => latinOf(letters)).join(' ');
-    return { digits: '', words, aliases, latin, initials: initialsIn([...words, ...aliases]), verdicts: [] };
+const wordKeysOf = remembering((text) => {
+    const words = text.split(' ').flatMap(wordsOfPiece);
+    return { words, aliases: aliasesOf(words) };
 });
 
-/** `item => { texts, initials }`, with the keys of each text. It is remembered, so it can be asked for ahead of a search. */
+const NUMBER = /^\d+$/;
+
+/**
+ * `item => keys`, one for each of its texts: a number as it is, and otherwise `{ words, aliases }`. It is remembered, so
+ * it can be asked for ahead of a search.
+ */
 export const keyReaderFor = cached((textsOf) =>
     remembering((item) => {
-        const texts = [textsOf(item)].flat().filter(Boolean).map(keysOf);
-        return { texts, initials: initialsIn(texts) };
+        const texts = [].concat(textsOf(item));
+        const keys = [];
+        for (let at = 0; at < texts.length; at++) {
+            if (texts[at]) keys.push(NUMBER.test(texts[at]) ? texts[at] : wordKeysOf(texts[at]));
+        }
+        return keys;
     }),
 );

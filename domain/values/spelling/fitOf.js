@@ -7,6 +7,7 @@ const STILL_TYPING = '…';
 const LONGEST_WORD = 48;
 const SLIP = 2;
 const SURE_LETTERS = 3;
+const NO_STEPS = [];
 
 function readRule(line) {
     const [sounds, ...spellings] = line.split(' ');
@@ -68,10 +69,11 @@ export const NO_FIT = Object.freeze({ whole: Infinity, start: Infinity, halfVowe
 const leastCosts = new Uint8Array((LONGEST_WORD + 1) ** 2);
 
 function walk(trial, from, read, cost) {
-    const { spellings, latin, most, fit } = trial;
+    const { spellings, latin, most, pacedBy, fit } = trial;
     const { sounds } = spellings;
     const place = read * (sounds.length + 1) + from;
-    if (cost > most || leastCosts[place] <= cost) return;
+    if (leastCosts[place] <= cost) return;
+    if (pacedBy && cost > 1 && 2 * cost > (pacedBy === 'sounds' ? from : read)) return;
     leastCosts[place] = cost;
     const isSpelt = from === sounds.length;
     const isRead = read === latin.length;
@@ -80,7 +82,9 @@ function walk(trial, from, read, cost) {
     else if (isSpelt) fit.past = Math.min(fit.past, cost);
 
     const letter = isRead ? '' : latin[read];
-    for (const { letters, to, cost: more } of isSpelt ? [] : spellings.stepsFrom(from)) {
+    const steps = isSpelt ? NO_STEPS : spellings.stepsFrom(from);
+    for (let at = 0; at < steps.length; at++) {
+        const { letters, to, cost: more } = steps[at];
         if (cost + more > most || (letters ? letters[0] !== letter : read === 0)) continue;
         if (latin.startsWith(letters, read)) walk(trial, to, read + letters.length, cost + more);
         else if (letters.length > latin.length - read && letters.startsWith(latin.slice(read))) {
@@ -91,7 +95,7 @@ function walk(trial, from, read, cost) {
     if (read === 0) return;
     if (letter === latin[read - 1] && !isVowel(letter)) walk(trial, from, read + 1, cost);
     if (cost === most) return;
-    const slip = read < SURE_LETTERS ? Infinity : SLIP;
+    const slip = read < (pacedBy ? SURE_LETTERS + 1 : SURE_LETTERS) ? Infinity : SLIP;
     if (!isRead) walk(trial, from, read + 1, cost + (letter === 'a' || letter === 'h' ? 1 : slip));
     if (!isSpelt) walk(trial, from + 1, read, cost + slip);
     if (!isRead && !isSpelt)
@@ -100,16 +104,17 @@ function walk(trial, from, read, cost) {
 
 /**
  * What it costs to read Latin letters as a spelling of a word: 0 for a usual spelling, 1 for each unusual one, 2 for a
- * slip of the finger, and Infinity beyond `most`. The first few letters are never a slip.
+ * slip of the finger, and Infinity beyond `most`. The first few letters are never a slip. With `pacedBy`, which is
+ * 'letters' or 'sounds', the cost may at no point pass 1 for every two of those read so far.
  *   whole       they spell all of it
  *   start       they spell its beginning
  *   halfVowel   they do, but only if their last letter is half of an ee or oo
  *   past        they spell all of it, and go on
  */
-export function fitOf(spellings, latin, most = 0) {
+export function fitOf(spellings, latin, most = 0, pacedBy = null) {
     if (latin.length > LONGEST_WORD || !spellings.firstLetters.includes(latin[0])) return NO_FIT;
     const fit = { whole: Infinity, start: Infinity, halfVowel: Infinity, past: Infinity };
     leastCosts.fill(most + 1, 0, (latin.length + 1) * (spellings.sounds.length + 1));
-    walk({ spellings, latin, most, fit }, 0, 0, 0);
+    walk({ spellings, latin, most, pacedBy, fit }, 0, 0, 0);
     return fit;
 }

@@ -5,9 +5,9 @@ export const DEVANAGARI_LETTERS = `
 अ / a e u o i - | आ a aa / o e u | इ i ee / e y ea ie ei - | ई i ee / e y ea ie ei - | उ u oo / o ou ew ue w | ऊ u oo / o ou ew ue w
 ऋ ru ri / r ra | ए e / ie a ai ay ei ey ea i | ऐ ai ay ei ae / e a ey i y | ओ o / oa ow oo ou u au | औ au ou ow / o av aw ao
 ॲ a e / ae | ऑ o a au aw / ou oa | ं n / m - | ः h -
-क k q / c ch kh | ख kh / k q ch | ग g / gh gu | घ gh / g | ङ n | च ch / c s | छ chh ch | ज j z / g s jh dg | झ jh z zh / j s | ञ n
-ट t / th | ठ th / t | ड d / r dh | ढ dh / d rh | ण n | त t / th | थ th / t | द d / dh th | ध dh / d | न n
-प p / f | फ f ph / p | ब b / v bh w | भ bh / b v | म m / n | य y / i j - | र r / d | ल l | ळ l / d zh | व v w / b u o
+क k q / c ch kh | ख kh / k q ch | ग g / gh gu | घ gh / g | ङ n | च ch / c | छ chh ch | ज j z / g jh | झ jh z zh / j | ञ n
+ट t / th | ठ th / t | ड d / dh | ढ dh / d | ण n | त t / th | थ th / t | द d / dh th | ध dh / d | न n
+प p / f | फ f ph / p | ब b / v bh w | भ bh / b v | म m | य y / j - | र r | ल l | ळ l | व v w / b
 श sh / s ch | ष sh / s | स s / sh c z | ह h / -`;
 
 export const DEVANAGARI_IN_CONTEXT = [
@@ -37,7 +37,7 @@ export const DEVANAGARI_IN_CONTEXT = [
     'ओ oa',
     '(?<=C)य(?=V) ay',
     '(?<=C)य[उऊ] u ew eu',
-    'आ[इईय]अ? / i y igh ie',
+    'आ[इईय]अ? / i y igh ie ia io',
     // v, u and o after a vowel: Rao, Gaonkar, Raut.
     '(?<=आं?)व o u on',
     '(?<=[अए])व(?=अ?…?$) o',
@@ -62,6 +62,20 @@ export const DEVANAGARI_IN_CONTEXT = [
     'क(?![इईएऐ]) c',
     '(?<=V)क ck',
     'क(?=[इईए]) qu',
+    // Unusual ones that fit only in some places.
+    '(?<=.)[चझ] / s',
+    '(?<=.)ज / s dg',
+    '(?<=.)[डढ] / r rh',
+    '(?<=.)[रळ] / d',
+    '(?<=.)ळ / zh',
+    '(?<=.)म / n',
+    '(?<=.)व / u o',
+    '(?<=V.*C)[आउ](?=C) / -',
+    '(?<=C)रअ / er',
+    '(?<=C)य[ओऑ] / eo',
+    '(?<=C)आ(?=[लनद…]) / au ua',
+    '^स / sc',
+    'ज[अए] / ge',
     // English endings.
     'शअन / tion sion',
     'चअरअ / ture',
@@ -90,7 +104,7 @@ export const LATIN_IN_CONTEXT = [
     'jh|z jh z',
     'q k',
     'x|ksh? x ksh',
-    'dny|gy|^dy dny gy dy',
+    'dn(y|(?=…))|gy|^dy dny gy dy',
     'sh?(?=r) s sh',
     '(?<=C)r[iu] ri ru',
     '(C)(?=\\1) -',
