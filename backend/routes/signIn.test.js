@@ -71,6 +71,11 @@ it('opens accounts that were made when digits counted as typed', async (test) =>
     const server = await startServer({ databaseUrl, dataDir, port: 0 });
     try {
         const ownerOf = async (email, password) => (await logIn(server, { email }, password)).body.owner_id;
+        const twoPhones = await Promise.all([1, 2].map(() => ownerOf('b१२@example.com', 'password१2')));
+        assert.deepEqual(twoPhones, ['b१२@example.com', 'b१२@example.com']);
+        for (const digits of ['12', '१२', '1२'])
+            assert.equal(await ownerOf('b१२@example.com', `password${digits}`), 'b१२@example.com');
+        assert.equal(await ownerOf('b१२@example.com', 'password१3'), undefined);
         for (const [email, password] of Object.entries(old)) assert.equal(await ownerOf(email, password), email);
         assert.equal(await ownerOf('a12@example.com', 'password12'), 'a१२@example.com');
         assert.equal(await ownerOf('b12@example.com', 'password३४'), 'b12@example.com');

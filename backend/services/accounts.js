@@ -3,7 +3,7 @@ import { LIMITS } from '#domain/values/limits.js';
 import * as accounts from '../database/accounts.js';
 import * as sessions from '../database/sessions.js';
 import ApiError from './ApiError.js';
-import { checkCredentials, checkNewPassword, readEmail, spellingsOf } from './credentials.js';
+import { checkCredentials, checkNewPassword, opensOnlyAsTyped, readEmail, spellingsOf } from './credentials.js';
 import { pacingService } from './pacing.js';
 import { hashPassword, hashRecoveryCode, hashToken, matchesPassword, newRecoveryCode, newToken } from './secrets.js';
 
@@ -38,14 +38,32 @@ export function accountService({ sql, purgeDeleted }, settings) {
         }
     }
 
-    const isPasswordOf = (account, password, address) =>
-        pacing.guess(account.id, address, () => matchesPassword(password, account.password_hash));
+    // Another request may have changed the hash meanwhile, to this password or to another. So that one is checked too.
+    async function withStandardHash(account, password) {
+        const password_hash = await hashPassword(password, passwordCost);
+        const stored = await sql.transaction().execute(async (transaction) => {
+            const current = await accounts.lockAccount(transaction, account.id);
+            if (current?.password_hash !== account.password_hash) return current?.password_hash;
+            await accounts.updateAccount(transaction, account.id, { password_hash });
+            return password_hash;
+        });
+        const stands = stored === password_hash || (stored && (await matchesPassword(password, stored)));
+        return stands ? { ...account, password_hash: stored } : undefined;
+    }
+
+    /** The account, if this is its password. */
+    async function openedBy(account, password, address) {
+        const isRight = await pacing.guess(account.id, address, () => matchesPassword(password, account.password_hash));
+        if (!isRight) return undefined;
+        return opensOnlyAsTyped(password, account.password_hash) ? withStandardHash(account, password) : account;
+    }
 
     async function confirmOwner({ ownerId, ip }, password) {
         const account = await accounts.accountById(sql, ownerId);
         if (!account) throw new ApiError('unauthorized');
-        if (!(await isPasswordOf(account, password, ip))) throw new ApiError('wrong_password', 'password');
-        return account;
+        const opened = await openedBy(account, password, ip);
+        if (!opened) throw new ApiError('wrong_password', 'password');
+        return opened;
     }
 
     // The password may have been replaced while it was being checked.
@@ -69,8 +87,9 @@ export function accountService({ sql, purgeDeleted }, settings) {
         },
 
         async logIn({ email, password }, address) {
-            const account = await findAccount(email);
-            if (!account || !(await isPasswordOf(account, password, address))) throw new ApiError('wrong_credentials');
+            const found = await findAccount(email);
+            const account = found && (await openedBy(found, password, address));
+            if (!account) throw new ApiError('wrong_credentials');
             return whilePasswordStands(account, 'wrong_credentials', (transaction) =>
                 openSession(transaction, account.id),
             );
