@@ -1,24 +1,27 @@
-import { sql as raw } from 'kysely';
+import { CompiledQuery, sql as raw } from 'kysely';
 import { listsIn } from './dialects.js';
+
+// Longer statements are no quicker, and each length is kept prepared.
+const ROWS_PER_INSERT = 50;
 
 /** The queries on one account's records. Nothing here can reach another account's rows. */
 export function recordQueries(sql, ownerId) {
-    const { isAmong, valuesOf, joined } = listsIn(sql);
+    const { isAmong, slotsFor, joined } = listsIn(sql);
     const select = (table, columns) => sql.selectFrom(table).select(columns).where('owner_id', '=', ownerId);
     const lookUp = (table, columns, values) =>
         values.length === 0 ? [] : select(table, columns).where(isAmong(columns[0], values)).execute();
 
-    /** `types` names the columns, in the order of each row's values. A row that is there already is given `update`. */
-    async function insert(table, types, rows, update) {
-        if (rows.length === 0) return;
-        const columns = Object.keys(types);
-        const values = columns.map((column, at) => raw.raw(`cast(value ->> ${at} as ${types[column]})`));
+    /** A row whose first column is there already is given `update`. Kysely would take longer to build this than it runs. */
+    async function insert(table, columns, rows, update) {
         const onConflict = update ? `on conflict (owner_id, ${columns[0]}) do update set ${update}` : '';
-        // Without a `where`, SQLite would read `on conflict` as part of a join.
-        await raw`insert into ${raw.table(table)} (owner_id, ${raw.raw(columns.join())})
-            select ${ownerId}, ${raw.join(values)} from ${valuesOf(rows)} where true ${raw.raw(onConflict)}`.execute(
-            sql,
-        );
+        for (let from = 0; from < rows.length; from += ROWS_PER_INSERT) {
+            const some = rows.slice(from, from + ROWS_PER_INSERT);
+            const values = [];
+            for (const row of some) values.push(ownerId, ...row);
+            const slots = slotsFor(some.length, columns.length + 1);
+            const text = `insert into ${table} (owner_id, ${columns}) values ${slots} ${onConflict}`;
+            await sql.executeQuery(CompiledQuery.raw(text, values));
+        }
     }
 
     return {
@@ -59,7 +62,7 @@ export function recordQueries(sql, ownerId) {
         save: (rows) =>
             insert(
                 'record',
-                { key: 'text', table_name: 'text', stamp: 'bigint', deleted_in: 'text', body: 'text' },
+                ['key', 'table_name', 'stamp', 'deleted_in', 'body'],
                 rows,
                 'stamp = excluded.stamp, deleted_in = excluded.deleted_in, body = excluded.body',
             ),
@@ -67,15 +70,14 @@ export function recordQueries(sql, ownerId) {
         holdsOn: (keys) => lookUp('hold', ['key', 'holders'], keys),
 
         /** Rows are `[key, change]`. */
-        addHolders: (rows) =>
-            insert('hold', { key: 'text', holders: 'integer' }, rows, 'holders = hold.holders + excluded.holders'),
+        addHolders: (rows) => insert('hold', ['key', 'holders'], rows, 'holders = hold.holders + excluded.holders'),
 
         appliedAmong: (changeIds) => lookUp('applied_change', ['id'], changeIds),
 
         markApplied: (changeIds) =>
             insert(
                 'applied_change',
-                { id: 'text' },
+                ['id'],
                 changeIds.map((id) => [id]),
             ),
     };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
+import { TABLE_NAMES, TABLES } from '#domain/records/tables.js';
 import { lockAccount } from '../../database/accounts.js';
 import * as media from '../../database/media.js';
 import ApiError from '../ApiError.js';
@@ -42,8 +43,10 @@ export async function claimForJob(sql, ownerId, key) {
     if (!found) throw new ApiError('not_found', 'input_key');
 }
 
-const photoKeysOf = (record) =>
-    Object.keys(record).flatMap((field) => (field.endsWith('_key') && record[field] ? [record[field]] : []));
+const photoFieldsOf = (record) => Object.keys(record).filter((field) => field.endsWith('_key'));
+const photoKeysOf = (record) => photoFieldsOf(record).flatMap((field) => record[field] || []);
+
+export const TABLES_WITH_PHOTOS = TABLE_NAMES.filter((table) => photoFieldsOf(TABLES[table].fields).length > 0);
 
 const keysInUse = (record) => (record && !record.deleted_at ? photoKeysOf(record) : []);
 

@@ -117,9 +117,12 @@ export default class WorkingSet {
         return candidates.filter((key) => this.get(key)?.deletedIn === changeId);
     }
 
-    /** Each kept record as `{ before, after }`. A new one has no `before`. */
-    edits() {
-        return [...this.#kept].map(([key, { record }]) => ({ before: this.#stored.get(key)?.record, after: record }));
+    /** Each kept record of these tables as `{ before, after }`. A new one has no `before`. */
+    editsIn(tables) {
+        const edits = [];
+        for (const [key, { table, record }] of this.#kept)
+            if (tables.includes(table)) edits.push({ before: this.#stored.get(key)?.record, after: record });
+        return edits;
     }
 
     /** Writes what was kept, each record under a new stamp, and resolves to `{ first, last, addedBytes, format }`. */

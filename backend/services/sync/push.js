@@ -2,7 +2,7 @@ import { lockAccount, updateAccount } from '../../database/accounts.js';
 import { addIssued } from '../../database/history.js';
 import { recordQueries } from '../../database/records.js';
 import ApiError from '../ApiError.js';
-import { freePhotos } from '../media/photos.js';
+import { freePhotos, TABLES_WITH_PHOTOS } from '../media/photos.js';
 import { applyChange } from './applyChange.js';
 import { hasGoneBack, readHead } from './epoch.js';
 import { readChange } from './readChange.js';
@@ -76,7 +76,7 @@ export async function pushChanges(sql, ownerId, { changes: sent, ...heard }, { r
 
         const { first, last, addedBytes, format } = await records.save(head.lastStamp, now);
         if (first) await addIssued(transaction, ownerId, { first, last });
-        await freePhotos(transaction, ownerId, records.edits());
+        await freePhotos(transaction, ownerId, records.editsIn(TABLES_WITH_PHOTOS));
         await queries.markApplied([...appliedNow]);
         await updateAccount(transaction, ownerId, {
             last_stamp: last,
