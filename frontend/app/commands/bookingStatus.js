@@ -8,6 +8,7 @@ import { statusBeforeCancelling } from '@catering/domain/rules/status.js';
 import { needReason } from './adjustments.js';
 import { liveBooking, log, logEdits } from './bookingHistory.js';
 import { command } from './command.js';
+import { handOverInstalment } from './instalment.js';
 import { stopFollowing, writeRefund } from './payments.js';
 import { writeWages } from './staff.js';
 import { removeStockUse, writeStockUse } from './stock.js';
@@ -121,8 +122,10 @@ export const settleClash = command((context, { id, status }) => {
 });
 
 /** Its dishes, lines and staff assignments go with it. */
-export const deleteBooking = step('delete', (context, { id }) => {
+export const deleteBooking = step('delete', (context, booking) => {
     const { records, change } = context;
+    const { id } = booking;
+    handOverInstalment(context, booking);
     writeWages(context, id);
     for (const part of planDelete(records, 'booking', id).removes) change.remove(part.table, part.id);
 });

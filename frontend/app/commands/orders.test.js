@@ -6,128 +6,19 @@ import { atListedPrices, repeatDifferences, repeatDraft } from '@catering/domain
 import * as drafts from '@catering/domain/rules/bookingDraft.js';
 import * as lines from '@catering/domain/rules/bookingLines.js';
 import { historyOf } from '@catering/domain/rules/bookingLog.js';
-import { customerOf } from '@catering/domain/rules/customers.js';
-import { balanceOf } from '@catering/domain/rules/occasion.js';
 import { openChoicesOf } from '@catering/domain/rules/packageChoices.js';
-import { readDraft } from '@catering/domain/rules/readDraft.js';
-import { statusOf } from '@catering/domain/rules/status.js';
 import { dishNamesOf, ID, MENU } from '../../../tests/support/orders.js';
-import { startPhone } from '../../../tests/support/phone.js';
+import { FILLED, openShop, THALI } from '../../../tests/support/shop.js';
 import { updateToTodaysPrices } from './bookingDishes.js';
-import { saveBooking } from './bookings.js';
-import { voidPayment } from './paymentCorrections.js';
-import { recordCustomerPayment, recordPayment } from './payments.js';
-import { deleteRecord, saveRecord } from './records.js';
+import { deleteRecord } from './records.js';
 
-const TODAY = '2027-05-01';
 const GSTIN = '27AAPFU0939F1ZV';
-const FILLED = { customer_name: 'Patil', customer_phone: '9100000001', event_date: '2027-05-09', headcount: '200' };
-
-async function openShop(rows) {
-    const phone = await startPhone({ today: TODAY, rows: { ...MENU, ...rows } });
-    const ask = (rule, id, ...rest) => rule(phone.records, phone.records.get('booking', id), ...rest);
-    const blank = (typed) => ({ ...drafts.newDraft(randomUUID()), ...FILLED, ...typed });
-    const save = (draft) => phone.run(saveBooking(draft));
-    return {
-        phone,
-        ask,
-        blank,
-        save,
-        book: (typed) => save(blank(typed)),
-        edit: (id, typed) => save({ ...ask(drafts.editDraft, id), ...typed }),
-        join: (id, typed) => save({ ...ask(drafts.functionDraft, id, randomUUID()), ...FILLED, ...typed }),
-        read: (draft) => readDraft(phone.records, draft, TODAY),
-        set: (table, id, fields) => phone.run(saveRecord({ table, id, fields })),
-        toggled: (draft, ...names) =>
-            names.reduce((so, name) => drafts.withDishToggled(phone.records, so, ID[name]), draft),
-        linesFrom: (...given) =>
-            given.reduce(
-                (all, [what, typed]) =>
-                    lines.withLine(all, { ...lines.startLine(phone.records, randomUUID(), what), ...typed }),
-                [],
-            ),
-    };
-}
-
 const CHILDREN = [
     { name_en: 'Children', name_mr: 'लहान मुले' },
     { unit: 'guest', qty: 30, rate: 225 },
 ];
 const BIRYANI = [{ menu_item_id: ID.Biryani }, { unit: 'kg', qty: 2.5, rate: 900, plates: 20 }];
 const TRANSPORT = [{ name_en: 'Transport' }, { rate: 3000 }];
-const THALI = { package_id: ID.Thali };
-
-test('an advance on a new function confirms the others, but for those left out', async () => {
-    const { book, join, ask } = await openShop();
-    const haldi = await book({ ...THALI, manual_total: '34000' });
-    await join(haldi, { ...THALI, manual_total: '204000', advance: '50000' });
-    assert.deepEqual([ask(statusOf, haldi), ask(balanceOf, haldi).due], ['confirmed', 188000]);
-
-    const wedding = await book({ ...THALI, manual_total: '204000' });
-    await join(wedding, { ...THALI, manual_total: '34000', advance: '50000', leave_out: [wedding], overpay: true });
-    const { ahead, refundDue } = ask(balanceOf, wedding);
-    assert.deepEqual([ask(statusOf, wedding), ahead, refundDue], ['enquiry', 16000, 0]);
-});
-
-test('a function that was left out stays out of later payments, wherever they are taken, until it is asked in', async () => {
-    const { phone, book, join, ask } = await openShop();
-    const wedding = await book({ ...THALI, advance: '1000' });
-    const [haldi, sangeet] = [
-        await join(wedding, { ...THALI, is_undecided: true }),
-        await join(wedding, { ...THALI, is_undecided: true }),
-    ];
-    const statuses = () => [haldi, sangeet].map((id) => ask(statusOf, id));
-    await join(haldi, { ...THALI, advance: '2000' });
-    await phone.run(recordPayment({ bookingId: wedding, amount: 3000 }));
-    await phone.run(recordCustomerPayment({ customerId: ask(customerOf, wedding).id, amount: 4000 }));
-    assert.deepEqual([statuses(), ask(balanceOf, wedding).due], [['enquiry', 'enquiry'], 110000]);
-    await phone.run(recordPayment({ bookingId: haldi, amount: 5000 }));
-    assert.deepEqual(statuses(), ['confirmed', 'enquiry']);
-    await phone.run(recordPayment({ bookingId: wedding, amount: 6000, leaveOut: [] }));
-    assert.deepEqual(statuses(), ['confirmed', 'confirmed']);
-});
-
-test('a function added to a confirmed wedding is confirmed as the others are, unless it is undecided', async () => {
-    const { phone, book, join, ask } = await openShop();
-    const byWord = await book({ ...THALI, status: 'confirmed' });
-    const added = [await join(byWord, THALI), await join(byWord, { ...THALI, is_undecided: true })];
-    assert.deepEqual(
-        added.map((id) => ask(statusOf, id)),
-        ['confirmed', 'enquiry'],
-    );
-    assert.equal(ask(statusOf, await join(await book(THALI), THALI)), 'enquiry');
-
-    const byPayment = await book({ ...THALI, advance: '1000' });
-    await phone.run(recordPayment({ bookingId: byPayment, amount: 2000 }));
-    const reception = await join(byPayment, THALI);
-    const statuses = [ask(statusOf, reception)];
-    for (const { id } of phone.records.all('customer_payment')) {
-        await phone.run(voidPayment({ id, reason: 'Wrong booking' }));
-        statuses.push(ask(statusOf, reception));
-    }
-    assert.deepEqual(statuses, ['confirmed', 'confirmed', 'enquiry']);
-});
-
-test('an advance is dated today, and never later', async () => {
-    const { phone, book } = await openShop();
-    const late = { ...THALI, advance: '500', advance_date: '2027-05-02' };
-    await assert.rejects(book(late), { code: 'paid_in_future', field: 'advance_date' });
-    await book({ ...late, advance: '' });
-    await book({ ...late, advance_date: '' });
-    assert.deepEqual(
-        phone.records.all('customer_payment').map(({ date }) => date),
-        [TODAY],
-    );
-});
-
-test('only a day that has passed can be corrected to another that has', async () => {
-    const { phone, book, edit } = await openShop();
-    const id = await book({ ...THALI, status: 'confirmed' });
-    await assert.rejects(edit(id, { event_date: '2027-04-30' }), { code: 'date_in_past' });
-    phone.setToday('2027-05-20');
-    await edit(id, { event_date: '2027-05-08' });
-    assert.equal(phone.records.get('booking', id).event_date, '2027-05-08');
-});
 
 test('a swap is charged its difference, and a dish added after a rate on top of that rate', async () => {
     const { blank, toggled, read, save, ask } = await openShop();

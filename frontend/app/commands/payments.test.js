@@ -9,7 +9,7 @@ import { payersOf } from '@catering/domain/rules/payers.js';
 import { insightsOf, monthFigures } from '@catering/domain/rules/reports.js';
 import { phoneWith, TODAY } from '../../../tests/support/weddings.js';
 import { settleBalance, voidAdjustment } from './adjustments.js';
-import { cancelBooking } from './bookingStatus.js';
+import { cancelBooking, deleteBooking } from './bookingStatus.js';
 import { clearInstalment, setInstalment } from './instalment.js';
 import { addOldBalance, correctOldBalance } from './oldBalance.js';
 import { correctPayment, voidPayment } from './paymentCorrections.js';
@@ -193,6 +193,23 @@ test('the next instalment is raised on its day, and what is paid after it was ag
     assert.equal(ask(nextInstalmentOf).amount, 700);
     await run(clearInstalment({ bookingId }));
     assert.equal(ask(nextInstalmentOf), null);
+});
+
+test("a wedding's instalment outlives the function that it was agreed on", async () => {
+    const { run, ids, ask } = await phoneWith([confirmed(200000), confirmed(40000), confirmed(10000)]);
+    const [wedding, haldi, sangeet] = ids;
+    const open = () => ask(nextInstalmentOf, wedding);
+    await run(setInstalment({ bookingId: haldi, on: '2027-05-03', amount: 50000 }));
+    await run(recordPayment({ bookingId: wedding, amount: 20000 }));
+    await run(deleteBooking({ id: haldi }));
+    assert.deepEqual(open(), { on: '2027-05-03', amount: 30000 });
+    await run(recordPayment({ bookingId: wedding, amount: 5000 }));
+    assert.equal(open().amount, 25000);
+
+    await run(setInstalment({ bookingId: sangeet, on: '2027-05-04', amount: 7000 }));
+    await run(recordPayment({ bookingId: wedding, amount: 7000 }));
+    await run(deleteBooking({ id: sangeet }));
+    assert.equal(open(), null);
 });
 
 test('an instalment is open again once its payment is voided, and an older payment entered late does not meet it', async () => {
