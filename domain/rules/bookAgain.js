@@ -7,6 +7,7 @@ import { DRAFT_FIELDS, idsOf, menuOfDraft, newDraft, startingTax } from './booki
 import { draftLine, menuRateOf, usualRateOf } from './bookingLines.js';
 import { atTodaysPrices, offeredDishIds } from './bookingMenu.js';
 import { customerIdOf } from './customers.js';
+import { ascending } from './sorting.js';
 
 const COPIED = [
     'event_type',
@@ -27,7 +28,9 @@ export function repeatDraft(records, booking, id) {
     const packageId = isOffered(records, 'package', booking.package_id) ? booking.package_id : null;
     const packagePrice = agreedPackagePrice(records, booking);
     const inPackage = offeredDishIds(records, packageId);
-    const menu = idsOf(atTodaysPrices(records, booking).dishes).filter((dish) => isOffered(records, 'menu_item', dish));
+    // The allowance is filled in this order once last time's prices are given up.
+    const chosenFirst = atTodaysPrices(records, booking).dishes.sort(ascending((dish) => (dish.chosen_for ? 0 : 1)));
+    const menu = idsOf(chosenFirst).filter((dish) => isOffered(records, 'menu_item', dish));
     const preset = {
         ...pick(booking, COPIED),
         ...startingTax(records, booking),

@@ -191,11 +191,19 @@ export function withDay(draft, eventDate, today) {
     return { ...draft, event_date: eventDate, ...(wasOld && eventDate >= today && { status: 'enquiry' }) };
 }
 
+// A rate was agreed for its package, and would hide the price of another.
+function rateUnder(draft, packageId) {
+    const saved = draft.opened?.booking;
+    if (packageId && packageId === saved?.package_id) return typedFrom(DRAFT_FIELDS, saved).rate_per_plate;
+    return packageId && draft.package_id ? '' : draft.rate_per_plate;
+}
+
 /** Chooses a package, or none with null. Dishes that were picked one by one stay. */
-export const withPackage = (draft, packageId) =>
-    (packageId ?? '') === draft.package_id
-        ? draft
-        : { ...draft, package_id: packageId ?? '', dropped_ids: [], rate_covers: null };
+export function withPackage(draft, packageId) {
+    if ((packageId ?? '') === draft.package_id) return draft;
+    const rate_per_plate = rateUnder(draft, packageId);
+    return { ...draft, package_id: packageId ?? '', rate_per_plate, dropped_ids: [], rate_covers: null };
+}
 
 const USUAL_TAX_RATE = 5;
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { billOf, linesOf, platesOf, totalOf } from '@catering/domain/rules/bill.js';
+import { billOf, dishesOf, linesOf, platesOf, totalOf } from '@catering/domain/rules/bill.js';
 import { atListedPrices, repeatDifferences, repeatDraft } from '@catering/domain/rules/bookAgain.js';
 import * as drafts from '@catering/domain/rules/bookingDraft.js';
 import * as lines from '@catering/domain/rules/bookingLines.js';
@@ -31,6 +31,16 @@ test('a swap is charged its difference, and a dish added after a rate on top of 
     const charged = { ...swapped, id: randomUUID(), rate_per_plate: '330' };
     assert.deepEqual([offerOn(charged), offerOn(toggled(charged, 'Modak'))], [undefined, 355]);
     assert.equal(offerOn(toggled(ask(drafts.editDraft, await save(charged)), 'Modak')), 355);
+});
+
+test("a rate goes with its package, so that another package's price is charged", async () => {
+    const { book, blank, read, save, ask } = await openShop();
+    const id = await book({ ...THALI, rate_per_plate: '330' });
+    const upgraded = drafts.withPackage(ask(drafts.editDraft, id), ID.Gold);
+    const rateOf = (draft) => read(draft).price.perPlate;
+    assert.deepEqual([rateOf(upgraded), rateOf(drafts.withPackage(upgraded, ID.Thali))], [600, 330]);
+    assert.equal(ask(totalOf, await save(upgraded)), 120000);
+    assert.equal(rateOf(drafts.withPackage(blank({ rate_per_plate: '550' }), ID.Gold)), 550);
 });
 
 test('choices are counted, a dish past the allowance is an add-on, and what was agreed stays', async () => {
@@ -188,6 +198,18 @@ test('a choice package keeps its chosen dishes through "Book again" and a price 
     assert.deepEqual(standing(second), [90000, menu, [1]]);
     await set('package_choice', mains.id, { count: 1 });
     assert.equal(read(again()).uncharged.dishes.length, 1);
+});
+
+test("at today's prices, the same dish is the add-on as last time", async () => {
+    const { phone, blank, save, toggled, read, ask, set } = await openShop();
+    await set('package', ID.Pick, { price_per_plate: 480 });
+    const id = await save(toggled(blank({ package_id: ID.Pick, rate_per_plate: '450' }), 'Jalebi', 'Modak'));
+    async function todaysRateWithChosen(name) {
+        for (const row of ask(dishesOf, id))
+            await set('booking_item', row.id, { chosen_for: row.menu_item_id === ID[name] ? ID.Sweets : null });
+        return read(atListedPrices(phone.records, ask(repeatDraft, id, randomUUID()))).price.perPlate;
+    }
+    assert.deepEqual([await todaysRateWithChosen('Jalebi'), await todaysRateWithChosen('Modak')], [505, 520]);
 });
 
 test('a booking made from a call note closes the note', async () => {
