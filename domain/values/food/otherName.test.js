@@ -66,6 +66,16 @@ test('any other word goes by its sound, and is not taken for a word that is only
     );
 });
 
+test('an oil is named as a shop names it', () => {
+    assert.equal(otherName('Groundnut oil', 'ingredient'), 'शेंगदाणा तेल');
+    assert.equal(otherName('खोबरेल तेल', 'ingredient'), 'Coconut Oil');
+});
+
+test('a town or a word of an address is spelt as its signboards spell it', () => {
+    assert.equal(otherName('12 Sadashiv Peth, Satara 415001'), '12 सदाशिव पेठ, सातारा 415001');
+    assert.equal(otherName('शिवाजी चौक, ठाणे पश्चिम'), 'Shivaji Chowk, Thane West');
+});
+
 test('nothing of the first script is left, and what is offered needs no mending', () => {
     for (const name of ['Crème brûlée', "Chef's qxzwy", 'Aeiou yyy', 'ॐ ऋषी ज्ञान', 'कऱ्हाडी दुःख', 'Veg थाळी']) {
         const offered = otherName(name);

@@ -4,6 +4,8 @@
 import { remembering } from '../caches.js';
 import { hasDevanagari, oneSpelling, plainLetters } from '../plainText.js';
 import INGREDIENTS from './ingredients.js';
+import PANTRY from './pantry.js';
+import PLACES from './places.js';
 import ENGLISH from './words/english.js';
 import HEADINGS from './words/headings.js';
 import INDIAN from './words/indian.js';
@@ -27,9 +29,9 @@ const ingredientNames = () =>
 
 const LISTS = {
     food: () => entriesIn(MARATHI + INDIAN + ENGLISH),
-    people: () => entriesIn(PEOPLE),
+    people: () => entriesIn(PEOPLE + PLACES),
     category: () => entriesIn(HEADINGS),
-    ingredient: ingredientNames,
+    ingredient: () => [...ingredientNames(), ...entriesIn(PANTRY)],
 };
 
 /** What a word or a phrase is looked up by. */
