@@ -68,6 +68,11 @@ test("a range's list allows for an earlier event, and keeps its ticks overnight"
     await type(page, 'Rice', '0');
     await press(page, 'Add to godown');
     await expect(dialog(page).getByRole('alert')).toHaveText('Enter a quantity above zero.');
+
+    await page.goto('/kirana');
+    await press(page, 'Send in Marathi');
+    await expect(shown(page, /11 मे 2027 ते 17 मे 2027/)).toBeVisible();
+    await expect(shown(page, /: 16.0 किलो/)).toBeVisible();
 });
 
 test('the Ingredients tab shows what was taken, and matches it to a corrected headcount', async ({

@@ -34,7 +34,6 @@ test("a quotation goes to the customer's number, and its language and total are 
     await expect(page.getByText('Total: ₹3,10,000')).toBeVisible();
     await page.getByRole('radio', { name: 'मराठी' }).click();
     await press(page, 'Venue and other words');
-    await type(dialog(page), 'Green Lawns', 'ग्रीन लॉन्स');
     await press(dialog(page), 'Save');
     await expect(shown(page, /ठिकाण.*: ग्रीन लॉन्स/)).toBeVisible();
 

@@ -9,7 +9,7 @@ import { inOneLanguage } from './oneLanguage.js';
 export function byVendor({ records, kit: { t, format } }, lines) {
     const named = sortByText(lines, (line) => format.name(line.ingredient));
     const vendorOf = (line) => records.get('vendor', line.ingredient.default_vendor_id);
-    const vendors = sortByText([...new Set(named.map(vendorOf))].filter(Boolean), format.name);
+    const vendors = sortByText([...new Set(named.map(vendorOf))].filter(Boolean), ({ name }) => name);
     const otherTitle = vendors.length > 0 ? t('kirana.otherShops') : t('kirana.toBuy');
     return [...vendors, undefined]
         .map((vendor) => ({
@@ -40,29 +40,32 @@ function gapsSection({ records, kit }, { missing = [], uncounted = [], openChoic
     const lines = uncounted.map((line) => format.name(namesOfLine(records, line)));
     const choices = openChoices.map((choice) => choiceWords(kit, choice));
     return {
-        blocks: [
-            note(t('kirana.recipeMissing'), dishes),
-            note(t('kirana.uncounted'), lines),
-            note(t('kirana.openChoices'), choices),
-        ],
+        blocks: [note(t('kirana.leftOut'), [...dishes, ...lines]), note(t('kirana.openChoices'), choices)],
     };
 }
 
-/** What to buy, from `kiranaOf`. `days` says in words which days it is for. */
-export function kiranaPaper(context, { title = context.kit.t('kirana.title'), days, toBuy, ...gaps }) {
-    const { kit } = context;
+/** What to buy. `list` is from `kiranaOf`, with the `days` that it is for as `{ from, to }`, and `isSuggested` if it is. */
+export const kiranaPaper = inOneLanguage((context) => {
+    const { kit, list } = context;
+    const {
+        isSuggested,
+        days: { from, to },
+        toBuy,
+        ...gaps
+    } = list;
+    const days = from === to ? kit.format.longDay(from) : kit.t('kirana.range', { from, to });
     const row = (line) => ({ label: kit.format.name(line.ingredient), value: amountWords(kit, line) });
     const shops = byVendor(context, toBuy).map((group) => ({
         heading: group.title,
         blocks: [{ kind: 'figures', rows: group.lines.map(row) }],
     }));
     return makePaper(context, {
-        title,
+        title: kit.t(isSuggested ? 'ai.suggestedList' : 'kirana.title'),
         about: [days],
         facts: [{ label: kit.t('papers.date'), value: days }],
         sections: [...shops, gapsSection(context, gaps)],
     });
-}
+});
 
 /** All that a booking needs, for the party that brings it. The owner's godown and vendors are no part of it. */
 export const partyKiranaPaper = inOneLanguage((context) => {

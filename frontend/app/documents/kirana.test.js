@@ -21,14 +21,14 @@ const withGaps = (booking) =>
             ],
         }),
     });
-const GAPS =
-    /Recipe missing\W+Jeera rice\s+\W*Not counted\W+Modak and Masale bhat\s+\W*Still to choose.*\W+Rice: 2 more/;
+const GAPS = /This list has nothing for\W+Jeera rice, Modak and Masale bhat\s+\W*Still to choose.*\W+Rice: 2 more/;
 
 test("the owner's list has the shortfall, and names what it leaves out", async () => {
     const { phone, at } = await withGaps();
     const { records } = phone;
-    const { text } = kiranaPaper({ records, kit }, { ...kiranaOf(records, [at()]), days: '9 May' });
-    assert.match(text, /Rice: 12.0 kg/);
+    const days = { from: '2027-01-09', to: '2027-02-02' };
+    const { text } = kiranaPaper({ records, kit, list: { ...kiranaOf(records, [at()]), days } });
+    assert.match(text, /9 January 2027 to 2 February 2027.*Rice: 12.0 kg/s);
     assert.match(text, GAPS);
 });
 

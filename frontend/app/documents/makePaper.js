@@ -1,3 +1,4 @@
+import { latinDigits } from '@catering/domain/values/digits.js';
 import { standardText } from '@catering/domain/values/standardText.js';
 import { letterhead } from './letterhead.js';
 import { paperHtml } from './paperHtml.js';
@@ -6,6 +7,9 @@ import { paperText } from './paperText.js';
 const present = (list = []) => list.filter(Boolean);
 
 const hasContent = (block) => (block.rows ?? block.text ?? '').length > 0;
+
+/** A finished text with every letter whole. In English even a person's name has 0-9. */
+export const printable = ({ language }, text) => standardText(language === 'en' ? latinDigits(text) : text);
 
 function tidySection({ blocks, lines, ...section }) {
     const tidied = present(blocks).map((block) => (block.rows ? { ...block, rows: present(block.rows) } : block));
@@ -40,10 +44,10 @@ export function makePaper({ records, kit }, { title, about, facts, sections, ...
     };
     return {
         title,
-        name: standardText([title, ...present(about)].join(' ')),
-        text: standardText(paperText(paper)),
+        name: printable(kit, [title, ...present(about)].join(' ')),
+        text: printable(kit, paperText(paper)),
         get html() {
-            return standardText(paperHtml(paper, kit));
+            return printable(kit, paperHtml(paper, kit));
         },
     };
 }

@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { recordsFrom } from '@catering/domain/records/recordSet.js';
 import { businessFields } from '@catering/domain/rules/business.js';
+import { kiranaOf } from '@catering/domain/rules/kirana.js';
 import { translationId } from '@catering/domain/rules/translations.js';
 import { otherName } from '@catering/domain/values/food/otherName.js';
 import { assertSays } from '../../../tests/support/assertSays.js';
 import { languageKit } from '../i18n/languageKit.js';
 import { customerStatementPaper } from './customerStatement.js';
-import { partyKiranaPaper } from './kirana.js';
+import { kiranaPaper, partyKiranaPaper } from './kirana.js';
 import { inDigits } from './oneLanguage.js';
 import { quotationPaper } from './quotation.js';
 import { rateCardPaper } from './rateCard.js';
@@ -17,9 +18,15 @@ import { daySheetPaper, sheetPaper } from './sheet.js';
 import { statementPaper } from './statement.js';
 import { weddingInput } from './wedding.testData.js';
 
+function shoppingPaper(input) {
+    const list = kiranaOf(input.records, [input.records.get('booking', 'haldi')]);
+    assert.equal(list.toBuy.length, 1);
+    return kiranaPaper({ ...input, list: { ...list, days: input.period } });
+}
+
 const PAPERS = [
     ...[quotationPaper, statementPaper, receiptPaper, reminderMessage, customerStatementPaper],
-    ...[sheetPaper, daySheetPaper, partyKiranaPaper],
+    ...[sheetPaper, daySheetPaper, partyKiranaPaper, shoppingPaper],
     ...['packages', 'menu'].map((of) => (input) => rateCardPaper({ ...input, of })),
 ];
 
@@ -84,7 +91,7 @@ function accountTypedIn(script) {
                 ...{ party_brings_kirana: true, next_due_on: '2027-05-01', next_due_amount: 5000 },
             },
         ],
-        booking_item: [{ id: 'item', booking_id: 'sangeet', menu_item_id: 'dish' }],
+        booking_item: ['haldi', 'sangeet'].map((id) => ({ id, booking_id: id, menu_item_id: 'dish' })),
         booking_line: [named('line', words.line, { booking_id: 'sangeet', unit: 'kg', qty: 2.5, rate: 900 })],
         customer_payment: [{ ...entry, id: 'payment' }],
         booking_adjustment: ['tds', 'let_go'].map((kind) => ({ ...entry, id: kind, kind })),
@@ -146,11 +153,19 @@ for (const script of ['en', 'mr']) {
                 const words = (text + printed(html)).replaceAll(TYPED[script].person, '').replace(CODES, '');
                 assert.equal(words.match(FOREIGN[language]), null, text);
                 assert.deepEqual([foreign.menuIds, foreign.hasBusiness], [[], false]);
-                if (language === 'en') assert.doesNotMatch(text, /\b(Jan|Apr) /);
+                assert.doesNotMatch(text + printed(html), /\d Apr\b|एप्रि(?!ल)/);
             }
         }
     });
 }
+
+test("an English paper has 0-9 even in a person's name", () => {
+    const rows = accountTypedIn('mr');
+    rows.customer[0].name = 'पाटील (वॉर्ड १२)';
+    const papers = papersOf(rows, 'en');
+    assertSays(papers[0].text, 'पाटील (वॉर्ड 12)');
+    for (const { text, html, name } of papers) assert.doesNotMatch(text + printed(html) + name, /[०-९]/);
+});
 
 test('a code within Marathi text keeps its digits', () => {
     const kit = languageKit({ language: 'mr', digits: 'devanagari' });

@@ -2,9 +2,9 @@ import { customerOf } from '@catering/domain/rules/customers.js';
 import { nextInstalmentOf } from '@catering/domain/rules/instalment.js';
 import { balanceOf, bookingReference } from '@catering/domain/rules/occasion.js';
 import { currentSettings } from '@catering/domain/rules/settings.js';
-import { standardText } from '@catering/domain/values/standardText.js';
 import { balanceWords } from '../i18n/balanceWords.js';
 import { letterhead, payOf } from './letterhead.js';
+import { printable } from './makePaper.js';
 import { inOneLanguage } from './oneLanguage.js';
 import { figureLine, lines, paragraphs, payLine } from './paperText.js';
 
@@ -30,5 +30,5 @@ export const reminderMessage = inOneLanguage((context) => {
         t('papers.reminder.alreadyPaid'),
         lines([t('papers.thanks'), letterhead(context).name, format.phone(currentSettings(records).business_phone)]),
     ]);
-    return { text: standardText(text) };
+    return { text: printable(kit, text) };
 });

@@ -17,6 +17,7 @@ export default function PaperSender({
     make, // { records, kit, today } => a paper, or null when there is nothing to send
     emptyText, // why there is nothing to send
     customer = null, // whom it goes to; it opens in their language
+    startsIn = null, // a language to open in, where there is no customer
     noted = null, // more for notePaperSent
     children = null, // controls that choose what the paper covers
 }) {
@@ -26,7 +27,7 @@ export default function PaperSender({
     const act = useAction();
     const { digits, currency_symbol } = usePreferences();
     const [chosen, setChosen] = useState(null);
-    const language = chosen ?? customer?.language ?? ownLanguage;
+    const language = chosen ?? customer?.language ?? startsIn ?? ownLanguage;
     const paper = make({ records, today, kit: languageKit({ language, digits, currency_symbol }) });
     const footer = paper && (
         <SendButtons

@@ -1,19 +1,23 @@
 import { note } from '@catering/domain/records/fields.js';
+import { otherName } from '@catering/domain/values/food/otherName.js';
 import { useState } from 'react';
 import { saveTranslations } from '../../../commands/papers.js';
-import NameField from '../../../components/fields/NameField.js';
+import { inDigits } from '../../../documents/oneLanguage.js';
 import FormField from '../../../forms/FormField.js';
 import FormPrompt from '../../../forms/FormPrompt.js';
 import usePromptForm from '../../../forms/usePromptForm.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 
-/** Asks for a paper's typed texts in `language`. A name's spelling is offered; a sentence needs the owner. */
+const offerFor = ({ typed, other, isName }) => other ?? (isName ? otherName(typed, 'booking_line') : null);
+
+/** Asks for a paper's typed texts in `language`. A name's spelling is filled in, to keep or change; a sentence needs the owner. */
 export default function TranslatePrompt({ texts: given, language, onClose }) {
-    const { t } = useLanguage();
+    const kit = useLanguage();
+    const { t } = kit;
     const [texts] = useState(() => given.map((text, at) => ({ ...text, name: `text${at}` })));
     const form = usePromptForm({
         fields: Object.fromEntries(texts.map(({ name }) => [name, note()])),
-        record: Object.fromEntries(texts.map(({ name, other }) => [name, other])),
+        record: Object.fromEntries(texts.map((text) => [text.name, offerFor(text)])),
         commandOf: (values) => saveTranslations(texts.map(({ name, typed }) => ({ typed, other: values[name] }))),
         onClose,
     });
@@ -25,15 +29,7 @@ export default function TranslatePrompt({ texts: given, language, onClose }) {
             onClose={onClose}
         >
             {texts.map(({ name, typed, isName }) => (
-                <FormField
-                    key={name}
-                    form={form}
-                    name={name}
-                    label={typed}
-                    {...(isName
-                        ? { as: NameField, language, from: typed, table: 'booking_line' }
-                        : { multiline: true })}
-                />
+                <FormField key={name} form={form} name={name} label={inDigits(kit, typed)} multiline={!isName} />
             ))}
         </FormPrompt>
     );

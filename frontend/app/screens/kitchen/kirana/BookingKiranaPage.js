@@ -20,15 +20,16 @@ function OwnersList({ booking }) {
     const { t, format } = useLanguage();
     const records = useRecords();
     const kirana = useMemo(() => kiranaOf(records, [booking]), [records, booking]);
-    const days = format.day(booking.event_date);
+    const { id, event_date } = booking;
+    const day = format.day(event_date);
     const plates = platesOf(records, booking);
 
     return (
-        <KiranaList kirana={kirana} which={{ id: booking.id }} days={days}>
+        <KiranaList kirana={kirana} which={{ id }} days={{ from: event_date, to: event_date }} bookingId={id}>
             <Notice
                 icon="calendar"
                 title={customerOf(records, booking).name}
-                text={plates > 0 ? `${days} · ${t('bookings.plates', { count: plates })}` : days}
+                text={plates > 0 ? `${day} · ${t('bookings.plates', { count: plates })}` : day}
             />
             {hasUsedStock(records, booking) && <Notice tone="success" text={t('kirana.stockUsed')} />}
             {booking.status === 'cancelled' && <Notice text={t('kirana.cancelled')} />}

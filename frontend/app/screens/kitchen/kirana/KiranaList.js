@@ -1,6 +1,7 @@
 import { customerOf } from '@catering/domain/rules/customers.js';
 import { suggestedList, whatIsAsked } from '@catering/domain/rules/proposals.js';
 import { sortByText } from '@catering/domain/values/sortByText.js';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import EmptyState from '../../../components/EmptyState.js';
 import Notice from '../../../components/Notice.js';
@@ -28,12 +29,14 @@ const EVENTS_NAMED = 3;
 export default function KiranaList({
     kirana, // from kiranaOf
     which, // { id, from?, to? }, which its ticks are kept under
-    days, // which days it is for, in words
+    days, // { from, to }
+    bookingId = null, // when it is for one
     children, // above the list
 }) {
     const kit = useLanguage();
     const { t, format } = kit;
     const records = useRecords();
+    const navigation = useNavigation();
     const hasPainted = useHasPainted();
     const [marks, changeMarks] = useKeptMarks(which);
     const [buying, setBuying] = useState(null);
@@ -57,6 +60,11 @@ export default function KiranaList({
     const firstGroups = byVendor({ records, kit }, groups.flatMap(({ lines }) => lines).slice(0, FIRST_LINES));
     const hasGaps = missing.length + uncounted.length + openChoices.length > 0;
 
+    function sendInOtherLanguage() {
+        const language = kit.language === 'en' ? 'mr' : 'en';
+        navigation.navigate('KiranaPaper', { language, ...(bookingId ? { bookingId } : days) });
+    }
+
     const footer = toBuy.length + ticked.length > 0 && (
         <>
             {ticked.length > 0 && (
@@ -66,7 +74,9 @@ export default function KiranaList({
                     onPress={() => setBuying(ticked)}
                 />
             )}
-            {toBuy.length > 0 && <SendButtons paperOf={() => kiranaPaper({ records, kit }, { ...kirana, days })} />}
+            {toBuy.length > 0 && (
+                <SendButtons paperOf={() => kiranaPaper({ records, kit, list: { ...kirana, days } })} />
+            )}
         </>
     );
 
@@ -100,6 +110,15 @@ export default function KiranaList({
                 />
             ))}
             <BelowTheFold>
+                {toBuy.length > 0 && (
+                    <PillButton
+                        compact
+                        variant="outlined"
+                        icon="globe"
+                        title={t('kirana.sendInOther')}
+                        onPress={sendInOtherLanguage}
+                    />
+                )}
                 <ListGaps list={kirana} />
                 {suggestion ? (
                     <SuggestedList

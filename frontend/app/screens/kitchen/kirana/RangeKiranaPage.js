@@ -30,7 +30,7 @@ export default function RangeKiranaPage({ route, navigation }) {
     ];
 
     return (
-        <KiranaList kirana={kirana} which={{ id: 'range', from, to }} days={t('kirana.range', { from, to })}>
+        <KiranaList kirana={kirana} which={{ id: 'range', from, to }} days={{ from, to }}>
             <DayRange optional={false} from={from} to={to} onChange={navigation.setParams} />
             <Notice icon="calendar" text={facts.filter(Boolean).join(' · ')} />
         </KiranaList>

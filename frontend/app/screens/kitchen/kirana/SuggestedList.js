@@ -25,7 +25,7 @@ export default function SuggestedList({
     suggestion, // as AskForSuggestion gave it
     lines, // from suggestedList
     kirana,
-    days, // which days it is for, in words
+    days, // { from, to }
     tickedIds,
     onToggle,
     onChange, // given the suggestion with the owner's changes, or null
@@ -40,12 +40,12 @@ export default function SuggestedList({
 
     const list = {
         ...kirana,
-        title: t('ai.suggestedList'),
+        isSuggested: true,
         days,
         toBuy: lines,
         missing: unknown.map((dish) => ({ dish })),
     };
-    const share = () => handOver(() => shareText(kiranaPaper({ records, kit }, list).text));
+    const share = () => handOver(() => shareText(kiranaPaper({ records, kit, list }).text));
     const basisOf = (dish) =>
         t('ai.dishEstimate', {
             name: format.name(dish),

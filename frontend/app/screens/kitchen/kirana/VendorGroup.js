@@ -14,7 +14,7 @@ export default function VendorGroup({ title, lines, days, tickedIds, onToggle })
     const { t } = kit;
     const records = useRecords();
     const handOver = useHandOver();
-    const share = () => handOver(() => shareText(kiranaPaper({ records, kit }, { days, toBuy: lines }).text));
+    const share = () => handOver(() => shareText(kiranaPaper({ records, kit, list: { days, toBuy: lines } }).text));
 
     return (
         <Panel
