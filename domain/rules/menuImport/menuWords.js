@@ -12,7 +12,7 @@ function wordList(text, keyOf = (word) => word) {
 
 const SECTIONS = `starter appetizer appetiser soup salad bread dessert sweet beverage drink snack breakfast lunch dinner
     course mains curries gravies vegetable accompaniment side extra chinese punjabi maharashtrian continental italian
-    mocktail juice shake counter seafood special speciality specialities combo tandoor chaat items dishes
+    mocktail juice shake counter seafood special speciality specialities combo tandoor chaat items dishes fasting
     स्टार्टर स्टार्टर्स सूप सुप स्वीट्स सॅलड पेय पेये नाश्ता न्याहारी जेवण भाज्या पदार्थ प्रकार मिठाई स्वीट डेझर्ट चायनीज पंजाबी
     महाराष्ट्रीयन कोर्स स्नॅक्स ड्रिंक ड्रिंक्स काउंटर तोंडी लावणे डिशेस डिश आयटम्स डेझर्ट्स ब्रेड्स सूप्स शीतपेये पेयं`;
 const SECTION_QUALIFIERS = `veg non nonveg vegetarian main indian south north hot cold soft welcome our and the of live
@@ -71,7 +71,8 @@ export function namesOnlySection(text) {
 }
 
 /** An address, a phone number, the business's name or its terms. */
-export const isNote = (text) => NOTES.some((pattern) => pattern.test(text));
+export const isNote = (text) =>
+    NOTES.some((pattern) => pattern.test(text)) && !(/ menu$/i.test(text) && namesOnlySection(text.slice(0, -5)));
 
 /** 'Sai Pure Veg' or 'गारवा ढाबा', which at the top of a page is whose menu it is. */
 export const namesBusiness = (text) =>

@@ -3,12 +3,12 @@
 import { isCharge } from '#domain/rules/menuImport/menuWords.js';
 import { hasDevanagari, namesIn } from '#domain/rules/menuImport/names.js';
 import { lowest, mean } from '../numbers.js';
-import { areAligned, overlapOf, sameScript } from './look.js';
+import { areAligned, lookAlike, overlapOf, sameScript } from './look.js';
 import { likenessOf } from './nameLikeness.js';
 import { tidyName } from './readText.js';
 
 // In heights of the letters.
-const MOST_DRIFT = 7;
+const MOST_DRIFT = 12;
 const MOST_UNDER = 3;
 const MOST_PITCH = 7;
 
@@ -85,18 +85,20 @@ export function findTwins(allLines) {
         );
     for (const { pair, worth } of likely.sort((one, other) => other.worth - one.worth)) {
         const isClose = pair.strain < (areSideBySide(pair.english, pair.marathi) ? 1 : MOST_UNDER);
-        if ((isClose || worth > 0.9) && (pair.alike > 0.9 || !isAstray(pair))) take(pair);
+        if (pair.alike > 0.9 || ((isClose || worth > 0.9) && !isAstray(pair))) take(pair);
     }
     // A translation, or a name that was misread, stands where its neighbours say that it should.
     const isBilingual = taken.length >= 2;
     for (const pair of isBilingual ? taken : []) {
-        nextTo(pair).forEach(take);
+        // A dish's name is no twin of the small print under another.
+        const keepsLook = (other) => lookAlike(other.english, pair.english) === lookAlike(other.marathi, pair.marathi);
+        nextTo(pair).filter(keepsLook).forEach(take);
         const isLike = (other) =>
             areAligned(other.english, pair.english) &&
             areAligned(other.marathi, pair.marathi) &&
             Math.abs(other.english.y - pair.english.y) < pair.english.size * MOST_PITCH * 1.5 &&
             Math.abs(offsetOf(other) - offsetOf(pair)) < 0.5;
-        candidates.filter(isLike).forEach(take);
+        candidates.filter(isLike).filter(keepsLook).forEach(take);
     }
 }
 
@@ -110,7 +112,9 @@ function overflowOf({ twin, text }, lines) {
 
 // One misread word must not lose a priced dish: रोल may be read as रोड.
 const isRemark = (...pair) =>
-    pair.some(({ price }) => price) ? pair.every(({ note }) => note) || pair.some(({ text }) => isCharge(text)) : pair.some(({ note }) => note);
+    pair.some(({ price }) => price)
+        ? pair.every(({ note }) => note) || pair.some(({ text }) => isCharge(text))
+        : pair.some(({ note }) => note);
 
 /** Makes one line of each pair: the left or upper one, with the other's words as `twinText`. */
 export function joinTwins(lines) {

@@ -2,6 +2,8 @@ import { namesOnlySection, proseScore } from '#domain/rules/menuImport/menuWords
 import { mean } from '../numbers.js';
 import {
     capitalsOver,
+    colourDifference,
+    gapAbove,
     hangsUnder,
     isPriced,
     kinOf,
@@ -46,12 +48,23 @@ function isDescription(line, lines) {
     return isUnder && kinProse >= 0.45;
 }
 
+/** Where dishes have prices, a list without one is what a thali holds, down to its last short line. */
+function isContents(line) {
+    if (isPriced(line) || line.listsDishes) return false;
+    const { above } = line;
+    const runsOn = above?.contents && gapAbove(line) < Math.max(line.size, above.size) * 2.2;
+    return line.text.includes(',') || (runsOn && colourDifference(line, above) < 1 && weightOver(line, above) < 1);
+}
+
 /** The lines that describe no dish. A description's price goes to the dish above it. */
 export function withoutDescriptions(lines) {
     linkNeighbours(lines);
+    const names = lines.filter(({ text }) => !text.includes(','));
+    const hasPrices = mean(names, isPriced) > 0.3;
     for (const line of lines) {
         line.listsDishes = listsDishes(line);
-        line.description = !line.listsDishes && isDescription(line, lines);
+        line.contents = hasPrices && isContents(line);
+        line.description = line.contents || (!line.listsDishes && isDescription(line, lines));
     }
     for (const line of lines.filter(({ description, price }) => description && price)) {
         let owner = line.above;

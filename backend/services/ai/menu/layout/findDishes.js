@@ -86,7 +86,8 @@ function mastheadOf(lines, headings, usual) {
               !headsList(line) &&
               !(namesFood(line.text) && lookAlike(line, usual));
     // 'Chaat Corner', straight above its dishes, is a heading.
-    const headsDishes = (line) => headings.includes(line) && line.below && isPriced(line.below) && line.size < usual.size * 1.7;
+    const headsDishes = (line) =>
+        headings.includes(line) && line.below && isPriced(line.below) && line.size < usual.size * 1.7;
     return above.filter((line) => isTitle(line) && !headsDishes(line));
 }
 
@@ -99,11 +100,11 @@ export function findDishes(allLines) {
     linkNeighbours(lines);
     const prominent = lines.filter((line) => isHeading(line, usual, pricedShare));
     const masthead = mastheadOf(lines, prominent, usual);
-    // Where every dish has two names and a price, a line with neither is a picture's caption.
+    // A picture's caption has no price, and repeats a dish or lacks the second name that every dish has.
     const hasPairs = mean(lines, (line) => Boolean(line.twinText) && isPriced(line)) > 0.6;
+    const pricedNames = new Set(lines.filter(isPriced).map(({ text }) => text.toLowerCase()));
     const isCaption = (line) =>
-        hasPairs &&
-        !line.twinText &&
+        ((hasPairs && !line.twinText) || pricedNames.has(line.text.toLowerCase())) &&
         !isPriced(line) &&
         !(line.above && areAligned(line, line.above) && isPriced(line.above));
     const headings = prominent.filter((line) => !masthead.includes(line));

@@ -1,11 +1,11 @@
 // Corrects a misread name from the dish's other name and from the food vocabulary. What was read surely stays as printed.
 import { latinDigits } from '#domain/values/digits.js';
-import { nearestWords } from '#domain/values/food/nearestWords.js';
 import { otherName } from '#domain/values/food/otherName.js';
-import { entriesOf, isFoodWord, partsUnder, wordKey } from '#domain/values/food/vocabulary.js';
+import { entriesOf, isFoodWord, wordKey } from '#domain/values/food/vocabulary.js';
 import { hasDevanagari, plainLetters } from '#domain/values/plainText.js';
 import { fitOf, spellingsOfWord } from '#domain/values/spelling/fitOf.js';
 import { lowest } from '../numbers.js';
+import { mendedAlone, nearestFood } from './likelyWords.js';
 import { differenceOf, likenessOf, marathiFor } from './nameLikeness.js';
 
 // How many English and Marathi words may stand for each other.
@@ -57,20 +57,13 @@ function inStep(english, marathi) {
     return from(0, 0).steps;
 }
 
-/** A word that is a slip or two from exactly one food word is that word. */
-function nearestFood(word) {
-    const isSound = isFoodWord(word) || partsUnder(wordKey(word)).length > 0;
-    const near = isSound || word.length < 4 ? [] : nearestWords(word, word.length > 6 ? 2 : 1);
-    const nearest = near.filter(({ slips }) => slips === near[0].slips);
-    return new Set(nearest.map((one) => entriesOf(one.word)[0])).size === 1 ? near[0].word : word;
-}
-
 function marathiOf({ english, marathi, best, difference }, isDoubtful, isShaky) {
     const read = marathi.join(' ');
     const isDoubted = marathi.some(isDoubtful);
     if (!read) return isShaky || english[0] === '&' ? marathiFor(english[0])[0] : '';
     // A doubtful word with nothing like it in English or in the vocabulary is a picture beside the name.
-    if (!best && isDoubted && !(isFoodWord(read) && read.length > 2)) return nearestFood(read) === read ? '' : nearestFood(read);
+    if (!best && isDoubted && !(isFoodWord(read) && read.length > 2))
+        return nearestFood(read) === read ? '' : nearestFood(read);
     if (!best) return read;
     if (difference === 0)
         return marathi.length === english.length || (isFoodWord(read) && marathi.length === 1) ? read : best;
@@ -112,9 +105,6 @@ function mendedPair(english, marathi, { isDoubtful, isShaky }) {
         phrase([...steps.map((step) => marathiOf(step, isDoubted, isShaky)), ownNumber]) || marathi,
     ];
 }
-
-const mendedAlone = (name, isDoubtful) =>
-    name.replace(/\S+/g, (word) => (isDoubtful(word) && /^[\p{L}\p{M}]+$/u.test(word) ? nearestFood(word) : word));
 
 /** Names with brackets or slashes are mended part by part, where both have the same ones. */
 function mendedParts(name_en, name_mr, doubts) {

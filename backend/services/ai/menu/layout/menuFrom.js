@@ -53,7 +53,17 @@ function inReadingOrder(lines) {
     return [...lines].sort((one, other) => columnOf.get(one) - columnOf.get(other) || one.y - other.y);
 }
 
-const namesOf = ({ text, twinText }) => ({ ...namesIn(text), ...(twinText && namesIn(twinText)) });
+const namesOf = ({ text, twinText }) => ({ ...namesIn(finished(text)), ...(twinText && namesIn(finished(twinText))) });
+
+function titleOf(heading) {
+    const names = namesOf(heading);
+    const mended = mendNames(names, heading.doubtful);
+    return finished(
+        Object.keys(names)
+            .map((key) => mended[key])
+            .join(' / '),
+    );
+}
 
 function itemOf(dish, hasBoth) {
     const { price, mark, doubtful } = dish;
@@ -87,7 +97,7 @@ export function menuFrom({ pieces, marks }) {
     const hasBoth = mean(dishes, (dish) => Object.keys(namesOf(dish)).length === 2) >= 0.7;
     const categories = new Map();
     for (const heading of [undefined, ...headings]) {
-        const name = heading ? finished(Object.values(namesOf(heading)).join(' / ')) : marathi ? 'इतर' : 'Other';
+        const name = heading ? titleOf(heading) : marathi ? 'इतर' : 'Other';
         const own = inReadingOrder(dishes.filter((dish) => dish.heading === heading));
         const items = own.map((dish) => itemOf(dish, hasBoth));
         if (items.length) categories.set(name, [...(categories.get(name) ?? []), ...items]);

@@ -136,6 +136,27 @@ test('parts dishes that run on with commas under a section', () =>
         { Breads: ['Puri', 'Chapati', 'Jowar Bhakri', 'Butter Naan', 'Missi Roti'], Sweets: ['Jalebi', 'Basundi'] },
     ));
 
+test('takes neither what a thali holds nor the caption of a picture for a dish', () =>
+    assertMenu(
+        `
+        #Fasting Menu
+        Sabudana Vada        70
+        Sabudana Khichdi     60
+        Upvas Thali          180
+        Bhagar, Amti, Batata Bhaji,
+        Dahi, Papad
+        Rajgira Puri         50
+
+
+                  Sabudana Vada`,
+        { 'Fasting Menu': ['Sabudana Vada = 70', 'Sabudana Khichdi = 60', 'Upvas Thali = 180', 'Rajgira Puri = 50'] },
+    ));
+
+test('keeps a heading that has its hours beside it', () =>
+    assertMenu('#Snacks (Time 9 am to 5 pm)\nMisal Pav    80\nUpma         30', {
+        Snacks: ['Misal Pav = 80', 'Upma = 30'],
+    }));
+
 test('cuts a name at 200 characters', () => {
     const [{ items }] = menuFrom(sketched(`Paneer ${'Masala'.repeat(50)}    120`));
     assert.equal(items[0].name_en.length, 200);

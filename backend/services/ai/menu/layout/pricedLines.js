@@ -1,8 +1,8 @@
 // Turns pieces into lines of words, and gives each price to the line that it stands beside.
-import { isCharge, isColumnLabel, isNote } from '#domain/rules/menuImport/menuWords.js';
+import { isCharge, isColumnLabel, isNote, mentionsSection } from '#domain/rules/menuImport/menuWords.js';
 import { hasDevanagari, letterCount } from '#domain/rules/menuImport/names.js';
-import { lowest, median } from '../numbers.js';
-import { findTwins } from './bothScripts.js';
+import { lowest, mean, median } from '../numbers.js';
+import { areSideBySide, findTwins } from './bothScripts.js';
 import { areAligned, centreOf, inOneRow, lookAlike, overlapOf, sameScript } from './look.js';
 import { ownersByColumn } from './priceColumns.js';
 import { partsOf } from './readText.js';
@@ -14,6 +14,14 @@ function isLegible({ text, confidence }) {
     return confidence > (letterCount(text) > 3 || /[\d०-९][\d०-९Oo]/.test(text) ? 0.65 : 0.85);
 }
 
+/** 'Snacks (Time 9 am to 5 pm)' is a heading, and the hours would make it a note. */
+const withoutHours = (piece) => ({
+    ...piece,
+    text: piece.text.replace(/(?<=[a-z]{3}) \(?(?:tim(?:e|ings?)\W+)?\d[\d:.]* ?[ap]\.?m\b.*/i, (hours, at) =>
+        mentionsSection(piece.text.slice(0, at)) ? '' : hours,
+    ),
+});
+
 function takeApart(piece) {
     const parts = partsOf(piece.text);
     const isPriceRow = parts.length === 1 && parts[0].price && /[ /]/.test(piece.text) && !/\d{5}/.test(piece.text);
@@ -21,9 +29,33 @@ function takeApart(piece) {
         parts.length === 2 && parts[1].price && !isNote(parts[0].text ?? '') && !/[\d०-९]{5}/.test(piece.text);
     if (isNote(piece.text) && !isPriceRow && !endsInPrices) return [{ ...piece, note: true }];
     const at = (share) => piece.left + share * (piece.right - piece.left);
-    const placed = ({ from, to, ...part }) => ({ ...piece, text: '', ...part, left: at(from), right: at(to) });
+    const placed = ({ from, to, ...part }) => ({
+        ...piece,
+        source: piece.text,
+        text: '',
+        ...part,
+        left: at(from),
+        right: at(to),
+    });
     return parts.map(placed).map((part) => (isCharge(part.text) ? { ...part, note: true } : part));
 }
+
+/** A narrow 1 can be found apart from the rest of its price, which would make 10 of 110. */
+function withWholeNumbers(pieces) {
+    const whole = [];
+    for (const piece of [...pieces].sort((one, other) => one.left - other.left)) {
+        const leads = (one) =>
+            /^1+$/.test(one.text) && inOneRow(one, piece) && piece.left - one.right < piece.size * 0.7;
+        const at = /^\d{1,2}(?!\d)\P{L}*$/u.test(piece.text) ? whole.findIndex(leads) : -1;
+        if (at < 0) whole.push(piece);
+        else whole[at] = { ...piece, left: whole[at].left, text: whole[at].text + piece.text };
+    }
+    return whole;
+}
+
+/** A stroke of a name that was found a second time, and read as a digit. */
+const liesInName = (number, lines) =>
+    lines.some((line) => inOneRow(line, number, 0.4) && overlapOf(line, number) > (number.right - number.left) * 0.7);
 
 /** Numbers that count up a column, just before names. */
 function isSerial(number, numbers, lines) {
@@ -104,7 +136,7 @@ function markUnreadPrices(pieces, numbers, lines) {
 /** The 65 of 'Paneer 65', when it was read apart from its name. A price in a column further on shows that it is none. */
 function giveOwnNumbers(numbers, lines) {
     const mayBeOwn = ({ price }) => price === 65 || price === 555;
-    const others = numbers.filter((number) => !mayBeOwn(number));
+    const others = numbers.filter((number) => !mayBeOwn(number) && number.price >= 10);
     return numbers.filter((number) => {
         const isBefore = (line) => inOneRow(line, number) && Math.abs(number.left - line.right) < line.size * 1.5;
         const line = mayBeOwn(number) && lines.find(isBefore);
@@ -123,6 +155,12 @@ function ownerOf(number, numbers, lines) {
     return !beside || closesEntry ? { line: above } : { line: beside, priceLeft: number.left };
 }
 
+/** Where each of a dish's names has a price, the English one's is by far the surer, and Devanagari digits the least. */
+function doubtOf(number, lines) {
+    if (mean(lines, ({ twin }) => Boolean(twin)) < 0.3) return 0;
+    return hasDevanagari(lineBeside(number, lines)?.text ?? '') + 2 * /[०-९]/.test(number.source);
+}
+
 /** Where prices stand in columns, a number that clings to a name or was hard to read is a picture or part of the name. */
 function givePrices(numbers, lines) {
     const owners = ownersByColumn(numbers, lines);
@@ -130,14 +168,17 @@ function givePrices(numbers, lines) {
     const isSmudge = ({ beside, confidence }) =>
         beside?.twin && owners.size > numbers.length * 0.6 && confidence < SURE_PRICE;
     const clings = (number) => !owners.has(number) && number.left - number.beside?.right < number.size * 1.5;
+    const doubts = new Map(numbers.map((number) => [number, doubtOf(number, lines)]));
     const inTurn = numbers
         .filter((number) => owners.has(number) || !isSmudge(number))
-        .sort((one, other) => clings(one) - clings(other) || one.left - other.left);
+        .sort(
+            (one, other) => clings(one) - clings(other) || doubts.get(one) - doubts.get(other) || one.left - other.left,
+        );
     for (const number of inTurn) {
         const { line, priceLeft } = owners.has(number)
             ? { line: owners.get(number), priceLeft: number.left }
             : ownerOf(number, numbers, lines);
-        const isTaken = line?.price || (line?.twin?.price && !owners.has(number));
+        const isTaken = line?.price || (line?.twin?.price && (!owners.has(number) || areSideBySide(line, line.twin)));
         if (line && !isTaken) Object.assign(line, { price: number.price, priceLeft });
     }
 }
@@ -153,14 +194,14 @@ function dropBrokenPrices(lines) {
  * apply.
  */
 export function pricedLines(pieces) {
-    const parts = pieces.filter(isLegible).flatMap(takeApart);
+    const parts = withWholeNumbers(pieces.filter(isLegible)).map(withoutHours).flatMap(takeApart);
     const allNumbers = parts.filter((part) => part.price > 0);
     const lines = rejoined(
         parts.filter(({ text }) => text && !isColumnLabel(text)),
         allNumbers,
     );
     const numbers = giveOwnNumbers(
-        allNumbers.filter((number) => !isSerial(number, allNumbers, lines)),
+        allNumbers.filter((number) => !isSerial(number, allNumbers, lines) && !liesInName(number, lines)),
         lines,
     );
     findTwins(lines);

@@ -40,6 +40,37 @@ test('prices that a curled page lifts by most of a row keep their dishes', () =>
     );
 });
 
+test('where each name has its own price, the English one counts', () => {
+    const misread = column(['९८०', '290/', '२९०', '९०', '४२५०', '900/', '१९०', '००'], 300, { pitch: 42 });
+    assert.deepEqual(read(column(MARATHI, 0, { pitch: 42 }), misread, column(ENGLISH, 450), column(PRICES, 800)), ALL);
+});
+
+test('names pair across the small print between them, though the columns drift by whole entries', () => {
+    const list = (names, contents, left, pitch) => [
+        ...column(names, left, { pitch }).map((piece) => ({ ...piece, colour: [210, 30, 30] })),
+        ...column(
+            names.map(() => contents[0]),
+            left,
+            { pitch, top: 230 },
+        ),
+        ...column(
+            names.map(() => contents[1]),
+            left,
+            { pitch, top: 260 },
+        ),
+    ];
+    const marathi = list(MARATHI, ['रस्सा, भाकरी, सोलकढी', 'अमर्यादित'], 0, 120);
+    const english = list(ENGLISH, ['Rassa, Bhakri, Solkadhi', 'Unlimited'], 450, 95);
+    const isTranslated = (dish) => dish.startsWith('Chef');
+    const dishes = read(marathi, english, column(PRICES, 800, { pitch: 95 }));
+    for (const dish of ALL.filter((one) => !isTranslated(one))) assert.ok(dishes.includes(dish), dish);
+});
+
+test('a 1 that was found apart from its price is put back', () => {
+    const prices = [...column(['1'], 700), ...column(['10.00'], 718), ...column(['90.00'], 718, { top: 240 })];
+    assert.deepEqual(read(column(['Masala Dosa', 'Dahi Vada'], 0), prices), ['Masala Dosa = 110', 'Dahi Vada = 90']);
+});
+
 test('a name that was not read shifts no other, and is offered from its twin', () => {
     const holed = MARATHI.map((name) => (name === 'शेव भाजी' ? '' : name));
     assert.deepEqual(read(column(ENGLISH, 0), column(holed, 300, { pitch: 43 }), column(PRICES, 700)), ALL);
@@ -79,6 +110,7 @@ test('each name and the vocabulary mend the other, and what was read surely stay
         ['Mushrocm Soup | मशरूम सूप', 'Mushroom Soup | मशरूम सूप'],
         ['Dal Fry (Butter) | दाल ~फाय (बटर)', 'Dal Fry (Butter) | दाल फ्राय (बटर)'],
         [' | ~कोल्हापुटी मिसळ', ' | कोल्हापुरी मिसळ'],
+        [' | ~झनीर टिक्का ~पदाला', ' | पनीर टिक्का मसाला'],
         ['Batata Bhaji | बटाटा भजी', 'Batata Bhaji | बटाटा भजी'],
         ['Garlic Soup | लसूण सूप', 'Garlic Soup | लसूण सूप'],
         ['Yesar Wadi | येसर वडी', 'Yesar Wadi | येसर वडी'],

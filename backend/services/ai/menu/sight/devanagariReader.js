@@ -1,6 +1,6 @@
 import marathi from '@tesseract.js-data/mar';
 import { createWorker, OEM, PSM } from 'tesseract.js';
-import { clamp, lowest, mean } from '../numbers.js';
+import { clamp, mean } from '../numbers.js';
 
 const MARGIN = 10;
 const COPIES = 4;
@@ -35,6 +35,13 @@ function widened({ cover, width, height }, stretch) {
     return { cover: Float32Array.from({ length: wider * height }, inkAt), width: wider, height };
 }
 
+// Marathi puts no dot under फ, so one that was read there is the stroke of फ्र.
+const tidied = (word) =>
+    word
+        .replace(/[\u200c\u200d]/g, '')
+        .replace(/(\p{M})\1+/gu, '$1')
+        .replace(/फ\u093c|\u095e/g, 'फ्र');
+
 async function startWorker() {
     const worker = await createWorker(marathi.code, OEM.LSTM_ONLY, { langPath: marathi.langPath, cacheMethod: 'none' });
     await worker.setParameters({
@@ -58,7 +65,7 @@ export function devanagariReader() {
             .flatMap((paragraph) => paragraph.lines)
             .flatMap((line) => line.words)
             .map(({ text, confidence, bbox }) => ({
-                text: text.replace(/[\u200c\u200d]/g, '').replace(/(\p{M})\1+/gu, '$1'),
+                text: tidied(text),
                 confidence: confidence / 100,
                 from: (bbox.x0 - MARGIN) / ink.width,
                 to: (bbox.x1 - MARGIN) / ink.width,
@@ -78,13 +85,10 @@ export function devanagariReader() {
             const raw = await wordsIn(ink, { tessedit_pageseg_mode: PSM.RAW_LINE });
             return sureness(raw) > sureness(better) ? raw : better;
         },
-        /** The model misreads a number that stands alone, so it is shown a row of copies, which then vote. */
+        /** The model misreads a number that stands alone, so it is shown a row of copies too. Gives every reading. */
         async readNumber(ink) {
-            const words = await wordsIn(repeated(ink), {});
-            const numbers = words.map(({ text }) => text.match(/[०-९]+/)?.[0]).filter(Boolean);
-            const votes = (number) => numbers.filter((other) => other === number).length;
-            const text = lowest(numbers, (number) => -votes(number)) ?? '';
-            return { text, confidence: Math.min(1, votes(text) / COPIES) };
+            const words = [...(await wordsIn(ink, {})), ...(await wordsIn(repeated(ink), {}))];
+            return words.map(({ text }) => text);
         },
         close: async () => (await starting)?.terminate(),
     };

@@ -88,11 +88,19 @@ function bandOf(rows, least) {
     return bands.sort((one, other) => weight(other) - weight(one))[0] ?? { from: 0, to: HEIGHT };
 }
 
-/** The columns that hold letters, without the dots of a leader at either end, which make both models drop letters. */
+/** A filled dot or square, lower than a capital, that stands apart from what follows. */
+function isBullet(columns, { from, to }, next, tall) {
+    const middle = columns[(from + to) >> 1];
+    const isSolid = middle >= Math.max(...columns.slice(from, to)) * 0.9 && Math.abs(middle / (to - from) - 1) < 0.25;
+    return isSolid && middle < tall * 0.85 && next?.from - to > tall * 0.2;
+}
+
+/** The columns that hold letters, without a bullet or the dots of a leader, which both models take for letters. */
 function letterSpan(columns, { faint, tall }) {
     const marks = runsOf(columns.length, (column) => columns[column] > 0);
     const isLetter = ({ from, to }) => columns.slice(from, to).some((count) => count > faint);
-    const [first, last] = [marks.find(isLetter), marks.findLast(isLetter)];
+    const letters = marks.filter((mark, at) => isLetter(mark) && (at || !isBullet(columns, mark, marks[1], tall)));
+    const [first, last] = [letters[0], letters.at(-1)];
     if (!first) return { from: 0, to: columns.length };
     return {
         from: first.from - marks[0].from > tall * 0.2 ? first.from - 1 : 0,

@@ -1,9 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import { availableParallelism } from 'node:os';
 import { env, InferenceSession, Tensor } from 'onnxruntime-web';
 
-// Two at most, so that a reading leaves the server room for its requests.
-env.wasm.numThreads = Math.min(2, availableParallelism());
+// A second thread spins while it waits, which doubles the processor time and slows a reading on a busy server.
+env.wasm.numThreads = 1;
 env.logLevel = 'error';
 
 /** A PP-OCR model as a function from a picture to its output tensor. The model is loaded on first use. */

@@ -1,5 +1,6 @@
 // Chooses between the two recognisers, word by word where a line mixes the scripts.
 import { runsOf, sum } from '../numbers.js';
+import { agreedNumber } from './devanagariNumber.js';
 import { inkOf } from './ink.js';
 import { partOf } from './picture.js';
 import { readLatin } from './readLatin.js';
@@ -27,14 +28,13 @@ function joined(words) {
     };
 }
 
-/** The Latin model takes १२० for 920 with some confidence, so the loser stays as `rival` for the page to settle. */
+/** The Latin model takes १२० for 920 with some confidence, so that stays only as `rival`, for the column to settle. */
 async function asNumber(ink, latin, devanagari) {
     if (ink.width > ink.tall * PRICE_LENGTH || isEnglish(latin)) return undefined;
-    const number = await devanagari.readNumber(ink);
-    if (number.text.length < 2 || number.confidence < 0.5) return undefined;
-    if (!/\d\d/.test(latin.text) || latin.confidence < 0.8) return { ...number, confidence: SURE_LATIN };
-    if (latin.confidence > CERTAIN_LATIN) return { ...latin, rival: number.text };
-    return { ...number, confidence: SURE_LATIN, rival: latin.text };
+    const number = { text: agreedNumber(await devanagari.readNumber(ink), latin), confidence: SURE_LATIN };
+    if (!number.text) return undefined;
+    if (!/\d\d/.test(latin.text) || latin.confidence < 0.8) return number;
+    return { ...number, rival: latin.text };
 }
 
 function better(marathi, latin) {
@@ -74,10 +74,16 @@ export async function readLine(picture, line, devanagari, marathiPage) {
         const hasWords = hasEnglishWords(latin.text);
         const enough = marathiPage ? (hasWords ? CERTAIN_LATIN : 1) : hasWords ? 0.75 : SURE_LATIN;
         if (latin.confidence > enough) return latin;
+        const isNumber = latin.confidence > CERTAIN_LATIN && /^\P{L}+$/u.test(latin.text);
+        if (isNumber) return (await asNumber(line.ink, latin, devanagari)) ?? latin;
     }
     const words = await devanagari.read(line.ink);
+    if (!latin && !words.some(isSureWord)) {
+        // Blurred English letters can run together like a Devanagari bar.
+        latin = await readLatin(picture, line);
+        if (isEnglish(latin) && latin.text.length >= joined(words).text.length * 0.8) return latin;
+    }
     const mayMix = (line.ink.hangs || marathiPage) && words.length > 1 && words.some(isLikelyWord);
     if (mayMix || words.some(isSureWord)) return mended(picture, line, words, devanagari);
-    latin ??= await readLatin(picture, line);
     return (marathiPage && (await asNumber(line.ink, latin, devanagari))) || better(joined(words), latin);
 }

@@ -52,15 +52,16 @@ function pieceOf({ box, ink, left, right }, reading, drop) {
     return { ...reading, left, right, y, size: size * ink.scale, stroke: ink.stroke * ink.scale, colour, ground };
 }
 
-/** A page keeps to one kind of digit, so numbers that could be either follow the rest. */
+/** A column keeps to one kind of digit, and a short one to the page's. Numbers that could be either follow it. */
 function withAgreedDigits(pieces) {
     const isDevanagari = (text) => /[०-९]/.test(text);
     const numbers = pieces.filter(({ text }) => /[\d०-९]{2}\P{L}*$/u.test(text));
-    const devanagariPage = sum(numbers, ({ text }) => (isDevanagari(text) ? 1 : -1)) > 0;
     return pieces.map(({ rival, ...piece }) => {
-        if (rival && isDevanagari(rival) === devanagariPage) return { ...piece, text: rival };
+        const column = numbers.filter(({ right }) => Math.abs(right - piece.right) < piece.size * 3);
+        const inDevanagari = sum(column.length > 3 ? column : numbers, ({ text }) => (isDevanagari(text) ? 1 : -1)) > 0;
+        if (rival && isDevanagari(rival) === inDevanagari) return { ...piece, text: rival };
         // No price is better than a wrong one.
-        const isMisread = devanagariPage && /^\d+$/.test(piece.text) && piece.confidence < 0.95;
+        const isMisread = inDevanagari && /^[\d/-]+$/.test(piece.text) && piece.confidence < 0.995;
         return isMisread ? { ...piece, confidence: 0 } : piece;
     });
 }

@@ -1,12 +1,13 @@
 // The detector runs close columns together, and joins names to prices along dotted leaders. This parts them again.
-import { runsOf } from '../numbers.js';
+import { median, runsOf } from '../numbers.js';
+import { isLong } from './findBoxes.js';
 import { gapsOf, inkOf } from './ink.js';
 import { partOf } from './picture.js';
 
 function measured(picture, box) {
     const ink = inkOf(picture, box);
     const pageX = (column) => box.x + (column / ink.width - 0.5) * box.width;
-    const start = ink.columns.findIndex(Boolean);
+    const start = Math.max(ink.span.from, ink.columns.findIndex(Boolean));
     return { box, ink, pageX, left: pageX(start), right: pageX(ink.columns.findLastIndex(Boolean) + 1) };
 }
 
@@ -34,11 +35,19 @@ function cutsOf(line, lines) {
     return [...leaders, ...gutters.filter((gap) => !inLeader(gap))].sort((one, other) => one.from - other.from);
 }
 
+/** Bullets and the loose dots of leaders can be half of a page's boxes, and take longest to read. */
+function withoutDots(lines) {
+    const heightOf = ({ ink }) => ink.tall * ink.scale;
+    const usual = median(lines.filter(({ box }) => isLong(box)).map(heightOf));
+    const isDot = (line) => line.right - line.left < usual && line.ink.stroke > line.ink.tall * 0.3;
+    return lines.filter((line) => heightOf(line) > usual * 0.3 && !isDot(line));
+}
+
 /** Lines `{ box, ink, left, right }`, each holding text of one column only. */
 export function splitBoxes(picture, boxes) {
     const lines = boxes.map((box) => measured(picture, box));
     for (const line of lines) line.breaks = gapsOf(line.ink).filter(({ from, to }) => to - from > line.ink.tall * 0.4);
-    return lines.flatMap((line) => {
+    const parts = lines.flatMap((line) => {
         const cuts = cutsOf(line, lines);
         if (!cuts.length) return [line];
         const { width, tall } = line.ink;
@@ -50,4 +59,5 @@ export function splitBoxes(picture, boxes) {
             .filter((box) => box.width > box.height * 0.45)
             .map((box) => measured(picture, box));
     });
+    return withoutDots(parts);
 }
