@@ -36,22 +36,20 @@ function isSound() {
     const listed = readJson('node_modules', '.package-lock.json').packages;
     const isWhole = ([folder, { version, link }]) =>
         listed[folder] && isUnpacked(folder) && (link || readJson(folder, 'package.json').version === version);
-    return locked.filter(([folder]) => hasFiles(folder)).every(isWhole) && isUnpacked('node_modules/better-sqlite3');
+    return locked.filter(([folder]) => hasFiles(folder)).every(isWhole);
 }
 
-function install(name, command) {
+async function installPackages() {
+    const canAdd = isSound();
+    if (canAdd && needed.every(isUnpacked)) return;
+    // `npm ci` starts afresh, and SQLite would have to be compiled again.
+    const command = canAdd ? ['install', '--no-save'] : ['ci'];
     const having = (isThere) => needed.filter(isThere).length;
-    return step(
-        name,
-        () => runNpm([...command, '--ignore-scripts', ...QUIET]),
+    await step(
+        'Installing packages',
+        () => runNpm([...command, wantsTools ? '--include=dev' : '--omit=dev', '--ignore-scripts', ...QUIET]),
         () => `${having(hasFiles)} of ${needed.length} fetched, ${having(isUnpacked)} unpacked`,
     );
-}
-
-async function installApp() {
-    const command = ['install', '--no-save', wantsTools ? '--include=dev' : '--omit=dev'];
-    if (!needed.every(isUnpacked)) await install('Installing the other packages', command);
-    await import('./build.js');
 }
 
 // The one package with an install script that is needed. It also stops loading when Node is upgraded.
@@ -67,6 +65,6 @@ async function installSqlite() {
 }
 
 checkNode();
-if (!isSound()) await install("Installing the server's packages", ['ci', '--omit=dev', '--workspaces=false']);
-// npm keeps one core busy, and so does SQLite where it has to be compiled.
-await Promise.all([installSqlite(), installApp()]);
+await installPackages();
+// Where SQLite has to be compiled it keeps one core busy, and the web app is built on the rest.
+await Promise.all([installSqlite(), import('./build.js')]);
