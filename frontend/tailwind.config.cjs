@@ -7,6 +7,9 @@ module.exports = {
     content: { relative: true, files: ['./app/**/*.js'] },
     presets: [require('nativewind/preset')],
     darkMode: 'class',
+    // Both put rules on every element and its ::before and ::after, which a browser then works out for each.
+    corePlugins: { preflight: false },
+    experimental: { optimizeUniversalDefaults: true },
     theme: {
         // Only the palette's roles exist, so no class can miss a theme.
         colors: {

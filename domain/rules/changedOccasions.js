@@ -26,3 +26,19 @@ export function changedOccasions(records, earlier) {
     }
     return ids;
 }
+
+/**
+ * `records => entriesAmong(records, every booking)`, for entries that each have a `booking` and rest on its occasion
+ * alone. A save touches one occasion among thousands, so the others keep the entries that they had at the last call.
+ */
+export function followOccasions(entriesAmong) {
+    let last = null;
+    return (records) => {
+        if (last?.records === records) return last.entries;
+        const changed = last && changedOccasions(records, last.records);
+        const hasChanged = (booking) => !changed || changed.has(occasionIdOf(booking));
+        const kept = last?.entries.filter(({ booking }) => !hasChanged(booking)) ?? [];
+        last = { records, entries: kept.concat(entriesAmong(records, records.all('booking').filter(hasChanged))) };
+        return last.entries;
+    };
+}

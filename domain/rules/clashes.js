@@ -1,6 +1,6 @@
-import { cached } from '../values/caches.js';
 import { historyOf } from './bookingLog.js';
-import { functionsOf, occasionIdOf } from './occasion.js';
+import { followOccasions } from './changedOccasions.js';
+import { functionsOf } from './occasion.js';
 import { paidOn, paymentsLike, paymentsOn, wholeAmountOf } from './payments.js';
 import { byEventTime } from './sorting.js';
 import { hasPassed, statusOf } from './status.js';
@@ -51,36 +51,36 @@ export function clashesOf(records, booking, today) {
     ];
 }
 
-const endingsIn = cached((log) => log.filter(({ kind }) => Object.hasOwn(ENDINGS, kind)));
-
-// Refunds beyond what came in, and second payments on one day for one occasion.
-function oddPayments(records) {
-    const days = new Map();
-    return records.all('customer_payment').filter(({ booking_id, date, amount, voided_at }) => {
-        const booking = !voided_at && records.get('booking', booking_id);
-        if (!booking) return false;
-        const earlier = days.get(occasionIdOf(booking)) ?? [];
-        days.set(occasionIdOf(booking), [...earlier, date]);
-        return earlier.includes(date) || (amount < 0 && paidOn(records, functionsOf(records, booking)) < 0);
-    });
+function hasOverruledEnding(records, booking) {
+    const isOverruled = ({ kind }) => Object.hasOwn(ENDINGS, kind) && kind !== booking.status;
+    return records.where('booking_log', 'booking_id', booking.id).some(isOverruled);
 }
 
-// Reading each booking's history would be slow in a large account, so one pass over each table rules out nearly all.
-function suspectsIn(records, today) {
-    const bookingOf = (row) => records.get('booking', row.booking_id);
-    const isOverruled = (ending) => bookingOf(ending)?.status !== ending.kind;
-    return new Set([
-        ...records.all('booking').filter((booking) => booking.status === 'completed' && !hasPassed(booking, today)),
-        ...endingsIn(records.all('booking_log')).filter(isOverruled).map(bookingOf),
-        ...oddPayments(records).map(bookingOf),
-    ]);
+// A refund, or two payments on one day.
+function hasOddPayment(records, booking) {
+    const payments = functionsOf(records, booking).flatMap(({ id }) =>
+        records.where('customer_payment', 'booking_id', id),
+    );
+    return payments.some((one, at) => one.amount < 0 || payments.findIndex(({ date }) => date === one.date) < at);
 }
+
+// Reading each booking's history in order would be slow in a large account, so a glance rules out nearly all.
+const oddIn = followOccasions((records, bookings) =>
+    bookings
+        .filter((booking) => hasOverruledEnding(records, booking) || hasOddPayment(records, booking))
+        .map((booking) => ({ booking })),
+);
+
+const suspectsIn = (records, today) => [
+    ...records.all('booking').filter((booking) => booking.status === 'completed' && !hasPassed(booking, today)),
+    ...oddIn(records).map(({ booking }) => booking),
+];
 
 /** The bookings that have a clash, the latest first. One over money is listed under its payment's function. */
 export function bookingsToCheck(records, today) {
     const placesOf = (booking) =>
         clashesOf(records, booking, today).map(({ payment }) => records.get('booking', payment?.booking_id) ?? booking);
-    const found = [...suspectsIn(records, today)].filter(Boolean).flatMap(placesOf);
+    const found = suspectsIn(records, today).flatMap(placesOf);
     return [...new Set(found)].sort(byEventTime).reverse();
 }
 

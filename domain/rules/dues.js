@@ -1,9 +1,9 @@
 import { sumMoney } from '../values/money.js';
 import { totalOf } from './bill.js';
-import { changedOccasions } from './changedOccasions.js';
+import { followOccasions } from './changedOccasions.js';
 import { customerOf } from './customers.js';
 import { nextInstalmentOf } from './instalment.js';
-import { figuresOf, occasionIdOf, onePerOccasion } from './occasion.js';
+import { figuresOf, onePerOccasion } from './occasion.js';
 import { paidOn } from './payments.js';
 import { ascending } from './sorting.js';
 
@@ -28,16 +28,8 @@ function unpaidAmong(records, bookings) {
     return entries;
 }
 
-// A save touches one occasion among thousands, so the others keep the entries that they had.
-function unpaidOccasions(records, last) {
-    const changed = last && changedOccasions(records, last.records);
-    const hasChanged = (booking) => !changed || changed.has(occasionIdOf(booking));
-    const kept = last?.unpaid.filter(({ booking }) => !hasChanged(booking)) ?? [];
-    return kept.concat(unpaidAmong(records, records.all('booking').filter(hasChanged))).sort(soonestFirst);
-}
-
 function duesAmong(records, unpaid, today) {
-    const entries = unpaid.map((entry) => ({
+    const entries = [...unpaid].sort(soonestFirst).map((entry) => ({
         ...entry,
         customer: customerOf(records, entry.booking),
         overdue: entry.lastDay < today,
@@ -55,14 +47,15 @@ function duesAmong(records, unpaid, today) {
  * An entry is its `figuresOf`, with `booking` (its first firm function), `customer`, `lastDay`, `overdue` and its
  * next `instalment`. `instalments` are the entries whose instalment's day has come.
  */
-export const duesOf = (records, today) => duesAmong(records, unpaidOccasions(records), today);
+export const duesOf = (records, today) => duesAmong(records, unpaidAmong(records, records.all('booking')), today);
 
 /** A `duesOf` that follows one account from change to change, and works out again only what each has touched. */
 export function followDues() {
+    const unpaidIn = followOccasions(unpaidAmong);
     let last = null;
     return (records, today) => {
-        if (last?.records !== records) last = { records, unpaid: unpaidOccasions(records, last) };
-        if (last.today !== today) last = { ...last, today, dues: duesAmong(records, last.unpaid, today) };
+        if (last?.records !== records || last.today !== today)
+            last = { records, today, dues: duesAmong(records, unpaidIn(records), today) };
         return last.dues;
     };
 }

@@ -1,5 +1,4 @@
-import { ScrollView } from 'react-native';
-import { Box } from './elements';
+import { Box, ScrollBox } from './elements';
 import Glyph from './Glyph.js';
 import Tappable from './Tappable.js';
 import Words from './Words.js';
@@ -42,13 +41,13 @@ export default function ChipRow({
 
     if (!scrolls) return group;
     return (
-        <ScrollView
+        <ScrollBox
             horizontal
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
             className="-mx-5 shrink-0 grow-0"
         >
             {group}
-        </ScrollView>
+        </ScrollBox>
     );
 }

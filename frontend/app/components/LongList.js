@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { FlatList } from 'react-native';
+import { ListBox } from './elements';
 
 const AFTER_OPENING_MS = 200;
 // Longer than one finger takes between two keys.
@@ -21,7 +21,7 @@ export default function LongList({
         return () => clearTimeout(timer);
     }, [filter, settled]);
     return (
-        <FlatList
+        <ListBox
             data={filter === settled ? rows : rows.slice(0, firstRows)}
             initialNumToRender={firstRows}
             maxToRenderPerBatch={Math.max(2, Math.floor(firstRows / 2))}

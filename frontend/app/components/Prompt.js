@@ -1,10 +1,11 @@
-import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useEffect } from 'react';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '../i18n/useLanguage.js';
 import { BACKDROP } from '../theme/palette.js';
 import ButtonRow from './ButtonRow.js';
+import { Box, ScrollBox } from './elements';
 import { useKeyboardHeight } from './keyboard';
 import Overlay from './Overlay.js';
 import PillButton from './PillButton.js';
@@ -39,7 +40,7 @@ export default function Prompt({
                 style={{ paddingBottom: keyboardHeight }}
                 contentContainerStyle={{ marginHorizontal: MARGIN, maxHeight, boxShadow: 'none' }}
             >
-                <View
+                <Box
                     role="dialog"
                     aria-modal
                     aria-label={title}
@@ -48,11 +49,11 @@ export default function Prompt({
                     <Words role="heading" variant="heading" tone="brand" className="!shrink-0 bg-tint px-4 py-3">
                         {title}
                     </Words>
-                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 py-3">
+                    <ScrollBox keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 py-3">
                         {text && <Words>{text}</Words>}
                         {children}
-                    </ScrollView>
-                    <View className="px-4 pb-4 pt-1">
+                    </ScrollBox>
+                    <Box className="px-4 pb-4 pt-1">
                         <ButtonRow>
                             <PillButton
                                 variant="outlined"
@@ -64,8 +65,8 @@ export default function Prompt({
                                 <PillButton key={action.title} className="grow" {...action} />
                             ))}
                         </ButtonRow>
-                    </View>
-                </View>
+                    </Box>
+                </Box>
             </Modal>
         </Overlay>
     );

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '../i18n/useLanguage.js';
 import { BACKDROP } from '../theme/palette.js';
+import { Box, PressBox } from './elements';
 import { useKeyboardHeight } from './keyboard';
 import Overlay from './Overlay.js';
 import RoundButton from './RoundButton.js';
@@ -33,28 +34,27 @@ export default function Sheet({
 
     return (
         <Overlay>
-            <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
-                <Pressable
+            <Box role="dialog" aria-modal aria-label={title} className="absolute inset-0">
+                <PressBox
                     aria-hidden
                     tabIndex={-1}
                     onPress={onClose}
-                    style={[StyleSheet.absoluteFill, { backgroundColor: BACKDROP }]}
+                    className="absolute inset-0"
+                    style={{ backgroundColor: BACKDROP }}
                 />
                 <SheetSlider onClose={onClose}>
-                    <View className="flex-1 bg-canvas" style={{ paddingBottom: keyboardHeight || insets.bottom }}>
-                        <View className="flex-row items-center bg-tint pb-1 pl-5 pr-2">
+                    <Box className="flex-1 bg-canvas" style={{ paddingBottom: keyboardHeight || insets.bottom }}>
+                        <Box className="flex-row items-center bg-tint pb-1 pl-5 pr-2">
                             <Words role="heading" variant="heading" tone="brand" className="flex-1">
                                 {title}
                             </Words>
                             <RoundButton variant="bare" icon="x" label={t('common.close')} onPress={onClose} />
-                        </View>
-                        <View className="flex-1">{children}</View>
-                        {footer && (
-                            <View className="gap-2 border-t border-highlight bg-surface px-5 py-3">{footer}</View>
-                        )}
-                    </View>
+                        </Box>
+                        <Box className="flex-1">{children}</Box>
+                        {footer && <Box className="gap-2 border-t border-highlight bg-surface px-5 py-3">{footer}</Box>}
+                    </Box>
                 </SheetSlider>
-            </View>
+            </Box>
         </Overlay>
     );
 }

@@ -5,7 +5,7 @@ export default function Tappable({ role = 'button', className = '', disabled = f
         <PressBox
             role={role}
             disabled={disabled}
-            className={`min-h-11 min-w-11 active:opacity-60 ${disabled ? 'opacity-50' : 'opacity-100'} ${className}`}
+            className={`min-h-11 min-w-11 ${disabled ? 'opacity-50' : 'opacity-100'} ${className}`}
             {...pressableProps}
         />
     );

@@ -1,10 +1,21 @@
-import { ScrollView } from 'react-native';
+import { ScrollBox } from './elements';
 
 // A browser makes room for the keyboard by itself, so the web does without the native library and its animation engine.
 
-export const KeyboardAwareScrollView = ({ bottomOffset, ...scrollProps }) => <ScrollView {...scrollProps} />;
-
-export const KeyboardStickyView = ({ children }) => children;
+export function KeyboardRoom({ scrollProps, footer, children }) {
+    return (
+        <>
+            {scrollProps ? (
+                <ScrollBox className="[contain:strict]" {...scrollProps}>
+                    {children}
+                </ScrollBox>
+            ) : (
+                children
+            )}
+            {footer}
+        </>
+    );
+}
 
 export const useKeyboardHeight = () => 0;
 

@@ -1,5 +1,8 @@
 import { useRef, useState } from 'react';
 
+// Most saves are over sooner, and a spinner that flashes by only holds them up.
+const BUSY_AFTER_MS = 250;
+
 /** Ignores further presses while an async handler runs, so that a double tap acts once. */
 export default function useOnePress(onPress) {
     const running = useRef(false);
@@ -10,8 +13,9 @@ export default function useOnePress(onPress) {
         const work = onPress();
         if (!work?.then) return;
         running.current = true;
-        setBusy(true);
+        const timer = setTimeout(setBusy, BUSY_AFTER_MS, true);
         await Promise.resolve(work).finally(() => {
+            clearTimeout(timer);
             running.current = false;
             setBusy(false);
         });

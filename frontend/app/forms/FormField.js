@@ -1,5 +1,5 @@
 import { useController, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { Box } from '../components/elements';
 import ChoiceField from '../components/fields/ChoiceField.js';
 import DayField from '../components/fields/DayField.js';
 import NumberField from '../components/fields/NumberField.js';
@@ -57,7 +57,7 @@ export default function FormField({
     const Input = as ?? INPUTS[definition.kind];
 
     return (
-        <View ref={form.finder.keepFrame(name)} collapsable={false} className={className}>
+        <Box ref={form.finder.keepFrame(name)} collapsable={false} className={className}>
             <Input
                 ref={form.finder.keepInput(name)}
                 definition={definition}
@@ -67,6 +67,6 @@ export default function FormField({
                 {...(watches && { watched })}
                 {...inputProps}
             />
-        </View>
+        </Box>
     );
 }

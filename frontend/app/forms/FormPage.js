@@ -1,6 +1,6 @@
 import { useContext } from 'react';
-import { View } from 'react-native';
 import ButtonRow from '../components/ButtonRow.js';
+import { Box } from '../components/elements';
 import PillButton from '../components/PillButton.js';
 import { useLanguage } from '../i18n/useLanguage.js';
 import Page from '../pages/Page.js';
@@ -45,10 +45,10 @@ export default function FormPage({
         <>
             <FormFault form={form} />
             {summary ? (
-                <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
+                <Box className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
                     {summary}
                     {saveButton()}
-                </View>
+                </Box>
             ) : (
                 <ButtonRow>
                     {anotherButton}
@@ -61,11 +61,11 @@ export default function FormPage({
     return (
         <Page title={title} actions={actions} footer={footer} scrollProps={{ ref: keepScroller }}>
             {form.asksOnLeaving && <LeaveGuard form={form} />}
-            <View ref={keepContent} collapsable={false} className="gap-4">
+            <Box ref={keepContent} collapsable={false} className="gap-4">
                 <RestoredNotice form={form} />
                 <FormWorkContext value={form.work}>{children}</FormWorkContext>
                 {summary && anotherButton}
-            </View>
+            </Box>
         </Page>
     );
 }

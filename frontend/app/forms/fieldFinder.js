@@ -1,3 +1,5 @@
+import { offsetIn, scrollTo } from '../components/elements';
+
 const ROOM_ABOVE = 16;
 
 /** Knows where a form's fields stand, so that Save can move to the first one at fault. */
@@ -7,8 +9,7 @@ export default function createFieldFinder() {
     const views = new Map();
     const keepIn = (map, name) => (node) => void (node ? map.set(name, node) : map.delete(name));
 
-    const measure = (name) =>
-        new Promise((resolve) => frames.get(name).measureLayout(views.get('content'), (x, y) => resolve({ name, y })));
+    const measure = async (name) => ({ name, y: await offsetIn(views.get('content'), frames.get(name)) });
 
     async function reveal(names) {
         const shown = names.filter((name) => frames.has(name));
@@ -16,7 +17,7 @@ export default function createFieldFinder() {
         const [first] = (await Promise.all(shown.map(measure))).sort((a, b) => a.y - b.y);
         if (!first) return undefined;
         inputs.get(first.name)?.focus();
-        return views.get('scroller')?.scrollTo({ y: Math.max(0, first.y - ROOM_ABOVE) });
+        return views.has('scroller') && scrollTo(views.get('scroller'), Math.max(0, first.y - ROOM_ABOVE));
     }
 
     return {

@@ -1,22 +1,17 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useRef } from 'react';
-import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { useLanguage } from '../i18n/useLanguage.js';
 import { AfterHomeContext } from '../pages/AfterHome.js';
 import { useSignIn } from '../store/hooks.js';
 import { usePalette } from '../theme/palette.js';
 import linking from './linking.js';
+import { createStack } from './navigators';
 import { screenLayout } from './ScreenFrame.js';
 import { TABS } from './tabList.js';
 import Tabs from './Tabs.js';
 import useAfterHome from './useAfterHome';
 
-// As on a phone, a tab that is not shown must be out of reach of the keyboard and of screen readers.
-if (Platform.OS === 'web') enableScreens();
-
-const Stack = createNativeStackNavigator();
+const Stack = createStack();
 const screenFor = ({ name, load }) => <Stack.Screen key={name} name={name} getComponent={load} />;
 
 const ONLY_TABS = { TAB_ROUTES: TABS, PUSHED_ROUTES: [], SIGNED_OUT_ROUTES: [] };

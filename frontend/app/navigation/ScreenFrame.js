@@ -4,7 +4,8 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useSelector } from 'react-redux';
 import CrashPage from '../pages/CrashPage.js';
 import Gate from '../screens/account/gates/Gate.js';
-import { HoldRecordsContext, RecordsContext, useLatestRecords } from '../store/hooks.js';
+import { HoldRecordsContext, useLatestRecords } from '../store/hooks.js';
+import RecordsProvider from '../store/RecordsProvider.js';
 import { selectGate } from '../store/selectors.js';
 
 /**
@@ -22,13 +23,13 @@ export default function ScreenFrame({ children }) {
     if (gate !== lastGate) setLastGate(gate);
     if (((isFocused && !isHeld) || gate !== lastGate) && shown !== latest) setShown(latest);
     return (
-        <RecordsContext value={shown}>
+        <RecordsProvider records={shown}>
             <HoldRecordsContext value={setHeld}>
                 <ErrorBoundary FallbackComponent={CrashPage}>
                     {gate ? isFocused && <Gate name={gate} /> : children}
                 </ErrorBoundary>
             </HoldRecordsContext>
-        </RecordsContext>
+        </RecordsProvider>
     );
 }
 

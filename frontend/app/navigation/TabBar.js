@@ -1,3 +1,4 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from '../components/elements';
 import Glyph from '../components/Glyph.js';
 import { useIsKeyboardOpen } from '../components/keyboard';
@@ -7,7 +8,8 @@ import { useLanguage } from '../i18n/useLanguage.js';
 import { TABS } from './tabList.js';
 
 /** Grows with the text size, which the stock bar's fixed height does not. */
-export default function TabBar({ state, navigation: { navigate }, insets }) {
+export default function TabBar({ state, navigation: { navigate } }) {
+    const insets = useSafeAreaInsets();
     const isTyping = useIsKeyboardOpen();
     if (isTyping) return null;
     return (

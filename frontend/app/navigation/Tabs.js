@@ -1,13 +1,13 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { AfterHomeContext } from '../pages/AfterHome.js';
 import home from '../screens/home/routes.js';
+import { createTabs } from './navigators';
 import { screenLayout } from './ScreenFrame.js';
 import TabBar from './TabBar.js';
 import { TABS } from './tabList.js';
 import useWarmUps from './useWarmUps.js';
 
-const Tab = createBottomTabNavigator();
+const Tab = createTabs();
 
 const Blank = () => null;
 

@@ -1,6 +1,5 @@
 import { searchIn } from '@catering/domain/values/search.js';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { Box } from '../components/elements';
 import EmptyState from '../components/EmptyState.js';
 import SearchField from '../components/fields/SearchField.js';
@@ -90,9 +89,9 @@ export default function ListPage({
                 ListEmptyComponent={<EmptyState action={addStays ? null : add} {...emptyState()} />}
             />
             {add && (addStays || found.length > 0) && (
-                <View className="absolute bottom-4 right-5 max-w-[85%]">
+                <Box className="absolute bottom-4 right-5 max-w-[85%]">
                     <PillButton icon="plus" title={add.title} onPress={add.onPress} />
-                </View>
+                </Box>
             )}
         </Page>
     );

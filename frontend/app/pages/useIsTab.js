@@ -1,6 +1,5 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 export default function useIsTab() {
-    return useContext(BottomTabBarHeightContext) !== undefined;
+    return useNavigation().getState().type === 'tab';
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from '../components/elements';
 import DayField from '../components/fields/DayField.js';
 import { useLanguage } from '../i18n/useLanguage.js';
 import { useToday } from '../store/hooks.js';
@@ -12,7 +12,7 @@ export default function DayRange({
     const { t } = useLanguage();
     const today = useToday();
     return (
-        <View className="gap-2">
+        <Box className="gap-2">
             <DayField
                 optional={optional}
                 label={t('bookings.from')}
@@ -28,6 +28,6 @@ export default function DayRange({
                 onChange={(day) => onChange({ to: day })}
                 error={from && to && to < from ? t('bookings.endsBeforeStart') : null}
             />
-        </View>
+        </Box>
     );
 }

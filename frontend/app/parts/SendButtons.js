@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import ButtonRow from '../components/ButtonRow.js';
+import { Box } from '../components/elements';
 import PillButton from '../components/PillButton.js';
 import RoundButton from '../components/RoundButton.js';
 import { withoutBold } from '../documents/paperText.js';
@@ -36,7 +36,7 @@ export default function SendButtons({
                 onPress={phone ? sending(({ text }) => openChat('whatsapp', phone, text)) : share}
             />
             {hasPdf && <PillButton compact variant="outlined" title={t('sender.pdf')} onPress={sending(sharePdf)} />}
-            <View className={`flex-row items-center gap-2 ${phone ? 'grow' : ''}`}>
+            <Box className={`flex-row items-center gap-2 ${phone ? 'grow' : ''}`}>
                 {phone && (
                     <>
                         <PillButton
@@ -50,7 +50,7 @@ export default function SendButtons({
                     </>
                 )}
                 <RoundButton icon="copy" label={t('sender.copy')} onPress={sending(({ text }) => copyText(text))} />
-            </View>
+            </Box>
         </ButtonRow>
     );
 }

@@ -7,7 +7,8 @@ import LanguageProvider from '../i18n/LanguageProvider.js';
 import AppNavigator from '../navigation/AppNavigator.js';
 import UnreadablePage from '../screens/account/changes/UnreadablePage.js';
 import { forgetFiles } from '../services/photoFiles';
-import { RecordsContext, useLatestRecords, usePreferences, useSignIn } from '../store/hooks.js';
+import { useLatestRecords, usePreferences, useSignIn } from '../store/hooks.js';
+import RecordsProvider from '../store/RecordsProvider.js';
 import { FONT_FILES } from '../theme/fonts.js';
 import FeedbackProvider from './FeedbackProvider.js';
 import PaletteProvider from './PaletteProvider.js';
@@ -31,7 +32,7 @@ export default function Shell() {
     return (
         <LanguageProvider {...wording}>
             <PaletteProvider theme={theme}>
-                <RecordsContext value={records}>
+                <RecordsProvider records={records}>
                     <FeedbackProvider>
                         {startFault ? (
                             <UnreadablePage code={startFault} onShown={hideAsync} />
@@ -39,7 +40,7 @@ export default function Shell() {
                             <AppNavigator onReady={hideAsync} />
                         )}
                     </FeedbackProvider>
-                </RecordsContext>
+                </RecordsProvider>
             </PaletteProvider>
         </LanguageProvider>
     );

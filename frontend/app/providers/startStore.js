@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@catering/domain/records/choices.js';
-import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import { createSender } from '../services/api.js';
+import { deviceLanguages } from '../services/deviceLanguages';
 import { deviceStorage } from '../services/deviceStorage';
 import { watchConnection } from '../services/network';
 import { newId } from '../services/newId.js';
@@ -25,9 +25,7 @@ export function startStore() {
         clock: { now: () => Date.now() },
         newId,
         afterPaint,
-        defaultLanguage: getLocales()
-            .map((locale) => locale.languageCode)
-            .find((code) => LANGUAGES.includes(code)),
+        defaultLanguage: deviceLanguages().find((code) => LANGUAGES.includes(code)),
     });
 
     // Checked rather than timed to midnight: the owner can also change the clock or the time zone.

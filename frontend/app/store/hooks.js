@@ -9,12 +9,13 @@ import {
     selectToday,
 } from './selectors.js';
 
-export const RecordsContext = createContext(null);
+/** The context of the nearest RecordsProvider. */
+export const RecordsSource = createContext(null);
 /** Takes true to keep the screen on the records that it shows, and false to let it follow them again. */
 export const HoldRecordsContext = createContext(() => {});
 
 /** The records that this part of the screen is drawn from. They lag while it is out of sight. */
-export const useRecords = () => useContext(RecordsContext);
+export const useRecords = () => useContext(useContext(RecordsSource));
 export const useLatestRecords = () => useSelector(selectRecords);
 export const useToday = () => useSelector(selectToday);
 export const useOutbox = () => useSelector(selectOutbox);

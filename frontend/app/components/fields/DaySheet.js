@@ -1,9 +1,8 @@
 import { addMonths, monthOf } from '@catering/domain/values/day.js';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import ButtonRow from '../ButtonRow.js';
-import { Box } from '../elements';
+import { Box, ScrollBox } from '../elements';
 import MonthBar from '../MonthBar.js';
 import MonthGrid from '../MonthGrid.js';
 import PillButton from '../PillButton.js';
@@ -33,7 +32,7 @@ export default function DaySheet({
 
     return (
         <Sheet title={title} onClose={onClose}>
-            <ScrollView contentContainerClassName="gap-3 px-1.5 py-4">
+            <ScrollBox contentContainerClassName="gap-3 px-1.5 py-4">
                 <Box className="px-3">
                     <MonthBar month={month} today={today} onChange={setMonth} onToday={() => onChoose(today)} />
                 </Box>
@@ -42,7 +41,7 @@ export default function DaySheet({
                     {yearButton(t('common.previousYear'), -12)}
                     {yearButton(t('common.nextYear'), 12)}
                 </ButtonRow>
-            </ScrollView>
+            </ScrollBox>
         </Sheet>
     );
 }

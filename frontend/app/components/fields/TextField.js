@@ -38,21 +38,24 @@ export default function TextField({
                 className={`flex-row items-center bg-surface ${multiline ? 'rounded-xl' : 'rounded-full'} ${ring} ${border}`}
             >
                 {lead && <Box className="pl-4">{lead}</Box>}
-                <TextInput
-                    aria-label={label}
-                    aria-invalid={!!error}
-                    value={shown}
-                    onChangeText={onChange}
-                    onFocus={track(true, onFocus)}
-                    onBlur={track(false, onBlur)}
-                    multiline={multiline}
-                    textAlignVertical={multiline ? 'top' : 'center'}
-                    placeholderTextColor={colors.muted}
-                    cursorColor={colors.brand}
-                    keyboardAppearance={isDark ? 'dark' : 'light'}
-                    className={`min-w-0 flex-1 py-2 pr-4 font-regular text-body text-ink placeholder:text-muted web:!text-ink web:outline-none ${lead ? 'pl-2' : 'pl-4'} ${multiline ? 'min-h-24' : 'min-h-11'}`}
-                    {...inputProps}
-                />
+                {/* Out of the row's flexbox, a key lays out only the input. */}
+                <Box className="min-w-0 flex-1 web:block">
+                    <TextInput
+                        aria-label={label}
+                        aria-invalid={!!error}
+                        value={shown}
+                        onChangeText={onChange}
+                        onFocus={track(true, onFocus)}
+                        onBlur={track(false, onBlur)}
+                        multiline={multiline}
+                        textAlignVertical={multiline ? 'top' : 'center'}
+                        placeholderTextColor={colors.muted}
+                        cursorColor={colors.brand}
+                        keyboardAppearance={isDark ? 'dark' : 'light'}
+                        className={`w-full py-2 pr-4 font-regular text-body text-ink placeholder:text-muted web:relative web:block web:!text-ink web:outline-none ${lead ? 'pl-2' : 'pl-4'} ${multiline ? 'min-h-24' : 'min-h-11'}`}
+                        {...inputProps}
+                    />
+                </Box>
                 {trail}
             </Box>
         </FieldFrame>

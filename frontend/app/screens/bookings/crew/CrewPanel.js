@@ -1,8 +1,8 @@
 import { assignmentsOf, clashesOf } from '@catering/domain/rules/staffing.js';
 import { sortByText } from '@catering/domain/values/sortByText.js';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { unassignStaff } from '../../../commands/staff.js';
+import { Box } from '../../../components/elements';
 import { useFeedback } from '../../../components/feedback.js';
 import ListRow from '../../../components/ListRow.js';
 import Panel from '../../../components/Panel.js';
@@ -59,14 +59,14 @@ export default function CrewPanel({ booking }) {
                 </ListRow>
             ))}
             {!isCancelled && (
-                <View className="p-4">
+                <Box className="p-4">
                     <PillButton
                         variant="outlined"
                         icon="plus"
                         title={t('staff.assign')}
                         onPress={() => setPrompt({})}
                     />
-                </View>
+                </Box>
             )}
             {prompt && <AssignPrompt booking={booking} {...prompt} onClose={() => setPrompt(null)} />}
         </Panel>

@@ -13,15 +13,14 @@ const MOST_LISTED = 4;
 const OLD_STATUSES = ['completed', 'cancelled'];
 
 /** The date, what else is on that day and, for a day that has passed, how the event ended. */
-export default function EventDay({ form, draft }) {
+export default function EventDay({ form, id, day, status, isNew, joins }) {
     const { t } = useLanguage();
     const records = useRecords();
     const today = useToday();
 
-    const day = draft.event_date;
-    const isOld = !draft.opened && !!day && day < today;
+    const isOld = isNew && !!day && day < today;
     const statusesOn = (date) => eventsOn(records, date).statuses;
-    const opensAt = draft.joins && records.get('booking', draft.joins)?.event_date;
+    const opensAt = joins && records.get('booking', joins)?.event_date;
 
     return (
         <>
@@ -33,7 +32,7 @@ export default function EventDay({ form, draft }) {
                 opensAt={opensAt}
                 onChange={(chosen) => form.edit((typed) => withDay(typed, chosen, today))}
             />
-            {!!day && day >= today && <OtherEvents day={day} exceptId={draft.id} />}
+            {!!day && day >= today && <OtherEvents day={day} exceptId={id} />}
             {isOld && (
                 <FormField
                     form={form}
@@ -42,7 +41,7 @@ export default function EventDay({ form, draft }) {
                     options={OLD_STATUSES.map((value) => ({ value, title: t(`status.${value}`) }))}
                 />
             )}
-            {isOld && draft.status === 'cancelled' && (
+            {isOld && status === 'cancelled' && (
                 <FormField form={form} name="cancel_reason" label={t('bookingForm.cancelReason')} />
             )}
         </>

@@ -38,10 +38,17 @@ export default function EventPanel({ form, draft, reading }) {
                     onChoose={(name) => form.setValue('function_name', name)}
                 />
             )}
-            <EventDay form={form} draft={draft} />
+            <EventDay
+                form={form}
+                id={draft.id}
+                day={draft.event_date}
+                status={draft.status}
+                isNew={!draft.opened}
+                joins={draft.joins}
+            />
             {!reading.isParcel && count('headcount', t('bookingForm.headcount'))}
             {!reading.isParcel && isServed && count('plates_served', t('bookingForm.platesServed'), servedHint)}
-            <TotalChange reading={reading} />
+            {reading.previous && <TotalChange reading={reading} />}
             <FormField
                 form={form}
                 name="event_type"
@@ -50,14 +57,14 @@ export default function EventPanel({ form, draft, reading }) {
             />
             <FormField form={form} name="start_time" label={t('bookingForm.time')} />
             <Venue form={form} typed={draft.venue} />
-            <OptionalFields form={form} draft={draft} inputs={isFunction ? [notes] : [notes, functionName]} />
+            <OptionalFields form={form} inputs={isFunction ? [notes] : [notes, functionName]} />
         </Panel>
     );
 }
 
 function TotalChange({ reading: { previous, price } }) {
     const { t } = useLanguage();
-    if (!previous?.total || !price.headcount || price.total === null) return null;
+    if (!previous.total || !price.headcount || price.total === null) return null;
     if (previous.headcount === price.headcount || previous.basis === 'lines' || price.basis === 'lines') return null;
     const stays = price.basis === 'manual' && price.total === previous.total;
     return (

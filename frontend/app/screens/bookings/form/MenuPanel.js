@@ -1,4 +1,4 @@
-import { menuOfDraft, withDishToggled, withPackage } from '@catering/domain/rules/bookingDraft.js';
+import { withDishToggled, withPackage } from '@catering/domain/rules/bookingDraft.js';
 import { sortByText } from '@catering/domain/values/sortByText.js';
 import { useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
@@ -22,18 +22,11 @@ import { nameTexts } from '../../../pages/names.js';
 
 const MOST_PACKAGE_CHIPS = 5;
 
-export default function MenuPanel({ form, draft: { package_id, added_ids, dropped_ids, opened, copied }, reading }) {
+export default function MenuPanel({ form, draft: { package_id, opened, copied }, reading }) {
     const { t } = useLanguage();
     const { params } = useRoute();
     const records = useRecords();
-    // Not the reading's own menu, which is new at every key.
-    const { dishes, choices, addOns, includedIds } = menuOfDraft(records, {
-        package_id,
-        added_ids,
-        dropped_ids,
-        opened,
-        copied,
-    });
+    const { dishes, choices, addOns, includedIds } = reading.menu;
     // With no dishes yet, an empty sheet would only be one more tap.
     const isBlank = records.all('menu_item').length === 0;
     const [isNaming, setNaming] = useState(false);

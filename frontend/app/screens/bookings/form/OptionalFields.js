@@ -1,4 +1,5 @@
 import { Fragment, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import ButtonRow from '../../../components/ButtonRow.js';
 import PillButton from '../../../components/PillButton.js';
 import FormField from '../../../forms/FormField.js';
@@ -6,13 +7,17 @@ import FormField from '../../../forms/FormField.js';
 /** Fields that most bookings leave blank. Each is a small button until it is asked for or holds something. */
 export default function OptionalFields({
     form,
-    draft,
     inputs, // FormField props; `after` is an element that shows below the field
 }) {
     const [asked, setAsked] = useState([]);
+    const filled = useWatch({
+        control: form.control,
+        name: inputs.map(({ name }) => name),
+        compute: (values) => values.map((value) => value !== ''),
+    });
     const keepOpen = (name) => setAsked((names) => (names.includes(name) ? names : [...names, name]));
-    const isOpen = ({ name }) => asked.includes(name) || draft[name] !== '';
-    const shut = inputs.filter((input) => !isOpen(input));
+    const isOpen = ({ name }, at) => asked.includes(name) || filled[at];
+    const shut = inputs.filter((input, at) => !isOpen(input, at));
 
     return (
         <>

@@ -69,7 +69,7 @@ export default function PricePanel({ form, draft, reading: { price, uncharged, u
             {unpriced.length > 0 && (
                 <Notice tone="warning" text={t('bookingForm.unpriced', { names: namesOf(unpriced) })} />
             )}
-            <OptionalFields form={form} draft={draft} inputs={optional} />
+            <OptionalFields form={form} inputs={optional} />
             <TaxFields form={form} mode={taxModeOf(draft)} />
             {price.total !== null && !errors.discount && <PriceLines bill={price} />}
         </Panel>

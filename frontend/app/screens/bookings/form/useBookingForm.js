@@ -10,6 +10,7 @@ import { useLanguage } from '../../../i18n/useLanguage.js';
 import { newId } from '../../../services/newId.js';
 import { useRecords, useToday } from '../../../store/hooks.js';
 import useAskingAboutPayment from '../payments/useAskingAboutPayment.js';
+import useSteadyParts from '../../../forms/useSteadyParts.js';
 import useTypedForm from '../../../forms/useTypedForm.js';
 import useUnfinishedKey from '../../../forms/useUnfinishedKey.js';
 
@@ -45,8 +46,14 @@ export default function useBookingForm(draftKey, open) {
         },
     });
     const { control, getValues, setValue, trigger, getFieldState } = form;
-    const draft = useWatch({ control });
-    const reading = useMemo(() => readDraft(records, draft, today), [records, draft, today]);
+    const typed = useWatch({ control });
+    const steadyDraft = useSteadyParts();
+    const steadyReading = useSteadyParts();
+    const draft = useMemo(() => steadyDraft(typed), [steadyDraft, typed]);
+    const reading = useMemo(
+        () => steadyReading(readDraft(records, draft, today)),
+        [steadyReading, records, draft, today],
+    );
 
     // One field can mend another's error, as a larger headcount mends too large a discount.
     useEffect(() => {

@@ -1,8 +1,7 @@
 import { sectionsToPick } from '@catering/domain/rules/dishPicking.js';
 import { searchIn } from '@catering/domain/values/search.js';
 import { memo, useMemo, useState } from 'react';
-import { ScrollView } from 'react-native';
-import { Box } from '../../../components/elements';
+import { Box, ScrollBox } from '../../../components/elements';
 import EmptyState from '../../../components/EmptyState.js';
 import Glyph from '../../../components/Glyph.js';
 import ListRow from '../../../components/ListRow.js';
@@ -89,7 +88,7 @@ export default function DishBrowser({
 
     return (
         <Box className="flex-1">
-            <ScrollView
+            <ScrollBox
                 horizontal
                 showsHorizontalScrollIndicator={false}
                 keyboardShouldPersistTaps="handled"
@@ -113,7 +112,7 @@ export default function DishBrowser({
                         onPress={toggleChosen}
                     />
                 )}
-            </ScrollView>
+            </ScrollBox>
             {showsIndex && !typed ? (
                 <CategoryIndex sections={sections} chosenIds={chosenIds} choiceIn={choiceIn} onJump={jumpTo} />
             ) : (

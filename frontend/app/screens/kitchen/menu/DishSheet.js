@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box, ScrollBox } from '../../../components/elements';
 import SearchField from '../../../components/fields/SearchField.js';
 import Glyph from '../../../components/Glyph.js';
 import { useKeyboardHeight } from '../../../components/keyboard';
@@ -37,16 +38,16 @@ export default function DishSheet({
     return (
         <>
             <Overlay>
-                <View role="dialog" aria-modal aria-label={t('menu.chooseDishes')} style={StyleSheet.absoluteFill}>
-                    <View
+                <Box role="dialog" aria-modal aria-label={t('menu.chooseDishes')} className="absolute inset-0">
+                    <Box
                         className="flex-1 bg-canvas"
                         style={{ paddingTop: top, paddingBottom: keyboardHeight || bottom }}
                     >
                         <Searching browsing={browsing} onCreate={setNewName} onClose={onClose} />
                         {keyboardHeight === 0 && (
-                            <View className="border-t border-highlight bg-surface">
+                            <Box className="border-t border-highlight bg-surface">
                                 <Chosen ids={browsing.chosenIds} onDrop={browsing.onToggle} />
-                                <View className="flex-row flex-wrap items-center justify-end gap-x-3 px-4 py-1.5">
+                                <Box className="flex-row flex-wrap items-center justify-end gap-x-3 px-4 py-1.5">
                                     {summary}
                                     <PillButton
                                         compact
@@ -54,11 +55,11 @@ export default function DishSheet({
                                         onPress={onClose}
                                         className={summary ? 'min-w-20' : 'grow'}
                                     />
-                                </View>
-                            </View>
+                                </Box>
+                            </Box>
                         )}
-                    </View>
-                </View>
+                    </Box>
+                </Box>
             </Overlay>
             {isAdding && (
                 <NewDishPrompt
@@ -78,13 +79,13 @@ function Searching({ browsing, onCreate, onClose }) {
     const typed = query.trim();
     return (
         <>
-            <View className="flex-row items-center gap-1 px-1 py-1.5">
+            <Box className="flex-row items-center gap-1 px-1 py-1.5">
                 <RoundButton variant="bare" icon="arrow-left" label={t('common.close')} onPress={onClose} />
-                <View className="flex-1">
+                <Box className="flex-1">
                     <SearchField value={query} onChange={setQuery} />
-                </View>
+                </Box>
                 <RoundButton variant="bare" icon="plus" label={t('menu.addDish')} onPress={() => onCreate(typed)} />
-            </View>
+            </Box>
             <DishBrowser {...browsing} typed={typed} onCreate={onCreate} />
         </>
     );
@@ -94,7 +95,7 @@ function Searching({ browsing, onCreate, onClose }) {
 function Chosen({ ids, onDrop }) {
     if (ids.length === 0) return null;
     return (
-        <ScrollView
+        <ScrollBox
             horizontal
             showsHorizontalScrollIndicator={false}
             className="grow-0"
@@ -103,7 +104,7 @@ function Chosen({ ids, onDrop }) {
             {[...ids].reverse().map((id) => (
                 <ChosenDish key={id} id={id} onDrop={onDrop} />
             ))}
-        </ScrollView>
+        </ScrollBox>
     );
 }
 
@@ -112,12 +113,12 @@ function ChosenDish({ id, onDrop }) {
     const name = format.name(useRecords().stored('menu_item', id));
     return (
         <Tappable aria-label={t('menu.dropDish', { name })} onPress={() => onDrop(id)} className="justify-center">
-            <View className="flex-row items-center gap-1.5 rounded-full bg-tint px-3 py-1">
+            <Box className="flex-row items-center gap-1.5 rounded-full bg-tint px-3 py-1">
                 <Words variant="label" tone="brand">
                     {name}
                 </Words>
                 <Glyph name="x" size={14} />
-            </View>
+            </Box>
         </Tappable>
     );
 }
