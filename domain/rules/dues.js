@@ -1,3 +1,4 @@
+import { cached } from '../values/caches.js';
 import { sumMoney } from '../values/money.js';
 import { totalOf } from './bill.js';
 import { followOccasions } from './changedOccasions.js';
@@ -22,28 +23,35 @@ function unpaidAmong(records, bookings) {
         const balance = figuresOf(records, booking);
         if (balance.stage !== 'firm' || balance.due === 0) continue;
         const { functions } = balance;
-        const instalment = nextInstalmentOf(records, booking, balance);
-        entries.push({ ...balance, booking: functions[0], lastDay: functions.at(-1).event_date, instalment });
+        entries.push({ ...balance, booking: functions[0], lastDay: functions.at(-1).event_date });
     }
     return entries;
 }
 
 function duesAmong(records, unpaid, today) {
-    const entries = [...unpaid].sort(soonestFirst).map((entry) => ({
-        ...entry,
-        customer: customerOf(records, entry.booking),
-        overdue: entry.lastDay < today,
-    }));
+    const entryOf = (balance) => ({
+        ...balance,
+        customer: customerOf(records, balance.booking),
+        overdue: balance.lastDay < today,
+        instalment: nextInstalmentOf(records, balance.booking, balance),
+    });
+    // An instalment needs the bookings' log, which opening the app for the sums should not have to read.
+    const entriesOf = cached((balances) => balances.map(entryOf).sort(soonestFirst));
     return {
-        entries,
-        instalments: entries.filter(({ instalment }) => instalment && instalment.on <= today),
-        total: sumMoney(entries, (entry) => entry.due),
-        overdueTotal: sumMoney(entries, (entry) => (entry.overdue ? entry.due : 0)),
+        count: unpaid.length,
+        total: sumMoney(unpaid, ({ due }) => due),
+        overdueTotal: sumMoney(unpaid, ({ due, lastDay }) => (lastDay < today ? due : 0)),
+        get entries() {
+            return entriesOf(unpaid);
+        },
+        get instalments() {
+            return this.entries.filter(({ instalment }) => instalment && instalment.on <= today);
+        },
     };
 }
 
 /**
- * Who owes what: `{ entries, instalments, total, overdueTotal }`, one entry an occasion, the longest due first.
+ * Who owes what: `{ count, total, overdueTotal, entries, instalments }`, one entry an occasion, the longest due first.
  * An entry is its `figuresOf`, with `booking` (its first firm function), `customer`, `lastDay`, `overdue` and its
  * next `instalment`. `instalments` are the entries whose instalment's day has come.
  */

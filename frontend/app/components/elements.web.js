@@ -46,6 +46,8 @@ export function ScrollBox(props) {
     );
 }
 
+const idOf = (row) => row.id;
+
 const Row = memo(function Row({ renderItem, item, index }) {
     return renderItem({ item, index });
 });
@@ -54,7 +56,7 @@ const Row = memo(function Row({ renderItem, item, index }) {
 export function ListBox({
     data,
     renderItem,
-    keyExtractor = (row) => row.id,
+    keyExtractor = idOf,
     initialNumToRender: batch,
     ListHeaderComponent: header,
     ListEmptyComponent: empty,

@@ -2,7 +2,7 @@ import Refusal from '@catering/domain/records/Refusal.js';
 import { recordSet } from '@catering/domain/records/recordSet.js';
 import pLimit from 'p-limit';
 import { readBuckets, writeBuckets } from './bucketFiles.js';
-import { isCacheKey, KEYS, keysUnder, migrateStorage, parseStored } from './diskFormat.js';
+import { isCacheKey, KEYS, migrateStorage, parseStored } from './diskFormat.js';
 import { partsOf, readIncoming, writeIncoming } from './incomingFiles.js';
 
 // What it held cannot be known, but the owner must hear that something was lost.
@@ -54,21 +54,26 @@ export function createDisk(storage, { onFault, onDamage }) {
         if (await isSignedIn(ownerId)) await writeIncoming(storage, ownerId, mark, parts);
     });
 
-    /** `[name, value]` for each key under a prefix. */
-    async function readUnder(prefix) {
-        const keys = await keysUnder(storage, prefix);
+    /** `[name, value]` for each of the stored keys that is under a prefix. */
+    async function readUnder(stored, prefix) {
+        const keys = stored.filter((key) => key.startsWith(prefix));
         return (await readValues(keys)).map((value, index) => [keys[index].slice(prefix.length), value]);
     }
 
-    const readOutbox = async (ownerId) =>
-        (await readUnder(KEYS.change(ownerId))).map(([id, change]) => (change?.writes ? change : damagedChange(id)));
+    const readOutbox = async (stored, ownerId) =>
+        (await readUnder(stored, KEYS.change(ownerId))).map(([id, change]) =>
+            change?.writes ? change : damagedChange(id),
+        );
 
     async function readCopy(ownerId, whenDamaged) {
         const { editions, next, epoch, syncedAt } = (await readCursor(ownerId)) ?? {};
         const cursor = editions ? { next, epoch, syncedAt } : null;
         const confirmed = cursor ? await readBuckets(storage, ownerId, editions, whenDamaged) : recordSet();
-        const outbox = await readOutbox(ownerId);
-        const drafts = Object.fromEntries((await readUnder(KEYS.draft(ownerId))).filter(([, value]) => value !== null));
+        const stored = await storage.keys();
+        const outbox = await readOutbox(stored, ownerId);
+        const drafts = Object.fromEntries(
+            (await readUnder(stored, KEYS.draft(ownerId))).filter(([, value]) => value !== null),
+        );
         return { ownerId, confirmed, cursor, outbox, drafts };
     }
 
@@ -118,7 +123,7 @@ export function createDisk(storage, { onFault, onDamage }) {
         needsReview: reading(async (ownerId) => !!(await readValue(KEYS.review(ownerId)))),
         readCursor: reading(readCursor),
 
-        readOutbox: reading(readOutbox),
+        readOutbox: reading(async (ownerId) => readOutbox(await storage.keys(), ownerId)),
 
         readReplica: reading(async (ownerId) => {
             const replica = await readCopy(ownerId, onDamage);

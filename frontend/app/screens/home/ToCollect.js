@@ -4,6 +4,7 @@ import ListRow from '../../components/ListRow.js';
 import Panel from '../../components/Panel.js';
 import Tappable from '../../components/Tappable.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
+import BelowTheFold from '../../pages/BelowTheFold.js';
 import { useToday } from '../../store/hooks.js';
 import DuesSum from '../bookings/dues/DuesSum.js';
 import useDues from '../bookings/dues/useDues.js';
@@ -12,11 +13,8 @@ const SHOWN = 3;
 
 /** All that is owed, and the instalments whose day has come. */
 export default function ToCollect() {
-    const { t, format } = useLanguage();
     const navigation = useNavigation();
-    const today = useToday();
     const dues = useDues();
-    const { instalments } = dues;
     const openDues = () => navigation.navigate('Dues');
 
     return (
@@ -25,6 +23,19 @@ export default function ToCollect() {
                 <DuesSum dues={dues} />
                 <Glyph name="chevron-right" tone="muted" />
             </Tappable>
+            <BelowTheFold>
+                <Instalments dues={dues} onMore={openDues} />
+            </BelowTheFold>
+        </Panel>
+    );
+}
+
+function Instalments({ dues: { instalments }, onMore }) {
+    const { t, format } = useLanguage();
+    const navigation = useNavigation();
+    const today = useToday();
+    return (
+        <>
             {instalments.slice(0, SHOWN).map(({ booking, customer, instalment: { on, amount } }) => (
                 <ListRow
                     key={booking.id}
@@ -36,8 +47,8 @@ export default function ToCollect() {
                 />
             ))}
             {instalments.length > SHOWN && (
-                <ListRow title={t('home.moreInstalments', { count: instalments.length - SHOWN })} onPress={openDues} />
+                <ListRow title={t('home.moreInstalments', { count: instalments.length - SHOWN })} onPress={onMore} />
             )}
-        </Panel>
+        </>
     );
 }

@@ -10,7 +10,7 @@ export default function DuesSum({
     dues, // from duesOf
 }) {
     const { t, format } = useLanguage();
-    const { entries, total, overdueTotal } = dues;
+    const { count, total, overdueTotal } = dues;
     const figure = format.money(total);
     return (
         <Box className="shrink grow px-4 py-3">
@@ -20,7 +20,7 @@ export default function DuesSum({
             <Words variant={variantFor(figure)}>{figure}</Words>
             <Box className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
                 <Words variant="small" tone="muted">
-                    {entries.length ? t('dues.onBookings', { count: entries.length }) : t('dues.none')}
+                    {count ? t('dues.onBookings', { count }) : t('dues.none')}
                 </Words>
                 {overdueTotal > 0 && (
                     <Tag tone="danger" icon="alert" title={t('bookings.single.overdue', { amount: overdueTotal })} />
