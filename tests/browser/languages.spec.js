@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { field, press, row, shown, type } from './support/controls.js';
+import { field, press, shown, type } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 const [customer_id, bookingId] = [randomUUID(), randomUUID()];
@@ -46,7 +46,7 @@ test('Marathi fields show its digits and रु., and save the same number', asy
     await expect.poll(async () => (await stored()).customer_payment?.[0]?.amount).toBe(50000);
 });
 
-test('an English screen has no Marathi digit or offered word, and finds only the name that was typed', async ({
+test('an English screen has no Marathi digit or offered word, and sets a similar name apart', async ({
     page,
     seed,
     signIn,
@@ -63,6 +63,9 @@ test('an English screen has no Marathi digit or offered word, and finds only the
 
     await page.goto('/customers');
     await type(page, 'Search', 'patil');
-    await expect(row(page, /Patel/)).toBeHidden();
-    await expect(shown(page, 'ॲड. संजय पाटील')).toBeVisible();
+    await expect(page.getByText(/पाटील|Patel|Similar names/)).toHaveText([
+        'ॲड. संजय पाटील',
+        'Similar names',
+        'Sanjay Patel',
+    ]);
 });

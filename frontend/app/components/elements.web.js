@@ -46,8 +46,6 @@ export function ScrollBox(props) {
     );
 }
 
-const idOf = (row) => row.id;
-
 const Row = memo(function Row({ renderItem, item, index }) {
     return renderItem({ item, index });
 });
@@ -56,7 +54,7 @@ const Row = memo(function Row({ renderItem, item, index }) {
 export function ListBox({
     data,
     renderItem,
-    keyExtractor = idOf,
+    keyExtractor,
     initialNumToRender: batch,
     ListHeaderComponent: header,
     ListEmptyComponent: empty,
@@ -84,7 +82,7 @@ export function ListBox({
             {header}
             {data.length === 0 && empty}
             {data.slice(0, count).map((item, index) => (
-                <Row key={keyExtractor(item)} renderItem={renderItem} item={item} index={index} />
+                <Row key={keyExtractor(item, index)} renderItem={renderItem} item={item} index={index} />
             ))}
             <div ref={end} />
             {footer}

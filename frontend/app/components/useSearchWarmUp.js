@@ -1,3 +1,4 @@
+import { searchIndexOf } from '@catering/domain/values/searchIndex.js';
 import { keyReaderFor } from '@catering/domain/values/searchKeys.js';
 import { useEffect } from 'react';
 
@@ -17,7 +18,7 @@ export default function useSearchWarmUp(items, textsOf) {
                 readKeys(items[done]);
                 done += 1;
             }
-            if (done < items.length) timer = setTimeout(work);
+            timer = setTimeout(done < items.length ? work : () => searchIndexOf(items, textsOf));
         }
         return () => clearTimeout(timer);
     }, [items, textsOf]);

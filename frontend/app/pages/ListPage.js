@@ -1,4 +1,4 @@
-import { searchIn } from '@catering/domain/values/search.js';
+import { searchIn, similarIn } from '@catering/domain/values/search.js';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { Box } from '../components/elements';
 import EmptyState from '../components/EmptyState.js';
@@ -19,7 +19,8 @@ export default function ListPage({
     renderRow,
     keyOf = idOf,
     // { textsOf, placeholder?, among?, empty? }: a stable `textsOf`, rows to search in place of those shown, and what
-    // to say when nothing is found. A list with a search of its own also gives a stable `find(query)`.
+    // to say when nothing is found. A list with a search of its own also gives a stable `find(query)`,
+    // and one with filters of its own a stable `findSimilar(query)`.
     search = null,
     tabs = null, // chips that swap this list for another, above the search
     header = null, // filters and sums, above the rows
@@ -36,7 +37,7 @@ export default function ListPage({
     const refreshControl = usePullToSync();
     const [typed, setTyped] = useState('');
 
-    const { textsOf, find } = search ?? {};
+    const { textsOf, find, findSimilar } = search ?? {};
     const among = search?.among ?? rows;
     const isSearchable = !!search && among.length > 0;
     const query = useDeferredValue(isSearchable ? typed.trim() : '');
@@ -45,6 +46,9 @@ export default function ListPage({
         if (!query) return rows;
         return find ? find(query) : searchIn(among, query, textsOf);
     }, [rows, among, query, textsOf, find]);
+    const similar = query ? () => (findSimilar ? findSimilar(query) : similarIn(among, query, textsOf)) : null;
+
+    const addFloats = addStays || !!query || found.length > 0;
 
     function emptyState() {
         if (query)
@@ -61,14 +65,15 @@ export default function ListPage({
         <Page title={title} actions={actions} scrolls={false}>
             <LongList
                 rows={found}
+                similar={similar}
                 firstRows={firstRows ?? (spaced ? 5 : 10)}
                 filter={`${filter} ${query}`}
                 keyExtractor={keyOf}
-                renderItem={({ item, index }) => (
+                renderItem={({ item, index, count }) => (
                     <RowFrame
                         row={item}
                         index={index}
-                        isLast={!spaced && index === found.length - 1}
+                        isLast={!spaced && index === count - 1}
                         spaced={spaced}
                         renderRow={renderRow}
                     />
@@ -86,9 +91,9 @@ export default function ListPage({
                     </Box>
                 }
                 ListFooterComponent={footer}
-                ListEmptyComponent={<EmptyState action={addStays ? null : add} {...emptyState()} />}
+                ListEmptyComponent={<EmptyState action={addFloats ? null : add} {...emptyState()} />}
             />
-            {add && (addStays || found.length > 0) && (
+            {add && addFloats && (
                 <Box className="absolute bottom-4 right-5 max-w-[85%]">
                     <PillButton icon="plus" title={add.title} onPress={add.onPress} />
                 </Box>

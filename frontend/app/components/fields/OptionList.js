@@ -1,4 +1,4 @@
-import { searchIn } from '@catering/domain/values/search.js';
+import { searchIn, similarIn } from '@catering/domain/values/search.js';
 import { useMemo, useState } from 'react';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { Box } from '../elements';
@@ -29,6 +29,7 @@ export default function OptionList({
             )}
             <LongList
                 rows={found}
+                similar={() => similarIn(options, query, textsOf)}
                 filter={query}
                 keyExtractor={(option) => String(option.value)}
 

@@ -37,6 +37,7 @@ export default {
     'common.eitherName': 'One of the two names is enough.',
     'common.useName': 'Use “{{name}}”',
     'common.nothingYet': 'Nothing here yet',
+    'common.similarNames': 'Similar names',
     'common.nothingFound': 'Nothing found',
     'common.nothingFoundHint': 'Try fewer letters, in English or Marathi.',
     'common.missing': 'This is not here',

@@ -37,6 +37,7 @@ export default {
     'common.eitherName': 'दोनपैकी एक नाव पुरेसे आहे.',
     'common.useName': '“{{name}}” वापरा',
     'common.nothingYet': 'इथे अजून काही नाही',
+    'common.similarNames': 'मिळतीजुळती नावे',
     'common.nothingFound': 'काही सापडले नाही',
     'common.nothingFoundHint': 'थोडीच अक्षरे लिहून पाहा, मराठीत किंवा इंग्रजीत.',
     'common.missing': 'ही नोंद सापडली नाही',

@@ -47,7 +47,11 @@ function EventRow({ event: { booking, showsMoney, later } }) {
     const plates = platesOf(records, booking);
     const note = showsMoney && balanceNote(records, booking, today);
     const who = [format.time(booking.start_time), customerOf(records, booking)?.name];
-    const what = [format.eventName(booking), plates && t('bookings.plates', { count: plates }), booking.venue];
+    const what = [
+        format.eventName(booking),
+        plates && t('bookings.plates', { count: plates }),
+        booking.venue && format.offered(booking.venue),
+    ];
 
     return (
         <ListRow

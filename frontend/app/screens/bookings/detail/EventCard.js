@@ -67,7 +67,7 @@ function EventFacts({ booking }) {
                     {t('detail.agreedAndServed', { agreed: headcount, served })}
                 </Words>
             )}
-            {!!booking.venue && <Words tone="muted">{booking.venue}</Words>}
+            {!!booking.venue && <Words tone="muted">{format.offered(booking.venue)}</Words>}
             {booking.party_brings_kirana && <Words tone="brand">{t('history.party_brings_kirana')}</Words>}
             {booking.status === 'cancelled' && !!booking.cancel_reason && (
                 <Words tone="danger">{t('detail.cancelledFor', { reason: booking.cancel_reason })}</Words>

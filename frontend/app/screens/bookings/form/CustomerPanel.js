@@ -1,7 +1,7 @@
 import { accountOf, allCustomers, customerById } from '@catering/domain/rules/customers.js';
 import { customerTexts } from '@catering/domain/rules/findBookings.js';
 import { isSameName } from '@catering/domain/values/sameName.js';
-import { searchIn } from '@catering/domain/values/search.js';
+import { searchIn, similarIn } from '@catering/domain/values/search.js';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { saveCustomer } from '../../../commands/customers.js';
@@ -12,6 +12,7 @@ import Notice from '../../../components/Notice.js';
 import Panel from '../../../components/Panel.js';
 import PillButton from '../../../components/PillButton.js';
 import RoundButton from '../../../components/RoundButton.js';
+import SimilarHeading from '../../../components/SimilarHeading.js';
 import useSearchWarmUp from '../../../components/useSearchWarmUp.js';
 import Words from '../../../components/Words.js';
 import FormField from '../../../forms/FormField.js';
@@ -24,6 +25,7 @@ import CustomerSheet from '../customers/CustomerSheet.js';
 import { nameAndPhone } from '../customers/inputs.js';
 
 const MOST_SUGGESTIONS = 3;
+const FEWEST_FOR_SIMILAR = 3;
 const FEWEST_TYPED = { customer_name: 2, customer_phone: 4 };
 
 export default function CustomerPanel({
@@ -93,7 +95,18 @@ function CustomerFields({ form, draft, holder, onChoose }) {
         [customers, query, typingIn],
     );
 
-    const offers = !holder && matches.length > 0 && <Offers customers={matches} onChoose={onChoose} />;
+    const hasRoom = query.length >= FEWEST_FOR_SIMILAR && matches.length < MOST_SUGGESTIONS;
+    const similar = hasRoom ? similarIn(customers, query, customerTexts) : [];
+
+    const offers = !holder && (
+        <>
+            {matches.length > 0 && <Offers customers={matches} onChoose={onChoose} />}
+            {similar.length > 0 && <SimilarHeading />}
+            {similar.length > 0 && (
+                <Offers customers={similar} most={MOST_SUGGESTIONS - matches.length} onChoose={onChoose} />
+            )}
+        </>
+    );
     const fill = ({ name, phone }) => form.edit(() => ({ customer_name: name, customer_phone: phone }));
 
     return (
@@ -144,13 +157,13 @@ function KnownNumber({ holder, typedName, onChoose }) {
     );
 }
 
-function Offers({ customers, onChoose }) {
+function Offers({ customers, most = MOST_SUGGESTIONS, onChoose }) {
     const { t } = useLanguage();
     const [showsAll, setShowsAll] = useState(false);
     const count = customers.length;
     return (
         <Box className="overflow-hidden rounded-lg border border-highlight">
-            {customers.slice(0, MOST_SUGGESTIONS).map((customer) => (
+            {customers.slice(0, most).map((customer) => (
                 <KnownCustomer
                     key={customer.id}
                     customer={customer}
@@ -158,7 +171,7 @@ function Offers({ customers, onChoose }) {
                     onPress={() => onChoose(customer.id)}
                 />
             ))}
-            {count > MOST_SUGGESTIONS && (
+            {count > most && (
                 <ListRow tinted title={t('customers.showAll', { number: count })} onPress={() => setShowsAll(true)} />
             )}
             {showsAll && (

@@ -1,6 +1,6 @@
 import { hasGuestLines } from '@catering/domain/rules/bookingLines.js';
 import { earlierVenues } from '@catering/domain/rules/schedule.js';
-import { searchIn } from '@catering/domain/values/search.js';
+import { searchIn, similarIn } from '@catering/domain/values/search.js';
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import Notice from '../../../components/Notice.js';
@@ -8,6 +8,7 @@ import OfferedField from '../../../components/fields/OfferedField.js';
 import Panel from '../../../components/Panel.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords } from '../../../store/hooks.js';
+import SimilarHeading from '../../../components/SimilarHeading.js';
 import FormField from '../../../forms/FormField.js';
 import EventDay from './EventDay.js';
 import OptionalFields from './OptionalFields.js';
@@ -88,6 +89,8 @@ function Venue({ form, typed }) {
         () => (isOffering ? searchIn(earlierVenues(records), typed, String).slice(0, MOST_VENUES) : []),
         [isOffering, records, typed],
     );
+    const room = isOffering ? MOST_VENUES - matches.length : 0;
+    const similar = room > 0 ? similarIn(earlierVenues(records), typed, String).slice(0, room) : [];
 
     function choose(venue) {
         Keyboard.dismiss();
@@ -105,6 +108,8 @@ function Venue({ form, typed }) {
                 onFocus={() => setOffering(true)}
             />
             <Suggestions texts={matches.filter((venue) => venue !== typed)} onChoose={choose} />
+            {similar.length > 0 && <SimilarHeading />}
+            <Suggestions texts={similar} onChoose={choose} />
         </>
     );
 }

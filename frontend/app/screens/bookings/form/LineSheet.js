@@ -3,7 +3,7 @@ import { mostUsedFirst } from '@catering/domain/rules/dishPicking.js';
 import { pick } from '@catering/domain/values/collections.js';
 import { hasDevanagari } from '@catering/domain/values/plainText.js';
 import { nameFinder } from '@catering/domain/values/sameName.js';
-import { searchIn } from '@catering/domain/values/search.js';
+import { searchIn, similarIn } from '@catering/domain/values/search.js';
 import { useState } from 'react';
 import { Box } from '../../../components/elements';
 import SearchField from '../../../components/fields/SearchField.js';
@@ -76,6 +76,7 @@ function Offers({ onPick }) {
             {typedRow}
             <LongList
                 rows={typed ? searchIn(offers, typed, nameTexts) : offers}
+                similar={() => similarIn(offers, typed, nameTexts)}
                 filter={typed}
                 renderItem={({ item }) => <Offer offer={item} onPick={onPick} />}
             />

@@ -63,7 +63,7 @@ function BookingCardFace({
                                 <Glyph name="location" tone="muted" size={14} />
                             </Box>
                             <Words variant="small" tone="muted" className="min-w-0">
-                                {booking.venue}
+                                {format.offered(booking.venue)}
                             </Words>
                         </Box>
                     )}

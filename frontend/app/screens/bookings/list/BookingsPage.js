@@ -1,5 +1,4 @@
-import { bookingTextsIn, findBookings } from '@catering/domain/rules/findBookings.js';
-import { isEvent } from '@catering/domain/rules/schedule.js';
+import { bookingTextsIn, findBookings, listedBookings, similarBookings } from '@catering/domain/rules/findBookings.js';
 import { useCallback, useMemo, useState } from 'react';
 import ListHeading from '../../../components/ListHeading.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
@@ -24,10 +23,11 @@ export default function BookingsPage({ navigation }) {
         (query) => withHeadings(findBookings(records, today, { query, status, ...range })),
         [records, today, status, range],
     );
+    const findSimilar = (query) => similarBookings(records, today, { query, status, ...range });
     const rows = useMemo(() => find(''), [find]);
-    const among = records.all('booking');
+    const among = listedBookings(records, today);
     const textsOf = bookingTextsIn(records);
-    const hasBookings = among.some(isEvent);
+    const hasBookings = among.length > 0;
     const isFiltered = !!(status || range?.from || range?.to);
 
     function clearFilters() {
@@ -62,6 +62,7 @@ export default function BookingsPage({ navigation }) {
             rows={rows}
             search={{
                 find,
+                findSimilar,
                 among,
                 textsOf,
                 placeholder: t('bookings.searchHint'),

@@ -1,5 +1,5 @@
 import { sectionsToPick } from '@catering/domain/rules/dishPicking.js';
-import { searchIn } from '@catering/domain/values/search.js';
+import { searchIn, similarIn } from '@catering/domain/values/search.js';
 import { memo, useMemo, useState } from 'react';
 import { Box, ScrollBox } from '../../../components/elements';
 import EmptyState from '../../../components/EmptyState.js';
@@ -16,6 +16,8 @@ import { useRecords } from '../../../store/hooks.js';
 import DishRow from './DishRow.js';
 
 const NO_CHOICES = [];
+
+const rowOf = (dish) => ({ id: dish.id, dish });
 
 /** The dish picker's filters and list. */
 export default function DishBrowser({
@@ -47,7 +49,7 @@ export default function DishBrowser({
         [records, offered, onlyIds],
     );
     const rows = useMemo(() => {
-        if (typed) return searchIn(offered, typed, nameTexts).map((dish) => ({ id: dish.id, dish }));
+        if (typed) return searchIn(offered, typed, nameTexts).map(rowOf);
         return sections
             .filter(({ category }) => !categoryId || category?.id === categoryId)
             .flatMap(({ category, dishes }) => [
@@ -125,6 +127,7 @@ export default function DishBrowser({
                     <LongList
                         key={[categoryId, veg, !!onlyIds].join()}
                         rows={rows}
+                        similar={() => similarIn(offered, typed, nameTexts).map(rowOf)}
                         firstRows={9}
                         filter={filter}
                         ListEmptyComponent={<EmptyState icon="book" {...empty} />}
