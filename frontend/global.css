@@ -23,6 +23,7 @@
         min-height: 0;
     }
     .web-text {
+        font-weight: normal;
         text-align: start;
         white-space: pre-wrap;
         overflow-wrap: break-word;
@@ -33,6 +34,10 @@
         flex-shrink: 1;
     }
 
+    .web-press {
+        cursor: pointer;
+        touch-action: manipulation;
+    }
     /* Fading it, as a phone does, would lay the screen out again before the tap is heard. */
     .web-press:enabled:active {
         box-shadow: inset 0 0 0 100vmax rgb(128 128 128 / 30%);

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from './elements';
 import Words from './Words.js';
 
 const SHOWN_MS = 2500;
@@ -16,14 +15,12 @@ export default function Toast({ text, onDone }) {
     }, [onDone]);
 
     return (
-        <Portal>
-            <View style={{ pointerEvents: 'none', top: top + 8 }} className="absolute inset-x-5 items-center">
-                <View role="status" aria-live="polite" className="max-w-full rounded-3xl bg-ink px-5 py-2">
-                    <Words variant="strong" tone="canvas">
-                        {text}
-                    </Words>
-                </View>
-            </View>
-        </Portal>
+        <Box style={{ pointerEvents: 'none', top: top + 8 }} className="absolute inset-x-5 items-center">
+            <Box role="status" aria-live="polite" className="max-w-full rounded-3xl bg-ink px-5 py-2">
+                <Words variant="strong" tone="canvas">
+                    {text}
+                </Words>
+            </Box>
+        </Box>
     );
 }

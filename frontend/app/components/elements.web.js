@@ -19,14 +19,7 @@ export function PressBox({ className = '', onPress, ...props }) {
         event.stopPropagation();
         onPress(event);
     }
-    return (
-        <button
-            type="button"
-            className={`web-box web-press cursor-pointer touch-manipulation ${className}`}
-            onClick={press}
-            {...props}
-        />
-    );
+    return <button type="button" className={`web-box web-press ${className}`} onClick={press} {...props} />;
 }
 
 export function ScrollBox(props) {
@@ -71,7 +64,7 @@ export function ListBox({
         const drawMore = () => startTransition(() => setCount(count + batch));
         const watcher = new IntersectionObserver((seen) => seen.at(-1).isIntersecting && drawMore(), {
             root: scroller.current,
-            rootMargin: '200% 0px',
+            rootMargin: '100% 0px',
         });
         watcher.observe(end.current);
         return () => watcher.disconnect();

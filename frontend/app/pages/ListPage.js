@@ -1,5 +1,5 @@
 import { searchIn, similarIn } from '@catering/domain/values/search.js';
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { Box } from '../components/elements';
 import EmptyState from '../components/EmptyState.js';
 import SearchField from '../components/fields/SearchField.js';
@@ -40,7 +40,7 @@ export default function ListPage({
     const { textsOf, find, findSimilar } = search ?? {};
     const among = search?.among ?? rows;
     const isSearchable = !!search && among.length > 0;
-    const query = useDeferredValue(isSearchable ? typed.trim() : '');
+    const query = isSearchable ? typed.trim() : '';
     useSearchWarmUp(among, textsOf);
     const found = useMemo(() => {
         if (!query) return rows;

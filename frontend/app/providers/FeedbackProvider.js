@@ -59,8 +59,8 @@ export default function FeedbackProvider({ children }) {
                         }))}
                     />
                 )}
-                {toastText && <Toast key={toastText} text={toastText} onDone={clearToast} />}
             </Portal.Host>
+            {toastText && <Toast key={toastText} text={toastText} onDone={clearToast} />}
         </FeedbackContext>
     );
 }

@@ -13,11 +13,15 @@ import { FONT_FILES } from '../theme/fonts.js';
 import FeedbackProvider from './FeedbackProvider.js';
 import PaletteProvider from './PaletteProvider.js';
 
+// For dialogs and sheets, which are drawn outside their screen's frame.
+function LatestRecords({ children }) {
+    return <RecordsProvider records={useLatestRecords()}>{children}</RecordsProvider>;
+}
+
 /** The splash stays until the fonts and the stored sign-in are read. */
 export default function Shell() {
     const [hasFonts, fontFault] = useFonts({ ...FONT_FILES, ...Octicons.font });
     const { theme, ...wording } = usePreferences();
-    const records = useLatestRecords();
     const { status } = useSignIn();
     const isLoading = status === 'loading';
     const startFault = useSelector((state) => isLoading && state.phone.storageFault);
@@ -32,7 +36,7 @@ export default function Shell() {
     return (
         <LanguageProvider {...wording}>
             <PaletteProvider theme={theme}>
-                <RecordsProvider records={records}>
+                <LatestRecords>
                     <FeedbackProvider>
                         {startFault ? (
                             <UnreadablePage code={startFault} onShown={hideAsync} />
@@ -40,7 +44,7 @@ export default function Shell() {
                             <AppNavigator onReady={hideAsync} />
                         )}
                     </FeedbackProvider>
-                </RecordsProvider>
+                </LatestRecords>
             </PaletteProvider>
         </LanguageProvider>
     );

@@ -5,6 +5,9 @@ import { usePalette } from '../../theme/palette.js';
 import { Box } from '../elements';
 import FieldFrame from './FieldFrame.js';
 
+// With a size that its text cannot change, and out of the row's flexbox, a key lays out only the input.
+const ONE_LINE = 'min-h-11 web:h-[calc(1.625rem+16px)] web:[contain:strict]';
+
 export default function TextField({
     label,
     value,
@@ -38,7 +41,6 @@ export default function TextField({
                 className={`flex-row items-center bg-surface ${multiline ? 'rounded-xl' : 'rounded-full'} ${ring} ${border}`}
             >
                 {lead && <Box className="pl-4">{lead}</Box>}
-                {/* Out of the row's flexbox, a key lays out only the input. */}
                 <Box className="min-w-0 flex-1 web:block">
                     <TextInput
                         aria-label={label}
@@ -52,7 +54,7 @@ export default function TextField({
                         placeholderTextColor={colors.muted}
                         cursorColor={colors.brand}
                         keyboardAppearance={isDark ? 'dark' : 'light'}
-                        className={`w-full py-2 pr-4 font-regular text-body text-ink placeholder:text-muted web:relative web:block web:!text-ink web:outline-none ${lead ? 'pl-2' : 'pl-4'} ${multiline ? 'min-h-24' : 'min-h-11'}`}
+                        className={`w-full py-2 pr-4 font-regular text-body text-ink placeholder:text-muted web:block web:!text-ink web:outline-none ${lead ? 'pl-2' : 'pl-4'} ${multiline ? 'min-h-24' : ONE_LINE}`}
                         {...inputProps}
                     />
                 </Box>

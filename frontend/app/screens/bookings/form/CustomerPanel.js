@@ -2,7 +2,7 @@ import { accountOf, allCustomers, customerById } from '@catering/domain/rules/cu
 import { customerTexts } from '@catering/domain/rules/findBookings.js';
 import { isSameName } from '@catering/domain/values/sameName.js';
 import { searchIn, similarIn } from '@catering/domain/values/search.js';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { saveCustomer } from '../../../commands/customers.js';
 import { Box } from '../../../components/elements';
@@ -88,7 +88,7 @@ function CustomerFields({ form, draft, holder, onChoose }) {
     const { t } = useLanguage();
     const customers = allCustomers(useRecords());
     const [typingIn, setTypingIn] = useState('customer_name');
-    const query = useDeferredValue(draft[typingIn].trim());
+    const query = draft[typingIn].trim();
     useSearchWarmUp(customers, customerTexts);
     const matches = useMemo(
         () => (query.length < FEWEST_TYPED[typingIn] ? [] : searchIn(customers, query, customerTexts)),
