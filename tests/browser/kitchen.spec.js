@@ -34,6 +34,10 @@ test('the suggested kirana list is changed, ticked and bought, and all that surv
     await press(page, 'Change: Milk');
     await type(page, 'To buy', '90');
     await press(page, 'Done');
+    await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+    await page.getByRole('radio', { name: 'मराठी' }).click();
+    await press(page, 'Share the suggested list');
+    await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toMatch(/दूध.*90\.0/);
     await tick(page, /Milk.*90.0 L/).click();
     await tick(page, /Rice/).first().click();
 

@@ -18,6 +18,7 @@ const accountIn = (language, today) => ({
             headcount: 350,
             manual_total: 251400,
             status: 'confirmed',
+            notes: '१० वाजता पोहोचा',
             function_name: language === 'en' ? 'हळद' : 'Haldi',
         },
     ],
@@ -56,10 +57,18 @@ test('an English screen has no Marathi digit or offered word, and sets a similar
     await signIn(page, `/bookings/${bookingId}`);
     await expect(shown(page, /Haldi/)).toBeVisible();
     await expect(shown(page, /2,51,400/)).toBeVisible();
+    await expect(shown(page, /10 वाजता/)).toBeVisible();
     await expect(page.getByText(/[०-९]|हळद/)).toHaveCount(0);
+
+    await press(page, 'Send quotation');
+    await page.getByRole('radio', { name: 'मराठी' }).click();
+    await expect(shown(page, /२,५१,४००/)).toBeVisible();
 
     await page.goto(`/bookings/${bookingId}/edit`);
     await expect(field(page, 'Function name')).toHaveValue('Haldi');
+
+    await page.goto('/settings');
+    await expect(page.getByRole('radio', { name: '१ २ ३' })).toBeChecked();
 
     await page.goto('/customers');
     await type(page, 'Search', 'patil');

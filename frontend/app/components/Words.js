@@ -1,4 +1,6 @@
+import { latinDigits } from '@catering/domain/values/digits.js';
 import { standardText } from '@catering/domain/values/standardText.js';
+import { useLanguage } from '../i18n/useLanguage.js';
 import { TEXT_TONES } from '../theme/tones.js';
 import { TextBox } from './elements';
 
@@ -13,7 +15,18 @@ const VARIANTS = {
     tiny: 'font-heavy text-tiny',
 };
 
-const standard = (child) => (typeof child === 'string' ? standardText(child) : child);
+const DEVANAGARI_DIGIT = /[०-९]/;
+
+// A note or an address that was typed with Marathi digits.
+function InShownDigits({ text }) {
+    return useLanguage().language === 'en' ? latinDigits(text) : text;
+}
+
+function shown(child, at) {
+    if (typeof child !== 'string') return child;
+    const text = standardText(child);
+    return DEVANAGARI_DIGIT.test(text) ? <InShownDigits key={at} text={text} /> : text;
+}
 
 export default function Words({
     variant = 'body', // a key of VARIANTS
@@ -29,7 +42,7 @@ export default function Words({
             className={`shrink ${VARIANTS[variant]} ${TEXT_TONES[tone]} ${className}`}
             {...textProps}
         >
-            {Array.isArray(children) ? children.map(standard) : standard(children)}
+            {Array.isArray(children) ? children.map(shown) : shown(children, 0)}
         </TextBox>
     );
 }

@@ -4,6 +4,7 @@ import ChoiceField from '../../../components/fields/ChoiceField.js';
 import FieldFrame from '../../../components/fields/FieldFrame.js';
 import Panel from '../../../components/Panel.js';
 import { languageKit } from '../../../i18n/languageKit.js';
+import LanguageProvider from '../../../i18n/LanguageProvider.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { usePreferences } from '../../../store/hooks.js';
 import LanguageChips from '../../../parts/LanguageChips.js';
@@ -32,9 +33,12 @@ export default function LookPanel() {
                 <LanguageChips />
             </FieldFrame>
             {chooser('theme', t('settings.theme'), THEMES, (theme) => t(`theme.${theme}`))}
-            {chooser('digits', t('settings.digits'), DIGITS, (digits) =>
-                formatWith({ digits, language: 'mr' }).digits('1 2 3'),
-            )}
+            {/* An English screen would turn the sample into 0-9. */}
+            <LanguageProvider language="mr">
+                {chooser('digits', t('settings.digits'), DIGITS, (digits) =>
+                    formatWith({ digits, language: 'mr' }).digits('1 2 3'),
+                )}
+            </LanguageProvider>
             {chooser('currency_symbol', t('settings.currency'), CURRENCY_SYMBOLS, (symbol) =>
                 formatWith({ currency_symbol: symbol }).money(SAMPLE_AMOUNT),
             )}

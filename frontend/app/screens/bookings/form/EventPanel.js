@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 import Notice from '../../../components/Notice.js';
 import OfferedField from '../../../components/fields/OfferedField.js';
 import Panel from '../../../components/Panel.js';
+import useHasPainted from '../../../components/useHasPainted.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import { useRecords } from '../../../store/hooks.js';
 import SimilarHeading from '../../../components/SimilarHeading.js';
@@ -19,6 +20,7 @@ const USUAL_FUNCTIONS = ['haldi', 'lunch', 'reception'];
 
 export default function EventPanel({ form, draft, reading }) {
     const { t } = useLanguage();
+    const hasPainted = useHasPainted();
 
     const booking = useRecords().get('booking', draft.id);
     const isFunction = !!(draft.joins || booking?.occasion_id);
@@ -57,8 +59,13 @@ export default function EventPanel({ form, draft, reading }) {
                 titleOf={(type) => t(`eventType.${type}`)}
             />
             <FormField form={form} name="start_time" label={t('bookingForm.time')} />
-            <Venue form={form} typed={draft.venue} />
-            <OptionalFields form={form} inputs={isFunction ? [notes] : [notes, functionName]} />
+            {hasPainted && (
+                <>
+                    {' '}
+                    <Venue form={form} typed={draft.venue} />
+                    <OptionalFields form={form} inputs={isFunction ? [notes] : [notes, functionName]} />
+                </>
+            )}
         </Panel>
     );
 }

@@ -45,7 +45,7 @@ export default function PaperSender({
                 <>
                     <LanguageChips value={language} onChange={setChosen} />
                     <PaperGaps paper={paper} language={language} />
-                    <PaperPreview text={paper.text} />
+                    <PaperPreview text={paper.text} language={language} />
                 </>
             ) : (
                 <EmptyState icon="file" title={emptyText} />

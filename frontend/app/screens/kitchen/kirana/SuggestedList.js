@@ -13,10 +13,12 @@ import { amountWords, kiranaPaper } from '../../../documents/kirana.js';
 import FormField from '../../../forms/FormField.js';
 import FormPrompt from '../../../forms/FormPrompt.js';
 import useTypedForm from '../../../forms/useTypedForm.js';
+import { languageKit } from '../../../i18n/languageKit.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 import useHandOver from '../../../pages/useHandOver.js';
+import LanguageChips from '../../../parts/LanguageChips.js';
 import { shareText } from '../../../services/sharing';
-import { useRecords } from '../../../store/hooks.js';
+import { usePreferences, useRecords } from '../../../store/hooks.js';
 
 const FIELDS = { buy: quantity() };
 
@@ -36,6 +38,7 @@ export default function SuggestedList({
     const handOver = useHandOver();
     const { ask } = useFeedback();
     const [editing, setEditing] = useState(null);
+    const [language, setLanguage] = useState(kit.language);
     const { dishes, unknown, changes } = suggestion;
 
     const list = {
@@ -45,7 +48,8 @@ export default function SuggestedList({
         toBuy: lines,
         missing: unknown.map((dish) => ({ dish })),
     };
-    const share = () => handOver(() => shareText(kiranaPaper({ records, kit, list }).text));
+    const paperKit = languageKit({ ...usePreferences(), language });
+    const share = () => handOver(() => shareText(kiranaPaper({ records, kit: paperKit, list }).text));
     const basisOf = (dish) =>
         t('ai.dishEstimate', {
             name: format.name(dish),
@@ -105,7 +109,8 @@ export default function SuggestedList({
                 />
             ))}
             {lines.length > 0 && (
-                <View className="p-4">
+                <View className="gap-3 p-4">
+                    <LanguageChips value={language} onChange={setLanguage} />
                     <PillButton
                         compact
                         variant="outlined"
