@@ -128,12 +128,15 @@ export function priceTerms(terms, dishes, lines = []) {
     };
 }
 
+const NO_DISHES = [];
 const lastPriced = new WeakMap();
 
 function priceOf(records, booking) {
-    const dishes = dishesOf(records, booking);
-    const lines = linesOf(records, booking);
     const packagePrice = agreedPackagePrice(records, booking);
+    // Dishes are most of an account's records, and most prices do not rest on them.
+    const hasOwnPrice = booking.manual_total !== null || booking.rate_per_plate !== null || packagePrice > 0;
+    const dishes = hasOwnPrice ? NO_DISHES : dishesOf(records, booking);
+    const lines = linesOf(records, booking);
     const last = lastPriced.get(booking);
     if (last?.dishes === dishes && last.lines === lines && last.packagePrice === packagePrice) return last.price;
     const terms = packagePrice === booking.package_price ? booking : { ...booking, package_price: packagePrice };

@@ -57,6 +57,7 @@ export function fillChoices(records, choices, dishes) {
 
 /** What the customer has still to choose: `[{ category, count, left }]`. */
 export function openChoicesOf(records, booking) {
+    if (['completed', 'cancelled'].includes(booking.status)) return [];
     const choices = agreedChoices(records, booking);
     if (choices.length === 0) return [];
     return fillChoices(records, choices, dishesOf(records, booking)).choices.filter(({ left }) => left > 0);

@@ -251,6 +251,8 @@ test('a quotation and a sheet say what is still to choose', () => {
         rows.booking_choice = [choice('mains', 2), choice('sweets', 3)];
     });
     for (const paper of [quotationPaper, sheetPaper]) assertSays(paper(input).text, 'Still to choose: Sweets (2)');
+    const over = { ...input, booking: { ...input.booking, status: 'completed' } };
+    assert.doesNotMatch(sheetPaper(over).text, /Still to choose/);
 });
 
 test('a package is named even while none of its dishes is chosen', () => {

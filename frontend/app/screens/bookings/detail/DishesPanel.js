@@ -17,7 +17,7 @@ export default function DishesPanel({ booking }) {
     const chosenPackage = booking.package_id && records.stored('package', booking.package_id);
     const { party_brings_kirana: isLabourOnly, kitchen_note: note } = booking;
     if (dishes.length === 0 && !chosenPackage && !isLabourOnly && !note) return null;
-    const open = ['enquiry', 'confirmed'].includes(booking.status) ? openChoicesOf(records, booking) : [];
+    const open = openChoicesOf(records, booking);
     const leftOf = ({ category, left }) => t('bookingForm.choiceLeft', { name: format.name(category), number: left });
 
     return (
