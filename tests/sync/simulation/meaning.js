@@ -40,7 +40,8 @@ function checkMenu(records, booking, { droppedDishes }) {
             `${item.name_en} is missing`,
         );
     const sweets = dishes.filter(({ item }) => records.get('category', item.category_id).name_en === 'Sweets');
-    assert.equal(open, Math.max(0, terms.sweets - sweets.length), 'the open choices are wrong');
+    const isOver = ['completed', 'cancelled'].includes(booking.status);
+    assert.equal(open, isOver ? 0 : Math.max(0, terms.sweets - sweets.length), 'the open choices are wrong');
 }
 
 function totalOf(records, booking) {
