@@ -61,7 +61,6 @@ export default function EventPanel({ form, draft, reading }) {
             <FormField form={form} name="start_time" label={t('bookingForm.time')} />
             {hasPainted && (
                 <>
-                    {' '}
                     <Venue form={form} typed={draft.venue} />
                     <OptionalFields form={form} inputs={isFunction ? [notes] : [notes, functionName]} />
                 </>
